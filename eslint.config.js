@@ -1,0 +1,42 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const forbidImports = (...group) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run app → rules ← server.' }] }],
+});
+
+export default [
+  { ignores: ['app/dist/', 'app/.expo/', 'data/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: ['rules/src/**', 'app/src/**'], languageOptions: { globals: globals.node } },
+  // These hand functions to a browser page.
+  { files: ['journeys/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['rules/src/**'], rules: forbidImports('node:*', '**/server/**', '**/app/**') },
+  { files: ['server/**'], rules: forbidImports('**/app/src/**') },
+  {
+    files: ['app/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals.browser, __DEV__: 'readonly', process: 'readonly', require: 'readonly' },
+    },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      ...reactHooks.configs.recommended.rules,
+      ...forbidImports('**/server/**'),
+      'react/prop-types': 'off',
+    },
+  },
+  { files: ['app/tests/**', 'app/jest.*'], languageOptions: { globals: globals.jest } },
+];
