@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { id } from './fields.js';
+import { groupByMeasure, rankAround } from './ranking.js';
+
+export const SPIRIT_CATEGORIES = ['rules', 'fouls', 'fairness', 'attitude', 'communication'];
+export const MAX_SPIRIT_MARK = 4;
+export const SPIRIT_WINDOW_MS = 24 * 60 * 60 * 1000;
+
+const perCategory = (valueOf) => Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, valueOf(name)]));
+
+export const spiritSheetSchema = z.object({
+  fromTeamId: id,
+  ...perCategory(() => z.int().min(0).max(MAX_SPIRIT_MARK)),
+  comment: z
+    .string()
+    .trim()
+    .max(2000)
+    .refine((text) => !text.includes('\0'), 'Cannot contain a NUL character')
+    .nullish(),
+});
+
+export const spiritTotal = (sheet) => SPIRIT_CATEGORIES.reduce((total, name) => total + sheet[name], 0);
+
+/** Whether the teams met on the field, so that there is something to rate. */
+export const takesSpirit = (game) => game.status === 'final' && !game.cancelled && game.outcome !== 'forfeit';
+
+/** `now` is in milliseconds. The window runs from when the server first accepted the final. */
+export function spiritWindow(game, now) {
+  if (!takesSpirit(game) || game.finalAt == null) return { open: false, closesAt: null };
+  const closes = new Date(game.finalAt).getTime() + SPIRIT_WINDOW_MS;
+  return { open: now < closes, closesAt: new Date(closes).toISOString() };
+}
+
+/** The marks that a team received, averaged over its sheets: a missing sheet is not a zero. */
+export function averageSpirit(sheets) {
+  const mean = (valueOf) =>
+    sheets.length === 0 ? null : sheets.reduce((total, sheet) => total + valueOf(sheet), 0) / sheets.length;
+  return {
+    sheets: sheets.length,
+    average: mean(spiritTotal),
+    ...perCategory((name) => mean((sheet) => sheet[name])),
+  };
+}
+
+/** Ranks `{teamId, average}` rows on their unrounded averages. Teams with none come last, unranked. */
+export function rankSpirit(rows) {
+  const rated = rows.filter(({ average }) => average !== null);
+  const groups = groupByMeasure(rated, ({ average }) => average);
+  const ranks = rankAround(groups.map((group) => group.map((row) => row.teamId)));
+  return [...groups.flat(), ...rows.filter(({ average }) => average === null)].map((row) => ({
+    ...row,
+    rank: ranks.get(row.teamId) ?? null,
+  }));
+}

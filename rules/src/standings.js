@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { id } from './fields.js';
+import { groupByMeasure, rankAround, sharedAmong } from './ranking.js';
+
+export const poolRanksSchema = z.object({
+  ranks: z.array(z.object({ teamId: id, rank: z.int().min(1).nullable() })).max(256),
+});
+
+/** A game as one of its teams saw it. Only a game played to a known score has points. */
+function resultFor(teamId, game) {
+  const isA = game.teamAId === teamId;
+  const scored = game.outcome === 'played';
+  const [own, other] = isA ? [game.scoreA, game.scoreB] : [game.scoreB, game.scoreA];
+  const won = game.winnerId === teamId;
+  return {
+    opponentId: isA ? game.teamBId : game.teamAId,
+    won,
+    drawn: game.winnerId == null && game.outcome !== 'forfeit',
+    forfeited: game.outcome === 'forfeit' && !won,
+    scored,
+    pointsFor: scored ? own : 0,
+    pointsAgainst: scored ? other : 0,
+  };
+}
+
+const sum = (results, field) => results.reduce((total, result) => total + Number(result[field]), 0);
+const wins = (results) => sum(results, 'won');
+const pointsFor = (results) => sum(results, 'pointsFor');
+const differential = (results) => pointsFor(results) - sum(results, 'pointsAgainst');
+const pointsPerGame = (results) => pointsFor(results) / (sum(results, 'scored') || 1);
+const against = (team, opponentIds) => team.results.filter(({ opponentId }) => opponentIds.has(opponentId));
+
+// Each step measures one team of a tie; more is better.
+const TIEBREAK_STEPS = {
+  default: {
+    headToHead: (team, tie) => (tie.allHaveMet ? wins(against(team, tie.teamIds)) : 0),
+    differential: (team) => differential(team.results),
+    pointsFor: (team) => pointsFor(team.results),
+  },
+  wfdf: {
+    headToHead: (team, tie) => wins(against(team, tie.teamIds)),
+    forfeits: (team) => -sum(team.results, 'forfeited'),
+    tiedDifferential: (team, tie) => differential(against(team, tie.teamIds)),
+    commonDifferential: (team, tie) => differential(against(team, tie.commonOpponentIds)),
+    tiedPointsPerGame: (team, tie) => pointsPerGame(against(team, tie.teamIds)),
+    commonPointsPerGame: (team, tie) => pointsPerGame(against(team, tie.commonOpponentIds)),
+  },
+};
+
+function describeTie(teams) {
+  const haveAllMet = (teamId) =>
+    teams.every((team) => team.teamId === teamId || team.opponentIds.has(teamId));
+  const teamIds = new Set(teams.map((team) => team.teamId));
+  return {
+    teamIds,
+    allHaveMet: [...teamIds].every(haveAllMet),
+    commonOpponentIds: new Set(
+      [...teams[0].opponentIds].filter((teamId) => !teamIds.has(teamId) && haveAllMet(teamId)),
+    ),
+  };
+}
+
+/** Splits a tie by the first step that tells any of its teams apart; each smaller tie starts again. */
+function breakTie(teams, steps, decidedBy = null) {
+  if (teams.length === 1) return [[{ ...teams[0], decidedBy }]];
+  const tie = describeTie(teams);
+  for (const [rule, measure] of Object.entries(steps)) {
+    const groups = groupByMeasure(teams, (team) => measure(team, tie));
+    if (groups.length > 1) return groups.flatMap((group) => breakTie(group, steps, rule));
+  }
+  return [teams.map((team) => ({ ...team, decidedBy: null }))];
+}
+
+function teamsWithResults(teamIds, games) {
+  const teams = new Map(teamIds.map((teamId) => [teamId, { teamId, results: [], opponentIds: new Set() }]));
+  for (const game of games.filter(({ outcome }) => outcome != null)) {
+    for (const team of [teams.get(game.teamAId), teams.get(game.teamBId)].filter(Boolean)) {
+      const result = resultFor(team.teamId, game);
+      team.results.push(result);
+      team.opponentIds.add(result.opponentId);
+    }
+  }
+  return [...teams.values()];
+}
+
+function recordOf(results) {
+  const draws = sum(results, 'drawn');
+  return {
+    played: results.length,
+    wins: wins(results),
+    draws,
+    losses: results.length - wins(results) - draws,
+    pointsFor: pointsFor(results),
+    pointsAgainst: sum(results, 'pointsAgainst'),
+    differential: differential(results),
+  };
+}
+
+/**
+ * A pool's table, best first. A game counts once it has an `outcome`.
+ * `publishedRanks` maps a team id to a rank that wins over the computed one.
+ */
+export function computeStandings({ teamIds, games, tiebreak = 'default', publishedRanks = new Map() }) {
+  const groups = groupByMeasure(teamsWithResults(teamIds, games), (team) => wins(team.results)).flatMap(
+    (level) => breakTie(level, TIEBREAK_STEPS[tiebreak]),
+  );
+  const groupIds = groups.map((group) => group.map((team) => team.teamId));
+  const computed = rankAround(groupIds);
+  const ranks = rankAround(groupIds, publishedRanks);
+  const wasShared = sharedAmong(computed.values());
+  const isShared = sharedAmong(ranks.values());
+
+  return groups
+    .flat()
+    .map(({ teamId, results, decidedBy }) => {
+      const rank = ranks.get(teamId);
+      const settled = wasShared(computed.get(teamId)) && !isShared(rank);
+      return {
+        teamId,
+        rank,
+        shared: isShared(rank),
+        published: publishedRanks.has(teamId),
+        decidedBy: settled || rank !== computed.get(teamId) ? 'organizer' : decidedBy,
+        ...recordOf(results),
+      };
+    })
+    .sort((a, b) => a.rank - b.rank);
+}
+
+/** A pool is over when none of its games is still to count and every team has had one. */
+export function isPoolComplete(teamIds, games) {
+  const scheduled = new Set(games.flatMap((game) => [game.teamAId, game.teamBId]));
+  return (
+    games.every((game) => game.outcome != null || game.cancelled) &&
+    teamIds.every((teamId) => scheduled.has(teamId))
+  );
+}
