@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import * as field from './fields.js';
+
+export const MAX_IMPORT_MEGABYTES = 25;
+
+const EVENT = ['tournament', 'division', 'level', 'gender', 'season', 'date'];
+const PERSON = ['firstName', 'lastName', 'player', 'email'];
+const SPIRIT = ['rules', 'fouls', 'fairness', 'attitude', 'communication', 'spirit'];
+const SLOT = ['time', 'pool', 'round'];
+const RECORD = ['played', 'wins', 'draws', 'losses', 'pointsFor', 'pointsAgainst'];
+
+/** What the columns of each kind of sheet can hold. An earlier field has first pick of the columns. */
+export const FIELDS_BY_KIND = {
+  spirit: ['team', 'fromTeam', ...SPIRIT, ...EVENT, ...SLOT],
+  awards: ['award', 'medal', ...PERSON, 'team', ...EVENT],
+  rosters: [...PERSON, 'team', 'club', 'number', 'captain', 'goals', 'assists', 'blocks', 'played', ...EVENT],
+  games: ['teamA', 'teamB', 'scoreA', 'scoreB', 'score', 'outcome', ...EVENT, ...SLOT, 'field'],
+  podiums: ['gold', 'silver', 'bronze', ...EVENT],
+  tables: ['team', 'pool', 'place', ...RECORD, ...EVENT],
+  placings: ['team', 'place', 'club', 'country', 'played', ...SPIRIT, ...EVENT],
+  teams: ['team', 'club', 'country', 'pool', 'played', ...SPIRIT, ...EVENT],
+};
+
+export const SHEET_KINDS = Object.keys(FIELDS_BY_KIND);
+
+const index = z.int().min(0).max(100_000);
+const rowKey = z.string().max(20);
+
+const sheetMapping = z.object({
+  kind: z.enum([...SHEET_KINDS, 'ignore']).optional(),
+  // Replaces the columns that were worked out: field name to column, counted from 0.
+  columns: z.partialRecord(z.enum([...new Set(Object.values(FIELDS_BY_KIND).flat())]), index).optional(),
+});
+
+/** What a file may lack. */
+export const importAnswers = z.object({
+  tournament: field.name.optional(),
+  date: field.label(40).optional(),
+  division: field.name.optional(),
+  team: field.name.optional(),
+  dateOrder: z.enum(['dmy', 'mdy']).optional(),
+});
+
+/** What the admin changed after a preview. */
+export const importChoices = z.object({
+  mapping: z.record(z.string().regex(/^\d{1,3}$/), sheetMapping).optional(),
+  decisions: z.record(z.string().max(600), z.string().max(600)).optional(),
+  keepRows: z.array(rowKey).max(50_000).optional(),
+  finalPools: z.array(field.name).max(200).optional(),
+});

@@ -1,0 +1,9 @@
+import { MAX_IMPORT_MEGABYTES } from '@ultimate-tracker/rules/imports';
+
+export const MEGABYTE = 1024 * 1024;
+export const MAX_FILE_BYTES = MAX_IMPORT_MEGABYTES * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 120 * MEGABYTE;
+export const MAX_ROWS = 250_000;
+export const MAX_COLUMNS = 250;
+export const MAX_SHEETS = 200;
+export const MAX_WORKER_HEAP_MEGABYTES = 1024;

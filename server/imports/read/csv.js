@@ -1,0 +1,73 @@
+import chardet from 'chardet';
+import { parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { countKnownHeaders, HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
+import { MAX_ROWS } from '../limits.js';
+import { notATable, Refusal, tooManyRows } from '../refusal.js';
+import { cellText } from './cells.js';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+const LINE_FEED = 0x0a;
+const LENIENT = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  skip_records_with_error: true,
+  ltrim: true,
+};
+
+/** Counted on the bytes, so that a file past the limit is refused before the slow steps. */
+function assertFewEnoughLines(bytes) {
+  let lines = 0;
+  for (let at = bytes.indexOf(LINE_FEED); at !== -1; at = bytes.indexOf(LINE_FEED, at + 1)) {
+    if (++lines > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+  }
+}
+
+function decode(bytes) {
+  try {
+    return iconv.decode(bytes, chardet.detect(bytes));
+  } catch {
+    throw notATable('The file is not text.');
+  }
+}
+
+/** Titles and decimal commas mislead a count of characters, so the header decides. */
+function chooseSeparator(text) {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const candidates = SEPARATORS.map((delimiter) => {
+    const rows = parse(sample, { ...LENIENT, delimiter, to: HEADER_SEARCH_ROWS });
+    return {
+      delimiter,
+      known: Math.max(0, ...rows.map(countKnownHeaders)),
+      splitRows: rows.filter((cells) => cells.length > 1).length,
+    };
+  });
+  return candidates.sort((a, b) => b.known - a.known || b.splitRows - a.splitRows)[0].delimiter;
+}
+
+/** A download that was cut short loses its last row; a quote left open earlier would lose all that follow. */
+function assertOnlyLastRowIsBroken(text, error, row) {
+  const afterLastQuote = text.slice(text.lastIndexOf('"')).trimEnd();
+  if (error.code === 'CSV_QUOTE_NOT_CLOSED' && !/[\r\n]/.test(afterLastQuote)) return;
+  const message = `Row ${row} has a quotation mark that is never closed. Remove or close it.`;
+  throw new Refusal(422, 'open_quote', message, { row });
+}
+
+export function readCsv(bytes) {
+  assertFewEnoughLines(bytes);
+  const text = decode(bytes);
+  const sheet = { name: null, isText: true, cutRow: null };
+  sheet.rows = parse(text, {
+    ...LENIENT,
+    delimiter: chooseSeparator(text),
+    to: MAX_ROWS + HEADER_SEARCH_ROWS + 1,
+    on_skip: (error) => {
+      sheet.cutRow = error.records + 1;
+      assertOnlyLastRowIsBroken(text, error, sheet.cutRow);
+    },
+  });
+  sheet.rows.forEach((cells, index) => (sheet.rows[index] = cells.map(cellText)));
+  return [sheet];
+}

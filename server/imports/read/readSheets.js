@@ -1,0 +1,35 @@
+import { fileTypeFromBuffer } from 'file-type';
+import { HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
+import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS } from '../limits.js';
+import { fileTooLarge, notATable, tooManyColumns, tooManyRows } from '../refusal.js';
+import { isEmptyRow } from './cells.js';
+import { readCsv } from './csv.js';
+import { readWorkbook } from './workbook.js';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
+// Some formats have a signature of two or three letters, which a header can begin with too.
+const NEVER_TEXT = new Set(['pdf', 'png', 'jpg', 'webp', 'heic', 'mp4', 'cfb', 'gz', 'sqlite', 'xml', 'rtf']);
+
+async function readAnyFormat(bytes) {
+  if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) return readWorkbook(bytes);
+  const type = await fileTypeFromBuffer(bytes);
+  if (type?.ext === 'cfb') throw notATable('This is an old .xls file, or one locked with a password.');
+  if (NEVER_TEXT.has(type?.ext)) throw notATable(`This is a .${type.ext} file.`);
+  return readCsv(bytes);
+}
+
+/** The sheets of a CSV or .xlsx file, as rows of text. Row 1 of the file is `rows[0]`. */
+export async function readSheets(bytes) {
+  if (bytes.length > MAX_FILE_BYTES) throw fileTooLarge();
+  if (bytes.length === 0) throw notATable('The file is empty.');
+  const sheets = await readAnyFormat(bytes);
+
+  let filledRows = 0;
+  for (const cells of sheets.flatMap((sheet) => sheet.rows)) {
+    if (cells.findLastIndex(Boolean) >= MAX_COLUMNS) throw tooManyColumns();
+    if (!isEmptyRow(cells)) filledRows += 1;
+  }
+  if (filledRows > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+  if (filledRows === 0) throw notATable('The file is empty.');
+  return sheets;
+}

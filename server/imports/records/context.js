@@ -1,0 +1,87 @@
+import { Skip } from '../skips.js';
+import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
+import { divisionTypeOf } from '../values/words.js';
+import { checkedName } from './row.js';
+
+const DATE_FIELDS = ['date', 'time', 'season'];
+const SEASON = /^\d{4} ?[-–/] ?(\d{2}|\d{4})$/;
+// "Sheet1", "Hoja 2" and their like say nothing about what is in them.
+const UNNAMED_SHEET = /^(sheet|hoja|tabelle|feuil|feuille|blatt) ?\d*$/i;
+
+/** What stands in for a blank or absent column: the admin's answer, or else the sheet's own name. */
+export function defaultsFor(sheet, answers, isOneOfSeveral) {
+  const name = isOneOfSeveral && !UNNAMED_SHEET.test(sheet.name) ? sheet.name : '';
+  const [year, namesDivision] = [yearInName(name), Boolean(divisionTypeOf(name))];
+  return {
+    tournament: answers.tournament ?? '',
+    date: answers.date,
+    year,
+    division: namesDivision && !year ? name : (answers.division ?? ''),
+    typeHint: divisionTypeOf(name),
+    team: answers.team ?? (year || namesDivision ? '' : name),
+  };
+}
+
+export function dateOrderOf(sheets) {
+  const cells = new Set();
+  for (const { rows, columns } of sheets) {
+    for (const field of DATE_FIELDS.filter((name) => name in columns)) {
+      for (const row of rows) cells.add(row[columns[field]] ?? '');
+    }
+  }
+  return findDateOrder(cells);
+}
+
+export const momentReader = (order) => (text) => readMoment(text, order);
+
+function momentOf(row) {
+  const { remembered, readMoment: read } = row.sheet;
+  const dateText = row.text('date');
+  const day = dateText ? remembered(read)(dateText) : {};
+  if (!day) throw new Skip('bad_date', dateText);
+  const clock = row.optional('time', read);
+  return { date: day.date ?? clock?.date, time: clock?.time ?? day.time ?? null };
+}
+
+function seasonOf(row) {
+  const text = row.text('season');
+  if (!text) return undefined;
+  const date = row.sheet.remembered(row.sheet.readMoment)(text)?.date;
+  if (!date) throw new Skip('bad_date', text);
+  return SEASON.test(text) ? text : date.slice(0, 4);
+}
+
+/** The event that a row belongs to. Rows with the same one share an object. */
+function eventOf(row, ownDate) {
+  const { defaults, events, kind } = row.sheet;
+  const [named, level, season] = [row.label('tournament'), row.label('level'), seasonOf(row)];
+  const gender = kind === 'rosters' || kind === 'awards' ? '' : row.label('gender');
+  const key = [named, level, season, row.label('division'), gender, ownDate].join('\n');
+  if (events.has(key)) return events.get(key);
+
+  const title = [named || defaults.tournament, level].filter(Boolean).join(' ');
+  if (!title) throw new Skip('no_tournament');
+  const year = season?.slice(0, 4) ?? yearInName(named) ?? defaults.year;
+  const fitsYear = defaults.date && (!year || defaults.date.startsWith(year));
+  const date = ownDate ?? (fitsYear ? defaults.date : (year ?? yearInName(title)));
+  if (!date) throw new Skip('no_date');
+
+  const listed = row.label('division');
+  const parts = listed && divisionTypeOf(listed) ? [listed] : [listed, gender];
+  const division = checkedName(parts.filter(Boolean).join(' ')) || defaults.division;
+  const divisionType = divisionTypeOf(division) ?? defaults.typeHint;
+  events.set(key, {
+    tournament: checkedName(title),
+    season: season ?? defaults.year,
+    date,
+    division,
+    divisionType,
+  });
+  return events.get(key);
+}
+
+/** Where and when a row took place. `day` and `time` are set only when the row itself gives them. */
+export function contextOf(row) {
+  const { date, time } = momentOf(row);
+  return { event: eventOf(row, date), day: date?.length === 10 ? date : null, time };
+}

@@ -1,0 +1,124 @@
+import { foldName } from '@ultimate-tracker/rules/names';
+
+const FIRST_YEAR = 1950;
+const LAST_YEAR = 2100;
+const DAY_MS = 86_400_000;
+const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+
+const MONTH_NAMES = ['en', 'es', 'de', 'fr'].flatMap((language) => {
+  const format = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, index) => [
+    foldName(format.format(Date.UTC(2000, index))),
+    index + 1,
+  ]);
+});
+
+const CLOCK =
+  /(?:^|[ t,]+)(\d{1,2})(?:[:h](\d{2})(?::\d{2}(?:[.,]\d+)?)?|(?= ?[ap]\.? ?m))(?: ?([ap])\.? ?m\.?)?(?: ?(?:uhr|h|z|[a-z]{1,3}t|utc|[+-]\d{2}(?::?\d{2})?))?$/;
+const DOTTED_CLOCK = /^(\d{1,2})\.(\d{2})(?: ?uhr)?$/;
+const YEAR = /^(\d{4})(?:[.,]0+)?$/;
+const TWO_YEARS = /^(\d{4}) ?[-–/] ?(\d{2}|\d{4})$/;
+const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})\.?(?: ?[-–/] ?[\d./-]+)?$/;
+const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
+const YEAR_LAST =
+  /^(?:[a-z]+\.?,? )?(?:(\d{1,2})\.? ?[-–] ?(?=\d+\.))?(\d{1,2})([-/.]) ?(\d{1,2})\3 ?(\d{4}|\d{2})$/;
+const SERIAL = /^\d{5}(?:[.,]\d+)?$/;
+const DAY_FRACTION = /^0[.,]\d+$/;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+const isPlausibleYear = (year) => year >= FIRST_YEAR && year <= LAST_YEAR;
+const fullYear = (digits) => (digits.length === 4 ? +digits : +digits + (+digits >= 60 ? 1900 : 2000));
+const yearOnly = (year) => (isPlausibleYear(+year) ? { date: String(year) } : undefined);
+
+function calendarDay(year, month, day) {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === +day;
+  return exists && isPlausibleYear(+year) ? { date: date.toISOString().slice(0, 10) } : undefined;
+}
+
+function clockOf([, hours, minutes = '00', half]) {
+  const hour = half ? (+hours % 12) + (half === 'p' ? 12 : 0) : +hours;
+  return hour < 24 && +minutes < 60 ? `${twoDigits(hour)}:${minutes}` : undefined;
+}
+
+function spreadsheetMoment(text) {
+  const minutes = Math.round(Number(text.replace(',', '.')) * 1440);
+  const stamp = new Date(SPREADSHEET_DAY_ZERO + (minutes * DAY_MS) / 1440).toISOString();
+  const time = minutes % 1440 ? stamp.slice(11, 16) : undefined;
+  if (DAY_FRACTION.test(text)) return { time };
+  return isPlausibleYear(+stamp.slice(0, 4)) ? { date: stamp.slice(0, 10), time } : undefined;
+}
+
+/** `27 April 2019`, `Apr 27-28, 2019`, `27-Apr-19`, `27 de abril de 2019`; `April 2019` gives the year. */
+function spelledDay(text) {
+  const months = (text.match(/[a-z]{3,}/g) ?? [])
+    .map((word) => MONTH_NAMES.find(([name]) => name.startsWith(word))?.[1])
+    .filter(Boolean);
+  const numbers = text.match(/\d+/g) ?? [];
+  if (months.length === 0 || numbers.length === 0) return undefined;
+  // In "mar. 30 abril" the first is a weekday; in "30 May - 2 June" the first is the start.
+  const month = numbers.length > 2 ? months[0] : months.at(-1);
+  const longYear = numbers.find((digits) => digits.length === 4);
+  if (numbers.length === 1) return longYear && yearOnly(longYear);
+  const day = numbers.find((digits) => digits.length <= 2);
+  return calendarDay(fullYear(longYear ?? numbers.at(-1)), month, day);
+}
+
+function readDay(text, order) {
+  let match;
+  if ((match = YEAR.exec(text) ?? TWO_YEARS.exec(text))) return yearOnly(match[1]);
+  if ((match = YEAR_FIRST.exec(text) ?? COMPACT.exec(text))) return calendarDay(match[1], match[2], match[3]);
+  if (!(match = YEAR_LAST.exec(text))) return spelledDay(text);
+  const [, rangeStart, first, separator, second, year] = match;
+  // Dots are written only where the day comes first.
+  const isDayFirst = separator === '.' || order !== 'mdy';
+  return isDayFirst
+    ? calendarDay(fullYear(year), second, rangeStart ?? first)
+    : calendarDay(fullYear(year), first, second);
+}
+
+/**
+ * `{date?, time?}` on the venue's clock, where `date` is `YYYY-MM-DD` or a year, or undefined when unreadable.
+ * `order` (`dmy` or `mdy`) settles `03/04/2019`.
+ */
+export function readMoment(cell, order) {
+  const text = foldName(cell);
+  if (SERIAL.test(text) || DAY_FRACTION.test(text)) return spreadsheetMoment(text);
+  const clock = CLOCK.exec(text) ?? DOTTED_CLOCK.exec(text);
+  if (!clock) return readDay(text, order);
+  const time = clockOf(clock);
+  if (!time) return undefined;
+  if (clock.index === 0) return { time };
+  const day = readDay(text.slice(0, clock.index), order);
+  // Exports pad a bare date with midnight, when nobody plays.
+  return day && (time === '00:00' ? day : { ...day, time });
+}
+
+/** The order that these cells prove, or else a cell that could be read either way. */
+export function findDateOrder(cells) {
+  const proofs = { dmy: 0, mdy: 0 };
+  let ambiguous;
+  for (const cell of cells) {
+    const [dayFirst, monthFirst] = ['dmy', 'mdy'].map((order) => readMoment(cell, order)?.date);
+    if (dayFirst === monthFirst) continue;
+    if (dayFirst && monthFirst) ambiguous ??= cell;
+    else proofs[dayFirst ? 'dmy' : 'mdy'] += 1;
+  }
+  const isProven = proofs.dmy > 0 !== proofs.mdy > 0;
+  if (ambiguous && !isProven) return { ambiguous };
+  return { order: proofs.mdy > proofs.dmy ? 'mdy' : 'dmy' };
+}
+
+const YEAR_IN_NAME = /(?<!\d)((?:19[5-9]|20\d)\d)(?: ?[-–/] ?(?:\d{4}|\d{2}))?(?!\d)/;
+
+export const yearInName = (name) => YEAR_IN_NAME.exec(name)?.[1];
+
+/** What the editions of an event have in common: "2019-EUCF" and "EUCF (2018)" give "EUCF". */
+export const withoutYear = (name) =>
+  name
+    .replace(YEAR_IN_NAME, '')
+    .replace(/\(\s*\)/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/^[ \-–_,:/]+|[ \-–_,:/]+$/g, '') || name;
+
+export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
