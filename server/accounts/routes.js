@@ -1,0 +1,59 @@
+import { accountChange, codeAnswer, codeRequest } from '@ultimate-tracker/rules/records';
+import { Refusal } from '../http/errors.js';
+import { described } from '../http/route.js';
+import { updateRow } from '../storage/queries.js';
+import { spendCode, storeCode } from './codes.js';
+import { bearerToken, endSession, startSession } from './sessions.js';
+import { accountOf, claimPlayer, ensureUser } from './users.js';
+
+const open = { config: { open: true } };
+
+async function signInAs(tx, email, now) {
+  const user = await ensureUser(tx, email);
+  await updateRow(tx, 'users', user.id, { verifiedAt: user.verifiedAt ?? now });
+  await claimPlayer(tx, email);
+  return { token: await startSession(tx, user.id, now), user: await accountOf(tx, user.id) };
+}
+
+export default async function accountRoutes(app) {
+  app.post('/auth/code', described('Send a sign-in code', { body: codeRequest }, open), async (request) => {
+    const { email } = request.body;
+    const code = app.signIn.newCode();
+    await app.write((tx) => storeCode(tx, { email, code, address: request.ip, now: request.actor.now }));
+    try {
+      await app.signIn.sendCode({ email, code, language: request.headers['accept-language']?.slice(0, 2) });
+    } catch (error) {
+      request.log.error(`Could not send a sign-in code: ${error.message}`);
+      throw new Refusal(502, 'mail_failed', 'The code could not be sent. Try again.');
+    }
+    return { sent: true };
+  });
+
+  app.post(
+    '/auth/verify',
+    described('Trade a code for a token', { body: codeAnswer }, open),
+    async (request) => {
+      const { now } = request.actor;
+      const outcome = await app.write(
+        async (tx) =>
+          (await spendCode(tx, { ...request.body, now })) ?? signInAs(tx, request.body.email, now),
+      );
+      if (outcome instanceof Refusal) throw outcome;
+      return outcome;
+    },
+  );
+
+  app.post('/auth/sign-out', described('End this session'), async (request) => {
+    await app.write((tx) => endSession(tx, bearerToken(request)));
+    return { signedOut: true };
+  });
+
+  app.get('/me', described('My account'), ({ actor }) => accountOf(app.db, actor.userId));
+
+  app.patch('/me', described('Change my account', { body: accountChange }), ({ actor, body }) =>
+    app.write(async (tx) => {
+      await updateRow(tx, 'users', actor.userId, body);
+      return accountOf(tx, actor.userId);
+    }),
+  );
+}
