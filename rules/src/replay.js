@@ -6,7 +6,7 @@ import { ratioOfPoint } from './ratio.js';
 const VERDICT_TYPES = new Set(['result', 'forfeit', 'cancel']);
 
 /** The events that count: those not undone, with each goal credited as last amended. */
-function standingEvents(log) {
+export function standingEvents(log) {
   const voidedIds = new Set();
   for (const event of log) if (event.type === 'undo') voidedIds.add(event.targetEventId);
   const standing = log.filter((event) => event.type !== 'undo' && !voidedIds.has(event.id));

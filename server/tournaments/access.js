@@ -1,0 +1,130 @@
+import { forbidden, notFound } from '../http/errors.js';
+import { preparedRow } from '../storage/queries.js';
+
+const NOUNS = { roster_entries: 'roster entry', entries: 'entry' };
+
+/** The row with this id, or a 404. */
+export async function mustFind(db, table, id) {
+  const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound(NOUNS[table] ?? table.slice(0, -1));
+  return row;
+}
+
+const findAdmin = preparedRow((db, $) =>
+  db
+    .selectFrom('organization_admins')
+    .select('userId')
+    .where('organizationId', '=', $.organizationId)
+    .where('userId', '=', $.userId),
+);
+
+export const isOrganizationAdmin = async (db, { userId }, organizationId) =>
+  Boolean(userId && organizationId && (await findAdmin(db, { userId, organizationId })));
+
+export async function administeredOrganization(db, actor, organizationId) {
+  const organization = await mustFind(db, 'organizations', organizationId);
+  if (await isOrganizationAdmin(db, actor, organizationId)) return organization;
+  throw forbidden('Only this organization’s admins can do this.');
+}
+
+const findOrganizer = preparedRow((db, $) =>
+  db
+    .selectFrom('tournament_organizers')
+    .select('userId')
+    .where('tournamentId', '=', $.tournamentId)
+    .where('userId', '=', $.userId),
+);
+
+/** A tournament is run by its organizers and by the admins of the organization that it is filed under. */
+export async function isOrganizer(db, actor, { id, organizationId }) {
+  if (!actor.userId) return false;
+  if (await findOrganizer(db, { tournamentId: id, userId: actor.userId })) return true;
+  return isOrganizationAdmin(db, actor, organizationId);
+}
+
+/** A subquery: the ids of the tournaments that a user runs. */
+export const organizedBy = (db, userId) =>
+  db
+    .selectFrom('tournament_organizers')
+    .select('tournamentId')
+    .where('userId', '=', userId)
+    .union(
+      db
+        .selectFrom('organization_admins')
+        .innerJoin('tournaments as filed', 'filed.organizationId', 'organization_admins.organizationId')
+        .select('filed.id as tournamentId')
+        .where('userId', '=', userId),
+    );
+
+const findTournament = preparedRow((db, $) =>
+  db.selectFrom('tournaments').selectAll().where('id', '=', $.id),
+);
+
+export const canSee = async (db, actor, tournament) =>
+  tournament.status !== 'draft' || isOrganizer(db, actor, tournament);
+
+/** A draft does not exist for anyone but its organizers. */
+export async function visibleTournament(db, actor, id) {
+  const tournament = await findTournament(db, { id });
+  if (!tournament || !(await canSee(db, actor, tournament))) throw notFound('tournament');
+  return tournament;
+}
+
+export async function organizedTournament(db, actor, id) {
+  const tournament = await visibleTournament(db, actor, id);
+  if (await isOrganizer(db, actor, tournament)) return tournament;
+  throw forbidden('Only this tournament’s organizers can do this.');
+}
+
+/** A row that has a `tournamentId`, with its `tournament`, for an organizer alone. */
+export async function organizedRow(db, actor, table, id) {
+  const row = await mustFind(db, table, id);
+  return { ...row, tournament: await organizedTournament(db, actor, row.tournamentId) };
+}
+
+const findGameRow = preparedRow((db, $) =>
+  db
+    .selectFrom('games')
+    .innerJoin('divisions', 'divisions.id', 'games.divisionId')
+    .innerJoin('tournaments', 'tournaments.id', 'games.tournamentId')
+    .selectAll('games')
+    .select(['divisions.type as divisionType', 'tournaments.status as tournamentStatus', 'organizationId'])
+    .where('games.id', '=', $.id),
+);
+
+/** A game with all that `replay` needs, and its `tournament` as `{id, status, organizationId}`. */
+export async function findGame(db, id) {
+  const game = await findGameRow(db, { id });
+  if (!game) throw notFound('game');
+  game.tournament = {
+    id: game.tournamentId,
+    status: game.tournamentStatus,
+    organizationId: game.organizationId,
+  };
+  return game;
+}
+
+export async function visibleGame(db, actor, id) {
+  const game = await findGame(db, id);
+  if (!(await canSee(db, actor, game.tournament))) throw notFound('game');
+  return game;
+}
+
+export async function organizedGame(db, actor, id) {
+  const game = await findGame(db, id);
+  return { ...game, tournament: await organizedTournament(db, actor, game.tournamentId) };
+}
+
+/** Entering a team gives no right over it: that stays with its owner, its club and its organization. */
+export const canEditTeam = async (db, actor, team) =>
+  Boolean(actor.userId) &&
+  (team.ownerId === actor.userId ||
+    (await isOrganizationAdmin(db, actor, team.clubId)) ||
+    isOrganizationAdmin(db, actor, team.organizationId));
+
+/** A claimed profile is the player's alone. Until then it is its registrar's, or its importing organization's. */
+export async function canEditPlayer(db, actor, player) {
+  if (!actor.userId) return false;
+  if (player.userId) return player.userId === actor.userId;
+  return player.registrarId === actor.userId || isOrganizationAdmin(db, actor, player.organizationId);
+}

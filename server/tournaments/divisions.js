@@ -1,0 +1,58 @@
+import { refreshEntries } from '../history/refresh.js';
+import { conflict } from '../http/errors.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { organizedRow, organizedTournament } from './access.js';
+import { differences, recordChange } from './audit.js';
+import { entryIdsWhere } from './entries.js';
+
+const DEFAULT_POINT_CAP = 15;
+const halfOf = (pointCap) => Math.ceil(pointCap / 2);
+
+export async function createDivision(tx, actor, input) {
+  const tournament = await organizedTournament(tx, actor, input.tournamentId);
+  const { pointCap = DEFAULT_POINT_CAP, halfAt = halfOf(pointCap) } = input;
+  const division = await insertRow(tx, 'divisions', { id: newId(), ...input, pointCap, halfAt });
+  const details = { name: division.name };
+  await recordChange(tx, actor, { action: 'division.create', subjectId: division.id, tournament, details });
+  return division;
+}
+
+export async function updateDivision(tx, actor, id, changes) {
+  const before = await organizedRow(tx, actor, 'divisions', id);
+  const division = await updateRow(tx, 'divisions', id, changes);
+  const details = differences(before, division);
+
+  const liveGames = tx
+    .selectFrom('games')
+    .select('id')
+    .where('divisionId', '=', id)
+    .where('status', '=', 'live');
+  if (details.type && (await liveGames.executeTakeFirst())) {
+    throw conflict(
+      'game_started',
+      'A game is being played under this division’s rules. Change them after it.',
+    );
+  }
+  // A game keeps the caps that it started with.
+  await tx
+    .updateTable('games')
+    .set({ pointCap: division.pointCap, halfAt: division.halfAt })
+    .where('divisionId', '=', id)
+    .where('status', '=', 'scheduled')
+    .execute();
+  await refreshEntries(tx, await entryIdsWhere(tx, { divisionId: id }));
+  await recordChange(tx, actor, {
+    action: 'division.update',
+    subjectId: id,
+    tournament: before.tournament,
+    details,
+  });
+  return division;
+}
+
+export async function deleteDivision(tx, actor, id) {
+  const { tournament, name } = await organizedRow(tx, actor, 'divisions', id);
+  await tx.deleteFrom('divisions').where('id', '=', id).execute();
+  await recordChange(tx, actor, { action: 'division.delete', subjectId: id, tournament, details: { name } });
+}

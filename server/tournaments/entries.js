@@ -1,0 +1,105 @@
+import { refreshEntries } from '../history/refresh.js';
+import { inUse } from '../http/errors.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { mustFind, organizedRow } from './access.js';
+import { differences, recordChange } from './audit.js';
+
+/** The ids of the entries that match, such as `{divisionId}` or `{tournamentId, teamId}`. */
+export async function entryIdsWhere(db, match) {
+  const rows = await db
+    .selectFrom('entries')
+    .select('id')
+    .where((row) => row.and(match))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export const entryIdsOfGame = async (db, { divisionId, teamAId, teamBId }) => [
+  ...(await entryIdsWhere(db, { divisionId, teamId: teamAId })),
+  ...(await entryIdsWhere(db, { divisionId, teamId: teamBId })),
+];
+
+/** Enters a team in a division under its name, logo and club of today, unless it is there already. */
+export async function enterTeam(tx, division, teamId) {
+  const team = await mustFind(tx, 'teams', teamId);
+  const existing = await tx
+    .selectFrom('entries')
+    .selectAll()
+    .where('divisionId', '=', division.id)
+    .where('teamId', '=', teamId)
+    .executeTakeFirst();
+  if (existing) return existing;
+
+  if (!team.gender) await updateRow(tx, 'teams', teamId, { gender: division.type });
+  const { name, logoUrl, clubId } = team;
+  const entry = await insertRow(tx, 'entries', {
+    id: newId(),
+    tournamentId: division.tournamentId,
+    divisionId: division.id,
+    teamId,
+    name,
+    logoUrl,
+    clubId,
+  });
+  await refreshEntries(tx, [entry.id]);
+  return entry;
+}
+
+export async function createEntry(tx, actor, { divisionId, teamId }) {
+  const division = await organizedRow(tx, actor, 'divisions', divisionId);
+  const entry = await enterTeam(tx, division, teamId);
+  const { tournament } = division;
+  await recordChange(tx, actor, {
+    action: 'entry.create',
+    subjectId: entry.id,
+    tournament,
+    details: { name: entry.name },
+  });
+  return entry;
+}
+
+export async function updateEntry(tx, actor, id, changes) {
+  const before = await organizedRow(tx, actor, 'entries', id);
+  const entry = await updateRow(tx, 'entries', id, changes);
+  await refreshEntries(tx, [id]);
+  const details = differences(before, entry);
+  await recordChange(tx, actor, {
+    action: 'entry.update',
+    subjectId: id,
+    tournament: before.tournament,
+    details,
+  });
+  return entry;
+}
+
+export async function deleteEntry(tx, actor, id) {
+  const { tournament, divisionId, teamId, name } = await organizedRow(tx, actor, 'entries', id);
+  const game = await tx
+    .selectFrom('games')
+    .select('id')
+    .where('divisionId', '=', divisionId)
+    .where((row) => row.or({ teamAId: teamId, teamBId: teamId }))
+    .limit(1)
+    .executeTakeFirst();
+  if (game) throw inUse('This team has games in the division. Remove or change them first.');
+
+  const divisionPools = tx.selectFrom('pools').select('id').where('divisionId', '=', divisionId);
+  await tx
+    .deleteFrom('pool_teams')
+    .where('teamId', '=', teamId)
+    .where('poolId', 'in', divisionPools)
+    .execute();
+  await tx.deleteFrom('entries').where('id', '=', id).execute();
+  const ofTeam = { tournamentId: tournament.id, teamId };
+  const remainingIds = await entryIdsWhere(tx, ofTeam);
+  const rostered = tx
+    .selectFrom('roster_entries')
+    .select('id')
+    .where((row) => row.and(ofTeam));
+  if (remainingIds.length === 0 && (await rostered.executeTakeFirst())) {
+    throw inUse('This team has a roster in the tournament. Remove its players first.');
+  }
+  await refreshEntries(tx, [id, ...remainingIds]);
+  await recordChange(tx, actor, { action: 'entry.delete', subjectId: id, tournament, details: { name } });
+}

@@ -1,0 +1,92 @@
+import { refreshEntries } from '../history/refresh.js';
+import { conflict, invalidInput } from '../http/errors.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { mustFind, organizedRow } from './access.js';
+import { differences, recordChange } from './audit.js';
+import { enterTeam, entryIdsOfGame } from './entries.js';
+import { gameDetail } from './gameReads.js';
+import { poolTeamIds } from './pools.js';
+import { assignScorekeepers } from './scorekeepers.js';
+import { venueTime } from './venueTime.js';
+
+/** Checks a game's teams and pool, and enters the teams in its division. */
+async function settleSides(tx, division, { teamAId, teamBId, poolId }) {
+  if (teamAId && teamAId === teamBId) throw invalidInput({ teamBId: 'A team cannot play itself' });
+  const teamIds = [teamAId, teamBId].filter(Boolean);
+  for (const teamId of teamIds) await enterTeam(tx, division, teamId);
+  if (!poolId) return;
+
+  const pool = await mustFind(tx, 'pools', poolId);
+  if (pool.divisionId !== division.id) throw invalidInput({ poolId: 'This pool is in another division' });
+  const members = await poolTeamIds(tx, poolId);
+  if (!teamIds.every((teamId) => members.includes(teamId))) {
+    throw invalidInput({ poolId: 'Both teams must be in this pool' });
+  }
+}
+
+/** Adds a game to a division that `organizedRow` gave. The caller notes it in the audit trail. */
+export async function scheduleGame(tx, actor, division, input) {
+  const { scorekeeperIds, scorekeeperEmails, startTime, ...columns } = input;
+  await settleSides(tx, division, input);
+  const game = await insertRow(tx, 'games', {
+    id: newId(),
+    stage: input.poolId ? 'pool' : null,
+    ...columns,
+    tournamentId: division.tournamentId,
+    divisionId: division.id,
+    pointCap: division.pointCap,
+    halfAt: division.halfAt,
+    ...venueTime(startTime, division.tournament.timeZone),
+  });
+  await assignScorekeepers(tx, game.id, input, actor.now);
+  return game;
+}
+
+export async function createGame(tx, actor, input) {
+  const division = await organizedRow(tx, actor, 'divisions', input.divisionId);
+  const { id } = await scheduleGame(tx, actor, division, input);
+  await recordChange(tx, actor, { action: 'game.create', subjectId: id, tournament: division.tournament });
+  return gameDetail(tx, actor, id);
+}
+
+export async function updateGame(tx, actor, id, input) {
+  const before = await organizedRow(tx, actor, 'games', id);
+  const { tournament } = before;
+  const { scorekeeperIds, scorekeeperEmails, startTime, ...columns } = input;
+  const wanted = { ...before, ...columns };
+  if (
+    before.status !== 'scheduled' &&
+    (wanted.teamAId !== before.teamAId || wanted.teamBId !== before.teamBId)
+  ) {
+    throw conflict(
+      'game_started',
+      'This game has started, so its teams cannot change. Void its events first.',
+    );
+  }
+  if (before.stage === 'bracket' && wanted.poolId)
+    throw invalidInput({ poolId: 'A bracket game has no pool' });
+  await settleSides(tx, await mustFind(tx, 'divisions', before.divisionId), wanted);
+
+  const game = await updateRow(tx, 'games', id, {
+    ...columns,
+    ...(before.stage !== 'bracket' && { stage: wanted.poolId ? 'pool' : null }),
+    ...(startTime !== undefined && venueTime(startTime, tournament.timeZone)),
+  });
+  await assignScorekeepers(tx, id, input, actor.now);
+  if (game.outcome) await refreshEntries(tx, await entryIdsOfGame(tx, game));
+  await recordChange(tx, actor, {
+    action: 'game.update',
+    subjectId: id,
+    tournament,
+    details: differences(before, game),
+  });
+  return gameDetail(tx, actor, id);
+}
+
+export async function deleteGame(tx, actor, id) {
+  const { tournament, total } = await organizedRow(tx, actor, 'games', id);
+  if (total > 0) throw conflict('game_started', 'This game has events, so it stays. Cancel it instead.');
+  await tx.deleteFrom('games').where('id', '=', id).execute();
+  await recordChange(tx, actor, { action: 'game.delete', subjectId: id, tournament });
+}

@@ -1,0 +1,65 @@
+import { codeRequest } from '@ultimate-tracker/rules/records';
+import { ensureUser } from '../accounts/users.js';
+import { conflict } from '../http/errors.js';
+import { described } from '../http/route.js';
+import { announceAccessChange } from '../live/messages.js';
+import { prepared } from '../storage/queries.js';
+import { organizedTournament } from './access.js';
+import { recordChange } from './audit.js';
+
+const findOrganizers = prepared((db, $) =>
+  db
+    .selectFrom('tournament_organizers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['users.id', 'email', 'displayName'])
+    .where('tournamentId', '=', $.tournamentId)
+    .orderBy('email'),
+);
+
+export const organizerIdsOf = async (db, tournamentId) =>
+  (await findOrganizers(db, { tournamentId })).map(({ id }) => id);
+
+export const addOrganizer = (tx, tournamentId, userId) =>
+  tx
+    .insertInto('tournament_organizers')
+    .values({ tournamentId, userId })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+
+export default async function organizerRoutes(app) {
+  const url = '/admin/tournaments/:id/organizers';
+  const list = async (db, tournamentId) => ({ organizers: await findOrganizers(db, { tournamentId }) });
+
+  app.get(url, described('A tournament’s organizers'), async ({ actor, params }) => {
+    await organizedTournament(app.db, actor, params.id);
+    return list(app.db, params.id);
+  });
+
+  app.post(url, described('Add an organizer by email', { body: codeRequest }), ({ actor, params, body }) =>
+    app.write(async (tx) => {
+      const tournament = await organizedTournament(tx, actor, params.id);
+      const user = await ensureUser(tx, body.email);
+      await addOrganizer(tx, tournament.id, user.id);
+      await recordChange(tx, actor, { action: 'organizer.create', subjectId: user.id, tournament });
+      return list(tx, tournament.id);
+    }),
+  );
+
+  app.delete(`${url}/:userId`, described('Remove an organizer'), ({ actor, params }) =>
+    app.write(async (tx) => {
+      const tournament = await organizedTournament(tx, actor, params.id);
+      await tx
+        .deleteFrom('tournament_organizers')
+        .where('tournamentId', '=', tournament.id)
+        .where('userId', '=', params.userId)
+        .execute();
+      const remaining = await list(tx, tournament.id);
+      if (remaining.organizers.length === 0 && !tournament.organizationId) {
+        throw conflict('last_organizer', 'Add another organizer first.');
+      }
+      announceAccessChange(tx, tournament.id);
+      await recordChange(tx, actor, { action: 'organizer.delete', subjectId: params.userId, tournament });
+      return remaining;
+    }),
+  );
+}

@@ -1,0 +1,110 @@
+import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
+import { standingEvents } from '@ultimate-tracker/rules/replay';
+import { refreshEntries } from '../history/refresh.js';
+import { conflict, inUse } from '../http/errors.js';
+import { loadLog } from '../scoring/log.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, prepared, toFlag, updateRow } from '../storage/queries.js';
+import { mustFind, organizedRow, organizedTournament } from './access.js';
+import { recordChange } from './audit.js';
+import { entryIdsWhere } from './entries.js';
+import { createPlayer } from './players.js';
+
+// A merged player goes by the surviving profile's name, so that hiding or erasing it reaches every sheet.
+const findRoster = prepared((db, $) =>
+  db
+    .selectFrom('roster_entries')
+    .innerJoin('players as listed', 'listed.id', 'playerId')
+    .innerJoin('players', 'players.id', 'listed.canonicalId')
+    .select(['roster_entries.id as rosterEntryId', 'playerId', 'players.id as canonicalId', 'players.name'])
+    .select(['number', 'captain'])
+    .select((row) => row.fn.coalesce('listed.gender', 'players.gender').as('gender'))
+    .where('tournamentId', '=', $.tournamentId)
+    .where('teamId', '=', $.teamId)
+    .orderBy('number', (order) => order.nullsLast())
+    .orderBy('players.sortName'),
+);
+
+export async function rosterOf(db, tournamentId, teamId) {
+  const roster = await findRoster(db, { tournamentId, teamId });
+  for (const player of roster) player.captain = Boolean(player.captain);
+  return roster;
+}
+
+const rosterEntryView = ({ id, tournamentId, teamId, playerId, number, captain }) => ({
+  id,
+  tournamentId,
+  teamId,
+  playerId,
+  number,
+  captain: Boolean(captain),
+});
+
+async function afterRosterChange(tx, actor, verb, tournament, teamId, playerIds) {
+  await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: tournament.id, teamId }));
+  await recordChange(tx, actor, {
+    action: `roster.${verb}`,
+    subjectId: teamId,
+    tournament,
+    details: { playerIds },
+  });
+}
+
+/** Adds players, known by `playerId` or new. Someone who is already listed is not listed twice. */
+export async function addToRoster(tx, actor, { tournamentId, teamId, players }) {
+  const tournament = await organizedTournament(tx, actor, tournamentId);
+  await mustFind(tx, 'teams', teamId);
+  const roster = await rosterOf(tx, tournamentId, teamId);
+  const entryIdByPlayer = new Map(roster.map((player) => [player.canonicalId, player.rosterEntryId]));
+
+  const entries = [];
+  for (const player of players) {
+    const playerId = player.playerId ?? (await createPlayer(tx, actor, player)).id;
+    const { canonicalId } = await mustFind(tx, 'players', playerId);
+    const listing = { number: player.number, captain: toFlag(player.captain) };
+    const entry = entryIdByPlayer.has(canonicalId)
+      ? await updateRow(tx, 'roster_entries', entryIdByPlayer.get(canonicalId), listing)
+      : await insertRow(tx, 'roster_entries', { id: newId(), tournamentId, teamId, playerId, ...listing });
+    entryIdByPlayer.set(canonicalId, entry.id);
+    entries.push(rosterEntryView(entry));
+  }
+  if (entryIdByPlayer.size > MAX_ROSTER)
+    throw conflict('roster_full', `A roster holds ${MAX_ROSTER} players at most.`);
+
+  const playerIds = entries.map(({ playerId }) => playerId);
+  await afterRosterChange(tx, actor, 'create', tournament, teamId, playerIds);
+  return entries;
+}
+
+export async function createRosterEntry(tx, actor, { tournamentId, teamId, ...player }) {
+  return (await addToRoster(tx, actor, { tournamentId, teamId, players: [player] }))[0];
+}
+
+export async function updateRosterEntry(tx, actor, id, { number, captain }) {
+  const { tournament, teamId, playerId } = await organizedRow(tx, actor, 'roster_entries', id);
+  const entry = await updateRow(tx, 'roster_entries', id, { number, captain: toFlag(captain) });
+  await afterRosterChange(tx, actor, 'update', tournament, teamId, [playerId]);
+  return rosterEntryView(entry);
+}
+
+async function appearsOnScoresheet(tx, { tournamentId, teamId, playerId }) {
+  const games = await tx
+    .selectFrom('games')
+    .select('id')
+    .where('tournamentId', '=', tournamentId)
+    .where((row) => row.or({ teamAId: teamId, teamBId: teamId }))
+    .execute();
+  const names = ({ playerIds, scorerId, assistId }) => [...playerIds, scorerId, assistId].includes(playerId);
+  for (const game of games) {
+    if (standingEvents(await loadLog(tx, game.id)).some(names)) return true;
+  }
+  return false;
+}
+
+export async function deleteRosterEntry(tx, actor, id) {
+  const entry = await organizedRow(tx, actor, 'roster_entries', id);
+  if (await appearsOnScoresheet(tx, entry))
+    throw inUse('This player is on a scoresheet, so they stay on the roster.');
+  await tx.deleteFrom('roster_entries').where('id', '=', id).execute();
+  await afterRosterChange(tx, actor, 'delete', entry.tournament, entry.teamId, [entry.playerId]);
+}

@@ -1,0 +1,140 @@
+import { foldName } from '@ultimate-tracker/rules/names';
+import { refreshEntries } from '../history/refresh.js';
+import { forbidden, inUse } from '../http/errors.js';
+import { announceChange } from '../live/messages.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { administeredOrganization, canEditTeam, mustFind, organizedRow } from './access.js';
+import { differences, recordChange } from './audit.js';
+import { createEntry } from './entries.js';
+import { earliestToday } from './venueTime.js';
+
+async function requireClubAdmin(tx, actor, clubId) {
+  const { kind } = await administeredOrganization(tx, actor, clubId);
+  if (kind !== 'club') throw forbidden('Only a club can own a team.');
+}
+
+async function editableTeam(tx, actor, id) {
+  const team = await mustFind(tx, 'teams', id);
+  if (await canEditTeam(tx, actor, team)) return team;
+  throw forbidden('Only this team’s owner can change it.');
+}
+
+const recordTeamChange = (tx, actor, verb, team, details) =>
+  recordChange(tx, actor, {
+    action: `team.${verb}`,
+    subjectId: team.id,
+    organizationId: team.organizationId ?? team.clubId,
+    details,
+  });
+
+export async function createTeam(tx, actor, { divisionId, ...input }) {
+  const division = divisionId ? await organizedRow(tx, actor, 'divisions', divisionId) : null;
+  if (input.clubId) await requireClubAdmin(tx, actor, input.clubId);
+  const id = newId();
+  const team = await insertRow(tx, 'teams', {
+    ...input,
+    id,
+    canonicalId: id,
+    sortName: foldName(input.name),
+    gender: division?.type,
+    ownerId: actor.userId,
+    organizationId: division?.tournament.organizationId,
+  });
+  await recordTeamChange(tx, actor, 'create', team, { name: team.name });
+  if (division) await createEntry(tx, actor, { divisionId, teamId: id });
+  return team;
+}
+
+/** Tournaments that are not over take the change; past ones keep the team as it was. */
+async function carryIntoOpenEntries(tx, team, details, now) {
+  const carried = ['name', 'logoUrl', 'clubId'].filter((field) => details[field]);
+  if (carried.length === 0) return [];
+  return tx
+    .updateTable('entries')
+    .set(Object.fromEntries(carried.map((field) => [field, team[field]])))
+    .where('teamId', '=', team.id)
+    .where((row) =>
+      row.exists(
+        row
+          .selectFrom('tournaments')
+          .select('tournaments.id')
+          .whereRef('tournaments.id', '=', 'entries.tournamentId')
+          .where('status', '!=', 'finished')
+          .where('endDate', '>=', earliestToday(now)),
+      ),
+    )
+    .returning(['id', 'tournamentId'])
+    .execute();
+}
+
+/** A team's first club takes in its past as well; a later move leaves the past with the old club. */
+async function giveFirstClubThePast(tx, team) {
+  const entries = await tx.selectFrom('entries').select('clubId').where('teamId', '=', team.id).execute();
+  if (entries.some(({ clubId }) => clubId !== null)) return [];
+  return tx
+    .updateTable('entries')
+    .set({ clubId: team.clubId })
+    .where('teamId', '=', team.id)
+    .returning(['id', 'tournamentId'])
+    .execute();
+}
+
+export async function updateTeam(tx, actor, id, changes) {
+  const before = await editableTeam(tx, actor, id);
+  if (changes.clubId && changes.clubId !== before.clubId) await requireClubAdmin(tx, actor, changes.clubId);
+  const team = await updateRow(tx, 'teams', id, {
+    ...changes,
+    sortName: foldName(changes.name ?? before.name),
+  });
+  const details = differences(before, team);
+
+  const entries = [
+    ...(details.clubId && !before.clubId ? await giveFirstClubThePast(tx, team) : []),
+    ...(await carryIntoOpenEntries(tx, team, details, actor.now)),
+  ];
+  await refreshEntries(tx, [...new Set(entries.map((entry) => entry.id))]);
+  for (const { tournamentId } of entries) announceChange(tx, tournamentId);
+  await recordTeamChange(tx, actor, 'update', team, details);
+  return team;
+}
+
+/** Deletes a team or player that nothing refers to, merges included. */
+export async function deleteIdentity(tx, table, { id, canonicalId }) {
+  const sharing = await tx.selectFrom(table).select('id').where('canonicalId', '=', canonicalId).execute();
+  if (sharing.length > 1) throw inUse('This record is part of a merge. Undo the merge first.');
+  await tx.deleteFrom(table).where('id', '=', id).execute();
+}
+
+export async function deleteTeam(tx, actor, id) {
+  const team = await editableTeam(tx, actor, id);
+  await deleteIdentity(tx, 'teams', team);
+  await recordTeamChange(tx, actor, 'delete', team, { name: team.name });
+}
+
+/** The teams that a user is likely to enter: their own, their organizations', and those they entered before. */
+export function teamsKnownTo(db, userId) {
+  const organizations = db
+    .selectFrom('organization_admins')
+    .select('organizationId')
+    .where('userId', '=', userId);
+  const enteredBefore = db
+    .selectFrom('tournament_organizers')
+    .innerJoin('entries', 'entries.tournamentId', 'tournament_organizers.tournamentId')
+    .select('teamId')
+    .where('userId', '=', userId);
+  return db
+    .selectFrom('teams')
+    .select(['id', 'name', 'country', 'logoUrl', 'gender', 'clubId'])
+    .where((row) =>
+      row.or([
+        row('ownerId', '=', userId),
+        row('organizationId', 'in', organizations),
+        row('clubId', 'in', organizations),
+        row('id', 'in', enteredBefore),
+      ]),
+    )
+    .whereRef('id', '=', 'canonicalId')
+    .orderBy('sortName')
+    .orderBy('id');
+}

@@ -1,0 +1,114 @@
+import { foldName } from '@ultimate-tracker/rules/names';
+import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
+import { refreshEntries } from '../history/refresh.js';
+import { invalidInput } from '../http/errors.js';
+import { announceAccessChange } from '../live/messages.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { administeredOrganization, organizedTournament } from './access.js';
+import { differences, recordChange } from './audit.js';
+import { entryIdsWhere } from './entries.js';
+import { addOrganizer, organizerIdsOf } from './organizers.js';
+import { venueTime } from './venueTime.js';
+
+/** The id of an organization's series of this name, which is made on first use. */
+export async function ensureSeries(tx, organizationId, name) {
+  const sortName = foldName(name);
+  const series = await tx
+    .selectFrom('series')
+    .select('id')
+    .where('organizationId', '=', organizationId)
+    .where('sortName', '=', sortName)
+    .executeTakeFirst();
+  return (series ?? (await insertRow(tx, 'series', { id: newId(), organizationId, name, sortName }))).id;
+}
+
+/** Where a tournament is filed, and taking it out again, are for that organization's admins to say. */
+async function filingOf(tx, actor, before, { organizationId = before.organizationId, seriesName }) {
+  const moved = organizationId !== before.organizationId;
+  for (const id of moved ? [before.organizationId, organizationId].filter(Boolean) : []) {
+    await administeredOrganization(tx, actor, id);
+  }
+  if (seriesName && !organizationId)
+    throw invalidInput({ seriesName: 'A series belongs to an organization' });
+  if (seriesName) return { organizationId, seriesId: await ensureSeries(tx, organizationId, seriesName) };
+  return { organizationId, seriesId: seriesName === undefined && !moved ? before.seriesId : null };
+}
+
+const yearOf = (date) => date.slice(0, 4);
+const withOrganizers = async (db, tournament) => ({
+  ...tournament,
+  organizerIds: await organizerIdsOf(db, tournament.id),
+});
+
+export async function createTournament(tx, actor, input) {
+  const { name, country, startDate, endDate, status = 'live', timeZone = 'UTC', season } = input;
+  const tournament = await insertRow(tx, 'tournaments', {
+    id: newId(),
+    name,
+    country,
+    startDate,
+    endDate,
+    status,
+    timeZone,
+    season: season || yearOf(startDate),
+    ...(await filingOf(tx, actor, { organizationId: null, seriesId: null }, input)),
+  });
+  await addOrganizer(tx, tournament.id, actor.userId);
+  await recordChange(tx, actor, {
+    action: 'tournament.create',
+    subjectId: tournament.id,
+    tournament,
+    details: { name },
+  });
+  return withOrganizers(tx, tournament);
+}
+
+async function moveGamesToZone(tx, { id, timeZone }) {
+  const games = await tx
+    .selectFrom('games')
+    .select(['id', 'startTime'])
+    .where('tournamentId', '=', id)
+    .where('startTime', 'is not', null)
+    .execute();
+  for (const game of games) await updateRow(tx, 'games', game.id, venueTime(game.startTime, timeZone));
+}
+
+/** A season that was never named follows the start date. */
+function seasonAfter(before, { season, startDate = before.startDate }) {
+  const kept = season === undefined && before.season !== yearOf(before.startDate);
+  return kept ? before.season : season || yearOf(startDate);
+}
+
+export async function updateTournament(tx, actor, id, input) {
+  const before = await organizedTournament(tx, actor, id);
+  const { seriesName, ...changes } = input;
+  const tournament = await updateRow(tx, 'tournaments', id, {
+    ...changes,
+    season: seasonAfter(before, input),
+    ...(await filingOf(tx, actor, before, input)),
+  });
+  if (!datesInOrder(tournament)) throw invalidInput({ endDate: DATES_OUT_OF_ORDER });
+
+  const details = differences(before, tournament);
+  if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
+  if (details.timeZone) await moveGamesToZone(tx, tournament);
+  if (details.status || details.organizationId) announceAccessChange(tx, id);
+  await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: id }));
+  const organizationId = tournament.organizationId ?? before.organizationId;
+  await recordChange(tx, actor, {
+    action: 'tournament.update',
+    subjectId: id,
+    tournament,
+    organizationId,
+    details,
+  });
+  return withOrganizers(tx, tournament);
+}
+
+export async function deleteTournament(tx, actor, id) {
+  const tournament = await organizedTournament(tx, actor, id);
+  await tx.deleteFrom('tournaments').where('id', '=', id).execute();
+  const details = { name: tournament.name };
+  await recordChange(tx, actor, { action: 'tournament.delete', subjectId: id, tournament, details });
+}

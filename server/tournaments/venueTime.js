@@ -1,0 +1,11 @@
+import { DateTime } from 'luxon';
+
+/** A game's time columns. A time with no offset is read on the venue's clock. */
+export function venueTime(startTime, timeZone) {
+  if (!startTime) return { startTime: null, day: null, time: null };
+  const start = DateTime.fromISO(startTime, { zone: timeZone });
+  return { startTime: start.toUTC().toISO(), day: start.toISODate(), time: start.toFormat('HH:mm') };
+}
+
+/** A tournament is over once this passes its last day, in whichever zone it is played. */
+export const earliestToday = (now) => new Date(Date.parse(now) - 12 * 3600_000).toISOString().slice(0, 10);
