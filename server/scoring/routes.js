@@ -1,10 +1,5 @@
-import {
-  correctionReason,
-  correctionsInput,
-  MAX_BATCH,
-  MAX_EVENTS_PER_GAME,
-  playEvent,
-} from '@ultimate-tracker/rules/events';
+import { correctionReason, correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { MAX_BATCH, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { id } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
 import { described } from '../http/route.js';

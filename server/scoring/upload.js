@@ -1,4 +1,5 @@
-import { completeEvent, MAX_EVENTS_PER_GAME, playEvent } from '@ultimate-tracker/rules/events';
+import { playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
 import { compareEvents } from '@ultimate-tracker/rules/order';
 import { forbidden } from '../http/errors.js';
