@@ -4,6 +4,7 @@ import addArchiveCommands from '../archive/commands.js';
 import addHistoryCommands from '../history/commands.js';
 import addImportCommands from '../imports/commands.js';
 import { SETTINGS_HELP } from '../settings.js';
+import addBackupCommands from '../storage/commands.js';
 import { version } from '../version.js';
 
 const settingLines = SETTINGS_HELP.map(({ name, description }) => `  ${name.padEnd(14)}${description}`);
@@ -20,7 +21,8 @@ program
   .command('demo')
   .description('serve sample data from memory; the sign-in code is 123456 and nothing is kept')
   .action(async () => (await import('./serve.js')).serveDemo());
-for (const addCommands of [addImportCommands, addArchiveCommands, addHistoryCommands]) addCommands(program);
+for (const addCommands of [addBackupCommands, addImportCommands, addArchiveCommands, addHistoryCommands])
+  addCommands(program);
 
 try {
   await program.parseAsync(process.argv.length > 2 ? process.argv : [...process.argv, 'serve']);
