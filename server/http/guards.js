@@ -4,11 +4,12 @@ import { rateLimited, unauthorized } from './errors.js';
 
 // A whole venue shares one address, so its limit sits far above one account's.
 const REQUESTS_PER_MINUTE = { account: 60_000, address: 600_000 };
+const READ_METHODS = new Set(['GET', 'HEAD', 'OPTIONS']);
 const PRIVATE_PATH = /^\/(admin|me)(\/|$)/;
 
 /** Every write, and everything under /admin and /me, needs an account unless its route sets `config.open`. */
 export const needsAccount = ({ method, url, config }) =>
-  !config?.open && (PRIVATE_PATH.test(url) || !['GET', 'HEAD', 'OPTIONS'].includes(method));
+  !config?.open && (PRIVATE_PATH.test(url) || [method].flat().some((verb) => !READ_METHODS.has(verb)));
 
 /** Sets `request.actor` to `{userId, now}`, then applies the sign-in and rate rules before any body is read. */
 export async function guardRequests(app) {
