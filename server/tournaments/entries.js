@@ -73,6 +73,18 @@ export async function updateEntry(tx, actor, id, changes) {
   return entry;
 }
 
+/** A roster goes with its team's last entry, unless imported totals would go with it. */
+async function withdrawRoster(tx, ofTeam) {
+  const removed = await tx
+    .deleteFrom('roster_entries')
+    .where((row) => row.and(ofTeam))
+    .returning(['importedGoals', 'importedAssists', 'importedBlocks', 'importedGames'])
+    .execute();
+  if (removed.flatMap(Object.values).some((total) => total !== null)) {
+    throw inUse('This team’s players have imported totals in the tournament. Undo that import first.');
+  }
+}
+
 export async function deleteEntry(tx, actor, id) {
   const { tournament, divisionId, teamId, name } = await organizedRow(tx, actor, 'entries', id);
   const game = await tx
@@ -93,13 +105,7 @@ export async function deleteEntry(tx, actor, id) {
   await tx.deleteFrom('entries').where('id', '=', id).execute();
   const ofTeam = { tournamentId: tournament.id, teamId };
   const remainingIds = await entryIdsWhere(tx, ofTeam);
-  const rostered = tx
-    .selectFrom('roster_entries')
-    .select('id')
-    .where((row) => row.and(ofTeam));
-  if (remainingIds.length === 0 && (await rostered.executeTakeFirst())) {
-    throw inUse('This team has a roster in the tournament. Remove its players first.');
-  }
+  if (remainingIds.length === 0) await withdrawRoster(tx, ofTeam);
   await refreshEntries(tx, [id, ...remainingIds]);
   await recordChange(tx, actor, { action: 'entry.delete', subjectId: id, tournament, details: { name } });
 }

@@ -48,6 +48,14 @@ const findEntries = prepared((db, $) =>
   db
     .selectFrom('entries')
     .select(['divisionId', 'id as entryId', 'teamId as id', 'name', 'logoUrl'])
+    .select((row) =>
+      row
+        .selectFrom('roster_entries')
+        .select((roster) => roster.fn.countAll().as('count'))
+        .whereRef('roster_entries.tournamentId', '=', 'entries.tournamentId')
+        .whereRef('roster_entries.teamId', '=', 'entries.teamId')
+        .as('playerCount'),
+    )
     .where('tournamentId', '=', $.id)
     .orderBy((row) => row.fn('lower', ['name'])),
 );
