@@ -8,6 +8,9 @@ const urlOf = (scheme, example) =>
       `must look like ${example}`,
     );
 
+const address = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isAddressList = (text) => text.split(',').every((part) => address.safeParse(part.trim()).success);
+
 const environment = z.object({
   PORT: z
     .string()
@@ -29,6 +32,7 @@ const environment = z.object({
     .describe('Sender of those mails'),
   TRUST_PROXY: z
     .string()
+    .refine(isAddressList, 'must be IP addresses or ranges, separated by commas')
     .optional()
     .describe('Addresses of proxies whose X-Forwarded-For is believed, by commas'),
 });

@@ -2,6 +2,7 @@ import { realSignIn, standInSignIn } from '../accounts/mailer.js';
 import { buildServer } from '../server.js';
 import { readSettings } from '../settings.js';
 import { openStore } from '../storage/store.js';
+import { openConfiguredStore } from './withStore.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Phones come back in a crowd when a venue's signal does.
@@ -36,7 +37,7 @@ async function listen({ store, signIn, settings, beforeClose }) {
 
 export async function serve() {
   const settings = readSettings();
-  await listen({ store: await openStore(settings), signIn: await realSignIn(settings), settings });
+  await listen({ store: await openConfiguredStore(settings), signIn: await realSignIn(settings), settings });
 }
 
 /** The stand-in never opens the configured database, since anyone can sign in to it. */

@@ -1,9 +1,20 @@
 import { readSettings } from '../settings.js';
-import { openStore } from '../storage/store.js';
+
+/** Opens the database that the settings name, and says which setting to look at if that fails. */
+export async function openConfiguredStore(settings) {
+  const { openStore } = await import('../storage/store.js');
+  try {
+    return await openStore(settings);
+  } catch (error) {
+    const place = settings.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`;
+    const [reason] = (error.message || error.code).split('\n');
+    throw new Error(`Cannot open the database ${place}: ${reason}`, { cause: error });
+  }
+}
 
 /** Runs a command against the configured database and closes it afterwards. */
 export async function withStore(work) {
-  const store = await openStore(readSettings());
+  const store = await openConfiguredStore(readSettings());
   try {
     return await work(store);
   } finally {
