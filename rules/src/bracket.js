@@ -6,8 +6,9 @@ const sideOf = (teamId) => (teamId ? { teamId, bye: false } : UNKNOWN);
 const slotKey = ({ round, position }) => `R${round}-${position}`;
 
 export const isFromSlot = (source) => source.kind === 'winner' || source.kind === 'loser';
-export const isFedBy = (source, slot) => isFromSlot(source) && slotKey(source) === slotKey(slot);
 export const sourcesOf = (slot) => [slot.sourceA, slot.sourceB];
+export const feeds = (slot, later) =>
+  sourcesOf(later).some((source) => isFromSlot(source) && slotKey(source) === slotKey(slot));
 export const hasStarted = (game) => game != null && (game.status !== 'scheduled' || game.outcome != null);
 
 /** Equal for two sources that would always bring the same team. */
@@ -21,6 +22,12 @@ export function describeSource(source, teamName) {
   if (source.kind === 'pool') return `${source.poolName} #${source.rank}`;
   if (isFromSlot(source)) return `${source.kind === 'winner' ? 'Winner' : 'Loser'} ${slotKey(source)}`;
   return source.kind === 'team' ? teamName : 'Bye';
+}
+
+/** The source behind a game's "Winner R1-2" or "Loser R1-2", so that it can be translated; else null. */
+export function readSourceLabel(label) {
+  const [, kind, round, position] = /^(Winner|Loser) R(\d+)-(\d+)$/.exec(label) ?? [];
+  return kind ? { kind: kind.toLowerCase(), round: Number(round), position: Number(position) } : null;
 }
 
 function poolSide({ poolId, rank }, tables) {
@@ -85,6 +92,15 @@ export function pendingMoves(resolvedSlots) {
     .filter(({ game }) => game && !hasStarted(game))
     .map(({ game, sideA, sideB }) => ({ game, teamAId: sideA.teamId, teamBId: sideB.teamId }))
     .filter(({ game, teamAId, teamBId }) => game.teamAId !== teamAId || game.teamBId !== teamBId);
+}
+
+/** The slots that stay when a bracket is replaced: those whose game has started, and all that fed them. */
+export function playedSlots(slots) {
+  const kept = [];
+  for (const slot of slots.toReversed()) {
+    if (hasStarted(slot.game) || kept.some((later) => feeds(slot, later))) kept.unshift(slot);
+  }
+  return kept;
 }
 
 /** Why hand-edited slots would not form a bracket, as an error code, or null when they do. */

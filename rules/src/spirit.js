@@ -33,13 +33,12 @@ export function spiritWindow(game, now) {
 
 /** The marks that a team received, averaged over its sheets: a missing sheet is not a zero. */
 export function averageSpirit(sheets) {
-  const mean = (valueOf) =>
-    sheets.length === 0 ? null : sheets.reduce((total, sheet) => total + valueOf(sheet), 0) / sheets.length;
-  return {
-    sheets: sheets.length,
-    average: mean(spiritTotal),
-    ...perCategory((name) => mean((sheet) => sheet[name])),
+  // An imported sheet may have a total and no marks.
+  const mean = (field) => {
+    const values = sheets.map((sheet) => sheet[field]).filter((value) => value != null);
+    return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
   };
+  return { sheets: sheets.length, average: mean('total'), ...perCategory(mean) };
 }
 
 /** Ranks `{teamId, average}` rows on their unrounded averages. Teams with none come last, unranked. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, label } from './fields.js';
+import { label } from './fields.js';
+import { gameInput } from './records.js';
 
 const MINUTE_MS = 60_000;
 
@@ -12,7 +13,7 @@ export const timetableSchema = z.object({
   startTime: startTimeSchema,
   fields: z.array(fieldNameSchema).min(1).max(64),
   roundMinutes: z.int().min(10).max(1440).default(90),
-  scorekeeperIds: z.array(id).max(20).default([]),
+  ...gameInput.pick({ scorekeeperIds: true, scorekeeperEmails: true }).shape,
 });
 
 /**

@@ -166,8 +166,8 @@ test('a pool feeds the bracket once it is over, and teams left out follow by poo
 
 test('a lone pool gives the places once the tournament is finished', () => {
   const tables = [tableOf('A', ['T2', 'T1'])];
-  assert.deepEqual(placesOf([], { tables, finished: false }), {});
-  assert.deepEqual(placesOf([], { tables, finished: true }), { T2: 1, T1: 2 });
+  assert.deepEqual(placesOf([], { tables, endedWithPools: false }), {});
+  assert.deepEqual(placesOf([], { tables, endedWithPools: true }), { T2: 1, T1: 2 });
 });
 
 test('proposals close up around a published place, so an override makes no second champion', () => {

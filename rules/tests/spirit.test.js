@@ -4,7 +4,7 @@ import { averageSpirit, rankSpirit, spiritSheetSchema, spiritTotal, spiritWindow
 import { forfeited, played, unplayed } from './support/results.js';
 
 const sheet = { fromTeamId: 'A', rules: 2, fouls: 2, fairness: 3, attitude: 2, communication: 2 };
-const totalling = (total) => ({ ...sheet, rules: total - 9 });
+const totalling = (total) => ({ ...sheet, total });
 
 test('a sheet takes whole marks from 0 to 4 in all five categories', () => {
   assert.equal(spiritTotal(spiritSheetSchema.parse(sheet)), 11);

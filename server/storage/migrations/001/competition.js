@@ -26,8 +26,12 @@ export async function createCompetitionTables(db) {
       round: COUNT,
       position: COUNT,
       gameId: mayReference('games'),
+      // Where each side comes from, as JSON.
       sourceA: TEXT,
       sourceB: TEXT,
+      // The best place at stake, and the best that is left to the loser.
+      place: COUNT,
+      loserPlace: COUNT,
     },
     { indexes: [['divisionId'], whereSet('gameId')] },
   );
@@ -50,7 +54,7 @@ export async function createCompetitionTables(db) {
       authorId: 'text',
       submittedAt: TEXT,
     },
-    { indexes: [{ on: ['gameId', 'fromTeamId'], unique: true }] },
+    { indexes: [{ on: ['gameId', 'fromTeamId'], unique: true }, whereSet('authorId')] },
   );
   await createTable(
     db,

@@ -1,0 +1,141 @@
+import {
+  feeds,
+  findBracketFault,
+  hasStarted,
+  isFromSlot,
+  sourceKey,
+  sourcesOf,
+} from '@ultimate-tracker/rules/bracket';
+import { conflict } from '../http/errors.js';
+import { updateRow } from '../storage/queries.js';
+import { mustFind, organizedRow } from '../tournaments/access.js';
+import { recordChange } from '../tournaments/audit.js';
+import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
+import { refreshDivision } from './afterResult.js';
+import { entriesOf, placeOutOfRange } from './divisions.js';
+import { cancelGame, removeSlots, scheduleSlotGame } from './slotGames.js';
+import { bracketOf, insertSlot, resolvedSlots, saveSources, SIDES, slotsOf } from './slots.js';
+import { divisionTables } from './tables.js';
+
+const FAULTS = {
+  invalid_source: 'A side must come from this division’s teams, its pools or an earlier round.',
+  source_taken: 'Another game of the bracket already takes that team.',
+};
+const refuse = (fault) => conflict(fault, FAULTS[fault]);
+
+function requireUnstarted({ game }) {
+  if (hasStarted(game)) throw conflict('game_started', 'This game has started, so it stays as it is.');
+}
+
+async function requireSourcesExist(tx, divisionId, sources) {
+  const tables = await divisionTables(tx, divisionId);
+  const entries = await entriesOf(tx, divisionId);
+  const exists = (source) =>
+    isFromSlot(source) ||
+    tables.some(({ id, rows }) => id === source.poolId && source.rank <= rows.length) ||
+    entries.some(({ teamId }) => teamId === source.teamId);
+  if (!sources.every(exists)) throw refuse('invalid_source');
+}
+
+async function requireSoundBracket(tx, divisionId) {
+  const fault = findBracketFault(await slotsOf(tx, divisionId));
+  if (fault) throw refuse(fault);
+}
+
+async function organizedSlot(tx, actor, id) {
+  const { divisionId } = await mustFind(tx, 'bracket_slots', id);
+  const division = await organizedRow(tx, actor, 'divisions', divisionId);
+  const slots = await resolvedSlots(tx, divisionId);
+  return { division, slots, slot: slots.find((slot) => slot.id === id) };
+}
+
+async function finishEdit(tx, actor, { id, tournament }, verb, { round, position }) {
+  await refreshDivision(tx, id);
+  const details = { round, position };
+  await recordChange(tx, actor, { action: `bracket.${verb}`, subjectId: id, tournament, details });
+  return { slots: await bracketOf(tx, id) };
+}
+
+/** Every `[slot, side]` of these slots. */
+const seatsIn = (slots) => slots.flatMap((slot) => SIDES.map((side) => [slot, side]));
+
+/** Gives a seat a new source, and hands its old one to the seat that the newcomer leaves, if any. */
+async function reseat(tx, [slot, side], source, [otherSlot, otherSide] = []) {
+  if (otherSlot) otherSlot[`source${otherSide}`] = slot[`source${side}`];
+  slot[`source${side}`] = source;
+  for (const changed of [slot, otherSlot].filter(Boolean)) await saveSources(tx, changed);
+}
+
+export async function addPlacementGame(tx, actor, { divisionId, place, sourceA, sourceB, ...when }) {
+  const division = await organizedRow(tx, actor, 'divisions', divisionId);
+  await requireSourcesExist(tx, divisionId, [sourceA, sourceB]);
+  const lastPlayable = (await entriesOf(tx, divisionId)).length - 1;
+  if (place > lastPlayable) throw placeOutOfRange(lastPlayable);
+
+  const slots = await slotsOf(tx, divisionId);
+  // A team named outright plays after everything so far; any other side, as soon as it is known.
+  const readyAfter = (source) => (source.kind === 'team' ? (slots.at(-1)?.round ?? 0) : (source.round ?? 0));
+  const round = Math.max(readyAfter(sourceA), readyAfter(sourceB)) + 1;
+  const position = (slots.findLast((slot) => slot.round === round)?.position ?? 0) + 1;
+  const { id: gameId } = await scheduleSlotGame(tx, actor, division, when);
+  const slot = { divisionId, round, position, gameId, sourceA, sourceB, place, loserPlace: place + 1 };
+  const { id } = await insertSlot(tx, slot);
+  await requireSoundBracket(tx, divisionId);
+  return { id, ...(await finishEdit(tx, actor, division, 'add', slot)) };
+}
+
+export async function changeSources(tx, actor, id, changes) {
+  const { division, slots, slot } = await organizedSlot(tx, actor, id);
+  requireUnstarted(slot);
+  await requireSourcesExist(tx, division.id, sourcesOf(changes).filter(Boolean));
+  for (const side of SIDES.filter((letter) => changes[`source${letter}`])) {
+    if (slot[`source${side}`].kind === 'bye') throw refuse('invalid_source');
+    const source = changes[`source${side}`];
+    const rivals = source.kind === 'team' ? slots.filter(({ round }) => round === slot.round) : slots;
+    const taken = seatsIn(rivals).find(
+      ([other, letter]) => sourceKey(other[`source${letter}`]) === sourceKey(source),
+    );
+    if (taken) requireUnstarted(taken[0]);
+    await reseat(tx, [slot, side], source, taken);
+  }
+  await requireSoundBracket(tx, division.id);
+  return finishEdit(tx, actor, division, 'update', slot);
+}
+
+export async function deleteSlot(tx, actor, id) {
+  const { division, slots, slot } = await organizedSlot(tx, actor, id);
+  requireUnstarted(slot);
+  if (slots.some((later) => feeds(slot, later))) {
+    throw conflict('slot_feeds_another', 'A later game depends on this one. Remove that first.');
+  }
+  await removeSlots(tx, actor, [slot]);
+  return finishEdit(tx, actor, division, 'remove', slot);
+}
+
+/** The teams that played hold their seats, and a team that they displaced takes the seat that they leave. */
+async function keepAsPlayed(tx, slots, slot) {
+  const openSeats = seatsIn(slots.filter(({ round, game }) => round === slot.round && !hasStarted(game)));
+  for (const side of SIDES) {
+    const teamId = slot.game[`team${side}Id`];
+    if (slot[`side${side}`].teamId === teamId) continue;
+    const left = openSeats.find(([other, letter]) => other[`side${letter}`].teamId === teamId);
+    await reseat(tx, [slot, side], { kind: 'team', teamId }, left);
+  }
+}
+
+async function replaceGame(tx, actor, division, { id, game }) {
+  const scorekeeperIds = await scorekeeperIdsOf(tx, game.id);
+  const replacement = await scheduleSlotGame(tx, actor, division, { ...game, scorekeeperIds });
+  await updateRow(tx, 'bracket_slots', id, { gameId: replacement.id });
+  if (!game.cancelled) await cancelGame(tx, actor, game.id);
+}
+
+export async function settleSlot(tx, actor, id, { action }) {
+  const { division, slots, slot } = await organizedSlot(tx, actor, id);
+  if (!slot.flagged && !(action === 'replay' && slot.game?.cancelled)) {
+    throw conflict('nothing_to_resolve', 'This game already has the teams that earned it.');
+  }
+  if (action === 'keep') await keepAsPlayed(tx, slots, slot);
+  else await replaceGame(tx, actor, division, slot);
+  return finishEdit(tx, actor, division, action, slot);
+}

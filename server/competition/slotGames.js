@@ -1,0 +1,41 @@
+import { correctGame } from '../scoring/corrections.js';
+import { loadLog } from '../scoring/log.js';
+import { scheduleGame } from '../tournaments/games.js';
+
+const uncachedLogs = { read: (tx, game) => loadLog(tx, game.id) };
+
+/** A bracket game whose teams the next refresh fills in. */
+export const scheduleSlotGame = (
+  tx,
+  actor,
+  division,
+  { field, startTime, scorekeeperIds, scorekeeperEmails },
+) =>
+  scheduleGame(tx, actor, division, {
+    stage: 'bracket',
+    field,
+    startTime,
+    scorekeeperIds,
+    scorekeeperEmails,
+  });
+
+export const cancelGame = (tx, actor, gameId) =>
+  correctGame(tx, uncachedLogs, actor, gameId, {
+    reason: 'Replaced in the bracket',
+    events: [{ type: 'cancel' }],
+  });
+
+const hasRowsIn = (tx, table, gameId) =>
+  tx.selectFrom(table).select('id').where('gameId', '=', gameId).limit(1).executeTakeFirst();
+
+/** Removes unplayed slots with their games. A game that holds voided or refused events is cancelled instead. */
+export async function removeSlots(tx, actor, slots) {
+  for (const { id } of slots) await tx.deleteFrom('bracket_slots').where('id', '=', id).execute();
+  for (const { gameId } of slots.filter((slot) => slot.gameId)) {
+    if ((await hasRowsIn(tx, 'events', gameId)) || (await hasRowsIn(tx, 'refused_events', gameId))) {
+      await cancelGame(tx, actor, gameId);
+    } else {
+      await tx.deleteFrom('games').where('id', '=', gameId).execute();
+    }
+  }
+}

@@ -1,0 +1,95 @@
+import { foldName } from '@ultimate-tracker/rules/names';
+import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
+import { notFound } from '../http/errors.js';
+import { prepared, preparedRow } from '../storage/queries.js';
+import { canSee } from '../tournaments/access.js';
+
+const PUBLISHED_FIGURES = {
+  played: 'publishedGames',
+  wins: 'publishedWins',
+  losses: 'publishedLosses',
+  pointsFor: 'publishedPointsFor',
+  pointsAgainst: 'publishedPointsAgainst',
+};
+
+const selectPools = (db) =>
+  db
+    .selectFrom('pools')
+    .innerJoin('divisions', 'divisions.id', 'pools.divisionId')
+    .select(['pools.id', 'pools.name', 'pools.divisionId', 'tiebreak']);
+
+const findPools = prepared((db, $) =>
+  selectPools(db).where('divisionId', '=', $.divisionId).orderBy('pools.name').orderBy('pools.id'),
+);
+
+const findPool = preparedRow((db, $) =>
+  selectPools(db)
+    .innerJoin('tournaments', 'tournaments.id', 'divisions.tournamentId')
+    .select(['tournamentId', 'status', 'organizationId'])
+    .where('pools.id', '=', $.id),
+);
+
+const findMembers = prepared((db, $) =>
+  db
+    .selectFrom('pool_teams')
+    .innerJoin('entries', 'entries.teamId', 'pool_teams.teamId')
+    .select(['entries.teamId', 'name', 'logoUrl', 'publishedRank', ...Object.values(PUBLISHED_FIGURES)])
+    .where('poolId', '=', $.id)
+    .where('divisionId', '=', $.divisionId),
+);
+
+const findGames = prepared((db, $) =>
+  db
+    .selectFrom('games')
+    .select(['teamAId', 'teamBId', 'scoreA', 'scoreB', 'outcome', 'winnerId', 'cancelled'])
+    .where('poolId', '=', $.id),
+);
+
+/** Teams that nothing else separates are listed from A to Z. */
+export function sortByName(teams) {
+  const keys = new Map(teams.map((team) => [team, `${foldName(team.name)} ${team.teamId}`]));
+  return teams.sort((a, b) => (keys.get(a) < keys.get(b) ? -1 : 1));
+}
+
+/** An imported table keeps its own figures, since its games may be missing or disagree with it. */
+function withMember(row, member) {
+  for (const [figure, column] of Object.entries(PUBLISHED_FIGURES))
+    row[figure] = member[column] ?? row[figure];
+  if (member.publishedWins !== null && member.publishedLosses !== null) {
+    row.played = member.publishedGames ?? row.wins + row.losses + row.draws;
+    row.draws = Math.max(0, row.played - row.wins - row.losses);
+  }
+  return Object.assign(row, {
+    name: member.name,
+    logoUrl: member.logoUrl,
+    differential: row.pointsFor - row.pointsAgainst,
+  });
+}
+
+async function tableOf(db, pool) {
+  const members = new Map(sortByName(await findMembers(db, pool)).map((member) => [member.teamId, member]));
+  const games = await findGames(db, pool);
+  const teamIds = [...members.keys()];
+  const ranked = [...members.values()].filter(({ publishedRank }) => publishedRank !== null);
+  const publishedRanks = new Map(ranked.map(({ teamId, publishedRank }) => [teamId, publishedRank]));
+  const rows = computeStandings({ teamIds, games, tiebreak: pool.tiebreak, publishedRanks });
+  return {
+    ...pool,
+    complete: rows.length > 0 && (ranked.length === rows.length || isPoolComplete(teamIds, games)),
+    rows: rows.map((row) => withMember(row, members.get(row.teamId))),
+  };
+}
+
+export async function divisionTables(db, divisionId) {
+  const tables = [];
+  for (const pool of await findPools(db, { divisionId })) tables.push(await tableOf(db, pool));
+  return tables;
+}
+
+export async function poolStandings(db, actor, id) {
+  const { tournamentId, status, organizationId, ...pool } = (await findPool(db, { id })) ?? {};
+  if (!tournamentId || !(await canSee(db, actor, { id: tournamentId, status, organizationId }))) {
+    throw notFound('pool');
+  }
+  return tableOf(db, pool);
+}
