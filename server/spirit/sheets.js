@@ -1,0 +1,113 @@
+import { opponentOf } from '@ultimate-tracker/rules/play';
+import { SPIRIT_CATEGORIES, spiritTotal, spiritWindow } from '@ultimate-tracker/rules/spirit';
+import { refreshEntries } from '../history/refresh.js';
+import { conflict, forbidden, Refusal } from '../http/errors.js';
+import { newId } from '../storage/ids.js';
+import { prepared } from '../storage/queries.js';
+import { isOrganizer, visibleGame } from '../tournaments/access.js';
+import { recordChange } from '../tournaments/audit.js';
+import { entryIdsWhere } from '../tournaments/entries.js';
+import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
+
+/** The rosters on which a user is a captain, under any of their merged profiles. */
+export const selectCaptaincies = (db, userId) =>
+  db
+    .selectFrom('players as own')
+    .innerJoin('players as listed', 'listed.canonicalId', 'own.canonicalId')
+    .innerJoin('roster_entries as captaincy', 'captaincy.playerId', 'listed.id')
+    .where('own.userId', '=', userId)
+    .where('captaincy.captain', '=', 1)
+    .where('captaincy.disowned', '=', 0);
+
+const findCaptaincies = prepared((db, $) =>
+  selectCaptaincies(db, $.userId).select('teamId').where('tournamentId', '=', $.tournamentId),
+);
+
+const findSheets = prepared((db, $) =>
+  db.selectFrom('spirit_scores').selectAll().where('gameId', '=', $.id).orderBy('id'),
+);
+
+const teamIdsOf = (game) => [game.teamAId, game.teamBId].filter(Boolean);
+
+async function rolesIn(db, actor, game) {
+  const { userId } = actor;
+  if (!userId) return { captainOf: [], official: false, readsComments: false };
+  const captaincies = await findCaptaincies(db, { userId, tournamentId: game.tournamentId });
+  const captainOf = teamIdsOf(game).filter((id) => captaincies.some(({ teamId }) => teamId === id));
+  const organizes = await isOrganizer(db, actor, game.tournament);
+  return {
+    captainOf,
+    official: organizes || (await scorekeeperIdsOf(db, game.id)).includes(userId),
+    readsComments: organizes || captainOf.length > 0,
+  };
+}
+
+/** Why someone with these roles cannot send a team's sheet now, or null. */
+function refusalOfSheet({ game, sheets, roles, now }, fromTeamId) {
+  const isCaptain = roles.captainOf.includes(fromTeamId);
+  if (!isCaptain && !roles.official) {
+    return forbidden('Only this team’s captains and the game’s scorekeepers can send its sheet.');
+  }
+  const { open, closesAt } = spiritWindow(game, Date.parse(now));
+  if (!closesAt) return conflict('game_not_final', 'Spirit is rated once a game has been played to its end.');
+  if (!open) return conflict('spirit_closed', 'Spirit sheets close 24 hours after the game.');
+  if (!isCaptain && sheets.some((sheet) => sheet.fromTeamId === fromTeamId && sheet.byCaptain)) {
+    return conflict('captain_sheet', 'The team’s captain sent this sheet, so only a captain can change it.');
+  }
+  return null;
+}
+
+async function openSpirit(db, actor, gameId) {
+  const game = await visibleGame(db, actor, gameId);
+  return { game, sheets: await findSheets(db, game), roles: await rolesIn(db, actor, game), now: actor.now };
+}
+
+function sheetView({ authorId, comment, byCaptain, ...sheet }, actor, roles) {
+  const readsComment = roles.readsComments || (authorId !== null && authorId === actor.userId);
+  return { ...sheet, byCaptain: Boolean(byCaptain), ...(readsComment && { comment }) };
+}
+
+export async function spiritOfGame(db, actor, gameId) {
+  const spirit = await openSpirit(db, actor, gameId);
+  return {
+    ...spiritWindow(spirit.game, Date.parse(actor.now)),
+    canSubmitFor: teamIdsOf(spirit.game).filter((teamId) => !refusalOfSheet(spirit, teamId)),
+    scores: spirit.sheets.map((sheet) => sheetView(sheet, actor, spirit.roles)),
+  };
+}
+
+export async function submitSheet(tx, actor, gameId, input) {
+  const spirit = await openSpirit(tx, actor, gameId);
+  const { game, roles } = spirit;
+  const { fromTeamId } = input;
+  if (!teamIdsOf(game).includes(fromTeamId)) {
+    throw new Refusal(400, 'team_not_in_game', 'This team did not play in the game.');
+  }
+  const refusal = refusalOfSheet(spirit, fromTeamId);
+  if (refusal) throw refusal;
+
+  const columns = {
+    ...Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, input[name]])),
+    toTeamId: opponentOf(game, fromTeamId),
+    total: spiritTotal(input),
+    comment: input.comment ?? '',
+    byCaptain: Number(roles.captainOf.includes(fromTeamId)),
+    authorId: actor.userId,
+    submittedAt: actor.now,
+  };
+  const sheet = await tx
+    .insertInto('spirit_scores')
+    .values({ id: newId(), gameId, fromTeamId, ...columns })
+    .onConflict((clash) => clash.columns(['gameId', 'fromTeamId']).doUpdateSet(columns))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await refreshEntries(tx, await entryIdsWhere(tx, { divisionId: game.divisionId, teamId: sheet.toTeamId }));
+  const details = { fromTeamId, total: sheet.total };
+  await recordChange(tx, actor, {
+    action: 'spirit.submit',
+    subjectId: gameId,
+    tournament: game.tournament,
+    details,
+  });
+  return sheetView(sheet, actor, roles);
+}
