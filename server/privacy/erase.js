@@ -1,0 +1,117 @@
+import { digest } from '../accounts/secrets.js';
+import { refreshEntries } from '../history/refresh.js';
+import { conflict } from '../http/errors.js';
+import { announceAccessChange, announceChange } from '../live/messages.js';
+import { updateRow } from '../storage/queries.js';
+import { mustFind, organizedBy } from '../tournaments/access.js';
+import { earliestToday } from '../tournaments/venueTime.js';
+
+export const ERASED_NAME = 'Anonymous';
+
+/** The rows of `table` that nobody but this user looks after, going by `link.key`. */
+const selectRunAlone = (tx, userId, table, link, key) =>
+  tx
+    .selectFrom(table)
+    .select(['id', 'name'])
+    .where('id', 'in', tx.selectFrom(link).select(key).where('userId', '=', userId))
+    .where((row) =>
+      row.not(
+        row.exists(
+          row.selectFrom(link).select(key).whereRef(key, '=', `${table}.id`).where('userId', '!=', userId),
+        ),
+      ),
+    )
+    .orderBy('name');
+
+async function requireHandOver(tx, { userId, now }) {
+  const organizations = await selectRunAlone(
+    tx,
+    userId,
+    'organizations',
+    'organization_admins',
+    'organizationId',
+  ).execute();
+  const tournaments = await selectRunAlone(tx, userId, 'tournaments', 'tournament_organizers', 'tournamentId')
+    .where('organizationId', 'is', null)
+    .where('status', '=', 'live')
+    .where('endDate', '>=', earliestToday(now))
+    .execute();
+  if (organizations.length + tournaments.length === 0) return;
+  const names = [...organizations, ...tournaments].map(({ name }) => name).join(', ');
+  throw conflict('sole_admin', `Nobody else can run ${names}. Add another admin or organizer first.`, {
+    organizations,
+    tournaments,
+  });
+}
+
+/** The user's own profile and every profile merged with it. */
+function profilesOf(tx, user) {
+  const own = tx
+    .selectFrom('players')
+    .select('canonicalId')
+    .where((row) => row.or({ userId: user.id, email: user.email }));
+  return tx
+    .selectFrom('players')
+    .select(['id', 'fullName'])
+    .where('canonicalId', 'in', own)
+    .where((row) => row('userId', 'is', null).or('userId', '=', user.id))
+    .execute();
+}
+
+/** Takes a name out of what other people wrote about a tournament's games. */
+const eraseFromComments = (tx, tournamentId, name) =>
+  tx
+    .updateTable('spirit_scores')
+    .set((row) => ({ comment: row.fn('replace', ['comment', row.val(name), row.val(ERASED_NAME)]) }))
+    .where('gameId', 'in', tx.selectFrom('games').select('id').where('tournamentId', '=', tournamentId))
+    .where('comment', '!=', '')
+    .execute();
+
+/** The profile stays, with nobody's name on it, so that results and team totals stand. */
+async function eraseProfile(tx, { id, fullName }) {
+  await updateRow(tx, 'players', id, {
+    name: ERASED_NAME,
+    fullName: ERASED_NAME,
+    // Sorts last, and never looks like a duplicate of another erased profile.
+    sortName: `~${id}`,
+    hidden: 1,
+    email: null,
+    userId: null,
+    registrarId: null,
+  });
+  const entries = await tx
+    .selectFrom('roster_entries as listing')
+    .innerJoin('entries', (join) =>
+      join
+        .onRef('entries.tournamentId', '=', 'listing.tournamentId')
+        .onRef('entries.teamId', '=', 'listing.teamId'),
+    )
+    .select(['entries.id', 'entries.tournamentId'])
+    .where('playerId', '=', id)
+    .execute();
+  await refreshEntries(
+    tx,
+    entries.map((entry) => entry.id),
+  );
+  for (const tournamentId of new Set(entries.map((entry) => entry.tournamentId))) {
+    await eraseFromComments(tx, tournamentId, fullName);
+    announceChange(tx, tournamentId);
+  }
+}
+
+export async function eraseAccount(tx, actor) {
+  await requireHandOver(tx, actor);
+  const user = await mustFind(tx, 'users', actor.userId);
+  for (const profile of await profilesOf(tx, user)) await eraseProfile(tx, profile);
+  for (const { tournamentId } of await organizedBy(tx, user.id).execute())
+    announceAccessChange(tx, tournamentId);
+
+  await tx
+    .updateTable('spirit_scores')
+    .set({ comment: '', authorId: null })
+    .where('authorId', '=', user.id)
+    .execute();
+  await tx.deleteFrom('sign_in_codes').where('emailHash', '=', digest(user.email)).execute();
+  // Sessions, roles and assignments go with the row. The audit trail is left with an id that names nobody.
+  await tx.deleteFrom('users').where('id', '=', user.id).execute();
+}
