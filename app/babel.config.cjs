@@ -1,0 +1,12 @@
+module.exports = (api) => {
+  api.cache.using(() => process.env.NODE_ENV);
+  return {
+    presets: ['babel-preset-expo'],
+    env: {
+      // Bundles only the Paper components that are imported.
+      production: { plugins: ['react-native-paper/babel'] },
+      // Jest runs CommonJS, where screens loaded on demand are plain requires.
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
+  };
+};

@@ -1,0 +1,15 @@
+const { basename, join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// scripts/build-web.js cuts the icon font and its table down to the icons in use.
+const { CUT_ICONS_DIR } = process.env;
+const ICON_FILES = /\/MaterialCommunityIcons\.(json|ttf)$/;
+
+config.resolver.resolveRequest = (context, request, platform) => {
+  const isCut = CUT_ICONS_DIR && ICON_FILES.test(request);
+  return context.resolveRequest(context, isCut ? join(CUT_ICONS_DIR, basename(request)) : request, platform);
+};
+
+module.exports = config;

@@ -1,0 +1,78 @@
+import { Children } from 'react';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Box, Text } from './primitives';
+import { Tappable } from './Tappable';
+
+export const Divider = () => <Box height={1} bg="line" ml="l" />;
+
+export function RowGroup({ children }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  return (
+    <Card flush>
+      {rows.map((row, index) => (
+        <Box key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Box>
+      ))}
+    </Card>
+  );
+}
+
+/** `right` sits beside the pressable part, so it may hold a control of its own. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  left,
+  value,
+  right,
+  onPress,
+  destructive,
+  chevron = true,
+  ...props
+}) {
+  const Main = onPress ? Tappable : Box;
+  return (
+    <Box flexDirection="row" alignItems="center">
+      <Main
+        onPress={onPress}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap="m"
+        minHeight={56}
+        py="s"
+        pl="l"
+        pr="m"
+        {...props}
+      >
+        {icon ? <Icon name={icon} color={destructive ? 'danger' : 'accent'} /> : left}
+        <Box flex={1}>
+          <Text weight="semibold" color={destructive ? 'danger' : 'ink'} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </Box>
+        {value != null && (
+          <Text
+            color="muted"
+            tabular
+            textAlign="right"
+            maxWidth="50%"
+            numberOfLines={2}
+            mr={onPress ? 'none' : 'xs'}
+          >
+            {value}
+          </Text>
+        )}
+        {onPress && chevron && !right && !destructive && (
+          <Icon name="chevron-right" size={20} color="outline" />
+        )}
+      </Main>
+      {right ? <Box pr="m">{right}</Box> : null}
+    </Box>
+  );
+}

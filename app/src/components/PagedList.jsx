@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { kitStyles } from '../styles/kit.styles';
+import { Button } from './Button';
+import { Divider } from './ListRow';
+import { hasUsableData, QueryFallback } from './Loadable';
+import { Box } from './primitives';
+
+export function ShowMore({ query }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button kind="quiet" loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()}>
+      {t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
+    </Button>
+  );
+}
+
+function GroupedCell({ first, last, children }) {
+  const top = first ? 'l' : 'none';
+  const bottom = last ? 'l' : 'none';
+  return (
+    <Box
+      bg="surface"
+      borderTopLeftRadius={top}
+      borderTopRightRadius={top}
+      borderBottomLeftRadius={bottom}
+      borderBottomRightRadius={bottom}
+    >
+      {!first && <Divider />}
+      {children}
+    </Box>
+  );
+}
+
+const byId = (item, index) => item.id ?? index;
+
+export function PagedList({ query, renderItem, keyOf = byId, header, empty, grouped }) {
+  const paddingBottom = useBottomClearance();
+  const loaded = hasUsableData(query);
+  const items = loaded ? query.items : [];
+
+  function renderCell({ item, index }) {
+    if (!grouped) return <Box pb="m">{renderItem(item, index)}</Box>;
+    return (
+      <GroupedCell first={index === 0} last={index === items.length - 1}>
+        {renderItem(item, index)}
+      </GroupedCell>
+    );
+  }
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={(item, index) => String(keyOf(item, index))}
+      initialNumToRender={16}
+      onEndReached={loadMore}
+      refreshControl={usePullToRefresh(query.refetch)}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={[kitStyles.listContent, { paddingBottom }]}
+      ListHeaderComponent={
+        header ? (
+          <Box gap="l" pb="l">
+            {header}
+          </Box>
+        ) : null
+      }
+      ListEmptyComponent={loaded ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={<ShowMore query={query} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { ScrollView } from 'react-native';
+import { touch } from '../helpers/touch.helper';
+import { kitStyles } from '../styles/kit.styles';
+import { sizes } from '../theme';
+import { Box, Text } from './primitives';
+import { Tappable } from './Tappable';
+
+export function Pill({ label, selected, onPress, role = 'radio' }) {
+  function press() {
+    touch.tap();
+    onPress();
+  }
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      onPress={press}
+      minHeight={sizes.target}
+      maxWidth="100%"
+      justifyContent="center"
+      borderRadius="pill"
+    >
+      <Box
+        minHeight={36}
+        minWidth={sizes.target}
+        px="l"
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="pill"
+        borderWidth={1}
+        borderColor={selected ? 'primary' : 'line'}
+        bg={selected ? 'primary' : 'surface'}
+      >
+        <Text variant="label" color={selected ? 'onPrimary' : 'ink'} numberOfLines={1}>
+          {label}
+        </Text>
+      </Box>
+    </Tappable>
+  );
+}
+
+export function Pills({ options, value, onChange, label }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={label}
+      style={kitStyles.strip}
+      contentContainerStyle={kitStyles.pills}
+    >
+      {options.map((option) => (
+        <Pill
+          key={String(option.value)}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,50 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { initialsOf, pickFor } from '../helpers/names.helper';
+import { serverUrl } from '../services/http';
+import { kitStyles } from '../styles/kit.styles';
+import { crestColors } from '../theme';
+import { Icon } from './Icon';
+import { Box, Text } from './primitives';
+
+/** Decorative, since the team's name is always beside it. A team not yet known gets an empty shield. */
+export function TeamLogo({ team, size = 32 }) {
+  const [failedUrl, setFailedUrl] = useState();
+  const frame = { 'aria-hidden': true, width: size, height: size, borderRadius: 'pill', overflow: 'hidden' };
+  const centred = { ...frame, alignItems: 'center', justifyContent: 'center' };
+
+  if (team?.logoUrl && team.logoUrl !== failedUrl) {
+    return (
+      <Box {...frame} bg="plate" borderWidth={1} borderColor="line" testID="team-logo">
+        <Image
+          source={serverUrl(team.logoUrl)}
+          accessibilityLabel={team.name}
+          contentFit="contain"
+          cachePolicy="memory-disk"
+          style={kitStyles.fill}
+          onError={() => setFailedUrl(team.logoUrl)}
+        />
+      </Box>
+    );
+  }
+  if (!team?.name) {
+    return (
+      <Box {...centred} bg="sunken">
+        <Icon name="shield-outline" size={size * 0.55} />
+      </Box>
+    );
+  }
+  return (
+    <Box {...centred} style={{ backgroundColor: pickFor(team.name, crestColors) }}>
+      <Text
+        weight="bold"
+        color="onCharcoal"
+        fontSize={size * 0.38}
+        lineHeight={size}
+        allowFontScaling={false}
+      >
+        {initialsOf(team.name)}
+      </Text>
+    </Box>
+  );
+}

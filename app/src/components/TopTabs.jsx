@@ -1,0 +1,62 @@
+import { ScrollView } from 'react-native';
+import { touch } from '../helpers/touch.helper';
+import { kitStyles } from '../styles/kit.styles';
+import { shadows, sizes, useAppTheme } from '../theme';
+import { Box, Text } from './primitives';
+import { Tappable } from './Tappable';
+
+function Segment({ label, selected, onPress }) {
+  const raised = useAppTheme().dark ? 'charcoalRaised' : 'surface';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      flexGrow={1}
+      minHeight={sizes.target}
+      p="xs"
+      borderRadius="m"
+    >
+      <Box
+        flex={1}
+        px="s"
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="s"
+        bg={selected ? raised : 'transparent'}
+        style={selected && shadows.card}
+      >
+        <Text variant="label" color={selected ? 'ink' : 'muted'} numberOfLines={1}>
+          {label}
+        </Text>
+      </Box>
+    </Tappable>
+  );
+}
+
+/** Shares the width between its tabs, and scrolls when they do not fit. */
+export function TopTabs({ options, value, onChange }) {
+  function choose(chosen) {
+    touch.tap();
+    onChange(chosen);
+  }
+  return (
+    <Box bg="sunken" borderRadius="m" overflow="hidden">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="tablist"
+        contentContainerStyle={kitStyles.segments}
+      >
+        {options.map((option) => (
+          <Segment
+            key={option.value}
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => choose(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </Box>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone app is installed whole; see the web twin for what a page has to arrange. */
+export function prepareHost() {}

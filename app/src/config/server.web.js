@@ -1,0 +1,1 @@
+export const SERVER_ORIGIN = new URL(process.env.EXPO_PUBLIC_API_URL || window.location.href).origin;

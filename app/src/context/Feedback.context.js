@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const FeedbackContext = createContext(null);
+
+/** `notify(text, { action })` shows a snackbar; `confirm(question)` resolves to the user's answer. */
+export const useFeedback = () => useContext(FeedbackContext);

@@ -1,0 +1,5 @@
+import { createContext, useContext } from 'react';
+
+export const SessionContext = createContext(null);
+
+export const useSession = () => useContext(SessionContext);

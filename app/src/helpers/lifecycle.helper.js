@@ -1,0 +1,4 @@
+export { reloadAppAsync as reloadApp } from 'expo';
+
+/** A phone gives no chance to ask before the app is closed. */
+export const askBeforeClosing = () => undefined;

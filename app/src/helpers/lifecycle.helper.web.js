@@ -1,0 +1,8 @@
+export const reloadApp = () => window.location.reload();
+
+/** Has the browser ask before the tab closes, until the returned function is called. */
+export function askBeforeClosing() {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

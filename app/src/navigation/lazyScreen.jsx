@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountGate } from '../components/AccountGate';
+import { CrashGuard } from '../components/CrashGuard';
+import { Page } from '../components/Page';
+import { Skeleton } from '../components/Skeleton';
+import { MAIN_TABS } from '../constants/tabs.constants';
+import { useSession } from '../context/Session.context';
+
+/** Loads a screen's code when it is first shown: a fan who opens one game downloads no other screen. */
+export function lazyScreen({ name, load, needsAccount }) {
+  const Content = lazy(load);
+  const tab = MAIN_TABS[name];
+
+  return function LazyScreen(props) {
+    const { t } = useTranslation();
+    const { user, isSignedIn } = useSession();
+    const isFocused = useIsFocused();
+    const allowed = isSignedIn || !needsAccount;
+    // A screen stays open, with what was typed in it, if its user's token expires.
+    const [openedBy, setOpenedBy] = useState();
+    const viewer = needsAccount ? user?.id : 'anyone';
+    if (isFocused && allowed && openedBy !== viewer) setOpenedBy(viewer);
+
+    const frame = (children) => (
+      <Page title={tab ? t(tab.label) : ''} tab={Boolean(tab)}>
+        {children}
+      </Page>
+    );
+    if (!viewer || openedBy !== viewer) return allowed ? null : frame(<AccountGate />);
+    return (
+      <CrashGuard frame={frame}>
+        <Suspense fallback={frame(<Skeleton />)}>
+          <Content {...props} />
+        </Suspense>
+      </CrashGuard>
+    );
+  };
+}

@@ -1,0 +1,1 @@
+export default [{ name: 'Home', path: '', load: () => import('../../screens/Home/HomeScreen') }];

@@ -1,0 +1,25 @@
+import accountRoutes from './account.routes';
+import curateRoutes from './curate.routes';
+import gameRoutes from './game.routes';
+import historyRoutes from './history.routes';
+import homeRoutes from './home.routes';
+import importRoutes from './import.routes';
+import manageRoutes from './manage.routes';
+import scoringRoutes from './scoring.routes';
+import shareRoutes from './share.routes';
+import spiritRoutes from './spirit.routes';
+import tournamentRoutes from './tournament.routes';
+
+export const routes = [
+  ...homeRoutes,
+  ...accountRoutes,
+  ...shareRoutes,
+  ...scoringRoutes,
+  ...gameRoutes,
+  ...tournamentRoutes,
+  ...manageRoutes,
+  ...spiritRoutes,
+  ...historyRoutes,
+  ...curateRoutes,
+  ...importRoutes,
+];

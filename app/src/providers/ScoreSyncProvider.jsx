@@ -1,0 +1,3 @@
+export function ScoreSyncProvider({ children }) {
+  return children;
+}

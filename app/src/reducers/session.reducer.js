@@ -1,0 +1,25 @@
+/** The state is null until restored. `language` null follows the phone; `country` null shows all. */
+export function sessionReducer(session, action) {
+  switch (action.type) {
+    case 'restored':
+      return action.session;
+    case 'signedIn':
+      return {
+        ...session,
+        token: action.token,
+        user: action.user,
+        language: session.language ?? action.user.locale ?? null,
+      };
+    case 'userChanged':
+      // A reply that was in flight during sign-out must not bring the user back.
+      return session.user?.id === action.user.id ? { ...session, user: action.user } : session;
+    case 'tokenExpired':
+      return { ...session, token: null };
+    case 'signedOut':
+      return { ...session, token: null, user: null };
+    case 'preferred':
+      return { ...session, ...action.preferences };
+    default:
+      throw new Error(`Unknown session action: ${action.type}`);
+  }
+}

@@ -1,0 +1,55 @@
+import { codeAnswer } from '@ultimate-tracker/rules/records';
+import { useTranslation } from 'react-i18next';
+import { Box, Button } from '../../components';
+import { FormPage, TextField, useSchemaForm } from '../../components/form';
+import { useSave } from '../../hooks/useSave';
+import { requestCode, verifyCode } from '../../services/session.api';
+import { signInStyles } from '../../styles/signIn.styles';
+import { StepIntro } from './StepIntro';
+
+const digitsOnly = (text) => text.replace(/\D/g, '').slice(0, 6);
+
+export function CodeStep({ email, onVerified, onChangeEmail }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: codeAnswer,
+    defaultValues: { email, code: '' },
+    save: ({ code }) => verifyCode(email, code),
+    onSaved: onVerified,
+    invalidates: [],
+    guard: false,
+  });
+  const resend = useSave(() => requestCode(email), {
+    invalidates: [],
+    done: t('signIn.resent'),
+    onSuccess: () => form.reset({ email, code: '' }),
+  });
+  return (
+    <FormPage title={t('common.signIn')} form={form} submitLabel={t('common.continue')}>
+      <StepIntro
+        icon="email-check-outline"
+        title={t('signIn.codeTitle')}
+        message={t('signIn.codeIntro', { email })}
+      />
+      <TextField
+        form={form}
+        name="code"
+        label={t('signIn.code')}
+        parse={digitsOnly}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        contentStyle={signInStyles.code}
+        onSubmitEditing={form.submit}
+      />
+      <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between">
+        <Button kind="quiet" compact loading={resend.isPending} onPress={() => resend.mutate()}>
+          {t('signIn.resend')}
+        </Button>
+        <Button kind="quiet" compact onPress={onChangeEmail}>
+          {t('signIn.changeEmail')}
+        </Button>
+      </Box>
+    </FormPage>
+  );
+}

@@ -1,0 +1,5 @@
+export {
+  deleteItemAsync as forgetSecret,
+  getItemAsync as readSecret,
+  setItemAsync as keepSecret,
+} from 'expo-secure-store';

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { borderRadii, sizes, spacing } from '../theme';
+
+export const kitStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { pointerEvents: 'box-none' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  pageContent: { flexGrow: 1, padding: spacing.l, paddingTop: spacing.s, gap: spacing.l },
+  listContent: { flexGrow: 1, padding: spacing.l, paddingTop: spacing.s },
+  sheetContent: { padding: spacing.l, paddingTop: spacing.xs, gap: spacing.l },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: spacing.s },
+  segments: { flexGrow: 1 },
+  tabHighlight: { position: 'absolute', top: 0, bottom: 0 },
+  button: { borderRadius: borderRadii.m },
+  buttonContent: { minHeight: sizes.control },
+  compactButtonContent: { minHeight: sizes.target, paddingHorizontal: spacing.xs },
+  buttonLabel: { fontSize: 15 },
+  inputOutline: { borderRadius: borderRadii.m },
+  input: { minHeight: sizes.control },
+  multilineInput: { minHeight: 112, paddingTop: spacing.m },
+  toast: { borderRadius: borderRadii.m },
+  toastArea: { maxWidth: 480, alignSelf: 'center' },
+});

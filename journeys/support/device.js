@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+import { STORED } from '../../app/src/constants/storage.constants.js';
+
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 360, height: 640 };
+const PATIENCE_MS = 30_000;
+const SETTLE_MS = 400;
+
+function storageOf(origin, account) {
+  const localStorage = [
+    { name: STORED.token, value: account.token },
+    { name: STORED.user, value: JSON.stringify(account.user) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/** A phone-sized browser with storage of its own, signed in as `account` when given one. */
+export async function openDevice(browser, url, { account, small, dark, ...contextOptions } = {}) {
+  const context = await browser.newContext({
+    viewport: small ? SMALL_PHONE : PHONE,
+    deviceScaleFactor: process.env.SHOTS_DIR ? 2 : 1,
+    hasTouch: true,
+    locale: 'en-US',
+    colorScheme: dark ? 'dark' : 'light',
+    storageState: account && storageOf(url, account),
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const page = await context.newPage();
+
+  return {
+    context,
+    page,
+    api: account,
+    user: account?.user,
+    token: account?.token,
+    open: (path = '/') => page.goto(url + path),
+    setOffline: (offline) => context.setOffline(offline),
+    /** Waits until the service worker holds the whole app. */
+    readyForOffline: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    /** Waits for a text on the screen in front; the screens beneath it stay in the page, hidden. */
+    sees: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    async shot(name) {
+      if (!process.env.SHOTS_DIR) return;
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: join(process.env.SHOTS_DIR, `${name}.png`) });
+    },
+  };
+}
