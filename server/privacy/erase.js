@@ -5,8 +5,7 @@ import { announceAccessChange, announceChange } from '../live/messages.js';
 import { updateRow } from '../storage/queries.js';
 import { mustFind, organizedBy } from '../tournaments/access.js';
 import { earliestToday } from '../tournaments/venueTime.js';
-
-export const ERASED_NAME = 'Anonymous';
+import { ERASED_NAME, eraseMentions } from './mentions.js';
 
 /** The rows of `table` that nobody but this user looks after, going by `link.key`. */
 const selectRunAlone = (tx, userId, table, link, key) =>
@@ -58,51 +57,60 @@ function profilesOf(tx, user) {
     .execute();
 }
 
-/** Takes a name out of what other people wrote about a tournament's games. */
-const eraseFromComments = (tx, tournamentId, name) =>
+/** The entries of the teams that these profiles were rostered on. */
+const selectEntries = (tx, profiles) =>
   tx
-    .updateTable('spirit_scores')
-    .set((row) => ({ comment: row.fn('replace', ['comment', row.val(name), row.val(ERASED_NAME)]) }))
-    .where('gameId', 'in', tx.selectFrom('games').select('id').where('tournamentId', '=', tournamentId))
-    .where('comment', '!=', '')
-    .execute();
-
-/** The profile stays, with nobody's name on it, so that results and team totals stand. */
-async function eraseProfile(tx, { id, fullName }) {
-  await updateRow(tx, 'players', id, {
-    name: ERASED_NAME,
-    fullName: ERASED_NAME,
-    // Sorts last, and never looks like a duplicate of another erased profile.
-    sortName: `~${id}`,
-    hidden: 1,
-    email: null,
-    userId: null,
-    registrarId: null,
-  });
-  const entries = await tx
     .selectFrom('roster_entries as listing')
     .innerJoin('entries', (join) =>
       join
         .onRef('entries.tournamentId', '=', 'listing.tournamentId')
         .onRef('entries.teamId', '=', 'listing.teamId'),
     )
-    .select(['entries.id', 'entries.tournamentId'])
-    .where('playerId', '=', id)
-    .execute();
+    .where(
+      'playerId',
+      'in',
+      profiles.map(({ id }) => id),
+    );
+
+/** The profiles stay, with nobody's name on them, so that results and team totals stand. */
+async function eraseProfiles(tx, profiles, names) {
+  for (const { id } of profiles) {
+    await updateRow(tx, 'players', id, {
+      name: ERASED_NAME,
+      fullName: ERASED_NAME,
+      // Sorts last, and never looks like a duplicate of another erased profile.
+      sortName: `~${id}`,
+      hidden: 1,
+      email: null,
+      userId: null,
+      registrarId: null,
+    });
+  }
+  const playedIn = selectEntries(tx, profiles)
+    .innerJoin('games', 'games.divisionId', 'entries.divisionId')
+    .select('games.id')
+    .where((row) => row('entries.teamId', 'in', [row.ref('teamAId'), row.ref('teamBId')]));
+  await eraseMentions(tx, playedIn, names);
+
+  const entries = await selectEntries(tx, profiles).select(['entries.id', 'entries.tournamentId']).execute();
   await refreshEntries(
     tx,
-    entries.map((entry) => entry.id),
+    entries.map(({ id }) => id),
   );
-  for (const tournamentId of new Set(entries.map((entry) => entry.tournamentId))) {
-    await eraseFromComments(tx, tournamentId, fullName);
-    announceChange(tx, tournamentId);
-  }
+  for (const id of new Set(entries.map(({ tournamentId }) => tournamentId))) announceChange(tx, id);
 }
 
 export async function eraseAccount(tx, actor) {
   await requireHandOver(tx, actor);
   const user = await mustFind(tx, 'users', actor.userId);
-  for (const profile of await profilesOf(tx, user)) await eraseProfile(tx, profile);
+  const profiles = await profilesOf(tx, user);
+  const names = [user.displayName, ...profiles.map(({ fullName }) => fullName)].filter(Boolean);
+  if (profiles.length > 0) await eraseProfiles(tx, profiles, names);
+  await eraseMentions(
+    tx,
+    tx.selectFrom('game_scorekeepers').select('gameId').where('userId', '=', user.id),
+    names,
+  );
   for (const { tournamentId } of await organizedBy(tx, user.id).execute())
     announceAccessChange(tx, tournamentId);
 
