@@ -23,7 +23,7 @@ function scorePoint(play, goal, game) {
     events: play.pointEvents,
   });
   play.pointEvents = [];
-  play.previousLines = { ...play.previousLines, ...play.lines };
+  Object.assign(play.previousLines, play.lines);
   play.lines = {};
   play.possession = opponentOf(game, goal.teamId);
 }

@@ -56,8 +56,7 @@ export function replay(log, game) {
   const counts = final && !needsReview;
   const lastSeq = log.at(-1)?.seq ?? 0;
 
-  return {
-    ...play,
+  return Object.assign(play, {
     status: final ? 'final' : standing.length > 0 ? 'live' : 'scheduled',
     scoreA: result.scoreA,
     scoreB: result.scoreB,
@@ -77,5 +76,5 @@ export function replay(log, game) {
     lastSeq,
     // Skipping a number ends this device's branch, so play recorded during a review is not up for review.
     nextSeq: lastSeq + (overlap?.through.some(({ seq }) => seq === lastSeq) ? 2 : 1),
-  };
+  });
 }

@@ -1,3 +1,32 @@
+function teamSheet(teamId) {
+  const lines = new Map();
+  function addLine(playerId) {
+    const line = { teamId, playerId, goals: 0, assists: 0, blocks: 0, played: 0, assistsTo: {} };
+    lines.set(playerId, line);
+    return line;
+  }
+  return { lines, lineOf: (playerId) => lines.get(playerId) ?? addLine(playerId) };
+}
+
+const CREDITS = {
+  line({ playerIds }, lineOf) {
+    for (const playerId of playerIds) lineOf(playerId).played = 1;
+  },
+  sub({ playerIds }, lineOf) {
+    lineOf(playerIds[1]).played = 1;
+  },
+  block({ playerIds }, lineOf) {
+    if (playerIds?.[0]) lineOf(playerIds[0]).blocks += 1;
+  },
+  goal({ scorerId, assistId }, lineOf) {
+    if (scorerId) lineOf(scorerId).goals += 1;
+    if (!assistId) return;
+    const thrower = lineOf(assistId);
+    thrower.assists += 1;
+    if (scorerId) thrower.assistsTo[scorerId] = (thrower.assistsTo[scorerId] ?? 0) + 1;
+  },
+};
+
 /**
  * Each player's line in a replayed game: `{teamId, playerId, goals, assists, blocks, played, assistsTo}`.
  * `played` is 1 for anyone on a line or brought on; `assistsTo` counts assists by scorer.
@@ -6,25 +35,11 @@ export function playerLines(state) {
   if (state.cancelled || state.outcome === 'forfeit') return [];
 
   const teams = new Map();
-  function lineOf(teamId, playerId) {
-    if (!teams.has(teamId)) teams.set(teamId, new Map());
-    const lines = teams.get(teamId);
-    if (!lines.has(playerId)) {
-      lines.set(playerId, { teamId, playerId, goals: 0, assists: 0, blocks: 0, played: 0, assistsTo: {} });
-    }
-    return lines.get(playerId);
+  for (const event of state.standing) {
+    const credit = CREDITS[event.type];
+    if (!credit) continue;
+    if (!teams.has(event.teamId)) teams.set(event.teamId, teamSheet(event.teamId));
+    credit(event, teams.get(event.teamId).lineOf);
   }
-
-  for (const { type, teamId, playerIds, scorerId, assistId } of state.standing) {
-    if (type === 'line') for (const playerId of playerIds) lineOf(teamId, playerId).played = 1;
-    if (type === 'sub') lineOf(teamId, playerIds[1]).played = 1;
-    if (type === 'block' && playerIds?.[0]) lineOf(teamId, playerIds[0]).blocks += 1;
-    if (type !== 'goal') continue;
-    if (scorerId) lineOf(teamId, scorerId).goals += 1;
-    if (!assistId) continue;
-    const thrower = lineOf(teamId, assistId);
-    thrower.assists += 1;
-    if (scorerId) thrower.assistsTo[scorerId] = (thrower.assistsTo[scorerId] ?? 0) + 1;
-  }
-  return [...teams.values()].flatMap((lines) => [...lines.values()]);
+  return [...teams.values()].flatMap(({ lines }) => [...lines.values()]);
 }

@@ -1,12 +1,10 @@
-import { mergeLogs } from '@ultimate-tracker/rules/order';
-import { replay } from '@ultimate-tracker/rules/replay';
 import { afterResult } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
 import { announceChange, announceEvents, announceScore } from '../live/messages.js';
 import { insertMany, prepared } from '../storage/queries.js';
 import { entryIdsOfGame } from '../tournaments/entries.js';
 import { eventRow } from './log.js';
-import { derivedColumns, lineRows, saveDerivedColumns, saveLines } from './projection.js';
+import { derivedColumns, saveDerivedColumns, saveLines } from './projection.js';
 
 const SCOREBOARD_COLUMNS = new Set(['status', 'scoreA', 'scoreB', 'needsReview']);
 
@@ -14,15 +12,9 @@ const insertEvent = prepared((db, $) =>
   db.insertInto('events').values({ gameId: $.gameId, id: $.id, authorId: $.authorId, body: $.body }),
 );
 
-/** What a game's log and state become with these events. */
-export function extended({ game, log }, events) {
-  const longer = mergeLogs(log, events);
-  return { events, log: longer, state: replay(longer, game) };
-}
-
 /**
  * Stores events that have been judged, and in the same transaction everything that follows from them.
- * `sheet` is `{game, log, state}` before them, and `next` is `extended(sheet, events)`.
+ * `sheet` is the game before them, and `next` is `extended(sheet, events)`.
  */
 export async function appendEvents(tx, actor, sheet, next) {
   const before = sheet.game;
@@ -32,7 +24,7 @@ export async function appendEvents(tx, actor, sheet, next) {
 
   const derived = derivedColumns(next.state, next.log.length, { finalAt: before.finalAt, now: actor.now });
   const changed = await saveDerivedColumns(tx, before, derived);
-  await saveLines(tx, lineRows(before.id, sheet.state), lineRows(before.id, next.state));
+  await saveLines(tx, sheet.lines, next.lines);
 
   const game = { ...before, ...derived };
   announceEvents(tx, game, next.events);

@@ -4,10 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../http/errors.js';
 import { organizedGame } from '../tournaments/access.js';
 import { recordChange } from '../tournaments/audit.js';
-import { appendEvents, extended } from './append.js';
+import { appendEvents } from './append.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { refusedEventsOf } from './refusedEvents.js';
-import { judgingContext, openSheet } from './sheet.js';
+import { extended, judgingContext, openSheet } from './sheet.js';
 
 const refuse = (code) => conflict(code, REFUSAL_MESSAGES[code]);
 

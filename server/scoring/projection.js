@@ -26,12 +26,9 @@ export function derivedColumns(state, total, { finalAt = null, now }) {
 export function lineRows(gameId, state) {
   if (state.needsReview) return [];
   const live = Number(state.outcome === null);
-  return playerLines(state).map((line) => ({
-    ...line,
-    gameId,
-    live,
-    assistsTo: JSON.stringify(line.assistsTo),
-  }));
+  return playerLines(state).map((line) =>
+    Object.assign(line, { gameId, live, assistsTo: JSON.stringify(line.assistsTo) }),
+  );
 }
 
 const LINE_FIGURES = ['live', 'played', 'goals', 'assists', 'blocks', 'assistsTo'];

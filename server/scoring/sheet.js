@@ -1,5 +1,7 @@
+import { compareEvents } from '@ultimate-tracker/rules/order';
 import { replay } from '@ultimate-tracker/rules/replay';
 import { prepared } from '../storage/queries.js';
+import { lineRows } from './projection.js';
 
 const findGenders = prepared((db, $) =>
   db
@@ -10,10 +12,26 @@ const findGenders = prepared((db, $) =>
     .where('teamId', '=', $.teamId),
 );
 
-/** A game as it stands: `{game, log, state}`. */
-export async function openSheet(tx, logs, game) {
-  const log = await logs.read(tx, game);
-  return { game, log, state: replay(log, game) };
+// What was derived from a remembered log lasts as long as the log, so a goal replays its game once.
+const derivedByLog = new WeakMap();
+
+/** A game with this log: `{game, log, state, lines}`. */
+function sheetOf(game, log) {
+  const terms = [game.teamAId, game.teamBId, game.divisionType, game.pointCap, game.halfAt].join();
+  if (derivedByLog.get(log)?.terms !== terms) {
+    const state = replay(log, game);
+    derivedByLog.set(log, { terms, state, lines: lineRows(game.id, state) });
+  }
+  const { state, lines } = derivedByLog.get(log);
+  return { game, log, state, lines };
+}
+
+export const openSheet = async (tx, logs, game) => sheetOf(game, await logs.read(tx, game));
+
+/** What a sheet becomes with `events`, which are new to it. */
+export function extended({ game, log }, events) {
+  const longer = events.length > 0 ? [...log, ...events].sort(compareEvents) : log;
+  return Object.assign(sheetOf(game, longer), { events });
 }
 
 /** What `refusalOf` needs to judge these events. Only the rosters that they can name are read. */
@@ -24,5 +42,7 @@ export async function judgingContext(tx, { game, log }, events) {
     const players = await findGenders(tx, { tournamentId: game.tournamentId, teamId });
     rosters.set(teamId, new Map(players.map(({ playerId, gender }) => [playerId, gender])));
   }
-  return { game, rosters, known: new Map(log.map((event) => [event.id, event])) };
+  const known = new Map();
+  for (const event of log) known.set(event.id, event);
+  return { game, rosters, known };
 }

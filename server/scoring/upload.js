@@ -5,10 +5,10 @@ import { compareEvents } from '@ultimate-tracker/rules/order';
 import { forbidden } from '../http/errors.js';
 import { preparedRow } from '../storage/queries.js';
 import { findGame, visibleGame } from '../tournaments/access.js';
-import { appendEvents, extended } from './append.js';
+import { appendEvents } from './append.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { keepRefused } from './refusedEvents.js';
-import { judgingContext, openSheet } from './sheet.js';
+import { extended, judgingContext, openSheet } from './sheet.js';
 
 const findAssignment = preparedRow((db, $) =>
   db
