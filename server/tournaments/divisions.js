@@ -1,3 +1,4 @@
+import { refreshDivision } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
 import { conflict } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
@@ -41,6 +42,7 @@ export async function updateDivision(tx, actor, id, changes) {
     .where('divisionId', '=', id)
     .where('status', '=', 'scheduled')
     .execute();
+  await refreshDivision(tx, id);
   await refreshEntries(tx, await entryIdsWhere(tx, { divisionId: id }));
   await recordChange(tx, actor, {
     action: 'division.update',

@@ -1,3 +1,4 @@
+import { refreshDivision } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
 import { inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
@@ -106,6 +107,7 @@ export async function deleteEntry(tx, actor, id) {
   const ofTeam = { tournamentId: tournament.id, teamId };
   const remainingIds = await entryIdsWhere(tx, ofTeam);
   if (remainingIds.length === 0) await withdrawRoster(tx, ofTeam);
+  await refreshDivision(tx, divisionId);
   await refreshEntries(tx, [id, ...remainingIds]);
   await recordChange(tx, actor, { action: 'entry.delete', subjectId: id, tournament, details: { name } });
 }

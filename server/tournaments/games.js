@@ -1,3 +1,4 @@
+import { afterGameEdit, refreshDivision } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
 import { conflict, invalidInput } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
@@ -46,6 +47,7 @@ export async function scheduleGame(tx, actor, division, input) {
 export async function createGame(tx, actor, input) {
   const division = await organizedRow(tx, actor, 'divisions', input.divisionId);
   const { id } = await scheduleGame(tx, actor, division, input);
+  await refreshDivision(tx, division.id);
   await recordChange(tx, actor, { action: 'game.create', subjectId: id, tournament: division.tournament });
   return gameDetail(tx, actor, id);
 }
@@ -74,6 +76,7 @@ export async function updateGame(tx, actor, id, input) {
     ...(startTime !== undefined && venueTime(startTime, tournament.timeZone)),
   });
   await assignScorekeepers(tx, id, input, actor.now);
+  await afterGameEdit(tx, before, game);
   if (game.outcome) await refreshEntries(tx, await entryIdsOfGame(tx, game));
   await recordChange(tx, actor, {
     action: 'game.update',
@@ -85,8 +88,9 @@ export async function updateGame(tx, actor, id, input) {
 }
 
 export async function deleteGame(tx, actor, id) {
-  const { tournament, total } = await organizedRow(tx, actor, 'games', id);
+  const { tournament, divisionId, total } = await organizedRow(tx, actor, 'games', id);
   if (total > 0) throw conflict('game_started', 'This game has events, so it stays. Cancel it instead.');
   await tx.deleteFrom('games').where('id', '=', id).execute();
+  await refreshDivision(tx, divisionId);
   await recordChange(tx, actor, { action: 'game.delete', subjectId: id, tournament });
 }

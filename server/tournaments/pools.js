@@ -1,3 +1,4 @@
+import { refreshDivision, refuseIfSeeded } from '../competition/afterResult.js';
 import { inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
@@ -50,6 +51,7 @@ export async function createPool(tx, actor, { divisionId, name, teamIds }) {
   const division = await organizedRow(tx, actor, 'divisions', divisionId);
   const pool = await insertRow(tx, 'pools', { id: newId(), divisionId, name });
   await setPoolTeams(tx, division, pool.id, teamIds);
+  await refreshDivision(tx, divisionId);
   const { tournament } = division;
   await recordChange(tx, actor, { action: 'pool.create', subjectId: pool.id, tournament, details: { name } });
   return { ...pool, teamIds: await poolTeamIds(tx, pool.id) };
@@ -59,6 +61,7 @@ export async function updatePool(tx, actor, id, { name, teamIds }) {
   const before = await organizedPool(tx, actor, id);
   const pool = await updateRow(tx, 'pools', id, { name });
   if (teamIds) await setPoolTeams(tx, before.division, id, teamIds);
+  await refreshDivision(tx, pool.divisionId);
   const details = differences(before, pool);
   await recordChange(tx, actor, {
     action: 'pool.update',
@@ -70,7 +73,9 @@ export async function updatePool(tx, actor, id, { name, teamIds }) {
 }
 
 export async function deletePool(tx, actor, id) {
-  const { tournament, name } = await organizedPool(tx, actor, id);
+  const { tournament, divisionId, name } = await organizedPool(tx, actor, id);
+  await refuseIfSeeded(tx, { id, divisionId });
   await tx.deleteFrom('pools').where('id', '=', id).execute();
+  await refreshDivision(tx, divisionId);
   await recordChange(tx, actor, { action: 'pool.delete', subjectId: id, tournament, details: { name } });
 }

@@ -1,5 +1,6 @@
 import { foldName } from '@ultimate-tracker/rules/names';
 import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
+import { refreshDivision } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
 import { invalidInput } from '../http/errors.js';
 import { announceAccessChange } from '../live/messages.js';
@@ -74,6 +75,15 @@ async function moveGamesToZone(tx, { id, timeZone }) {
   for (const game of games) await updateRow(tx, 'games', game.id, venueTime(game.startTime, timeZone));
 }
 
+async function refreshDivisions(tx, tournamentId) {
+  const divisions = await tx
+    .selectFrom('divisions')
+    .select('id')
+    .where('tournamentId', '=', tournamentId)
+    .execute();
+  for (const { id } of divisions) await refreshDivision(tx, id);
+}
+
 /** A season that was never named follows the start date. */
 function seasonAfter(before, { season, startDate = before.startDate }) {
   const kept = season === undefined && before.season !== yearOf(before.startDate);
@@ -93,6 +103,7 @@ export async function updateTournament(tx, actor, id, input) {
   const details = differences(before, tournament);
   if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
   if (details.timeZone) await moveGamesToZone(tx, tournament);
+  if (details.status) await refreshDivisions(tx, id);
   if (details.status || details.organizationId) announceAccessChange(tx, id);
   await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: id }));
   const organizationId = tournament.organizationId ?? before.organizationId;
