@@ -28,8 +28,20 @@ function ScrollingBody({ onRefresh, aboveFooter, children }) {
   );
 }
 
-/** The frame of every screen. `top` and `footer` stay put while the content scrolls. */
-export function Page({ top, footer, scroll = true, onRefresh, offlineStrip = true, children, ...header }) {
+/**
+ * The frame of every screen. `top` and `footer` stay put while the content scrolls;
+ * a new `contentKey` starts it from the top again.
+ */
+export function Page({
+  top,
+  footer,
+  scroll = true,
+  contentKey,
+  onRefresh,
+  offlineStrip = true,
+  children,
+  ...header
+}) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { title } = header;
@@ -53,7 +65,7 @@ export function Page({ top, footer, scroll = true, onRefresh, offlineStrip = tru
       </Box>
       <KeyboardAvoidingView behavior="padding" style={kitStyles.fill}>
         {scroll ? (
-          <ScrollingBody onRefresh={onRefresh} aboveFooter={Boolean(footer)}>
+          <ScrollingBody key={contentKey} onRefresh={onRefresh} aboveFooter={Boolean(footer)}>
             {children}
           </ScrollingBody>
         ) : (

@@ -1,8 +1,8 @@
-import { ScrollView } from 'react-native';
 import { touch } from '../helpers/touch.helper';
 import { kitStyles } from '../styles/kit.styles';
 import { sizes } from '../theme';
 import { Box, Text } from './primitives';
+import { SideScroller } from './SideScroller';
 import { Tappable } from './Tappable';
 
 export function Pill({ label, selected, onPress, role = 'radio' }) {
@@ -41,12 +41,10 @@ export function Pill({ label, selected, onPress, role = 'radio' }) {
 
 export function Pills({ options, value, onChange, label }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+    <SideScroller
       role="radiogroup"
       aria-label={label}
-      style={kitStyles.strip}
+      selectedIndex={options.findIndex((option) => option.value === value)}
       contentContainerStyle={kitStyles.pills}
     >
       {options.map((option) => (
@@ -57,6 +55,6 @@ export function Pills({ options, value, onChange, label }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </SideScroller>
   );
 }

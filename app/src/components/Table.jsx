@@ -46,9 +46,13 @@ export function Table({ columns, rows, keyOf = byId, onRowPress, label }) {
             aria-label={roles.heading && column.label}
             {...cellLayout(column)}
           >
-            <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {column.title}
-            </Text>
+            {isValidElement(column.title) ? (
+              column.title
+            ) : (
+              <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {column.title}
+              </Text>
+            )}
           </Box>
         ))}
       </Box>

@@ -1,8 +1,8 @@
-import { ScrollView } from 'react-native';
 import { touch } from '../helpers/touch.helper';
 import { kitStyles } from '../styles/kit.styles';
 import { shadows, sizes, useAppTheme } from '../theme';
 import { Box, Text } from './primitives';
+import { SideScroller } from './SideScroller';
 import { Tappable } from './Tappable';
 
 function Segment({ label, selected, onPress }) {
@@ -42,11 +42,11 @@ export function TopTabs({ options, value, onChange }) {
   }
   return (
     <Box bg="sunken" borderRadius="m" overflow="hidden">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+      <SideScroller
         role="tablist"
-        contentContainerStyle={kitStyles.segments}
+        selectedIndex={options.findIndex((option) => option.value === value)}
+        itemStyle={kitStyles.grow}
+        contentContainerStyle={kitStyles.grow}
       >
         {options.map((option) => (
           <Segment
@@ -56,7 +56,7 @@ export function TopTabs({ options, value, onChange }) {
             onPress={() => choose(option.value)}
           />
         ))}
-      </ScrollView>
+      </SideScroller>
     </Box>
   );
 }

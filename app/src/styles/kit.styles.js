@@ -12,7 +12,7 @@ export const kitStyles = StyleSheet.create({
   sheetContent: { padding: spacing.l, paddingTop: spacing.xs, gap: spacing.l },
   strip: { flexGrow: 0, flexShrink: 0 },
   pills: { gap: spacing.s },
-  segments: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   tabHighlight: { position: 'absolute', top: 0, bottom: 0 },
   button: { borderRadius: borderRadii.m },
   buttonContent: { minHeight: sizes.control },
