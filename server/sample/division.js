@@ -138,7 +138,8 @@ export function addDivision(world, edition, type, teams) {
     ? addBracket(world, edition, { division, pools, tables, addGame, firstRound })
     : [];
 
-  const places = proposePlaces({ slots, tables, finished: edition.tournament.status === 'finished' });
+  const endedWithPools = !edition.placement && edition.tournament.status === 'finished';
+  const places = proposePlaces({ slots, tables, endedWithPools });
   for (const entry of entries) entry.proposedPlace = places.get(entry.teamId) ?? null;
   return { ...division, teams, places };
 }
