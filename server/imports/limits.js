@@ -7,3 +7,4 @@ export const MAX_ROWS = 250_000;
 export const MAX_COLUMNS = 250;
 export const MAX_SHEETS = 200;
 export const MAX_WORKER_HEAP_MEGABYTES = 1024;
+export const IMPORTS_AT_ONCE = 2;

@@ -1,9 +1,10 @@
 import chardet from 'chardet';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { Refusal } from '../../http/errors.js';
 import { countKnownHeaders, HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
 import { MAX_ROWS } from '../limits.js';
-import { notATable, Refusal, tooManyRows } from '../refusal.js';
+import { notATable, tooManyRows } from '../refusals.js';
 import { cellText } from './cells.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];

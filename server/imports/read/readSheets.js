@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
 import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS } from '../limits.js';
-import { fileTooLarge, notATable, tooManyColumns, tooManyRows } from '../refusal.js';
+import { fileTooLarge, notATable, tooManyColumns, tooManyRows } from '../refusals.js';
 import { isEmptyRow } from './cells.js';
 import { readCsv } from './csv.js';
 import { readWorkbook } from './workbook.js';

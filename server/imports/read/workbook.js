@@ -1,7 +1,8 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import { Refusal } from '../../http/errors.js';
 import { MAX_SHEETS, MAX_UNPACKED_BYTES } from '../limits.js';
-import { notATable, Refusal, unpacksTooLarge } from '../refusal.js';
+import { notATable, unpacksTooLarge } from '../refusals.js';
 import { cellText } from './cells.js';
 
 // Deflate grows at most about a thousandfold, which bounds what one step can unpack.

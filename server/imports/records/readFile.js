@@ -1,7 +1,8 @@
+import { Refusal } from '../../http/errors.js';
 import { findLayout } from '../layout/findLayout.js';
 import { isEmptyRow } from '../read/cells.js';
 import { readSheets } from '../read/readSheets.js';
-import { notATable, Refusal } from '../refusal.js';
+import { notATable } from '../refusals.js';
 import { createRowLog } from '../skips.js';
 import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
 import { dateOrderOf, defaultsFor, momentReader } from './context.js';

@@ -1,12 +1,5 @@
+import { Refusal } from '../http/errors.js';
 import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES, MEGABYTE } from './limits.js';
-
-/** Why a whole file cannot be imported, in words for the admin. */
-export class Refusal extends Error {
-  constructor(status, code, message, details = {}) {
-    super(message);
-    Object.assign(this, { status, code, details });
-  }
-}
 
 export const notATable = (why) =>
   new Refusal(422, 'not_a_table', `${why} Import a CSV or .xlsx file with a header row.`);

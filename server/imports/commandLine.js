@@ -1,0 +1,79 @@
+import { readFile, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { foldName } from '@ultimate-tracker/rules/names';
+import { withStore } from '../cli/withStore.js';
+import { mustFind } from '../tournaments/access.js';
+import { MAX_FILE_BYTES } from './limits.js';
+import { fileTooLarge } from './refusals.js';
+import { describeCounts, describeReport } from './reportText.js';
+import { runImport } from './runImport.js';
+import { recoverAbandoned, undoImport } from './undo.js';
+import { fileNameOf, parseOptions } from './upload.js';
+
+// A server on the same SQLite file retries for the lock at intervals, so it needs longer gaps to get it.
+const PAUSE_MS = 25;
+const PROGRESS_MS = 1000;
+const MOST_LISTED = 20;
+
+const operator = () => ({ userId: null, now: new Date().toISOString() });
+
+const withRecoveredStore = (work) =>
+  withStore(async ({ db, write }) => {
+    const store = { db, write, pauseMs: PAUSE_MS };
+    await recoverAbandoned(store);
+    return work(store);
+  });
+
+async function findOrganization(db, wanted) {
+  const all = db.selectFrom('organizations').selectAll().orderBy('sortName').limit(MOST_LISTED);
+  const matching = wanted ? all.where((row) => row.or({ id: wanted, sortName: foldName(wanted) })) : all;
+  const found = await matching.execute();
+  if (found.length === 1) return found[0];
+  const choices = (found.length > 0 ? found : await all.execute()).map(
+    ({ id, name }) => `\n  ${id}  ${name}`,
+  );
+  if (choices.length === 0)
+    throw new Error('There is no organization yet. Create one in the app, under History.');
+  throw new Error(`Choose one organization with --organization:${choices.join('')}`);
+}
+
+function showProgress(db, id) {
+  return setInterval(async () => {
+    const { stepsDone, stepCount } = await mustFind(db, 'imports', id);
+    if (stepCount > 0) console.error(`${Math.floor((100 * stepsDone) / stepCount)}%`);
+  }, PROGRESS_MS);
+}
+
+/** Questions name the HTTP fields, such as `dateOrder`. Here they are flags. */
+const withFlagNames = (message) =>
+  message.replace(
+    /`(\w+)`/g,
+    (_, name) => `--${name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`,
+  );
+
+export async function importFile(path, { organization: wanted, json, dryRun, ...flags }) {
+  const options = { ...parseOptions(flags), dryRun };
+  if ((await stat(path)).size > MAX_FILE_BYTES) throw fileTooLarge();
+  const upload = { bytes: await readFile(path), fileName: fileNameOf(basename(path)), options };
+
+  await withRecoveredStore(async (store) => {
+    const organization = await findOrganization(store.db, wanted);
+    let progress;
+    const onStart = (id) => (progress = showProgress(store.db, id));
+    try {
+      const report = await runImport(store, { ...upload, organization, actor: operator(), onStart });
+      console.log(json ? report.toString() : describeReport(JSON.parse(report)));
+    } catch (error) {
+      throw Object.assign(error, { message: withFlagNames(error.message) });
+    } finally {
+      clearInterval(progress);
+    }
+  });
+}
+
+export const undoById = (id) =>
+  withRecoveredStore(async (store) => {
+    await undoImport(store, operator(), id);
+    const { kept } = JSON.parse((await mustFind(store.db, 'imports', id)).summary);
+    console.log(`Undone. Kept because other records use them: ${describeCounts(kept)}.`);
+  });

@@ -1,0 +1,52 @@
+import { distance } from 'fastest-levenshtein';
+import { wordsOf } from '../values/names.js';
+import { addTo } from './collections.js';
+
+const MOST_COMPARED = 150;
+const MOST_SUGGESTED = 3;
+const SHORTEST_LIKENESS = 4;
+const SQUAD_MARK = /^(?:\d+|i{1,3}|iv|[a-d])$/;
+
+/** "Fury 2" and "Fury II" are other teams than "Fury", however alike they are spelt. */
+function describe(name) {
+  const parts = wordsOf(name).flatMap((word) => word.split(/(\d+)/).filter(Boolean));
+  const words = parts.filter((part) => !SQUAD_MARK.test(part));
+  const marks = parts.filter((part) => SQUAD_MARK.test(part)).join(' ');
+  const letters = words.join('');
+  // One slip leaves either the start or the end of a name intact.
+  const shelves = [`${marks}<${letters.slice(0, 2)}`, `${marks}>${letters.slice(-2)}`];
+  return { letters, spaced: `${words.join(' ')} `, shelves };
+}
+
+function areSpeltAlike(a, b) {
+  const length = Math.min(a.letters.length, b.letters.length);
+  const slips = length < 10 ? 1 : 2;
+  if (length < SHORTEST_LIKENESS || Math.abs(a.letters.length - b.letters.length) > slips) return false;
+  return distance(a.letters, b.letters) <= slips;
+}
+
+const extendsName = (longer, shorter) =>
+  shorter.letters.length >= SHORTEST_LIKENESS && longer.spaced.startsWith(shorter.spaced);
+
+export const isMisspelling = (name, other) => areSpeltAlike(describe(name), describe(other));
+
+/** Finds names that are a slip of the keyboard apart, or that add words: "Sturmflut" and "Sturmflut Hamburg". */
+export class SimilarNames {
+  #shelves = new Map();
+
+  add(name, item) {
+    const { shelves, letters, spaced } = describe(name);
+    const known = { letters, spaced, item };
+    for (const shelf of shelves) addTo(this.#shelves, shelf, known);
+  }
+
+  like(name) {
+    const wanted = describe(name);
+    const near = wanted.shelves.flatMap((shelf) => this.#shelves.get(shelf)?.slice(-MOST_COMPARED) ?? []);
+    const alike = [
+      ...near.filter((known) => areSpeltAlike(known, wanted)),
+      ...near.filter((known) => extendsName(known, wanted) || extendsName(wanted, known)),
+    ];
+    return [...new Set(alike.map(({ item }) => item))].slice(0, MOST_SUGGESTED);
+  }
+}

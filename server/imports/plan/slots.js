@@ -1,0 +1,54 @@
+import { addTo } from './collections.js';
+
+const SLOT_PARTS = ['poolKey', 'roundKey', 'day', 'time'];
+const MOST_COMPARED = 200;
+
+const slotKey = (slot) => SLOT_PARTS.map((part) => slot[part] ?? '').join('\n');
+
+/** Two games could be one unless both give a pool, round, day or time and these differ. */
+const couldBeOne = (a, b) => SLOT_PARTS.every((part) => !a[part] || !b[part] || a[part] === b[part]);
+
+/** Games between the same two teams, to be found by when they were played, however much of that is known. */
+export class Meetings {
+  #all = [];
+  #bySlot = null;
+
+  constructor(games = []) {
+    for (const game of games) this.add(game);
+  }
+
+  add(game) {
+    this.#all.push(game);
+    if (this.#bySlot) addTo(this.#bySlot, slotKey(game), game);
+  }
+
+  /** Only a long rivalry is worth an index. */
+  #inSlotOf(slot) {
+    const key = slotKey(slot);
+    if (this.#all.length <= MOST_COMPARED) return this.#all.filter((game) => slotKey(game) === key);
+    if (!this.#bySlot) {
+      this.#bySlot = new Map();
+      for (const game of this.#all) addTo(this.#bySlot, slotKey(game), game);
+    }
+    return this.#bySlot.get(key)?.slice(-MOST_COMPARED) ?? [];
+  }
+
+  /** The accepted game in exactly this slot, or else one that could be in it. */
+  find(slot, accept) {
+    if (this.#all.length === 0) return undefined;
+    return (
+      this.#inSlotOf(slot).find(accept) ??
+      this.#all.slice(-MOST_COMPARED).find((game) => couldBeOne(game, slot) && accept(game))
+    );
+  }
+}
+
+export const pairKey = (teamId, otherId) =>
+  teamId < otherId ? `${teamId} ${otherId}` : `${otherId} ${teamId}`;
+
+export const slotOf = (draft, { pool, round, day, time }) => ({
+  poolKey: pool && draft.keyOf(pool),
+  roundKey: round && draft.keyOf(round),
+  day,
+  time,
+});

@@ -1,0 +1,65 @@
+import pLimit from 'p-limit';
+import { newId } from '../storage/ids.js';
+import { recordChange } from '../tournaments/audit.js';
+import { IMPORTS_AT_ONCE } from './limits.js';
+import { startPlanner } from './planner.js';
+import { abandon } from './undo.js';
+import { applySteps } from './write/apply.js';
+import { assertNoneRunning, Lease } from './write/lease.js';
+
+const inTurn = pLimit(IMPORTS_AT_ONCE);
+
+async function write(store, planner, { organization, actor, fileName, options, onStart }) {
+  const id = newId();
+  const row = { id, organizationId: organization.id, userId: actor.userId, fileName, createdAt: actor.now };
+  const lease = new Lease(store, id);
+  await lease.take(async (tx, held) => {
+    await assertNoneRunning(tx, organization.id);
+    await tx
+      .insertInto('imports')
+      .values({ ...row, ...held, status: 'running' })
+      .execute();
+  });
+  try {
+    onStart?.(id);
+    const { stepCount, ...summary } = await planner.plan(organization, options, actor.now);
+    await lease.transact(() => ({ stepCount }));
+    await applySteps(lease, planner);
+    const report = await planner.report(id);
+    await lease.transact(async (tx) => {
+      const details = { fileName, added: summary.added };
+      await recordChange(tx, actor, {
+        action: 'import.create',
+        subjectId: id,
+        organizationId: organization.id,
+        details,
+      });
+      return { status: 'done', runner: null, summary: JSON.stringify(summary) };
+    });
+    return report;
+  } catch (error) {
+    // If even this fails, the import is left abandoned, and recovery takes it back.
+    await abandon(store, lease, organization.id).catch(() => {});
+    throw error;
+  } finally {
+    lease.drop();
+  }
+}
+
+/**
+ * Imports a file into an organization, all or nothing, and gives the report as JSON bytes.
+ * `job` is `{organization, actor, bytes, fileName, options, onStart?}`. With `options.dryRun` nothing is written;
+ * otherwise `onStart(id)` is called once the file has been read and the import has a row to watch.
+ */
+export const runImport = (store, job) =>
+  inTurn(async () => {
+    const planner = startPlanner(store.db);
+    try {
+      await planner.read(job.bytes, job.options);
+      if (!job.options.dryRun) return await write(store, planner, job);
+      await planner.plan(job.organization, job.options, job.actor.now);
+      return await planner.report(null);
+    } finally {
+      await planner.stop();
+    }
+  });

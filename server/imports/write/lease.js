@@ -1,0 +1,103 @@
+import { hostname } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { conflict } from '../../http/errors.js';
+import { newId } from '../../storage/ids.js';
+
+const HEARTBEAT_MS = 10_000;
+const PRESUMED_DEAD_MS = 60_000;
+const TRANSACTION_MS = 12;
+
+const THIS_PROCESS = `${hostname()} ${process.pid}`;
+/** The runners that are at work in this process. */
+const atWork = new Set();
+const beat = () => new Date().toISOString();
+
+function isAlive(pid) {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return error.code === 'EPERM';
+  }
+}
+
+/** On this machine the process can be looked up. On another, only its silence tells. */
+export function isAbandoned({ runner, heartbeatAt }) {
+  if (runner.startsWith(`${THIS_PROCESS} `)) return !atWork.has(runner);
+  const [host, pid] = runner.split(' ');
+  return (
+    (host === hostname() && !isAlive(Number(pid))) || Date.now() - Date.parse(heartbeatAt) > PRESUMED_DEAD_MS
+  );
+}
+
+export async function assertNoneRunning(tx, organizationId) {
+  const running = tx
+    .selectFrom('imports')
+    .select('id')
+    .where('organizationId', '=', organizationId)
+    .where('runner', 'is not', null);
+  if (await running.executeTakeFirst()) {
+    throw conflict('import_running', 'Another import or undo is under way here. Try again when it ends.');
+  }
+}
+
+/**
+ * The right to write one import. Every transaction checks it, so a process that was presumed dead and
+ * wakes up cannot write over the one that is cleaning up after it.
+ */
+export class Lease {
+  #runner = `${THIS_PROCESS} ${newId()}`;
+  #heartbeat;
+
+  /** `pauseMs` is the rest between transactions, in which others get to write. */
+  constructor({ write, pauseMs = 2 }, importId) {
+    Object.assign(this, { write, pauseMs, importId });
+  }
+
+  /** `claim(tx, columns)` must put these columns on the import's row, and gives false if it is not to be had. */
+  async take(claim) {
+    atWork.add(this.#runner);
+    let isTaken = false;
+    try {
+      isTaken =
+        (await this.write((tx) => claim(tx, { runner: this.#runner, heartbeatAt: beat() }))) !== false;
+    } finally {
+      if (!isTaken) this.drop();
+    }
+    // A heartbeat that fails is not news: the next transaction fails in the same way.
+    if (isTaken)
+      this.#heartbeat = setInterval(() => this.transact(() => {}).catch(() => {}), HEARTBEAT_MS).unref();
+    return isTaken;
+  }
+
+  /** Runs `work` while the lease holds. What it returns is set on the import's row. */
+  transact(work) {
+    return this.write(async (tx) => {
+      const changes = await work(tx);
+      const { numUpdatedRows } = await tx
+        .updateTable('imports')
+        .set({ heartbeatAt: beat(), ...changes })
+        .where('id', '=', this.importId)
+        .where('runner', '=', this.#runner)
+        .executeTakeFirst();
+      if (numUpdatedRows === 0n) throw new Error('Another process has taken over this import.');
+    });
+  }
+
+  /** Calls `step(tx)` until it gives false, in transactions short enough that a goal never waits long. */
+  async inSlices(step, progress) {
+    for (let hasMore = true; hasMore; await sleep(this.pauseMs)) {
+      await this.transact(async (tx) => {
+        const deadline = performance.now() + TRANSACTION_MS;
+        do hasMore = await step(tx);
+        while (hasMore && performance.now() < deadline);
+        return progress();
+      });
+    }
+  }
+
+  /** Stops working on the import. Unless its row was released, it now counts as abandoned. */
+  drop() {
+    clearInterval(this.#heartbeat);
+    atWork.delete(this.#runner);
+  }
+}
