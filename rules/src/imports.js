@@ -7,7 +7,7 @@ const EVENT = ['tournament', 'division', 'level', 'gender', 'season', 'date'];
 const PERSON = ['firstName', 'lastName', 'player', 'email'];
 const SPIRIT = ['rules', 'fouls', 'fairness', 'attitude', 'communication', 'spirit'];
 const SLOT = ['time', 'pool', 'round'];
-const RECORD = ['played', 'wins', 'draws', 'losses', 'pointsFor', 'pointsAgainst'];
+const RECORD = ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst'];
 
 /** What the columns of each kind of sheet can hold. An earlier field has first pick of the columns. */
 export const FIELDS_BY_KIND = {

@@ -3,7 +3,7 @@ import { createBirpc } from 'birpc';
 import { Refusal } from '../http/errors.js';
 import { loaderThrough } from './plan/lookups.js';
 import { planImport } from './plan/planImport.js';
-import { reportOf } from './plan/report.js';
+import { reportOf, summaryOf } from './plan/report.js';
 import { stepsOf } from './plan/steps.js';
 import { readFile } from './records/readFile.js';
 
@@ -26,8 +26,7 @@ const tasks = {
     report = reportOf(plan, file);
     steps = options.dryRun ? [] : stepsOf(plan, now);
     file = null;
-    const skippedCount = Object.values(report.skippedCounts).reduce((sum, count) => sum + count, 0);
-    return { stepCount: steps.length, added: report.added, skippedCount };
+    return { stepCount: steps.length, ...summaryOf(report) };
   },
 
   takeSteps: (count) => steps.splice(0, count).map((build) => build()),

@@ -69,7 +69,6 @@ const HEADERS = {
   played: `games, games played, played, gp, matches, partidos, partidos jugados, pj, spiele, sp, matchs,
     matchs joues, mj`,
   wins: 'wins, won, w, ganados, victorias, pg, siege, s, victoires, v',
-  draws: 'draws, drawn, ties, empates, empatados, pe, unentschieden, u, nuls',
   losses: 'losses, lost, l, perdidos, derrotas, pp, niederlagen, defaites',
   pointsFor: `${paired(FOR, POINTS)}, for, gf, pf, bp`,
   pointsAgainst: `${paired(AGAINST, POINTS)}, against, ga, pa, gc, pc, bc, gegenpunkte, gegentore`,

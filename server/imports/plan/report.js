@@ -3,6 +3,7 @@ import { groupBy } from './collections.js';
 
 const MOST_NAMES = 500;
 const MOST_DOUBTS = 2000;
+const MOST_TOURNAMENTS_KEPT = 30;
 const MOST_BRIEF_ROWS = 300;
 
 function newAndMatched(items, isNew, describe) {
@@ -59,3 +60,11 @@ export function reportOf({ draft, teams, players, notes }, file) {
     spiritWithoutGame: notes.spiritWithoutGame,
   };
 }
+
+/** The part of a report that is kept with the import. It names no person. */
+export const summaryOf = ({ added, skippedCounts, tournaments }) => ({
+  added,
+  skippedCount: Object.values(skippedCounts).reduce((sum, count) => sum + count, 0),
+  tournaments: [...tournaments.new, ...tournaments.matched].slice(0, MOST_TOURNAMENTS_KEPT),
+  tournamentCount: tournaments.newCount + tournaments.matchedCount,
+});

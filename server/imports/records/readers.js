@@ -91,7 +91,7 @@ function podium(row) {
 function tableRow(row) {
   const [name, pool] = [row.team('team'), row.label('pool')];
   if (!pool) throw new Skip('no_pool');
-  const figures = counts(row, ['played', 'wins', 'draws', 'losses', 'pointsFor', 'pointsAgainst']);
+  const figures = counts(row, ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst']);
   return {
     type: 'tableRow',
     team: name,

@@ -1,0 +1,30 @@
+export const NO_IMPORT_SETTINGS = {
+  answers: {},
+  choices: { mapping: {}, decisions: {}, keepRows: [], finalPools: [] },
+};
+
+const toggled = (list, item) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+
+/** A column holds one field and a field has one column, so assigning either frees the other. */
+function withColumn(columns, column, field) {
+  const others = Object.entries(columns).filter(([, index]) => index !== column);
+  return { ...Object.fromEntries(others), ...(field && { [field]: column }) };
+}
+
+const CHANGES = {
+  setKind: ({ mapping }, { sheet, kind }) => ({ mapping: { ...mapping, [sheet.index]: { kind } } }),
+  setColumn({ mapping }, { sheet, column, field }) {
+    const columns = withColumn(mapping[sheet.index]?.columns ?? sheet.columns, column, field);
+    return { mapping: { ...mapping, [sheet.index]: { kind: sheet.kind, columns } } };
+  },
+  decide: ({ decisions }, { key, value }) => ({ decisions: { ...decisions, [key]: value } }),
+  toggleKeep: ({ keepRows }, { row }) => ({ keepRows: toggled(keepRows, row) }),
+  toggleFinalPool: ({ finalPools }, { pool }) => ({ finalPools: toggled(finalPools, pool) }),
+};
+
+/** What the admin has told the importer about a file. */
+export function importSettingsReducer(settings, action) {
+  if (action.type === 'answer') return { ...settings, answers: action.answers };
+  return { ...settings, choices: { ...settings.choices, ...CHANGES[action.type](settings.choices, action) } };
+}

@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { Box, Button, Callout, Card, ListRow, Loadable, Page, Section, Text } from '../../components';
+import { useFeedback } from '../../context/Feedback.context';
+import { describeFailure } from '../../helpers/failure.helper';
+import { isUnderWay, useImportQuery } from '../../hooks/useImportQuery';
+import { useSave } from '../../hooks/useSave';
+import { beginUndo } from '../../services/imports.api';
+import { AddedCounts } from './AddedCounts';
+import { GrowingRows } from './GrowingRows';
+
+function Progress({ record: { status, progress } }) {
+  const { t } = useTranslation();
+  const percent = Math.floor(progress * 100);
+  const label = t(`import.status.${status}`);
+  return (
+    <Card gap="m">
+      <Box flexDirection="row" justifyContent="space-between">
+        <Text variant="subheading">{label}</Text>
+        <Text variant="figure">{`${percent} %`}</Text>
+      </Box>
+      <Box role="progressbar" aria-label={label} aria-valuenow={percent} height={8} borderRadius="pill" bg="sunken">
+        <Box width={`${percent}%`} minWidth={8} height={8} borderRadius="pill" bg="accent" />
+      </Box>
+      <Text variant="caption">{t('import.keepsGoing')}</Text>
+    </Card>
+  );
+}
+
+function Imported({ record, navigation }) {
+  const { t } = useTranslation();
+  const { added, skippedCount, tournaments, tournamentCount, organizationId } = record;
+  return (
+    <>
+      <Callout tone="success">
+        {[
+          t(Object.values(added).some(Boolean) ? 'import.done' : 'import.doneNothingNew'),
+          skippedCount > 0 && t('import.skippedRows', { count: skippedCount }),
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      </Callout>
+      <AddedCounts added={added} />
+      <Button icon="history" onPress={() => navigation.navigate('Organization', { organizationId })}>
+        {t('import.seeHistory')}
+      </Button>
+      {tournamentCount > 0 && (
+        <Section title={t('import.names.tournaments')}>
+          <GrowingRows
+            items={tournaments}
+            total={tournamentCount}
+            first={5}
+            renderRow={({ id, name, season }) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={season}
+                onPress={() => navigation.navigate('Tournament', { tournamentId: id })}
+              />
+            )}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function UndoButton({ importId, navigation }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const undo = useSave(() => beginUndo(importId), { quiet: true });
+  const later = undo.error?.body?.error?.later;
+  const openLater = later && {
+    label: t('import.openLater', { name: later.fileName }),
+    onPress: () => navigation.push('ImportResult', { importId: later.id }),
+  };
+
+  async function askThenUndo() {
+    const question = { title: t('import.undoTitle'), message: t('import.undoMessage') };
+    if (await confirm({ ...question, confirmLabel: t('common.undo'), destructive: true })) undo.mutate();
+  }
+  return (
+    <>
+      {undo.error && (
+        <Callout tone="danger" action={openLater}>
+          {describeFailure(undo.error)}
+        </Callout>
+      )}
+      <Button kind="danger" icon="undo" loading={undo.isPending} onPress={askThenUndo}>
+        {t('import.undo')}
+      </Button>
+    </>
+  );
+}
+
+export default function ImportResultScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { importId } = route.params;
+  const query = useImportQuery(importId);
+
+  function renderRecord(record) {
+    if (isUnderWay(record)) return <Progress record={record} />;
+    if (record.status === 'failed') return <Callout tone="danger">{t('import.failed')}</Callout>;
+    if (record.status === 'undone') {
+      return <Callout>{t(Object.keys(record.kept).length > 0 ? 'import.undoneExceptUsed' : 'import.undone')}</Callout>;
+    }
+    return (
+      <>
+        <Imported record={record} navigation={navigation} />
+        <UndoButton importId={importId} navigation={navigation} />
+      </>
+    );
+  }
+
+  return (
+    <Page title={t('import.resultTitle')} subtitle={query.data?.fileName} onRefresh={query.refetch}>
+      <Loadable query={query}>{renderRecord}</Loadable>
+    </Page>
+  );
+}

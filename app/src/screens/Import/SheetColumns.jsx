@@ -1,0 +1,64 @@
+import { FIELDS_BY_KIND, SHEET_KINDS } from '@ultimate-tracker/rules/imports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, Icon, ListRow, OptionSheet, RowGroup } from '../../components';
+
+const UNUSED = '';
+
+/** How one sheet is read: its kind, and the field in each column. Both can be changed. */
+export function SheetColumns({ sheet, isAsked, dispatch }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(isAsked);
+  const [picking, setPicking] = useState(null);
+  const { name, kind, headers, examples, columns, missing } = sheet;
+
+  const fieldLabel = (field) => (field ? t(`import.field.${field}`) : t('import.unused'));
+  const kindLabel = (value) => t(`import.kind.${value ?? 'ignore'}`);
+  const fieldIn = (column) => Object.keys(columns).find((field) => columns[field] === column) ?? UNUSED;
+  const headerOf = (column) => headers[column] || t('import.columnNumber', { number: column + 1 });
+
+  const pickKind = () =>
+    setPicking({
+      title: t('import.holds'),
+      options: [...SHEET_KINDS, 'ignore'].map((value) => ({ value, label: kindLabel(value) })),
+      value: kind ?? 'ignore',
+      onChange: (value) => dispatch({ type: 'setKind', sheet, kind: value }),
+    });
+  const pickField = (column) =>
+    setPicking({
+      title: headerOf(column),
+      options: [UNUSED, ...FIELDS_BY_KIND[kind]].map((value) => ({ value, label: fieldLabel(value) })),
+      value: fieldIn(column),
+      onChange: (field) => dispatch({ type: 'setColumn', sheet, column, field }),
+    });
+
+  return (
+    <>
+      {missing.length > 0 && (
+        <Callout tone="warning">{t('import.missing', { fields: missing.map(fieldLabel).join(', ') })}</Callout>
+      )}
+      <RowGroup>
+        <ListRow
+          icon="table"
+          title={[name, kindLabel(kind)].filter(Boolean).join(' · ')}
+          subtitle={t('import.sheetSize', { count: sheet.rows, used: Object.keys(columns).length, all: headers.length })}
+          aria-expanded={isExpanded}
+          right={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {isExpanded && <ListRow title={t('import.holds')} value={kindLabel(kind)} onPress={pickKind} />}
+        {isExpanded &&
+          headers.map((_, column) => (
+            <ListRow
+              key={column}
+              title={headerOf(column)}
+              subtitle={examples[column]}
+              value={kind && fieldLabel(fieldIn(column))}
+              onPress={kind ? () => pickField(column) : undefined}
+            />
+          ))}
+      </RowGroup>
+      {picking && <OptionSheet visible {...picking} onClose={() => setPicking(null)} />}
+    </>
+  );
+}
