@@ -1,1 +1,35 @@
-export default async function reportRoutes() {}
+import { z } from 'zod';
+import { described } from '../http/route.js';
+import { visibleTournament } from '../tournaments/access.js';
+import { sendCsv } from './csv.js';
+import { sendDownload } from './download.js';
+import { reportFacts } from './facts.js';
+import { REPORT_LABELS } from './labels.js';
+import { layOutReport, reportCsvRows } from './layout.js';
+import { createPrinter } from './printer.js';
+
+const REPORTS_PER_MINUTE = 300;
+const querystring = z.object({ lang: z.enum(Object.keys(REPORT_LABELS)).default('en') });
+const reportRoute = (summary) =>
+  described(summary, { querystring }, { config: { rateLimit: { max: REPORTS_PER_MINUTE } } });
+
+export default async function reportRoutes(app) {
+  const printer = createPrinter();
+  app.addHook('onClose', printer.close);
+
+  async function reportFor({ actor, params, query }) {
+    const tournament = await visibleTournament(app.db, actor, params.id);
+    return layOutReport(await reportFacts(app.db, tournament), query.lang);
+  }
+
+  app.get('/tournaments/:id/report.pdf', reportRoute('The final report as a PDF'), async (request, reply) => {
+    const report = await reportFor(request);
+    const body = await printer.print(report);
+    return sendDownload(reply, { filename: `${report.title}.pdf`, type: 'application/pdf', body });
+  });
+
+  app.get('/tournaments/:id/report.csv', reportRoute('The final report as CSV'), async (request, reply) => {
+    const report = await reportFor(request);
+    return sendCsv(reply, `${report.title}.csv`, reportCsvRows(report));
+  });
+}

@@ -1,0 +1,139 @@
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
+import { REPORT_LABELS } from './labels.js';
+
+// A column is a row's key and its share of the page's width.
+const text = (key, share) => ({ key, share, numeric: false });
+const number = (key, share = 1, decimals = 0) => ({ key, share, numeric: true, decimals });
+const numbers = (keys, share, decimals) => keys.map((key) => number(key, share, decimals));
+
+const RECORD = ['played', 'wins', 'draws', 'losses', 'pointsFor', 'pointsAgainst', 'differential'];
+const TALLIES = ['goals', 'assists', 'blocks'];
+const COLUMNS = {
+  placings: [number('place'), text('name', 11)],
+  standings: [
+    number('rank'),
+    text('name', 3),
+    ...numbers(RECORD.slice(0, 4), 0.85),
+    ...numbers(RECORD.slice(4)),
+    text('tiebreak', 2.4),
+  ],
+  results: [
+    text('when', 1.9),
+    text('field', 1.1),
+    text('stage', 1.8),
+    text('teamA', 2.5),
+    ...numbers(['scoreA', 'scoreB'], 0.6),
+    text('teamB', 2.5),
+    text('note', 1.9),
+  ],
+  teamStats: [text('name', 4), ...numbers(RECORD), ...numbers(['assists', 'blocks'], 1.25)],
+  playerStats: [
+    text('playerName', 3),
+    text('teamName', 3),
+    ...numbers([...TALLIES, 'gamesPlayed'], 1.1),
+    text('note', 1.8),
+  ],
+  spiritRanking: [
+    number('rank'),
+    text('name', 3.5),
+    number('sheets'),
+    ...numbers([...SPIRIT_CATEGORIES, 'average'], 1.1, 2),
+  ],
+  awards: [text('title', 3), text('medal', 1), text('playerName', 3), text('teamName', 3)],
+};
+
+function stageOf({ poolName, slot, label }, labels) {
+  if (!slot) return poolName ?? label;
+  if (slot.place > 1) return labels.forPlace(slot.place);
+  return (
+    { 2: labels.final, 3: labels.semiFinal, 5: labels.quarterFinal }[slot.loserPlace] ??
+    labels.round(slot.round)
+  );
+}
+
+function noteOn(game, labels) {
+  if (game.cancelled) return labels.cancelled;
+  if (game.needsReview) return labels.needsReview;
+  if (game.outcome === null) return labels[game.status];
+  const [winner, loser] =
+    game.winnerId === game.teamAId ? [game.teamA, game.teamB] : [game.teamB, game.teamA];
+  if (game.outcome === 'forfeit')
+    return game.winnerId ? labels.forfeitedBy(loser.name) : labels.doubleForfeit;
+  return game.outcome === 'unscored' ? labels.wonBy(winner.name) : null;
+}
+
+function resultRow(game, labels) {
+  const scored = game.outcome === 'played';
+  return {
+    when: [game.day, game.time].filter(Boolean).join(' '),
+    field: game.field,
+    stage: stageOf(game, labels),
+    teamA: game.teamA?.name ?? labels.toBeDecided,
+    scoreA: scored ? game.scoreA : null,
+    scoreB: scored ? game.scoreB : null,
+    teamB: game.teamB?.name ?? labels.toBeDecided,
+    note: noteOn(game, labels),
+  };
+}
+
+function divisionTables(division, labels) {
+  const withTiebreak = (row) => ({
+    ...row,
+    tiebreak: row.shared ? labels.sharedRank : labels.tiebreaks[row.decidedBy],
+  });
+  return [
+    ['placings', division.placings.filter(({ place }) => place !== null)],
+    ...division.pools.map((pool) => ['standings', pool.rows.map(withTiebreak), pool.name]),
+    ['results', division.games.map((game) => resultRow(game, labels))],
+    ['spiritRanking', division.spirit.some(({ sheets }) => sheets > 0) ? division.spirit : []],
+    ['teamStats', division.teams.filter(({ played }) => played > 0)],
+    ['playerStats', division.players.map((row) => ({ ...row, note: row.imported ? labels.imported : null }))],
+  ].map(([kind, rows, poolName]) => ({ kind, rows, prefix: [division.name, poolName] }));
+}
+
+function cellOf(row, { key, numeric, decimals }) {
+  if (row[key] == null) return null;
+  return numeric ? Number(row[key].toFixed(decimals)) : row[key];
+}
+
+/** Turns a tournament's facts into titled tables in one language. The PDF and the CSV both print these. */
+export function layOutReport({ tournament, divisions, awards }, language) {
+  const labels = REPORT_LABELS[language];
+  const tables = [
+    ...divisions.flatMap((division) => divisionTables(division, labels)),
+    {
+      kind: 'awards',
+      rows: awards.map((award) => ({ ...award, medal: labels.medals[award.medal] })),
+      prefix: [],
+    },
+  ].filter(({ rows }) => rows.length > 0);
+  const undecided = divisions.some(({ games }) => games.some((game) => game.awaited));
+  const dates = [...new Set([tournament.startDate, tournament.endDate])].join(' – ');
+  const country = new Intl.DisplayNames(language, { type: 'region' }).of(tournament.country);
+
+  return {
+    language,
+    title: tournament.name,
+    notes: [
+      [labels.report, dates, country, tournament.timeZone].filter(Boolean).join(' · '),
+      ...(undecided ? [labels.provisional] : []),
+      ...(tables.length === 0 ? [labels.empty] : []),
+    ],
+    tables: tables.map(({ kind, rows, prefix }) => ({
+      title: [...prefix, labels[kind]].filter(Boolean).join(' · '),
+      columns: COLUMNS[kind].map((column) => ({ ...column, label: labels[column.key] })),
+      rows: rows.map((row) => COLUMNS[kind].map((column) => cellOf(row, column))),
+    })),
+  };
+}
+
+/** One sheet with the tables under each other. Every row has the same width, as strict readers expect. */
+export function reportCsvRows({ title, notes, tables }) {
+  const rows = [
+    [title],
+    ...notes.map((note) => [note]),
+    ...tables.flatMap((table) => [[], [table.title], table.columns.map(({ label }) => label), ...table.rows]),
+  ];
+  const width = tables.reduce((widest, { columns }) => Math.max(widest, columns.length), 1);
+  return rows.map((row) => Array.from({ length: width }, (_, index) => row[index] ?? null));
+}

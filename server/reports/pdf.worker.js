@@ -1,0 +1,107 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { REPORT_LABELS } from './labels.js';
+
+const notoSans = (weight) =>
+  createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
+
+const REGULAR = notoSans('400Regular');
+const BOLD = notoSans('700Bold');
+const COLOR = { ink: '#1f2529', muted: '#56616a', accent: '#0b6a9e', header: '#e1eff7', stripe: '#f5f7f8' };
+const MARGIN = 40;
+const FOOTER_HEIGHT = 16;
+const CELL = { fontSize: 8, padX: 3, padY: 2.5 };
+const TABLE_GAP = 16;
+// A table's title, header and first rows stay together.
+const TABLE_OPENING_HEIGHT = 100;
+
+const contentWidth = (doc) => doc.page.width - 2 * MARGIN;
+const fits = (doc, height) => doc.y + height <= doc.page.maxY();
+
+function placeColumns(doc, { columns }, language) {
+  const unit = contentWidth(doc) / columns.reduce((total, { share }) => total + share, 0);
+  let left = MARGIN;
+  return columns.map(({ label, share, numeric, decimals }) => {
+    const x = left + CELL.padX;
+    left += share * unit;
+    const digits = new Intl.NumberFormat(language, { minimumFractionDigits: decimals });
+    return {
+      label,
+      x,
+      options: { width: share * unit - 2 * CELL.padX, align: numeric ? 'center' : 'left' },
+      format: numeric ? digits.format : String,
+    };
+  });
+}
+
+function rowHeight(doc, columns, texts, font) {
+  doc.font(font).fontSize(CELL.fontSize);
+  const heights = texts.map((text, index) => doc.heightOfString(text, columns[index].options));
+  return Math.max(...heights) + 2 * CELL.padY;
+}
+
+function drawRow(doc, columns, texts, { font, fill }) {
+  const top = doc.y;
+  const height = rowHeight(doc, columns, texts, font);
+  if (fill) doc.rect(MARGIN, top, contentWidth(doc), height).fill(fill);
+  doc.fillColor(COLOR.ink);
+  texts.forEach((text, index) => doc.text(text, columns[index].x, top + CELL.padY, columns[index].options));
+  doc.y = top + height;
+}
+
+function drawTable(doc, table, language) {
+  const columns = placeColumns(doc, table, language);
+  const drawHeading = () => {
+    doc.font(BOLD).fontSize(11).fillColor(COLOR.accent).text(table.title, MARGIN, doc.y).moveDown(0.25);
+    drawRow(
+      doc,
+      columns,
+      columns.map(({ label }) => label),
+      { font: BOLD, fill: COLOR.header },
+    );
+  };
+
+  doc.y += TABLE_GAP;
+  if (!fits(doc, TABLE_OPENING_HEIGHT)) doc.addPage();
+  drawHeading();
+  table.rows.forEach((row, rowIndex) => {
+    const texts = row.map((cell, index) => (cell === null ? '' : columns[index].format(cell)));
+    if (!fits(doc, rowHeight(doc, columns, texts, REGULAR))) {
+      doc.addPage();
+      drawHeading();
+    }
+    drawRow(doc, columns, texts, { font: REGULAR, fill: rowIndex % 2 === 1 && COLOR.stripe });
+  });
+}
+
+function drawFooters(doc, { title, language }) {
+  const { count } = doc.bufferedPageRange();
+  doc.font(REGULAR).fontSize(CELL.fontSize);
+  for (let index = 0; index < count; index += 1) {
+    doc.switchToPage(index);
+    const y = doc.page.height - MARGIN;
+    // A fixed height keeps text in the margin from starting a new page.
+    const line = { width: contentWidth(doc), height: FOOTER_HEIGHT, ellipsis: true };
+    doc.fillColor(COLOR.muted).text(title, MARGIN, y, { ...line, width: line.width * 0.8 });
+    doc.text(REPORT_LABELS[language].page(index + 1, count), MARGIN, y, { ...line, align: 'right' });
+  }
+}
+
+/** Draws a laid-out report and resolves to the PDF's bytes. */
+export default function drawReport(report) {
+  const doc = new PDFDocument({
+    size: 'A4',
+    margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + FOOTER_HEIGHT },
+    font: REGULAR,
+    lang: report.language,
+    info: { Title: report.title },
+    bufferPages: true,
+  });
+  doc.font(BOLD).fontSize(20).fillColor(COLOR.ink).text(report.title);
+  doc.font(REGULAR).fontSize(10).fillColor(COLOR.muted).text(report.notes.join('\n'));
+  for (const table of report.tables) drawTable(doc, table, report.language);
+  drawFooters(doc, report);
+  doc.end();
+  return buffer(doc);
+}

@@ -1,0 +1,69 @@
+import { parse } from 'csv-parse/sync';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { extractText } from 'unpdf';
+import { REPORT_LABELS } from '../../reports/labels.js';
+import { enterResult, serverWithOrganizer, setUpEntrants, setUpPool } from '../competition/support.js';
+
+const NAMES = ['Ñandúes de Bogotá', 'Долгорукие', '=SUM(A1:A9)', '@Łódź, "B"', '-5', '+one'];
+const { organizer, fan } = await serverWithOrganizer();
+const { tournament, division, ids } = await setUpEntrants(organizer, NAMES, {
+  tournament: { name: 'Кубок "Ñ" / 2026' },
+});
+const pool = await setUpPool(organizer, division, 'Pool A', Object.values(ids));
+for (const game of pool.games.slice(1)) await enterResult(organizer, game, 15, 7);
+
+const download = (file, { id } = tournament) => fan.send('GET', `/tournaments/${id}/${file}`);
+const pagesOf = async (...args) => (await extractText(new Uint8Array((await download(...args)).body))).text;
+
+test('the CSV keeps accents for Excel, names as text and numbers as numbers', async () => {
+  const { body, headers } = await download('report.csv');
+  assert.deepEqual([...body.subarray(0, 3)], [0xef, 0xbb, 0xbf]);
+  assert.equal(
+    decodeURIComponent(headers.get('content-disposition')),
+    "attachment; filename*=UTF-8''Кубок-Ñ-2026.csv",
+  );
+
+  const cells = parse(body, { bom: true }).flat();
+  for (const name of NAMES) assert.ok(cells.includes(/^[=@+-]/.test(name) ? `'${name}` : name), name);
+  const startingLikeFormulas = cells.filter((cell) => /^[=@+-]/.test(cell));
+  assert.ok(startingLikeFormulas.length > 0);
+  for (const cell of startingLikeFormulas) assert.match(cell, /^-\d\d+$|^-8$/);
+});
+
+test('the PDF keeps accented and Cyrillic names, in English or Spanish', async () => {
+  const [english] = await pagesOf('report.pdf');
+  for (const text of [...NAMES, tournament.name, 'Standings', 'Page 1 of 1'])
+    assert.ok(english.includes(text), text);
+  assert.match(
+    (await pagesOf('report.pdf?lang=es'))[0],
+    /Informe final.*Colombia[^]*Posiciones[^]*Página 1 de 1/,
+  );
+  assert.equal((await download('report.pdf?lang=xx')).status, 400);
+});
+
+test('a report is provisional until the last result, which it shows at once', async () => {
+  assert.match((await pagesOf('report.pdf'))[0], /Provisional[^]*Not played/);
+  await enterResult(organizer, pool.games[0], 15, 7);
+  assert.doesNotMatch((await pagesOf('report.pdf'))[0], /Provisional|Not played/);
+});
+
+test('a long table repeats its heading on every page and loses no row', async () => {
+  const league = await setUpEntrants(organizer, [...'ABCDEFGHIJKLMNOP']);
+  await setUpPool(organizer, league.division, 'League', Object.values(league.ids));
+  const pages = await pagesOf('report.pdf', league.tournament);
+  assert.ok(pages.length > 2);
+  for (const page of pages) assert.match(page, /Mixed · Results/);
+  assert.equal(pages.join().match(/Not played/g).length, 120);
+});
+
+test('a tournament with nothing in it says so', async () => {
+  const empty = await setUpEntrants(organizer, []);
+  assert.match((await pagesOf('report.pdf', empty.tournament))[0], /No games or results/);
+});
+
+test('both languages have every label', () => {
+  const keysOf = (labels) =>
+    Object.entries(labels).map(([key, value]) => (typeof value === 'object' ? [key, keysOf(value)] : key));
+  assert.deepEqual(keysOf(REPORT_LABELS.es), keysOf(REPORT_LABELS.en));
+});
