@@ -18,7 +18,9 @@ const CHANGES = {
     const columns = withColumn(mapping[sheet.index]?.columns ?? sheet.columns, column, field);
     return { mapping: { ...mapping, [sheet.index]: { kind: sheet.kind, columns } } };
   },
-  decide: ({ decisions }, { key, value }) => ({ decisions: { ...decisions, [key]: value } }),
+  decide: ({ decisions }, { keys, value }) => ({
+    decisions: { ...decisions, ...Object.fromEntries(keys.map((key) => [key, value])) },
+  }),
   toggleKeep: ({ keepRows }, { row }) => ({ keepRows: toggled(keepRows, row) }),
   toggleFinalPool: ({ finalPools }, { pool }) => ({ finalPools: toggled(finalPools, pool) }),
 };

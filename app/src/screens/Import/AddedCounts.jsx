@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StatCards } from '../../components';
 
-const COUNTS = ['tournaments', 'teams', 'players', 'games', 'placings', 'poolRows', 'rosterEntries', 'spiritScores', 'awards'];
+const COUNTS = [
+  'tournaments',
+  'teams',
+  'players',
+  'games',
+  'placings',
+  'poolRows',
+  'rosterEntries',
+  'spiritScores',
+  'awards',
+];
 
 export function AddedCounts({ added }) {
   const { t } = useTranslation();

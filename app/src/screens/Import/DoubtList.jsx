@@ -6,7 +6,8 @@ import { GrowingRows } from './GrowingRows';
 const ICON_OF_KIND = { team: 'account-group-outline', player: 'account-outline', division: 'shape-outline' };
 
 function optionsFor({ kind, choices }, t) {
-  if (kind === 'division') return choices.map(({ value }) => ({ value, label: t(`enums.divisionType.${value}`) }));
+  if (kind === 'division')
+    return choices.map(({ value }) => ({ value, label: t(`enums.divisionType.${value}`) }));
   const sameAs = choices.map(({ value, name, team, isNew }) => ({
     value,
     label: t('import.sameAs', { name }),
@@ -17,7 +18,8 @@ function optionsFor({ kind, choices }, t) {
 
 function hintFor({ kind, team, choices: [likeliest] }, t) {
   if (kind === 'division') return t('import.whoPlays');
-  const name = likeliest.team && likeliest.team !== team ? `${likeliest.name} (${likeliest.team})` : likeliest.name;
+  const name =
+    likeliest.team && likeliest.team !== team ? `${likeliest.name} (${likeliest.team})` : likeliest.name;
   return [team, t('import.maybe', { name })].filter(Boolean).join(' · ');
 }
 
@@ -27,6 +29,15 @@ export function DoubtList({ report: { doubts, doubtCount }, decisions, dispatch 
   const [open, setOpen] = useState(null);
   if (doubtCount === 0) return null;
   const chosenFor = (doubt) => decisions[doubt.key] ?? doubt.chosen;
+
+  const divisions = doubts.filter(({ kind }) => kind === 'division');
+  const everyDivision = divisions.length > 1 && {
+    ...divisions[0],
+    key: 'everyDivision',
+    keys: divisions.map(({ key }) => key),
+    name: t('import.everyDivision', { count: divisions.length }),
+    chosen: null,
+  };
 
   function renderDoubt(doubt) {
     const chosen = chosenFor(doubt);
@@ -48,14 +59,19 @@ export function DoubtList({ report: { doubts, doubtCount }, decisions, dispatch 
   return (
     <Section title={t('import.doubts', { count: doubtCount })}>
       <Text variant="caption">{t('import.doubtsHint')}</Text>
-      <GrowingRows items={doubts} total={doubtCount} first={5} renderRow={renderDoubt} />
+      <GrowingRows
+        items={everyDivision ? [everyDivision, ...doubts] : doubts}
+        total={doubtCount + Number(Boolean(everyDivision))}
+        first={5}
+        renderRow={renderDoubt}
+      />
       {open && (
         <OptionSheet
           visible
           title={open.name}
           options={optionsFor(open, t)}
           value={chosenFor(open)}
-          onChange={(value) => dispatch({ type: 'decide', key: open.key, value })}
+          onChange={(value) => dispatch({ type: 'decide', keys: open.keys ?? [open.key], value })}
           onClose={() => setOpen(null)}
         />
       )}

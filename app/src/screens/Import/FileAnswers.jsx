@@ -25,7 +25,13 @@ function AnswerForm({ names, answers, ambiguousDate, isBusy, onAnswer }) {
         {t('import.questionsTitle')}
       </Text>
       {TEXT_QUESTIONS.filter((name) => asked[name]).map((name) => (
-        <TextField key={name} form={form} name={name} label={t(`import.ask.${name}`)} hint={t(`import.hint.${name}`)} />
+        <TextField
+          key={name}
+          form={form}
+          name={name}
+          label={t(`import.ask.${name}`)}
+          hint={t(`import.hint.${name}`)}
+        />
       ))}
       {asked.dateOrder && (
         <ChoiceField
@@ -66,7 +72,9 @@ export function FileAnswers({ reply, answers, isBusy, onAnswer }) {
     );
   }
   const { tournament, date, team, dateOrder } = answers;
-  const [title, ...rest] = [tournament, team, date, dateOrder && t(`import.dateOrder.${dateOrder}`)].filter(Boolean);
+  const [title, ...rest] = [tournament, team, date, dateOrder && t(`import.dateOrder.${dateOrder}`)].filter(
+    Boolean,
+  );
   return (
     <RowGroup>
       <ListRow

@@ -26,7 +26,9 @@ function Findings({ report, choices, dispatch }) {
         <AddedCounts added={report.added} />
         {!Object.values(report.added).some(Boolean) && <Callout>{t('import.nothingNew')}</Callout>}
         {report.spiritWithoutGame > 0 && (
-          <Callout tone="warning">{t('import.spiritWithoutGame', { count: report.spiritWithoutGame })}</Callout>
+          <Callout tone="warning">
+            {t('import.spiritWithoutGame', { count: report.spiritWithoutGame })}
+          </Callout>
         )}
       </Section>
       <DoubtList report={report} decisions={choices.decisions} dispatch={dispatch} />
@@ -42,13 +44,17 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
   const { t } = useTranslation();
   const [settings, dispatch] = useReducer(importSettingsReducer, NO_IMPORT_SETTINGS);
   const preview = useImportPreviewQuery(organizationId, file, settings);
-  const start = useSave(() => beginImport(organizationId, file, settings), { quiet: true, onSuccess: onStarted });
+  const start = useSave(() => beginImport(organizationId, file, settings), {
+    quiet: true,
+    onSuccess: onStarted,
+  });
   useLeaveGuard(settings !== NO_IMPORT_SETTINGS, () => false);
 
   const { data: reply, error } = preview;
   const questions = reply?.questions ?? [];
   const hasReport = Boolean(reply?.added);
-  const canRetry = PASSING_STATUSES.includes(error?.status) || error?.status >= 500 || error?.code === 'invalid_input';
+  const canRetry =
+    PASSING_STATUSES.includes(error?.status) || error?.status >= 500 || error?.code === 'invalid_input';
   const retry = { label: t('common.retry'), onPress: () => preview.refetch() };
   const anotherFile = { label: t('import.anotherFile'), onPress: onDiscard };
 
@@ -99,7 +105,12 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
           {reply.sheets
             .filter(({ headers }) => headers.length > 0)
             .map((sheet) => (
-              <SheetColumns key={sheet.index} sheet={sheet} isAsked={questions.includes('columns')} dispatch={dispatch} />
+              <SheetColumns
+                key={sheet.index}
+                sheet={sheet}
+                isAsked={questions.includes('columns')}
+                dispatch={dispatch}
+              />
             ))}
         </Section>
       )}

@@ -18,7 +18,14 @@ function Progress({ record: { status, progress } }) {
         <Text variant="subheading">{label}</Text>
         <Text variant="figure">{`${percent} %`}</Text>
       </Box>
-      <Box role="progressbar" aria-label={label} aria-valuenow={percent} height={8} borderRadius="pill" bg="sunken">
+      <Box
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={percent}
+        height={8}
+        borderRadius="pill"
+        bg="sunken"
+      >
         <Box width={`${percent}%`} minWidth={8} height={8} borderRadius="pill" bg="accent" />
       </Box>
       <Text variant="caption">{t('import.keepsGoing')}</Text>
@@ -101,7 +108,11 @@ export default function ImportResultScreen({ route, navigation }) {
     if (isUnderWay(record)) return <Progress record={record} />;
     if (record.status === 'failed') return <Callout tone="danger">{t('import.failed')}</Callout>;
     if (record.status === 'undone') {
-      return <Callout>{t(Object.keys(record.kept).length > 0 ? 'import.undoneExceptUsed' : 'import.undone')}</Callout>;
+      return (
+        <Callout>
+          {t(Object.keys(record.kept).length > 0 ? 'import.undoneExceptUsed' : 'import.undone')}
+        </Callout>
+      );
     }
     return (
       <>

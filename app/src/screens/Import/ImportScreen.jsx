@@ -1,7 +1,17 @@
 import { MAX_IMPORT_MEGABYTES } from '@ultimate-tracker/rules/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyView, ListRow, Loadable, Page, RowGroup, Section, ShowMore, Text } from '../../components';
+import {
+  Card,
+  EmptyView,
+  ListRow,
+  Loadable,
+  Page,
+  RowGroup,
+  Section,
+  ShowMore,
+  Text,
+} from '../../components';
 import { useFeedback } from '../../context/Feedback.context';
 import { pickDocument } from '../../helpers/files.helper';
 import { useDates } from '../../hooks/useDates';

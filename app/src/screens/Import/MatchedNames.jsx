@@ -23,7 +23,10 @@ function NameSheet({ title, names, onClose }) {
     <Sheet visible tall title={title} onClose={onClose}>
       <Pills
         label={title}
-        options={groups.map((value) => ({ value, label: t(`import.names.${value}`, { count: names[`${value}Count`] }) }))}
+        options={groups.map((value) => ({
+          value,
+          label: t(`import.names.${value}`, { count: names[`${value}Count`] }),
+        }))}
         value={group}
         onChange={setGroup}
       />
@@ -52,7 +55,9 @@ export function MatchedNames({ report }) {
           />
         ))}
       </RowGroup>
-      {open && <NameSheet title={t(`import.names.${open}`)} names={report[open]} onClose={() => setOpen(null)} />}
+      {open && (
+        <NameSheet title={t(`import.names.${open}`)} names={report[open]} onClose={() => setOpen(null)} />
+      )}
     </Section>
   );
 }

@@ -35,13 +35,19 @@ export function SheetColumns({ sheet, isAsked, dispatch }) {
   return (
     <>
       {missing.length > 0 && (
-        <Callout tone="warning">{t('import.missing', { fields: missing.map(fieldLabel).join(', ') })}</Callout>
+        <Callout tone="warning">
+          {t('import.missing', { fields: missing.map(fieldLabel).join(', ') })}
+        </Callout>
       )}
       <RowGroup>
         <ListRow
           icon="table"
           title={[name, kindLabel(kind)].filter(Boolean).join(' · ')}
-          subtitle={t('import.sheetSize', { count: sheet.rows, used: Object.keys(columns).length, all: headers.length })}
+          subtitle={t('import.sheetSize', {
+            count: sheet.rows,
+            used: Object.keys(columns).length,
+            all: headers.length,
+          })}
           aria-expanded={isExpanded}
           right={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
           onPress={() => setIsExpanded(!isExpanded)}

@@ -7,7 +7,9 @@ import { GrowingRows } from './GrowingRows';
 export function SkippedRows({ report: { skipped, skippedCounts, warnings, sheets }, keepRows, dispatch }) {
   const { t, i18n } = useTranslation();
   const [openCode, setOpenCode] = useState(null);
-  const counts = Object.entries({ ...skippedCounts, bad_value: warnings.length }).filter(([, count]) => count > 0);
+  const counts = Object.entries({ ...skippedCounts, bad_value: warnings.length }).filter(
+    ([, count]) => count > 0,
+  );
   if (counts.length === 0 && keepRows.length === 0) return null;
 
   const nameOfRow = ({ sheet, row }) =>
@@ -22,7 +24,9 @@ export function SkippedRows({ report: { skipped, skippedCounts, warnings, sheets
     <ListRow
       key={`${skip.sheet}:${skip.row}:${index}`}
       title={[nameOfRow(skip), skip.label].filter(Boolean).join(' · ')}
-      subtitle={skip.value && t([`import.skipDetail.${skip.code}`, 'import.skipDetail.value'], { value: skip.value })}
+      subtitle={
+        skip.value && t([`import.skipDetail.${skip.code}`, 'import.skipDetail.value'], { value: skip.value })
+      }
       right={skip.keep && !keepRows.includes(skip.keep) && keepButton(skip.keep, t('import.keepBoth'))}
     />
   );
@@ -41,7 +45,14 @@ export function SkippedRows({ report: { skipped, skippedCounts, warnings, sheets
         {keepRows.map((key) => {
           const [sheet, row] = key.split(':');
           const title = nameOfRow({ sheet, row });
-          return <ListRow key={key} title={title} subtitle={t('import.kept')} right={keepButton(key, t('import.skipAgain'))} />;
+          return (
+            <ListRow
+              key={key}
+              title={title}
+              subtitle={t('import.kept')}
+              right={keepButton(key, t('import.skipAgain'))}
+            />
+          );
         })}
       </RowGroup>
       {counts.some(([code]) => code === openCode) && (
