@@ -8,7 +8,7 @@ const forbidImports = (...group) => ({
 });
 
 export default [
-  { ignores: ['app/dist/', 'app/.expo/', 'data/'] },
+  { ignores: ['app/dist/', 'app/.expo/', 'app/generated/', 'data/'] },
   js.configs.recommended,
   {
     rules: {
@@ -38,5 +38,7 @@ export default [
       'react/prop-types': 'off',
     },
   },
+  // The simulation runs the app's queue against the real server.
+  { files: ['app/tests/simulation/**'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['app/tests/**', 'app/jest.*'], languageOptions: { globals: globals.jest } },
 ];

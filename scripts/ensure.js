@@ -5,8 +5,16 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, runNode } from './run.js';
 
-const WEB_INPUTS = ['package-lock.json', 'app/app.json', 'scripts/build-web.js'];
-const WEB_SOURCE_FOLDERS = ['app/src', 'app/assets', 'app/public', 'rules/src'];
+const WEB_INPUTS = [
+  'package-lock.json',
+  'scripts/build-web.js',
+  'app/index.js',
+  'app/App.jsx',
+  'app/app.json',
+  'app/babel.config.cjs',
+  'app/metro.config.cjs',
+];
+const WEB_SOURCE_FOLDERS = ['app/src', 'app/assets', 'app/public', 'rules/src', 'scripts/web'];
 
 const filesUnder = (folder) =>
   readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true })
@@ -37,7 +45,7 @@ unlessCurrent('.installed', [join(ROOT, 'package-lock.json')], 'node_modules', (
 });
 
 if (process.argv.includes('--web') && !process.env.SKIP_WEB_BUILD) {
-  const sources = WEB_SOURCE_FOLDERS.filter((folder) => existsSync(join(ROOT, folder))).flatMap(filesUnder);
+  const sources = WEB_SOURCE_FOLDERS.flatMap(filesUnder);
   const inputs = [...WEB_INPUTS.map((file) => join(ROOT, file)), ...sources];
   unlessCurrent('.web-built', inputs, 'app/dist/index.html', () => runNode(['scripts/build-web.js']));
 }

@@ -28,6 +28,8 @@ const FOREIGN_KEY_CODES = new Set(['SQLITE_CONSTRAINT_FOREIGNKEY', '23503']);
 const UNIQUE_CODES = new Set(['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY', '23505']);
 const CODE_BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type' };
 
+export const isUniqueViolation = (error) => UNIQUE_CODES.has(error.code);
+
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -37,7 +39,7 @@ function asRefusal(error) {
     return invalidInput(Object.fromEntries(problems));
   }
   if (FOREIGN_KEY_CODES.has(error.code)) return inUse();
-  if (UNIQUE_CODES.has(error.code)) return conflict('already_exists', 'This already exists.');
+  if (isUniqueViolation(error)) return conflict('already_exists', 'This already exists.');
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(error.statusCode, CODE_BY_STATUS[error.statusCode] ?? 'bad_request', error.message);
   }

@@ -3,6 +3,7 @@ import { MAX_BATCH, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { id } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
 import { described } from '../http/route.js';
+import { LOGS_REWRITTEN } from '../privacy/mentions.js';
 import { organizedGame, visibleGame } from '../tournaments/access.js';
 import { recordChange } from '../tournaments/audit.js';
 import { adoptRefused, correctGame } from './corrections.js';
@@ -31,6 +32,7 @@ export default async function scoringRoutes(app) {
   const logs = createLogMemory();
   // The database may have come back from a backup.
   app.hub.onGap(logs.forgetAll);
+  app.hub.subscribe(LOGS_REWRITTEN, logs.forgetAll);
 
   /** Runs a change to a game's log, and remembers the log only once it is committed. */
   async function changeLog(change, { actor, params }, input) {
