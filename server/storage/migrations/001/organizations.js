@@ -1,4 +1,4 @@
-import { createTable, ID, partOf, TEXT } from '../tables.js';
+import { COUNT, createTable, ID, partOf, TEXT } from '../tables.js';
 
 export async function createOrganizationTables(db) {
   await createTable(
@@ -18,5 +18,17 @@ export async function createOrganizationTables(db) {
     'series',
     { id: ID, organizationId: partOf('organizations'), name: TEXT, sortName: TEXT },
     { indexes: [{ on: ['organizationId', 'sortName'], unique: true }] },
+  );
+  // It holds once both sides have agreed.
+  await createTable(
+    db,
+    'affiliations',
+    {
+      federationId: partOf('organizations'),
+      memberId: partOf('organizations'),
+      federationAgreed: COUNT,
+      memberAgreed: COUNT,
+    },
+    { key: ['federationId', 'memberId'], indexes: [['memberId']] },
   );
 }

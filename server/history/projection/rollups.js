@@ -1,0 +1,29 @@
+import { playerResultsOf } from './playerRollups.js';
+import { compareRows, storedRows } from './rows.js';
+import { loadEntries, withDependents } from './sources.js';
+import { PLAYER_RESULTS, TEAM_GAMES, TEAM_RESULTS } from './tables.js';
+import { teamGamesOf, teamResultOf } from './teamRollups.js';
+
+async function rollupsFromRecords(db, entryIds) {
+  const sources = await loadEntries(db, entryIds);
+  const gamesByEntry = sources.map(teamGamesOf);
+  return {
+    teamResults: sources.map((source, index) => teamResultOf(source, gamesByEntry[index])),
+    teamGames: gamesByEntry.flat(),
+    playerResults: playerResultsOf(sources),
+  };
+}
+
+/** These entries' rollups as `stored` and as `wanted` by the records, and the `differences` by table. */
+export async function compareRollups(db, changedIds) {
+  const entryIds = await withDependents(db, changedIds);
+  const wanted = await rollupsFromRecords(db, entryIds);
+  const tables = { teamResults: TEAM_RESULTS, teamGames: TEAM_GAMES, playerResults: PLAYER_RESULTS };
+  const stored = {};
+  const differences = {};
+  for (const [name, table] of Object.entries(tables)) {
+    stored[name] = await storedRows(db, table, entryIds);
+    differences[name] = compareRows(table, stored[name], wanted[name]);
+  }
+  return { entryIds, stored, wanted, differences };
+}

@@ -1,0 +1,59 @@
+import { ensureUser } from '../accounts/users.js';
+import { conflict } from '../http/errors.js';
+import { announceAccessChange } from '../live/messages.js';
+import { administeredOrganization } from '../tournaments/access.js';
+import { recordChange } from '../tournaments/audit.js';
+import { addAdmin } from './organizations.js';
+
+const MAX_ADMINS = 100;
+
+export async function adminsOf(db, organizationId) {
+  const users = await db
+    .selectFrom('organization_admins')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['users.id', 'email', 'displayName', 'verifiedAt'])
+    .where('organizationId', '=', organizationId)
+    .orderBy('email')
+    .execute();
+  return users.map(({ verifiedAt, ...user }) => ({ ...user, invited: !verifiedAt }));
+}
+
+/** Whoever signs in with this email is an admin, whether or not they have an account yet. */
+export async function inviteAdmin(tx, actor, organizationId, email) {
+  await administeredOrganization(tx, actor, organizationId);
+  const user = await ensureUser(tx, email);
+  await addAdmin(tx, organizationId, user.id);
+  const admins = await adminsOf(tx, organizationId);
+  if (admins.length > MAX_ADMINS)
+    throw conflict('too_many_admins', `An organization has ${MAX_ADMINS} admins at most.`);
+  await recordChange(tx, actor, { action: 'admin.create', subjectId: user.id, organizationId });
+  return admins;
+}
+
+async function closeDraftsToFormerAdmins(tx, organizationId) {
+  const drafts = await tx
+    .selectFrom('tournaments')
+    .select('id')
+    .where('organizationId', '=', organizationId)
+    .where('status', '=', 'draft')
+    .execute();
+  for (const { id } of drafts) announceAccessChange(tx, id);
+}
+
+export async function removeAdmin(tx, actor, organizationId, userId) {
+  await administeredOrganization(tx, actor, organizationId);
+  const removed = await tx
+    .deleteFrom('organization_admins')
+    .where((row) => row.and({ organizationId, userId }))
+    .returning('userId')
+    .executeTakeFirst();
+  const admins = await adminsOf(tx, organizationId);
+  if (!removed) return admins;
+
+  // An invitation may be to a mistyped address, so it cannot be all that is left.
+  if (admins.every(({ invited }) => invited))
+    throw conflict('last_admin', 'Another admin must sign in first.');
+  await closeDraftsToFormerAdmins(tx, organizationId);
+  await recordChange(tx, actor, { action: 'admin.delete', subjectId: userId, organizationId });
+  return admins;
+}

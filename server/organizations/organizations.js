@@ -1,0 +1,66 @@
+import { foldName } from '@ultimate-tracker/rules/names';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
+import { administeredOrganization, mustFind } from '../tournaments/access.js';
+import { differences, recordChange } from '../tournaments/audit.js';
+
+export const ORGANIZATION_COLUMNS = ['id', 'kind', 'name', 'country', 'logoUrl'].map(
+  (column) => `organizations.${column}`,
+);
+
+export const organizationView = ({ sortName, ...organization }) => organization;
+
+export const addAdmin = (tx, organizationId, userId) =>
+  tx
+    .insertInto('organization_admins')
+    .values({ organizationId, userId })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+
+const recordOrganizationChange = (tx, actor, verb, id, details) =>
+  recordChange(tx, actor, { action: `organization.${verb}`, subjectId: id, organizationId: id, details });
+
+export async function createOrganization(tx, actor, input) {
+  const organization = await insertRow(tx, 'organizations', {
+    id: newId(),
+    ...input,
+    sortName: foldName(input.name),
+  });
+  await addAdmin(tx, organization.id, actor.userId);
+  await recordOrganizationChange(tx, actor, 'create', organization.id, { name: input.name });
+  return organizationView(organization);
+}
+
+export async function updateOrganization(tx, actor, id, changes) {
+  const before = await administeredOrganization(tx, actor, id);
+  const sortName = foldName(changes.name ?? before.name);
+  const organization = await updateRow(tx, 'organizations', id, { ...changes, sortName });
+  await recordOrganizationChange(tx, actor, 'update', id, differences(before, organization));
+  return organizationView(organization);
+}
+
+/** The database refuses while a tournament, team, entry or player refers to it. */
+export async function deleteOrganization(tx, actor, id) {
+  const { name } = await administeredOrganization(tx, actor, id);
+  await tx.deleteFrom('organizations').where('id', '=', id).execute();
+  await recordOrganizationChange(tx, actor, 'delete', id, { name });
+}
+
+export async function renameSeries(tx, actor, id, { name }) {
+  const before = await mustFind(tx, 'series', id);
+  const { organizationId } = before;
+  await administeredOrganization(tx, actor, organizationId);
+  const series = await updateRow(tx, 'series', id, { name, sortName: foldName(name) });
+  const details = differences(before, series);
+  await recordChange(tx, actor, { action: 'series.update', subjectId: id, organizationId, details });
+  return { id, organizationId, name };
+}
+
+export const organizationsRunBy = (db, userId) =>
+  db
+    .selectFrom('organization_admins')
+    .innerJoin('organizations', 'organizations.id', 'organizationId')
+    .select(ORGANIZATION_COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('sortName')
+    .orderBy('organizations.id');
