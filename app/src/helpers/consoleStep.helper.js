@@ -1,4 +1,4 @@
-import { scoreOf, teamsOf } from './sides.helper';
+import { scoreOf, teamOf, teamsOf } from './sides.helper';
 
 const IN_PLAY = new Set(['block', 'turnover', 'sub']);
 
@@ -23,6 +23,13 @@ function hasJustReachedHalf(game, state) {
   return state.halfDue && scoreOf(game, state, lastPoint.teamId) === state.halfAt;
 }
 
+/** Another device, or the organizer, can change the game in the middle of a task. */
+function stillApplies({ kind, teamId }, game, state) {
+  if (teamId && !teamOf(game, teamId)) return false;
+  if (kind === 'review') return state.needsReview;
+  return Boolean(teamOf(game, state.possession)) && (kind !== 'assist' || Boolean(state.lines[teamId]));
+}
+
 /** What the console asks for next, as `{kind, ...}`. It comes from the log, so it is the same after a restart. */
 export function consoleStep({ game, state, assigned, awaitsConfirmation }, { task, waved }) {
   const final = state.status === 'final';
@@ -31,8 +38,8 @@ export function consoleStep({ game, state, assigned, awaitsConfirmation }, { tas
   if (final) return { kind: 'final' };
   if (!game.teamA || !game.teamB) return { kind: 'teamsUnknown' };
   if (!assigned) return { kind: 'notAssigned' };
-  if (task) return task;
-  if (!state.possession) return { kind: 'pregame' };
+  if (task && stillApplies(task, game, state)) return task;
+  if (!teamOf(game, state.possession)) return { kind: 'pregame' };
   if (state.pointEvents.some((event) => IN_PLAY.has(event.type))) return { kind: 'play' };
   if (hasJustReachedHalf(game, state) && !waved.includes('half')) return { kind: 'half' };
 

@@ -1,17 +1,19 @@
 /**
  * What the console knows beyond the log: the `task` that the scorekeeper is in the middle of, such as
- * `{kind: 'assist', teamId, scorerId}`, and the prompts that they have waved away.
+ * `{kind: 'assist', teamId, scorerId}`, the prompts that they have waved away, and the open `panel`.
  */
-export const FRESH_CONSOLE = { task: null, waved: [] };
+export const FRESH_CONSOLE = { task: null, waved: [], panel: null };
 
 export function consoleReducer(flow, action) {
   switch (action.type) {
     case 'begin':
-      return { ...flow, task: action.task };
+      return { ...flow, task: action.task, panel: null };
     case 'finish':
       return flow.task ? { ...flow, task: null } : flow;
     case 'wave':
-      return { task: null, waved: [...flow.waved, ...action.prompts] };
+      return { ...flow, task: null, waved: [...flow.waved, ...action.prompts] };
+    case 'show':
+      return { ...flow, panel: action.panel };
     default:
       throw new Error(`Unknown console action ${action.type}`);
   }

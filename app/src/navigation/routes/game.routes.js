@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Game', path: 'games/:gameId', load: () => import('../../screens/Game/GameScreen') }];

@@ -3,7 +3,7 @@
  *
  *   scoring:<user>:device                 {version, deviceId}
  *   scoring:<user>:entry:<game>:<event>   {version, event, unconfirmed?, refusal?}
- *   scoring:<user>:sheet:<game>           {version, game, log, finished, savedAt}
+ *   scoring:<user>:sheet:<game>           {version, game, log, finished}
  *
  * An entry is an event that the server has not accepted. Each has a key of its own, so that two browser tabs
  * never write over each other's. A sheet is a cache, and gives way when entries need the room.
@@ -23,6 +23,8 @@ function decode(text) {
   }
 }
 
+export const lastPlayed = ({ log }) => (log.length > 0 ? Date.parse(log.at(-1).createdAt) : 0);
+
 const sheetKeyOfEntry = (key) => key.replace(/:entry:([^:]+):.*/, ':sheet:$1');
 
 export function createDeviceStore({ storage, userId, dropOtherCaches }) {
@@ -38,7 +40,7 @@ export function createDeviceStore({ storage, userId, dropOtherCaches }) {
     return turn;
   }
 
-  /** Any user's sheets that no entry depends on: finished games first, then the longest unused. */
+  /** Any user's sheets that no entry depends on: finished games first, then the oldest. */
   async function spareSheets(wantedKeys) {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
     const needed = new Set(
@@ -46,9 +48,9 @@ export function createDeviceStore({ storage, userId, dropOtherCaches }) {
     );
     const spareKeys = keys.filter((key) => key.includes(':sheet:') && !needed.has(key));
     const sheets = await Promise.all(
-      spareKeys.map(async (key) => ({ key, finished: true, savedAt: 0, ...(await read(key)) })),
+      spareKeys.map(async (key) => ({ key, finished: true, log: [], ...(await read(key)) })),
     );
-    return sheets.sort((a, b) => b.finished - a.finished || a.savedAt - b.savedAt);
+    return sheets.sort((a, b) => b.finished - a.finished || lastPlayed(a) - lastPlayed(b));
   }
 
   async function writeMakingRoom(pairs, mayEvict) {

@@ -1,5 +1,5 @@
 import { createRetrier } from '../live/retrier.js';
-import { createDeviceStore } from './deviceStore.js';
+import { createDeviceStore, lastPlayed } from './deviceStore.js';
 import { createScoresheet } from './scoresheet.js';
 
 const MAX_GAMES_AHEAD = 100;
@@ -49,7 +49,7 @@ export async function startScoreSync({ userId, storage, dropOtherCaches, ...surr
   async function prune(assignedIds) {
     const past = [...sheets]
       .filter(([id, sheet]) => !assignedIds.has(id) && !openedIds.has(id) && !hasQueue(sheet.snapshot()))
-      .sort(([, a], [, b]) => b.savedAt() - a.savedAt());
+      .sort(([, a], [, b]) => lastPlayed(b.snapshot()) - lastPlayed(a.snapshot()));
     const played = past.filter(([, sheet]) => sheet.snapshot().log.length > 0);
     const keptIds = new Set(played.slice(0, MAX_PAST_GAMES).map(([id]) => id));
     const dropped = past.filter(([id]) => !keptIds.has(id));

@@ -17,7 +17,6 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
   const queue = createEventQueue({ saved: savedEntries, store, timers, onChange: queueChanged });
   let game = saved?.game ?? null;
   let confirmed = (saved?.log ?? []).filter((event) => !queue.has(event.id));
-  let savedAt = saved?.savedAt ?? now();
   let derived = null;
   let stopped = false;
 
@@ -50,8 +49,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
     const sweep = queue.sweeper();
     if (game) {
       const { log, state } = snapshot();
-      savedAt = now();
-      await store.saveSheet({ game, log, finished: state.closed, savedAt });
+      await store.saveSheet({ game, log, finished: state.closed });
     }
     await sweep();
   }
@@ -205,6 +203,5 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
     flush,
     stop,
     reload: gameLoads.hurry,
-    savedAt: () => savedAt,
   };
 }

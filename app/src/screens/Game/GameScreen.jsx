@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs } from '../../components';
+import { useDates } from '../../hooks/useDates';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLiveGame } from '../../hooks/useLiveGame';
+import { BoxScore } from './BoxScore';
+import { Corrections } from './Corrections';
+import { PointLog } from './PointLog';
+import { ScoreHeader } from './ScoreHeader';
+
+function Scoresheet({ game, state, navigation }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('points');
+  const boxScore = (
+    <BoxScore
+      game={game}
+      state={state}
+      onOpenPlayer={(playerId) => navigation.push('Player', { playerId })}
+    />
+  );
+
+  if (state.status === 'scheduled') return boxScore;
+  if (state.cancelled || state.outcome === 'forfeit') return null;
+  if (state.status === 'final' && state.points.length === 0) {
+    return (
+      <EmptyView
+        compact
+        icon="text-box-outline"
+        title={t('game.resultOnly.title')}
+        message={t('game.resultOnly.message')}
+      />
+    );
+  }
+  const lastPoint = state.points.at(-1);
+  const overruled = lastPoint && (lastPoint.scoreA !== state.scoreA || lastPoint.scoreB !== state.scoreB);
+  const tabs = [
+    { value: 'points', label: t('game.log.title') },
+    { value: 'players', label: t('game.box.title') },
+  ];
+  return (
+    <>
+      {overruled && <Callout tone="info">{t('game.overruled')}</Callout>}
+      <TopTabs options={tabs} value={tab} onChange={setTab} />
+      {tab === 'points' ? <PointLog game={game} state={state} /> : boxScore}
+    </>
+  );
+}
+
+function useWhenAndWhere(game) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const field = /^\w{1,2}$/.test(game.field ?? '') ? t('gameCard.field', { field: game.field }) : game.field;
+  return [game.day && dates.date(game.day), game.time && dates.clock(game.time), field]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function GameBody({ game, log, state, isConnected, navigation }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const whenAndWhere = useWhenAndWhere(game);
+  const open = (screen) => () => navigation.navigate(screen, { gameId: game.id });
+  return (
+    <>
+      <ScoreHeader game={game} state={state} onOpenTeam={(teamId) => navigation.push('Team', { teamId })} />
+      {isOnline && isConnected === false && !state.closed && (
+        <Callout tone="warning" icon="sync">
+          {t('game.reconnecting')}
+        </Callout>
+      )}
+      {state.needsReview && <Callout tone="warning">{t('game.reviewHelp')}</Callout>}
+      {game.canScore && !state.closed && (
+        <Button icon="clipboard-edit-outline" onPress={open('Console')}>
+          {t(`scoring.open.${state.status}`)}
+        </Button>
+      )}
+      <RowGroup>
+        <ListRow
+          icon="trophy-outline"
+          title={game.tournamentName}
+          subtitle={whenAndWhere}
+          onPress={() => navigation.push('Tournament', { tournamentId: game.tournamentId })}
+        />
+        {game.canEdit && (
+          <ListRow
+            icon="pencil-outline"
+            title={t('game.corrections.open')}
+            onPress={open('GameCorrections')}
+          />
+        )}
+      </RowGroup>
+      <Scoresheet game={game} state={state} navigation={navigation} />
+      <Corrections game={game} log={log} />
+    </>
+  );
+}
+
+/** A game while it is played, and its scoresheet ever after. */
+export default function GameScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { query, ...live } = useLiveGame(route.params.gameId);
+  const { game } = live;
+  const title =
+    game?.teamA && game.teamB ? `${game.teamA.name} ${t('game.versus')} ${game.teamB.name}` : t('game.title');
+  const subtitle = game && [game.divisionName, game.label].filter(Boolean).join(' · ');
+  return (
+    <Page title={title} subtitle={subtitle} shareable onRefresh={query.refetch}>
+      <Loadable query={query}>{() => <GameBody {...live} navigation={navigation} />}</Loadable>
+    </Page>
+  );
+}

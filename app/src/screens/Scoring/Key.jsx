@@ -1,0 +1,99 @@
+import { useId } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { Icon } from '../../components';
+import { createDoubleTapFilter } from '../../helpers/doubleTap.helper';
+import { touch } from '../../helpers/touch.helper';
+import { KEY_TONES, keyStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
+import { useAppTheme } from '../../theme';
+
+const isRepeat = createDoubleTapFilter();
+
+/** Every target on the console: big, felt, and deaf to the second half of a double tap. */
+export function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }) {
+  const key = useId();
+  const { colors } = useAppTheme();
+  const [fill, , edge] = KEY_TONES[tone];
+
+  function press({ nativeEvent, timeStamp }) {
+    if (isRepeat({ key, x: nativeEvent.pageX, y: nativeEvent.pageY, at: timeStamp })) return;
+    touch.tap();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={spoken}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [
+        keyStyles.key,
+        { backgroundColor: colors[fill], borderColor: colors[edge] },
+        style,
+        pressed && keyStyles.pressed,
+        disabled && keyStyles.disabled,
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+function KeyText({ tone, style, lines = 1, children }) {
+  const color = useAppTheme().colors[KEY_TONES[tone][1]];
+  return (
+    <Text numberOfLines={lines} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[style, { color }]}>
+      {children}
+    </Text>
+  );
+}
+
+/** `grow` is its share of a row. With no `label` it is an icon alone, and needs `spoken`. */
+export function Key({ tone = 'plain', icon, label, detail, spoken, grow, small, ...frame }) {
+  const align = !icon && keyStyles.centred;
+  return (
+    <KeyFrame
+      tone={tone}
+      spoken={spoken ?? (detail ? `${label}: ${detail}` : label)}
+      style={[keyStyles.wide, grow && { flex: grow }]}
+      {...frame}
+    >
+      {icon && <Icon name={icon} size={22} color={KEY_TONES[tone][1]} />}
+      {label && (
+        <View style={keyStyles.words}>
+          <KeyText
+            tone={tone}
+            style={[keyStyles.label, small && keyStyles.small, align]}
+            lines={detail ? 1 : 2}
+          >
+            {label}
+          </KeyText>
+          {detail && (
+            <KeyText tone={tone} style={[keyStyles.detail, align]}>
+              {detail}
+            </KeyText>
+          )}
+        </View>
+      )}
+    </KeyFrame>
+  );
+}
+
+/** A shirt number over a name, as one cell of a grid. */
+export function ShirtKey({ tone = 'plain', shirt, name, ...frame }) {
+  return (
+    <KeyFrame tone={tone} style={keyStyles.share} {...frame}>
+      {shirt != null && (
+        <KeyText tone={tone} style={keyStyles.shirt}>
+          {shirt}
+        </KeyText>
+      )}
+      <KeyText tone={tone} style={keyStyles.name} lines={shirt == null ? 2 : 1}>
+        {name}
+      </KeyText>
+    </KeyFrame>
+  );
+}
+
+export const KeyRow = ({ children }) => <View style={keyStyles.row}>{children}</View>;

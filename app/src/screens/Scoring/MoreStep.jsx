@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Box } from '../../components';
+import { Key, KeyRow } from './Key';
+import { Step } from './Step';
+
+/** What happens less often, each under its own team's score. */
+export function MoreStep({ game, state, teams, actions }) {
+  const { t } = useTranslation();
+
+  function teamRow(label, icon, onPress, needsRoster = false) {
+    return (
+      <KeyRow>
+        {[teams[game.teamAId], teams[game.teamBId]].map(({ id, name, roster }) => (
+          <Key
+            key={id}
+            icon={icon}
+            label={label}
+            detail={name}
+            small
+            grow={1}
+            disabled={needsRoster && roster.length === 0}
+            onPress={() => onPress(id)}
+          />
+        ))}
+      </KeyRow>
+    );
+  }
+  const begin = (kind) => (teamId) => actions.begin({ kind, teamId });
+
+  return (
+    <Step>
+      <Box flexGrow={1} />
+      {teamRow(t('scoring.more.timeout'), 'timer-outline', (teamId) =>
+        actions.record({ type: 'timeout', teamId }),
+      )}
+      {teamRow(t('scoring.more.sub'), 'account-switch-outline', begin('leaving'), true)}
+      {teamRow(t('scoring.more.line'), 'account-group-outline', begin('line'), true)}
+      {teamRow(t('game.callahan'), 'lightning-bolt-outline', begin('callahan'))}
+      <KeyRow>
+        <Key
+          icon="circle-half-full"
+          label={t('scoring.half.start')}
+          small
+          grow={1}
+          disabled={state.halfAfterPoint !== null}
+          onPress={() => actions.record({ type: 'half' })}
+        />
+        <Key
+          tone="danger"
+          icon="flag-checkered"
+          label={t('scoring.more.end')}
+          small
+          grow={1}
+          onPress={() => actions.begin({ kind: 'end' })}
+        />
+      </KeyRow>
+    </Step>
+  );
+}

@@ -1,0 +1,99 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AccountGate,
+  Box,
+  Button,
+  Callout,
+  EmptyView,
+  GameCard,
+  Page,
+  PagedList,
+  Skeleton,
+  Tag,
+} from '../../components';
+import { useScoreSync } from '../../context/ScoreSync.context';
+import { useSession } from '../../context/Session.context';
+import { useMyGamesQuery } from '../../hooks/useMyGamesQuery';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+
+function AssignedGame({ game, navigation }) {
+  const { t } = useTranslation();
+  const { status, pending, rejected, needsReview } = game;
+  const needsConsole = status !== 'final' || pending > 0 || rejected > 0 || needsReview;
+  const open = () => navigation.navigate(needsConsole ? 'Console' : 'Game', { gameId: game.id });
+
+  const footer = needsConsole && (
+    <>
+      {(pending > 0 || rejected > 0) && (
+        <Box flexDirection="row" flexWrap="wrap" gap="s">
+          {pending > 0 && (
+            <Tag
+              tone="warning"
+              icon="cloud-upload-outline"
+              label={t('scoring.sync.pending', { count: pending })}
+            />
+          )}
+          {rejected > 0 && (
+            <Tag tone="danger" icon="alert" label={t('scoring.sync.rejected', { count: rejected })} />
+          )}
+        </Box>
+      )}
+      <Button kind={status === 'live' ? 'primary' : 'secondary'} onPress={open}>
+        {t(`scoring.open.${status}`)}
+      </Button>
+    </>
+  );
+  return <GameCard game={game} showDate caption={game.tournamentName} onPress={open} footer={footer} />;
+}
+
+function AssignedGames({ navigation }) {
+  const { t } = useTranslation();
+  const { user, isSignedIn } = useSession();
+  const { damaged } = useSyncSummary();
+  const query = useMyGamesQuery();
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const signIn = { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') };
+  const header = (damaged || !isSignedIn) && (
+    <>
+      {damaged && <Callout tone="danger">{t('scoring.myGames.damaged')}</Callout>}
+      {!isSignedIn && (
+        <Callout tone="warning" action={signIn}>
+          {t('scoring.myGames.expired')}
+        </Callout>
+      )}
+    </>
+  );
+  const empty = (
+    <EmptyView
+      icon="clipboard-text-outline"
+      title={t('scoring.myGames.emptyTitle')}
+      message={t('scoring.myGames.emptyMessage', { email: user.email })}
+      action={{ label: t('scoring.checkAgain'), onPress: () => refetch() }}
+    />
+  );
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      empty={empty}
+      renderItem={(game) => <AssignedGame game={game} navigation={navigation} />}
+    />
+  );
+}
+
+// Like the console, it stays open to a user whose sign-in has expired.
+export default function MyGamesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const ready = Boolean(useScoreSync());
+  return (
+    <Page title={t('tabs.myGames')} tab scroll={!ready}>
+      {ready && <AssignedGames navigation={navigation} />}
+      {!ready && (user ? <Skeleton /> : <AccountGate message={t('scoring.myGames.signIn')} />)}
+    </Page>
+  );
+}

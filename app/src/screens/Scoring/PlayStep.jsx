@@ -1,0 +1,150 @@
+import { opponentOf } from '@ultimate-tracker/rules/play';
+import { useTranslation } from 'react-i18next';
+import { Box, Text } from '../../components';
+import { keyStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
+import { Key, KeyRow } from './Key';
+import { playerCell, PlayerGrid } from './PlayerGrid';
+import { Step } from './Step';
+
+const LAST_PLACE = 7;
+
+function Column({ title, hint, children }) {
+  return (
+    <Box style={keyStyles.column}>
+      <Box alignItems="center">
+        <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {hint}
+        </Text>
+      </Box>
+      {children}
+    </Box>
+  );
+}
+
+/** A line keeps its places through a point, with the same corner for "nobody I can name". */
+function LineGrid({ cells, corner }) {
+  const places = Object.assign([...cells], { [LAST_PLACE]: { id: 'corner', ...corner } });
+  return <PlayerGrid cells={places} columns={2} rows={4} />;
+}
+
+function TeamColumn({ team, state, step, teams, actions }) {
+  const { t } = useTranslation();
+  const { id: teamId, onField, roster } = team;
+  const scoring = step.kind === 'assist' ? step : null;
+
+  if (scoring?.teamId === teamId) {
+    const { scorerId } = scoring;
+    const cells = onField.map((player) =>
+      playerCell(player, {
+        tone: player.playerId === scorerId ? 'scored' : 'attack',
+        spoken: t('scoring.play.assistBy', { player: player.name }),
+        onPress: () => player.playerId !== scorerId && actions.goal(teamId, scorerId, player.playerId),
+      }),
+    );
+    const name = t(scoring.offOwnBlock ? 'game.callahan' : 'scoring.play.noAssist');
+    return (
+      <Column title={t('scoring.play.assist')} hint={t('scoring.play.tapThrower')}>
+        <LineGrid
+          cells={cells}
+          corner={{ name, spoken: name, onPress: () => actions.goal(teamId, scorerId) }}
+        />
+      </Column>
+    );
+  }
+
+  if (scoring) {
+    const scorer = teams[scoring.teamId].roster.find(({ playerId }) => playerId === scoring.scorerId);
+    return (
+      <Box flex={1} p="m" gap="xs" justifyContent="center" borderRadius="l" backgroundColor="successSoft">
+        <Text variant="overline" color="success">
+          {t('scoring.play.goal')}
+        </Text>
+        <Text variant="title" numberOfLines={3}>
+          {scorer?.name ?? t('game.unknownScorer')}
+        </Text>
+        <Text>{t('scoring.play.whoThrew')}</Text>
+      </Box>
+    );
+  }
+
+  const attacking = state.possession === teamId;
+  const [play, tone] = attacking ? ['goal', 'attack'] : ['block', 'plain'];
+  const credit = (playerId) => (attacking ? actions.chooseScorer : actions.block)(teamId, playerId);
+  const title = t(attacking ? 'scoring.play.attack' : 'scoring.play.defence');
+
+  if (!onField) {
+    const begin = (kind) => actions.begin({ kind, teamId });
+    const onPress = () => (roster.length > 0 ? begin(attacking ? 'scorer' : 'blocker') : credit(null));
+    return (
+      <Column title={title} hint={t('scoring.play.noLine')}>
+        <Key tone={tone} label={t(`scoring.play.${play}`)} detail={team.name} grow={1} onPress={onPress} />
+        {roster.length > 0 && (
+          <Key
+            tone="quiet"
+            label={t('scoring.play.setLine')}
+            detail={team.name}
+            onPress={() => begin('line')}
+          />
+        )}
+      </Column>
+    );
+  }
+
+  const cellFor = (player, playerId) => ({
+    tone,
+    spoken: t(`scoring.play.${play}By`, { player }),
+    onPress: () => credit(playerId),
+  });
+  return (
+    <Column title={title} hint={t(attacking ? 'scoring.play.tapScorer' : 'scoring.play.tapBlocker')}>
+      <LineGrid
+        cells={onField.map((player) => playerCell(player, cellFor(player.name, player.playerId)))}
+        corner={{ shirt: '?', name: t('scoring.play.unsure'), ...cellFor(t('game.unknownPlayer'), null) }}
+      />
+    </Column>
+  );
+}
+
+/** A point in play. Each team stays under its own score; a tap is a goal on attack and a block on defence. */
+export function PlayStep(props) {
+  const { t } = useTranslation();
+  const { game, state, step, teams, actions } = props;
+  const defence = teams[opponentOf(game, state.possession)];
+  const keys =
+    step.kind === 'assist' ? (
+      <Key tone="quiet" icon="close" label={t('scoring.play.notAGoal')} onPress={actions.cancel} />
+    ) : (
+      <KeyRow>
+        <Key
+          tone="chosen"
+          icon="swap-horizontal"
+          label={t('scoring.play.turnover')}
+          grow={3}
+          onPress={actions.turnover}
+        />
+        <Key
+          label={t('scoring.play.goalFor')}
+          detail={defence.name}
+          small
+          grow={2}
+          onPress={() =>
+            defence.roster.length > 0
+              ? actions.begin({ kind: 'scorer', teamId: defence.id })
+              : actions.goal(defence.id)
+          }
+        />
+      </KeyRow>
+    );
+
+  return (
+    <Step keys={keys}>
+      <Box flexGrow={1} flexDirection="row" gap="m">
+        <TeamColumn team={teams[game.teamAId]} {...props} />
+        <TeamColumn team={teams[game.teamBId]} {...props} />
+      </Box>
+    </Step>
+  );
+}
