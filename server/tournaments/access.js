@@ -10,6 +10,16 @@ export async function mustFind(db, table, id) {
   return row;
 }
 
+/** The team or player that this id stands for now: itself, or the one that it was merged into. */
+export async function mustFindSurvivor(db, table, id) {
+  const row = await mustFind(db, table, id);
+  return row.canonicalId === id ? row : mustFind(db, table, row.canonicalId);
+}
+
+/** A subquery: the ids of a surviving team and of those merged into it. */
+export const teamIdsBehind = (db, canonicalId) =>
+  db.selectFrom('teams').select('id').where('canonicalId', '=', canonicalId);
+
 const findAdmin = preparedRow((db, $) =>
   db
     .selectFrom('organization_admins')

@@ -1,9 +1,9 @@
 import { refreshDivision } from '../competition/afterResult.js';
 import { refreshEntries } from '../history/refresh.js';
-import { inUse } from '../http/errors.js';
+import { conflict, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow } from './access.js';
+import { mustFindSurvivor, organizedRow, teamIdsBehind } from './access.js';
 import { differences, recordChange } from './audit.js';
 
 /** The ids of the entries that match, such as `{divisionId}` or `{tournamentId, teamId}`. */
@@ -23,16 +23,18 @@ export const entryIdsOfGame = async (db, { divisionId, teamAId, teamBId }) => [
 
 /** Enters a team in a division under its name, logo and club of today, unless it is there already. */
 export async function enterTeam(tx, division, teamId) {
-  const team = await mustFind(tx, 'teams', teamId);
+  const team = await mustFindSurvivor(tx, 'teams', teamId);
   const existing = await tx
     .selectFrom('entries')
     .selectAll()
     .where('divisionId', '=', division.id)
-    .where('teamId', '=', teamId)
+    .where('teamId', 'in', teamIdsBehind(tx, team.id))
     .executeTakeFirst();
-  if (existing) return existing;
+  if (existing?.teamId === teamId) return existing;
+  if (existing)
+    throw conflict('already_exists', `This team is in the division already, as ${existing.name}.`);
 
-  if (!team.gender) await updateRow(tx, 'teams', teamId, { gender: division.type });
+  if (!team.gender) await updateRow(tx, 'teams', team.id, { gender: division.type });
   const { name, logoUrl, clubId } = team;
   const entry = await insertRow(tx, 'entries', {
     id: newId(),

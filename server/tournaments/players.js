@@ -3,7 +3,7 @@ import { claimPlayer } from '../accounts/users.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { canEditPlayer, mustFind } from './access.js';
+import { canEditPlayer, mustFind, mustFindSurvivor } from './access.js';
 import { differences, recordChange } from './audit.js';
 import { deleteIdentity } from './teams.js';
 
@@ -34,7 +34,7 @@ export async function playerWithEmail(db, email) {
 }
 
 async function editablePlayer(db, actor, id) {
-  const player = await mustFind(db, 'players', id);
+  const player = await mustFindSurvivor(db, 'players', id);
   if (await canEditPlayer(db, actor, player)) return player;
   throw forbidden('Only the player, or whoever registered them until they sign in, can do this.');
 }
@@ -76,7 +76,7 @@ export async function updatePlayer(tx, actor, id, { name, hidden, gender, email 
       throw conflict('email_taken', 'Another player has this email.');
   }
   const names = playerNames(name ?? before.fullName, hidden ?? Boolean(before.hidden));
-  const player = await updateRow(tx, 'players', id, { ...names, gender, email });
+  const player = await updateRow(tx, 'players', before.id, { ...names, gender, email });
   if (email) await claimPlayer(tx, email);
   await recordPlayerChange(tx, actor, 'update', player, { fields: Object.keys(differences(before, player)) });
   return ownerView(player);

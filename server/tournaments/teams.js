@@ -4,7 +4,13 @@ import { forbidden, inUse } from '../http/errors.js';
 import { announceChange } from '../live/messages.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { administeredOrganization, canEditTeam, mustFind, organizedRow } from './access.js';
+import {
+  administeredOrganization,
+  canEditTeam,
+  mustFindSurvivor,
+  organizedRow,
+  teamIdsBehind,
+} from './access.js';
 import { differences, recordChange } from './audit.js';
 import { createEntry } from './entries.js';
 import { earliestToday } from './venueTime.js';
@@ -15,7 +21,7 @@ async function requireClubAdmin(tx, actor, clubId) {
 }
 
 async function editableTeam(tx, actor, id) {
-  const team = await mustFind(tx, 'teams', id);
+  const team = await mustFindSurvivor(tx, 'teams', id);
   if (await canEditTeam(tx, actor, team)) return team;
   throw forbidden('Only this team’s owner can change it.');
 }
@@ -53,7 +59,7 @@ async function carryIntoOpenEntries(tx, team, details, now) {
   return tx
     .updateTable('entries')
     .set(Object.fromEntries(carried.map((field) => [field, team[field]])))
-    .where('teamId', '=', team.id)
+    .where('teamId', 'in', teamIdsBehind(tx, team.id))
     .where((row) =>
       row.exists(
         row
@@ -70,12 +76,16 @@ async function carryIntoOpenEntries(tx, team, details, now) {
 
 /** A team's first club takes in its past as well; a later move leaves the past with the old club. */
 async function giveFirstClubThePast(tx, team) {
-  const entries = await tx.selectFrom('entries').select('clubId').where('teamId', '=', team.id).execute();
+  const entries = await tx
+    .selectFrom('entries')
+    .select('clubId')
+    .where('teamId', 'in', teamIdsBehind(tx, team.id))
+    .execute();
   if (entries.some(({ clubId }) => clubId !== null)) return [];
   return tx
     .updateTable('entries')
     .set({ clubId: team.clubId })
-    .where('teamId', '=', team.id)
+    .where('teamId', 'in', teamIdsBehind(tx, team.id))
     .returning(['id', 'tournamentId'])
     .execute();
 }
@@ -83,7 +93,7 @@ async function giveFirstClubThePast(tx, team) {
 export async function updateTeam(tx, actor, id, changes) {
   const before = await editableTeam(tx, actor, id);
   if (changes.clubId && changes.clubId !== before.clubId) await requireClubAdmin(tx, actor, changes.clubId);
-  const team = await updateRow(tx, 'teams', id, {
+  const team = await updateRow(tx, 'teams', before.id, {
     ...changes,
     sortName: foldName(changes.name ?? before.name),
   });
