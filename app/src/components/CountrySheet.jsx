@@ -4,14 +4,14 @@ import { useCountries } from '../hooks/useCountries';
 import { Flag } from './Flag';
 import { OptionSheet } from './OptionSheet';
 
-/** The chosen country and the phone's own come first. With `allowAll`, null stands for every country. */
-export function CountrySheet({ allowAll, value = null, ...sheet }) {
+/** The chosen country, the phone's own and any `featured` come first. With `allowAll`, null stands for every country. */
+export function CountrySheet({ allowAll, featured = [], value = null, ...sheet }) {
   const { t } = useTranslation();
   const names = useCountries();
   if (!sheet.visible) return null;
 
-  const isLikely = ({ code }) => code === value || code === getLocales()[0]?.regionCode;
-  const likely = names.countries.filter(isLikely);
+  const likelyCodes = [value, getLocales()[0]?.regionCode, ...featured];
+  const likely = names.countries.filter(({ code }) => likelyCodes.includes(code));
   const options = [
     ...(allowAll ? [{ code: null, name: t('common.allCountries') }] : []),
     ...likely,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { describeSource, gameState, scoreText } from '../helpers/gameCard.helper';
+import { describeField, describeSource, gameState, scoreText } from '../helpers/gameCard.helper';
 import { useDates } from '../hooks/useDates';
 import { Card } from './Card';
 import { Box, Text } from './primitives';
@@ -14,7 +14,7 @@ function TimeBlock({ game, timeZone, showDate }) {
   // The venue's own day and clock come with the game; old results may have neither.
   const time = game.time === undefined ? dates.time(game.startTime, timeZone) : dates.clock(game.time);
   const day = game.day === undefined ? dates.monthDay(game.startTime, timeZone) : dates.monthDay(game.day);
-  const field = /^\w{1,2}$/.test(game.field ?? '') ? t('gameCard.field', { field: game.field }) : game.field;
+  const field = describeField(game.field, t);
   if (!time && !day && !field) return null;
   return (
     <Box width={76} pr="s" justifyContent="center" borderRightWidth={1} borderColor="line">

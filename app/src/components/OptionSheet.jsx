@@ -49,7 +49,7 @@ function Options({ options, value, onChoose }) {
 }
 
 /** Picks one of `options`, each `{ value, label, subtitle?, left? }`. */
-export function OptionSheet({ options, value, onChange, ...sheet }) {
+export function OptionSheet({ options, value, onChange, footer, ...sheet }) {
   function choose(chosen) {
     sheet.onClose();
     onChange(chosen);
@@ -57,6 +57,7 @@ export function OptionSheet({ options, value, onChange, ...sheet }) {
   return (
     <Sheet tall={options.length >= FILTER_FROM} {...sheet}>
       <Options options={options} value={value} onChoose={choose} />
+      {footer}
     </Sheet>
   );
 }

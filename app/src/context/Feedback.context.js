@@ -2,5 +2,8 @@ import { createContext, useContext } from 'react';
 
 export const FeedbackContext = createContext(null);
 
-/** `notify(text, { action })` shows a snackbar; `confirm(question)` resolves to the user's answer. */
+/**
+ * `notify(text, { action })` shows a snackbar, and returns a function that takes it away.
+ * `confirm(question)` resolves to the user's answer.
+ */
 export const useFeedback = () => useContext(FeedbackContext);

@@ -67,6 +67,7 @@ export function datesIn(locale) {
     range,
     time,
     clock: (hoursAndMinutes) => time(hoursAndMinutes && `2000-01-01T${hoursAndMinutes}:00Z`, 'UTC'),
+    month: formatWith({ month: 'short' }),
     day: formatWith({ ...DAY, weekday: 'short' }),
     longDay: formatWith({ weekday: 'long', month: 'long', day: 'numeric' }),
     dateTime: formatWith({ ...DAY, ...TIME, year: 'numeric' }),

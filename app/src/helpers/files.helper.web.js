@@ -9,18 +9,18 @@ function temporaryUrl(blob) {
   return url;
 }
 
-export function saveUrl(href, download) {
-  Object.assign(document.createElement('a'), { href, download }).click();
+export function saveBlob(blob, download) {
+  Object.assign(document.createElement('a'), { href: temporaryUrl(blob), download }).click();
 }
 
 export async function saveFromServer(path, filename) {
-  saveUrl(temporaryUrl(await getFile(path, 'blob')), filename);
+  saveBlob(await getFile(path, 'blob'), filename);
 }
 
 /** Opens the file in the browser's own viewer, which prints it; saves it if pop-ups are blocked. */
 export async function printFromServer(path, filename) {
-  const url = temporaryUrl(await getFile(path, 'blob'));
-  if (!window.open(url)) saveUrl(url, filename);
+  const blob = await getFile(path, 'blob');
+  if (!window.open(temporaryUrl(blob))) saveBlob(blob, filename);
 }
 
 export const toUpload = (asset) => asset.file;

@@ -14,6 +14,10 @@ export function scoreText(game, side, t) {
   return t(game.winnerId === game[`team${side}Id`] ? 'gameCard.won' : 'gameCard.lost');
 }
 
+/** "3" reads as "Field 3"; a field with a real name keeps it. */
+export const describeField = (field, t) =>
+  /^\w{1,2}$/.test(field ?? '') ? t('gameCard.field', { field }) : field;
+
 /** Where a team not yet known will come from, such as "Winner R1-2" or "Pool A #1". */
 export function describeSource(source, t) {
   const [, kind, slot] = /^(Winner|Loser) (.+)$/.exec(source ?? '') ?? [];

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { LinkContext } from '../context/Link.context';
+import { useNoticeAlerts } from '../hooks/useNotices';
 import { useAppTheme } from '../theme';
 import { FloatingTabs } from './FloatingTabs';
 import { lazyScreen } from './lazyScreen';
@@ -31,6 +32,7 @@ const tabScreens = screensOf(Tab, tabRoutes);
 const stackScreens = screensOf(Stack, stackRoutes);
 
 function MainTabs() {
+  useNoticeAlerts();
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <FloatingTabs {...props} />}>
       {tabScreens}

@@ -3,13 +3,19 @@ import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Toast } from '../components/Toast';
 import { FeedbackContext } from '../context/Feedback.context';
 
+let toastCount = 0;
+
 export function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
 
   const feedback = useMemo(
     () => ({
-      notify: (text, { action } = {}) => setToast((last) => ({ id: (last?.id ?? 0) + 1, text, action })),
+      notify(text, { action } = {}) {
+        const id = ++toastCount;
+        setToast({ id, text, action });
+        return () => setToast((shown) => (shown?.id === id ? null : shown));
+      },
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
     }),
     [],

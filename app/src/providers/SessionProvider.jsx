@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo, useReducer } from 'react';
-import { i18next, phoneLanguage } from '../config/i18n';
+import { i18next, LANGUAGES, phoneLanguage } from '../config/i18n';
 import { cacheKey } from '../constants/cacheKeys.constants';
 import { SessionContext } from '../context/Session.context';
 import { sessionReducer } from '../reducers/session.reducer';
@@ -28,10 +28,10 @@ function useSessionActions(dispatch, userId) {
         if (userId && userId !== user.id) forgetReplies(queryClient);
         else queryClient.invalidateQueries();
       },
-      async signOut() {
+      signOut() {
         // Signing out must work with no signal; the token then just expires on the server.
-        await revokeToken().catch(() => {});
-        await endSession();
+        revokeToken().catch(() => {});
+        return endSession();
       },
       setUser: (user) => dispatch({ type: 'userChanged', user }),
       setPreferences: (preferences) => dispatch({ type: 'preferred', preferences }),
@@ -51,7 +51,7 @@ export function SessionProvider({ children }) {
   // Layout effects run before any screen's first request or first paint.
   useLayoutEffect(() => authorizeWith(token, () => dispatch({ type: 'tokenExpired' })), [token]);
   useLayoutEffect(() => {
-    i18next.changeLanguage(language ?? phoneLanguage());
+    i18next.changeLanguage(LANGUAGES.includes(language) ? language : phoneLanguage());
   }, [language]);
 
   useEffect(() => {

@@ -8,7 +8,7 @@ export function sessionReducer(session, action) {
         ...session,
         token: action.token,
         user: action.user,
-        language: session.language ?? action.user.locale ?? null,
+        language: session.language ?? action.user.locale?.split('-')[0] ?? null,
       };
     case 'userChanged':
       // A reply that was in flight during sign-out must not bring the user back.

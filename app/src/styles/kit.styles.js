@@ -4,6 +4,7 @@ import { borderRadii, sizes, spacing } from '../theme';
 export const kitStyles = StyleSheet.create({
   fill: { flex: 1 },
   passThrough: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },

@@ -74,3 +74,31 @@ export const crestColors = [
   '#0B6E6B',
   '#4F5B68',
 ];
+
+/** A story looks the same in light and dark, since it leaves the app. */
+export const storyColors = {
+  spotlight: {
+    backdrop: ['#0B6A96', '#0E1115'],
+    panel: '#191E24',
+    ink: '#FFFFFF',
+    muted: '#B9C1CA',
+    accent: '#5CBCE6',
+  },
+  scorecard: {
+    backdrop: ['#8EE7E9', '#3A8DB3'],
+    panel: '#FFFFFF',
+    ink: '#191E24',
+    muted: '#56606B',
+    accent: '#0B6A96',
+  },
+  headline: {
+    backdrop: ['#C2410C', '#5B1E6B'],
+    panel: 'transparent',
+    ink: '#FFFFFF',
+    muted: '#FFFFFF',
+    accent: '#FFE2B8',
+    shadow: 'rgba(0, 0, 0, 0.45)',
+  },
+  rule: 'rgba(128, 138, 150, 0.35)',
+  fieldLines: 'rgba(255, 255, 255, 0.16)',
+};

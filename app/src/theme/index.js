@@ -3,7 +3,7 @@ import { borderRadii, spacing } from './spacing';
 import { textVariants } from './typography';
 
 export { useTheme as useAppTheme } from '@shopify/restyle';
-export { crestColors } from './colors';
+export { crestColors, storyColors } from './colors';
 export { borderRadii, shadows, sizes, spacing } from './spacing';
 export { TABULAR, typefaces } from './typography';
 

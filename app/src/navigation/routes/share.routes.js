@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'Share', path: 'players/:playerId/share', load: () => import('../../screens/Share/ShareScreen') },
+];

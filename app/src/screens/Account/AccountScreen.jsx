@@ -1,7 +1,123 @@
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components';
+import { AccountGate, Box, Card, Icon, ListRow, Page, RowGroup, Section, Text } from '../../components';
+import { useFeedback } from '../../context/Feedback.context';
+import { useSession } from '../../context/Session.context';
+import { saveFromServer } from '../../helpers/files.helper';
+import { initialsOf } from '../../helpers/names.helper';
+import { useSave } from '../../hooks/useSave';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { HiddenNameRow } from './HiddenNameRow';
+import { Preferences } from './Preferences';
 
-export default function AccountScreen() {
+function Identity({ user, onPress }) {
   const { t } = useTranslation();
-  return <Page tab title={t('tabs.account')} />;
+  return (
+    <Card bg="charcoal" onPress={onPress} flexDirection="row" alignItems="center" gap="l">
+      <Box
+        aria-hidden
+        width={56}
+        height={56}
+        borderRadius="pill"
+        bg="sky"
+        alignItems="center"
+        justifyContent="center"
+      >
+        <Text variant="title" color="onSky" allowFontScaling={false}>
+          {initialsOf(user.displayName ?? user.email)}
+        </Text>
+      </Box>
+      <Box flex={1}>
+        <Text variant="heading" color="onCharcoal" numberOfLines={2}>
+          {user.displayName ?? t('account.addName')}
+        </Text>
+        <Text variant="caption" color="onCharcoalMuted" numberOfLines={1}>
+          {user.email}
+        </Text>
+      </Box>
+      <Icon name="pencil-outline" size={20} color="onCharcoalMuted" />
+    </Card>
+  );
+}
+
+function SignOutRow() {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const { confirm } = useFeedback();
+  const { pending } = useSyncSummary();
+  async function leave() {
+    const warning = {
+      title: t('account.unsyncedTitle'),
+      message: t('account.unsynced', { count: pending }),
+      confirmLabel: t('account.signOut'),
+    };
+    if (pending === 0 || (await confirm(warning))) signOut();
+  }
+  return <ListRow icon="logout" title={t('account.signOut')} chevron={false} onPress={leave} />;
+}
+
+export default function AccountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user, isSignedIn } = useSession();
+  const download = useSave(() => saveFromServer('/me/export', 'my-data.json'), { invalidates: [] });
+  const to = (screen, params) => () => navigation.navigate(screen, params);
+
+  if (!isSignedIn) {
+    return (
+      <Page tab title={t('tabs.account')}>
+        <Card flush>
+          <AccountGate message={t(user ? 'account.expired' : 'account.pitch')} />
+        </Card>
+        <Preferences />
+        <RowGroup>{user && <SignOutRow />}</RowGroup>
+      </Page>
+    );
+  }
+
+  const { playerId } = user;
+  return (
+    <Page tab title={t('tabs.account')}>
+      <Identity user={user} onPress={to('MyDetails')} />
+      <RowGroup>
+        {playerId ? (
+          <ListRow
+            icon="run-fast"
+            title={t('account.myProfile')}
+            subtitle={t('account.myProfileHint')}
+            onPress={to('Player', { playerId })}
+          />
+        ) : (
+          <ListRow icon="run-fast" title={t('account.noProfile')} subtitle={t('account.noProfileHint')} />
+        )}
+        <ListRow icon="calendar-star" title={t('account.myTournaments')} onPress={to('MyTournaments')} />
+        <ListRow
+          icon="account-group-outline"
+          title={t('account.myOrganizations')}
+          onPress={to('MyOrganizations')}
+        />
+        <ListRow icon="call-merge" title={t('account.mergeRequests')} onPress={to('MergeRequests')} />
+      </RowGroup>
+      <Preferences />
+      <Section title={t('account.privacy')}>
+        <RowGroup>
+          {playerId && <HiddenNameRow playerId={playerId} />}
+          <ListRow
+            icon="tray-arrow-down"
+            title={t('account.download')}
+            chevron={false}
+            disabled={download.isPending}
+            onPress={() => download.mutate()}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title={t('account.delete')}
+            destructive
+            onPress={to('DeleteAccount')}
+          />
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <SignOutRow />
+      </RowGroup>
+    </Page>
+  );
 }

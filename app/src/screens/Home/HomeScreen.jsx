@@ -1,7 +1,83 @@
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components';
+import { Button, EmptyView, Loadable, Page, Section } from '../../components';
+import { useSession } from '../../context/Session.context';
+import { useHomeFeedQuery } from '../../hooks/useExploreQuery';
+import { CountryButton } from './CountryButton';
+import { Highlights } from './Highlights';
+import { LiveGames } from './LiveGames';
+import { NoticesButton } from './NoticesButton';
+import { TournamentCard } from './TournamentCard';
 
-export default function HomeScreen() {
+const TOURNAMENTS_SHOWN = 4;
+
+function Tournaments({ title, tournaments, onSeeAll }) {
+  if (tournaments.length === 0) return null;
+  return (
+    <Section title={title} onSeeAll={onSeeAll}>
+      {tournaments.slice(0, TOURNAMENTS_SHOWN).map((tournament) => (
+        <TournamentCard key={tournament.id} tournament={tournament} />
+      ))}
+    </Section>
+  );
+}
+
+function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
   const { t } = useTranslation();
-  return <Page tab title={t('tabs.home')} />;
+  const { country, setPreferences } = useSession();
+  const create = {
+    label: t('home.create'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('NewTournament'),
+  };
+  const seeAll = (when) => () => navigation.navigate('Tournaments', { when });
+
+  if (live.length + upcoming.length + recent.length === 0) {
+    return (
+      <>
+        <EmptyView
+          icon="flag-variant-outline"
+          title={t(country ? 'home.emptyCountry' : 'home.empty')}
+          message={t('home.emptyMessage')}
+          action={create}
+        />
+        {country && (
+          <Button kind="quiet" onPress={() => setPreferences({ country: null })}>
+            {t('home.showEverywhere')}
+          </Button>
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <LiveGames games={live} />
+      <Tournaments
+        title={t('home.upcomingTournaments')}
+        tournaments={upcoming}
+        onSeeAll={seeAll('upcoming')}
+      />
+      <Highlights highlights={highlights} />
+      <Tournaments title={t('home.recent')} tournaments={recent} onSeeAll={seeAll('past')} />
+      <Button kind="secondary" icon={create.icon} onPress={create.onPress}>
+        {create.label}
+      </Button>
+    </>
+  );
+}
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { country, isSignedIn } = useSession();
+  const query = useHomeFeedQuery(country);
+  const accessory = (
+    <>
+      {isSignedIn && <NoticesButton />}
+      <CountryButton />
+    </>
+  );
+  return (
+    <Page tab title={t('home.title')} accessory={accessory} contentKey={country} onRefresh={query.refetch}>
+      <Loadable query={query}>{(feed) => <Feed feed={feed} navigation={navigation} />}</Loadable>
+    </Page>
+  );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import { ChoiceField, CountryField, FormPage, TextField, useSchemaForm } from '../../components/form';
 import { useSession } from '../../context/Session.context';
-import { updateMe } from '../../services/session.api';
+import { saveDetails } from '../../services/account.api';
 
 const details = accountChange.omit({ locale: true }).required();
 
@@ -20,7 +20,7 @@ export function DetailsForm({ intro, onSaved, ...page }) {
       gender: user.gender,
       country: user.country ?? session.country ?? getLocales()[0]?.regionCode,
     },
-    save: updateMe,
+    save: (values) => saveDetails(user, values),
     onSaved(saved) {
       onSaved();
       session.setUser(saved);

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { cacheKey } from '../constants/cacheKeys.constants';
+import { careerRow, STORY_SCOPES } from '../helpers/story.helper';
+import { fetchAppearances, fetchCareer } from '../services/share.api';
+import { usePagedQuery } from './usePagedQuery';
+
+export const useCareerQuery = (playerId) =>
+  useQuery({ queryKey: cacheKey('story', playerId, 'career'), queryFn: () => fetchCareer(playerId) });
+
+/** The row that a card is about: the one with `subjectId`, or else the latest. `choices` are the others. */
+export function useStorySubject(careerQuery, scope, subjectId) {
+  const career = careerQuery.data;
+  const { list, param } = STORY_SCOPES[scope];
+  const enabled = Boolean(list);
+  const choices = usePagedQuery(
+    cacheKey('story', career.id, scope, 'choices'),
+    (offset) => fetchAppearances(career.id, list, { offset }),
+    'rows',
+    { enabled },
+  );
+  const subject = useQuery({
+    queryKey: cacheKey('story', career.id, scope, 'subject', subjectId),
+    queryFn: () => fetchAppearances(career.id, list, { [param]: subjectId, limit: 1 }),
+    enabled,
+  });
+
+  if (list) return { query: subject, row: subject.data?.rows[0], choices };
+  if (scope === 'career') return { query: careerQuery, row: careerRow(career) };
+  const row = career.teams.find(({ teamId }) => teamId === subjectId) ?? career.teams[0];
+  return { query: careerQuery, row, choices: { items: career.teams } };
+}

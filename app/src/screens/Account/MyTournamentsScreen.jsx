@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyView, Page, PagedList } from '../../components';
+import { useMyTournamentsQuery } from '../../hooks/useAccountQuery';
+import { TournamentCard } from '../Home/TournamentCard';
+
+export default function MyTournamentsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const create = {
+    icon: 'plus',
+    label: t('home.create'),
+    onPress: () => navigation.navigate('NewTournament'),
+  };
+  return (
+    <Page title={t('account.myTournaments')} actions={[create]} scroll={false}>
+      <PagedList
+        query={useMyTournamentsQuery()}
+        renderItem={(tournament) => <TournamentCard tournament={tournament} />}
+        empty={
+          <EmptyView
+            icon="calendar-star"
+            title={t('account.noTournaments')}
+            message={t('account.noTournamentsHint')}
+            action={create}
+          />
+        }
+      />
+    </Page>
+  );
+}
