@@ -14,7 +14,7 @@ export const FIELDS_BY_KIND = {
   spirit: ['team', 'fromTeam', ...SPIRIT, ...EVENT, ...SLOT],
   awards: ['award', 'medal', ...PERSON, 'team', ...EVENT],
   rosters: [...PERSON, 'team', 'club', 'number', 'captain', 'goals', 'assists', 'blocks', 'played', ...EVENT],
-  games: ['teamA', 'teamB', 'scoreA', 'scoreB', 'score', 'outcome', ...EVENT, ...SLOT, 'field'],
+  games: ['teamA', 'teamB', 'outcome', 'score', 'scoreA', 'scoreB', ...EVENT, ...SLOT, 'field'],
   podiums: ['gold', 'silver', 'bronze', ...EVENT],
   tables: ['team', 'pool', 'place', ...RECORD, ...EVENT],
   placings: ['team', 'place', 'club', 'country', 'played', ...SPIRIT, ...EVENT],

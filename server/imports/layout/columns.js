@@ -5,7 +5,15 @@ import { keysOf } from '../values/names.js';
 import { readCount, readDecimal, readPlace } from '../values/numbers.js';
 import { readSide, splitScore } from '../values/results.js';
 import { isBlank, verdictOf } from '../values/words.js';
-import { HEADER_KEYS, headerKey, VAGUE_HEADER_KEYS } from './vocabulary.js';
+import {
+  HEADER_KEYS,
+  givesWinnersPoints,
+  headerKey,
+  namesATeam,
+  namesTheOpponent,
+  namesTheWinner,
+  VAGUE_HEADER_KEYS,
+} from './vocabulary.js';
 
 const HEIGHT_KEYS = keysOf('height, ht');
 
@@ -22,8 +30,8 @@ const CONTENT_TESTS = {
   ...Object.fromEntries(['goals', 'assists', 'blocks', 'played', 'wins'].map((f) => [f, holdsCounts])),
   scoreA: holdsSides,
   scoreB: holdsSides,
-  score: mostly(splitScore),
-  outcome: mostly(verdictOf),
+  score: (cells) => cells.length > 0 && mostly(splitScore)(cells),
+  outcome: (cells) => cells.length > 0 && mostly(verdictOf)(cells),
   place: mostly(readPlace),
   season: holdsDates,
   time: mostly(eitherOrder),
@@ -55,14 +63,11 @@ function dropMisreadings(kind, columns, keys) {
   if ('scoreA' in columns && !('scoreB' in columns) && keys[columns.scoreA + 1] === '') {
     columns.scoreB = columns.scoreA + 1;
   }
-  if (
-    'scoreA' in columns &&
-    !('scoreB' in columns) &&
-    keysOf('result, resultado').includes(keys[columns.scoreA])
-  ) {
-    columns.outcome ??= columns.scoreA;
-    delete columns.scoreA;
-  }
+  // The winner's points say nothing of which side they belong to, unless the winner is listed first.
+  if (givesWinnersPoints(keys[columns.scoreA]) && !namesTheWinner(keys[columns.teamA])) delete columns.scoreA;
+  // Beside "Team" and "Opponent", "Home" only says where they played.
+  const team = keys.findIndex(namesATeam);
+  if (namesTheOpponent(keys[columns.teamB]) && team !== -1) columns.teamA = team;
 }
 
 /** Which column holds each field, if the sheet is of this kind. `sample` is rows from below the header. */

@@ -21,8 +21,7 @@ const NEEDS = {
 /** The fields that still need a column before a sheet can be read as this kind. */
 export function missingFields(kind, columns, headers) {
   const isMapped = (field) => field in columns;
-  const needsNoScore =
-    kind === 'games' && namesTheWinner(headers[columns.teamA] ?? '') && !isMapped('scoreA');
+  const needsNoScore = kind === 'games' && namesTheWinner(headers[columns.teamA]) && !isMapped('scoreA');
   return NEEDS[kind]
     .slice(0, needsNoScore ? 2 : undefined)
     .filter((ways) => !ways.some((fields) => fields.every(isMapped)))

@@ -13,7 +13,7 @@ const CLUB = 'club, club name, verein, school, college, university, universidad'
 const NAME = 'name, nombre, nom';
 const POINTS = `score, scores, points, pts, goals, puntos, goles, marcador, tantos, punkte, tore, buts, result,
   resultado, ergebnis`;
-const HOME = 'home, local, heim, domicile, recevant, locaux, host';
+const HOME = 'home, local, heim, domicile, recevant, locaux';
 const AWAY = `away, visitor, visitors, visiting, guest, visitante, gast, auswarts, exterieur, visiteur,
   visiteurs`;
 const OPPONENT = 'opponent, opponents, opp, opposition, rival, oponente, contrario, gegner, adversaire, vs';
@@ -27,6 +27,9 @@ const LEVEL = 'level, league, tier, nivel, liga, spielklasse, ligue, niveau';
 const PLACE = `place, placing, placement, standing, standings, rank, ranking, position, pos, finish, puesto,
   posicion, lugar, clasificacion, platz, platzierung, rang, classement`;
 const SPIRIT = 'spirit, sotg, spirit of the game, espiritu, espiritu de juego, edj, esprit, esprit du jeu';
+
+const teamOf = (sides) => paired(sides, `${TEAM}, ${NAME}`);
+const OPPOSING_TEAM = `${teamOf(`${OPPONENT}, opposing`)}, ${OPPONENT}`;
 
 /** The headers that people give each field, in English, Spanish, German and French, likeliest first. */
 const HEADERS = {
@@ -51,9 +54,8 @@ const HEADERS = {
     evaluado por, evaluador, bewertet von, von, evaluee par, evalue par, ${OPPONENT}`,
   club: CLUB,
   country: 'country, nation, pais, land, pays',
-  teamA: `${paired(`${FIRST}, ${WINNER}`, `${TEAM}, ${NAME}`)}, ${HOME}, ${WINNER}, ${TEAM}`,
-  teamB: `${paired(`${SECOND}, ${LOSER}, ${OPPONENT}, opposing`, `${TEAM}, ${NAME}`)}, ${AWAY}, ${LOSER},
-    ${OPPONENT}, ${TEAM}`,
+  teamA: `${teamOf(FIRST)}, ${HOME}, ${TEAM}, ${teamOf(WINNER)}, ${WINNER}`,
+  teamB: `${teamOf(SECOND)}, ${AWAY}, ${OPPOSING_TEAM}, ${TEAM}, ${teamOf(LOSER)}, ${LOSER}`,
   scoreA: `${paired(`${FIRST}, ${WINNER}, ${FOR}, team, our, own, h, w`, POINTS)}, ${POINTS}, for, pf, gf, us`,
   scoreB: `${paired(`${SECOND}, ${LOSER}, ${AGAINST}, ${OPPONENT}, their, v, l`, POINTS)}, against, pa, ga, gc,
     them, gegenpunkte, gegentore, ${POINTS}`,
@@ -116,7 +118,6 @@ export const HEADER_KEYS = ranked(HEADERS);
 export const VAGUE_HEADER_KEYS = ranked(VAGUE_HEADERS);
 
 const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());
-const WINNER_KEYS = new Set(keysOf(`${WINNER}, ${paired(WINNER, `${TEAM}, ${NAME}`)}`));
 const LONGEST_HEADER = 200;
 
 /** A note in brackets, as in "Rules (0-4)", is left out unless the header needs it, as "Score (home)" does. */
@@ -128,4 +129,12 @@ export function headerKey(header) {
 
 export const countKnownHeaders = (cells) => cells.filter((cell) => KNOWN_KEYS.has(headerKey(cell))).length;
 
-export const namesTheWinner = (header) => WINNER_KEYS.has(headerKey(header));
+function isHeaderFor(list) {
+  const keys = new Set(keysOf(list));
+  return (header = '') => keys.has(headerKey(header));
+}
+
+export const namesATeam = isHeaderFor(TEAM);
+export const namesTheOpponent = isHeaderFor(OPPOSING_TEAM);
+export const namesTheWinner = isHeaderFor(`${WINNER}, ${teamOf(WINNER)}`);
+export const givesWinnersPoints = isHeaderFor(paired(`${WINNER}, w`, POINTS));
