@@ -121,7 +121,7 @@ test('a whole game: substitution, timeout, Callahan, half, and a winning goal ta
   await phone.sees('The result is in.');
   await phone.shot('console-final');
   await fan.sees('Otters win 3–1');
-  await fan.page.getByRole('tab', { name: 'Players' }).click();
+  await fan.page.getByRole('tab', { name: 'Stats' }).click();
   await fan.sees('Max Otters');
   await fan.shot('game-players');
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { borderRadii, spacing, TABULAR, typefaces } from '../theme';
+import { borderRadii, sizes, spacing, TABULAR, typefaces } from '../theme';
 
 const KEY_SIZE = 56;
 const KEY_GAP = 6;
@@ -15,9 +15,18 @@ export const KEY_TONES = {
   scored: ['success', 'onStatus', 'success'],
   quiet: ['sunken', 'ink', 'sunken'],
   warning: ['warningSoft', 'warning', 'warning'],
+  off: ['sunken', 'muted', 'sunken'],
   danger: ['dangerSoft', 'danger', 'danger'],
   onBoard: ['transparent', 'onCharcoal', 'transparent'],
 };
+
+const COLUMN = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
+
+export const consoleStyles = StyleSheet.create({
+  board: { ...COLUMN, paddingTop: spacing.xxs, gap: spacing.xs },
+  keypad: { ...COLUMN, flex: 1, padding: spacing.s, gap: spacing.s },
+  shield: StyleSheet.absoluteFillObject,
+});
 
 export const keyStyles = StyleSheet.create({
   key: {
@@ -31,15 +40,22 @@ export const keyStyles = StyleSheet.create({
     userSelect: 'none',
   },
   wide: { flexDirection: 'row', gap: spacing.s, paddingHorizontal: spacing.m },
+  leading: { justifyContent: 'flex-start' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.38 },
   words: { flexShrink: 1 },
   label: { fontFamily: typefaces.bold, fontSize: 16, lineHeight: 20 },
+  large: { fontSize: 26, lineHeight: 32 },
   small: { fontFamily: typefaces.semibold, fontSize: 14 },
   centred: { textAlign: 'center' },
   detail: { fontFamily: typefaces.regular, fontSize: 13, lineHeight: 17 },
   shirt: { fontFamily: typefaces.bold, fontSize: 22, lineHeight: 26, fontVariant: TABULAR },
-  name: { fontFamily: typefaces.semibold, fontSize: 14, lineHeight: 18, textAlign: 'center' },
+  name: {
+    fontFamily: typefaces.semibold,
+    fontSize: 13.5,
+    lineHeight: 18,
+    letterSpacing: -0.3,
+    textAlign: 'center',
+  },
   row: { flexDirection: 'row', gap: KEY_GAP },
   rosterShirt: { minWidth: spacing.xl },
   column: { flex: 1, gap: KEY_GAP },

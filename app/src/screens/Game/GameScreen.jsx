@@ -1,6 +1,8 @@
+import { playerLines } from '@ultimate-tracker/rules/stats';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs } from '../../components';
+import { useSession } from '../../context/Session.context';
 import { useDates } from '../../hooks/useDates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveGame } from '../../hooks/useLiveGame';
@@ -8,6 +10,7 @@ import { BoxScore } from './BoxScore';
 import { Corrections } from './Corrections';
 import { PointLog } from './PointLog';
 import { ScoreHeader } from './ScoreHeader';
+import { TeamTotals } from './TeamTotals';
 
 function Scoresheet({ game, state, navigation }) {
   const { t } = useTranslation();
@@ -36,13 +39,15 @@ function Scoresheet({ game, state, navigation }) {
   const overruled = lastPoint && (lastPoint.scoreA !== state.scoreA || lastPoint.scoreB !== state.scoreB);
   const tabs = [
     { value: 'points', label: t('game.log.title') },
-    { value: 'players', label: t('game.box.title') },
+    { value: 'stats', label: t('game.box.title') },
   ];
   return (
     <>
       {overruled && <Callout tone="info">{t('game.overruled')}</Callout>}
       <TopTabs options={tabs} value={tab} onChange={setTab} />
-      {tab === 'points' ? <PointLog game={game} state={state} /> : boxScore}
+      {tab === 'points' && <PointLog game={game} state={state} />}
+      {tab === 'stats' && state.firstPullTeamId && <TeamTotals game={game} state={state} />}
+      {tab === 'stats' && boxScore}
     </>
   );
 }
@@ -60,6 +65,8 @@ function GameBody({ game, log, state, isConnected, navigation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const whenAndWhere = useWhenAndWhere(game);
+  const playerId = useSession().user?.playerId;
+  const played = state.closed && playerLines(state).some((line) => line.playerId === playerId);
   const open = (screen) => () => navigation.navigate(screen, { gameId: game.id });
   return (
     <>
@@ -82,6 +89,13 @@ function GameBody({ game, log, state, isConnected, navigation }) {
           subtitle={whenAndWhere}
           onPress={() => navigation.push('Tournament', { tournamentId: game.tournamentId })}
         />
+        {played && (
+          <ListRow
+            icon="image-outline"
+            title={t('game.shareStats')}
+            onPress={() => navigation.navigate('Share', { playerId, scope: 'game', gameId: game.id })}
+          />
+        )}
         {game.canEdit && (
           <ListRow
             icon="pencil-outline"

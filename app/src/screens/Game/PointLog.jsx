@@ -81,6 +81,7 @@ function Point({ point, game, state, players, describe }) {
               </Text>
             )}
           </Box>
+          {opens && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} />}
         </Box>
         <Plays events={shown} describe={describe} />
         {open && point.ratio && <Tag label={t(`game.ratio.${point.ratio}`)} />}

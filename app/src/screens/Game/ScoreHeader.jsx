@@ -1,3 +1,4 @@
+import { ratioOfPoint } from '@ultimate-tracker/rules/ratio';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Tag, Tappable, TeamLogo, Text } from '../../components';
 import { describeSource, gameState, scoreText } from '../../helpers/gameCard.helper';
@@ -81,6 +82,11 @@ function Situation({ game, state }) {
       <Text variant="caption" color="onCharcoalMuted" textAlign="center">
         {[point, rule].filter(Boolean).join(' · ')}
       </Text>
+      {state.ratio && state.pointEvents.length > 0 && (
+        <Text variant="caption" color="onCharcoalMuted">
+          {t('game.nextRatio', { ratio: ratioOfPoint(state.firstRatio, state.pointNumber + 1) })}
+        </Text>
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useAppTheme } from '../../theme';
 const isRepeat = createDoubleTapFilter();
 
 /** Every target on the console: big, felt, and deaf to the second half of a double tap. */
-export function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }) {
+function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }) {
   const key = useId();
   const { colors } = useAppTheme();
   const [fill, , edge] = KEY_TONES[tone];
@@ -32,7 +32,6 @@ export function KeyFrame({ tone, spoken, selected, disabled, style, onPress, chi
         { backgroundColor: colors[fill], borderColor: colors[edge] },
         style,
         pressed && keyStyles.pressed,
-        disabled && keyStyles.disabled,
       ]}
     >
       {children}
@@ -49,24 +48,31 @@ function KeyText({ tone, style, lines = 1, children }) {
   );
 }
 
-/** `grow` is its share of a row. With no `label` it is an icon alone, and needs `spoken`. */
-export function Key({ tone = 'plain', icon, label, detail, spoken, grow, small, ...frame }) {
+/** `grow` is its share of a row, and `size` is 'small' or 'large'. With no `label` it is an icon alone, and needs `spoken`. */
+export function Key({
+  tone: usualTone = 'plain',
+  icon,
+  label,
+  detail,
+  spoken,
+  grow,
+  size,
+  leading,
+  ...frame
+}) {
+  const tone = frame.disabled ? 'off' : usualTone;
   const align = !icon && keyStyles.centred;
   return (
     <KeyFrame
       tone={tone}
       spoken={spoken ?? (detail ? `${label}: ${detail}` : label)}
-      style={[keyStyles.wide, grow && { flex: grow }]}
+      style={[keyStyles.wide, leading && keyStyles.leading, grow && { flex: grow }]}
       {...frame}
     >
       {icon && <Icon name={icon} size={22} color={KEY_TONES[tone][1]} />}
       {label && (
         <View style={keyStyles.words}>
-          <KeyText
-            tone={tone}
-            style={[keyStyles.label, small && keyStyles.small, align]}
-            lines={detail ? 1 : 2}
-          >
+          <KeyText tone={tone} style={[keyStyles.label, keyStyles[size], align]} lines={detail ? 1 : 2}>
             {label}
           </KeyText>
           {detail && (

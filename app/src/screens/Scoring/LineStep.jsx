@@ -38,7 +38,8 @@ function Verdict({ refusal, warning, ratio }) {
 
 export function LineStep({ game, state, step, teams, actions }) {
   const { t } = useTranslation();
-  const { id: teamId, name, roster } = teams[step.teamId];
+  const team = teams[step.teamId];
+  const { id: teamId, name, roster } = team;
   const rostered = (playerIds = []) =>
     playerIds.filter((id) => roster.some(({ playerId }) => playerId === id));
   const current = state.lines[teamId];
@@ -79,6 +80,8 @@ export function LineStep({ game, state, step, teams, actions }) {
         players: roster.filter((player) => (player.gender ?? null) === gender),
       }))
     : [{ gender: null, players: roster }];
+  const rowsOfFour = groups.reduce((rows, { players }) => rows + Math.ceil(players.length / 4), 0);
+  const columns = rowsOfFour > (mixed ? 4 : 5) ? 5 : 4;
   const short = warning === 'too_few_players';
   const keys = (
     <>
@@ -116,7 +119,7 @@ export function LineStep({ game, state, step, teams, actions }) {
   );
 
   return (
-    <Step title={t('scoring.line.title', { team: name })} aside={count} keys={keys}>
+    <Step team={team} title={t('scoring.line.title', { team: name })} aside={count} keys={keys}>
       {groups
         .filter(({ players }) => players.length > 0)
         .map(({ gender, players }) => (
@@ -128,7 +131,7 @@ export function LineStep({ game, state, step, teams, actions }) {
                 ratio={state.ratio}
               />
             )}
-            <PlayerGrid cells={players.map(cellOf)} columns={5} />
+            <PlayerGrid cells={players.map(cellOf)} columns={columns} />
           </Box>
         ))}
     </Step>

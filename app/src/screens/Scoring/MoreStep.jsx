@@ -14,9 +14,10 @@ export function MoreStep({ game, state, teams, actions }) {
           <Key
             key={id}
             icon={icon}
+            leading
             label={label}
             detail={name}
-            small
+            size="small"
             grow={1}
             disabled={needsRoster && roster.length === 0}
             onPress={() => onPress(id)}
@@ -39,8 +40,9 @@ export function MoreStep({ game, state, teams, actions }) {
       <KeyRow>
         <Key
           icon="circle-half-full"
+          leading
           label={t('scoring.half.start')}
-          small
+          size="small"
           grow={1}
           disabled={state.halfAfterPoint !== null}
           onPress={() => actions.record({ type: 'half' })}
@@ -48,8 +50,9 @@ export function MoreStep({ game, state, teams, actions }) {
         <Key
           tone="danger"
           icon="flag-checkered"
+          leading
           label={t('scoring.more.end')}
-          small
+          size="small"
           grow={1}
           onPress={() => actions.begin({ kind: 'end' })}
         />

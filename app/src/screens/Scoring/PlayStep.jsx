@@ -26,7 +26,10 @@ function Column({ title, hint, children }) {
 
 /** A line keeps its places through a point, with the same corner for "nobody I can name". */
 function LineGrid({ cells, corner }) {
-  const places = Object.assign([...cells], { [LAST_PLACE]: { id: 'corner', ...corner } });
+  const { t } = useTranslation();
+  const places = Object.assign([...cells], {
+    [LAST_PLACE]: { id: 'corner', shirt: '?', name: t('scoring.play.unsure'), ...corner },
+  });
   return <PlayerGrid cells={places} columns={2} rows={4} />;
 }
 
@@ -44,12 +47,15 @@ function TeamColumn({ team, state, step, teams, actions }) {
         onPress: () => player.playerId !== scorerId && actions.goal(teamId, scorerId, player.playerId),
       }),
     );
-    const name = t(scoring.offOwnBlock ? 'game.callahan' : 'scoring.play.noAssist');
     return (
       <Column title={t('scoring.play.assist')} hint={t('scoring.play.tapThrower')}>
         <LineGrid
           cells={cells}
-          corner={{ name, spoken: name, onPress: () => actions.goal(teamId, scorerId) }}
+          corner={{
+            tone: 'attack',
+            spoken: t('scoring.play.assistBy', { player: t('game.unknownPlayer') }),
+            onPress: () => actions.goal(teamId, scorerId),
+          }}
         />
       </Column>
     );
@@ -80,7 +86,14 @@ function TeamColumn({ team, state, step, teams, actions }) {
     const onPress = () => (roster.length > 0 ? begin(attacking ? 'scorer' : 'blocker') : credit(null));
     return (
       <Column title={title} hint={t('scoring.play.noLine')}>
-        <Key tone={tone} label={t(`scoring.play.${play}`)} detail={team.name} grow={1} onPress={onPress} />
+        <Key
+          tone={tone}
+          label={t(`scoring.play.${play}`)}
+          detail={team.name}
+          size="large"
+          grow={1}
+          onPress={onPress}
+        />
         {roster.length > 0 && (
           <Key
             tone="quiet"
@@ -102,7 +115,7 @@ function TeamColumn({ team, state, step, teams, actions }) {
     <Column title={title} hint={t(attacking ? 'scoring.play.tapScorer' : 'scoring.play.tapBlocker')}>
       <LineGrid
         cells={onField.map((player) => playerCell(player, cellFor(player.name, player.playerId)))}
-        corner={{ shirt: '?', name: t('scoring.play.unsure'), ...cellFor(t('game.unknownPlayer'), null) }}
+        corner={cellFor(t('game.unknownPlayer'), null)}
       />
     </Column>
   );
@@ -115,7 +128,11 @@ export function PlayStep(props) {
   const defence = teams[opponentOf(game, state.possession)];
   const keys =
     step.kind === 'assist' ? (
-      <Key tone="quiet" icon="close" label={t('scoring.play.notAGoal')} onPress={actions.cancel} />
+      <Key
+        tone="chosen"
+        label={t(step.offOwnBlock ? 'game.callahan' : 'scoring.play.noAssist')}
+        onPress={() => actions.goal(step.teamId, step.scorerId)}
+      />
     ) : (
       <KeyRow>
         <Key
@@ -128,7 +145,7 @@ export function PlayStep(props) {
         <Key
           label={t('scoring.play.goalFor')}
           detail={defence.name}
-          small
+          size="small"
           grow={2}
           onPress={() =>
             defence.roster.length > 0

@@ -44,7 +44,7 @@ function Branch({ title, events, game, children }) {
       {hidden > 0 && (
         <Key
           tone="quiet"
-          small
+          size="small"
           label={t('scoring.review.showMore', { count: hidden })}
           onPress={() => setShowsAll(true)}
         />

@@ -8,17 +8,17 @@ const BANNER_TONES = { neutral: 'onBoard', warning: 'warning', danger: 'danger' 
 
 export function TopBar({ view, onShow }) {
   const { t } = useTranslation();
-  const { count, tone, icon, note } = syncStatus(view, { isOnline: useIsOnline(), t });
+  const { headline, tone, icon, note } = syncStatus(view, { isOnline: useIsOnline(), t });
   return (
     <KeyRow>
       <Key tone="onBoard" icon="chevron-left" spoken={t('scoring.leave')} onPress={useGoBack()} />
       <Key
         tone={BANNER_TONES[tone]}
         icon={icon}
-        label={count}
+        label={headline}
         detail={note}
         grow={1}
-        small
+        size="small"
         onPress={() => onShow('sync')}
       />
       <Key
