@@ -1,1 +1,7 @@
-export default [];
+export default [
+  {
+    name: 'Tournament',
+    path: 'tournaments/:tournamentId',
+    load: () => import('../../screens/Tournament/TournamentScreen'),
+  },
+];

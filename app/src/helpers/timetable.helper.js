@@ -1,0 +1,33 @@
+import { venueDate } from './calendar.helper';
+
+export const UNDATED = 'undated';
+
+const naturally = new Intl.Collator(undefined, { numeric: true }).compare;
+
+export const isOver = ({ status, endDate, timeZone }) =>
+  status === 'finished' || endDate < venueDate(Date.now(), timeZone).slice(0, endDate.length);
+
+export const dayOf = (game) => game.day ?? UNDATED;
+
+/** The days of games that come in schedule order, where the undated are last. */
+export const daysOf = (games) => [...new Set(games.map(dayOf))];
+
+/** The day to open on: where play is live, else today or the next day with games, else the last. */
+export function openingDay(games, venueToday) {
+  const dated = games.filter((game) => game.day);
+  const game = games.find(({ status }) => status === 'live') ?? dated.find(({ day }) => day >= venueToday);
+  return dayOf(game ?? dated.at(-1) ?? {});
+}
+
+/** Splits games by `field` or `time`. Field 10 follows field 9, and games with no value come last. */
+export function groupGames(games, key) {
+  const groups = new Map();
+  for (const game of games) {
+    const value = game[key] || null;
+    if (!groups.has(value)) groups.set(value, []);
+    groups.get(value).push(game);
+  }
+  return [...groups]
+    .sort(([a], [b]) => (a === null) - (b === null) || naturally(a, b))
+    .map(([value, data]) => ({ value, data }));
+}
