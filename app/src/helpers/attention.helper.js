@@ -1,0 +1,38 @@
+/**
+ * What on a dashboard waits for an organizer, most pressing first. Each item has a `kind`, the `game` or
+ * `pool` that it is about, and the `screen` and `params` where it is dealt with.
+ */
+export function attentionItems(tournamentId, dashboard) {
+  const games = new Map(dashboard.games.map((game) => [game.id, game]));
+  const about = (kind, gameId, screen, params = { gameId }) => ({
+    kind,
+    game: games.get(gameId),
+    screen,
+    params,
+  });
+  const reviews = dashboard.games.filter(({ needsReview }) => needsReview);
+
+  function missingSheet({ gameId, fromTeamId }) {
+    const { teamA, teamB } = games.get(gameId);
+    const item = about('spirit', gameId, 'SpiritForm', { gameId, fromTeamId });
+    return { ...item, name: (teamA.id === fromTeamId ? teamA : teamB).name };
+  }
+
+  return [
+    ...reviews.map(({ id }) => about('review', id, 'GameCorrections')),
+    ...dashboard.refusedEvents.map(({ gameId, count }) => ({
+      ...about('refused', gameId, 'GameCorrections'),
+      count,
+    })),
+    ...dashboard.flaggedSlots.map(({ gameId, divisionId }) =>
+      about('flagged', gameId, 'ManageBracket', { tournamentId, divisionId }),
+    ),
+    ...dashboard.unsettledPools.map(({ poolId, name }) => ({
+      kind: 'tie',
+      name,
+      screen: 'SettleRanks',
+      params: { tournamentId, poolId },
+    })),
+    ...dashboard.missingSpirit.filter(({ open }) => open).map(missingSheet),
+  ];
+}

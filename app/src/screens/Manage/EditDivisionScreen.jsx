@@ -1,0 +1,74 @@
+import { divisionType } from '@ultimate-tracker/rules/fields';
+import { divisionInput } from '@ultimate-tracker/rules/records';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, FormPage, NumberField, TextField } from '../../components/form';
+import { enumOptions } from '../../helpers/manageForms.helper';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { FieldPair } from './FieldPair';
+import { ForOrganizer } from './ForOrganizer';
+import { RemoveButton } from './RemoveButton';
+
+const NEW_DIVISION = { name: '', type: 'mixed', pointCap: 15, halfAt: 8, tiebreak: 'default' };
+const TIEBREAKS = divisionInput.shape.tiebreak.unwrap().options;
+
+function DivisionForm({ title, tournament, division }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { id, name, type, pointCap, halfAt, tiebreak } = division;
+  const typeName = (value) => t(`enums.divisionType.${value}`);
+  const form = useRecordForm({
+    kind: 'divisions',
+    id,
+    schema: divisionInput,
+    defaultValues: { tournamentId: tournament.id, name, type, pointCap, halfAt, tiebreak },
+    prepare: (raw) => ({ ...raw, name: raw.name.trim() || typeName(raw.type) }),
+  });
+  const chosen = useWatch({ control: form.control });
+
+  return (
+    <FormPage title={title} form={form}>
+      <ChoiceField
+        form={form}
+        name="type"
+        label={t('manage.division.type')}
+        hint={chosen.type === 'mixed' && t('manage.division.mixedHint')}
+        options={enumOptions(divisionType.options, 'enums.divisionType', t)}
+      />
+      <TextField
+        form={form}
+        name="name"
+        label={t('manage.division.name')}
+        placeholder={typeName(chosen.type)}
+        hint={t('manage.division.nameHint')}
+      />
+      <FieldPair>
+        <NumberField form={form} name="pointCap" label={t('manage.division.pointCap')} />
+        <NumberField form={form} name="halfAt" label={t('manage.division.halfAt')} />
+      </FieldPair>
+      <ChoiceField
+        form={form}
+        name="tiebreak"
+        label={t('manage.division.tiebreak')}
+        hint={t(`tournament.tiebreak.${chosen.tiebreak}`)}
+        options={enumOptions(TIEBREAKS, 'manage.division.tiebreaks', t)}
+      />
+      {id && <RemoveButton kind="divisions" id={id} name={name} form={form} onRemoved={goBack} />}
+    </FormPage>
+  );
+}
+
+export default function EditDivisionScreen({ route }) {
+  const { t } = useTranslation();
+  const { divisionId } = route.params;
+  const title = t(divisionId ? 'manage.division.edit' : 'manage.division.new');
+  return (
+    <ForOrganizer title={title}>
+      {(tournament) => {
+        const division = divisionId ? tournament.divisions.find(({ id }) => id === divisionId) : NEW_DIVISION;
+        return division && <DivisionForm title={title} tournament={tournament} division={division} />;
+      }}
+    </ForOrganizer>
+  );
+}

@@ -1,0 +1,116 @@
+import { hasStarted } from '@ultimate-tracker/rules/bracket';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ListRow, Page, RowGroup, Sheet, Text } from '../../../components';
+import { useFeedback } from '../../../context/Feedback.context';
+import { roundName, sideName, slotCode } from '../../../helpers/bracketText.helper';
+import { matchupName } from '../../../helpers/manageForms.helper';
+import { useLiveTournament } from '../../../hooks/useLiveTournament';
+import { useOpenManaged } from '../../../hooks/useOpenManaged';
+import { useSave } from '../../../hooks/useSave';
+import { manageApi } from '../../../services/manage.api';
+import { BracketTrees } from '../../Tournament/BracketTrees';
+import { ForBracket } from './ForBracket';
+
+/** A game that started with a team that has since lost its spot, or one that was cancelled. */
+function OpenQuestion({ slot }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const resolving = useSave((action) => manageApi.resolveSlot(slot.id, action));
+  const actions = slot.flagged ? ['keep', 'replay'] : ['replay'];
+
+  async function resolve(action) {
+    const label = t(`manage.bracket.${action}`);
+    const question = {
+      title: label,
+      message: t(`manage.bracket.${action}Hint`),
+      confirmLabel: t('common.confirm'),
+    };
+    if (await confirm(question)) resolving.mutate(action);
+  }
+
+  return (
+    <Card bg="warningSoft" gap="s">
+      <Text variant="subheading">{`${slotCode(slot)} · ${matchupName(slot.game, t)}`}</Text>
+      <Text>
+        {t(slot.flagged ? 'manage.bracket.flagged' : 'manage.bracket.cancelled', {
+          teamA: sideName(slot.sideA, t),
+          teamB: sideName(slot.sideB, t),
+        })}
+      </Text>
+      {actions.map((action) => (
+        <Button key={action} disabled={resolving.isPending} onPress={() => resolve(action)}>
+          {t(`manage.bracket.${action}`)}
+        </Button>
+      ))}
+    </Card>
+  );
+}
+
+function SlotActions({ slot, open, onClose }) {
+  const { t } = useTranslation();
+  const { gameId, divisionId } = slot;
+  function go(screen, params) {
+    onClose();
+    open(screen, params);
+  }
+  return (
+    <Sheet visible title={`${roundName(slot, t)} · ${slotCode(slot)}`} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          icon="calendar-edit"
+          title={t('manage.bracket.editGame')}
+          onPress={() => go('EditGame', { gameId })}
+        />
+        {!hasStarted(slot.game) && (
+          <ListRow
+            icon="swap-horizontal"
+            title={t('manage.slot.edit')}
+            onPress={() => go('EditSlot', { divisionId, slotId: slot.id })}
+          />
+        )}
+        <ListRow
+          icon="scoreboard-outline"
+          title={t('manage.bracket.correct')}
+          onPress={() => go('GameCorrections', { gameId, tournamentId: undefined })}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+function BracketDesk({ tournament, division, slots }) {
+  const { t } = useTranslation();
+  const open = useOpenManaged(tournament);
+  const { reload } = useLiveTournament(tournament.id);
+  const [chosen, setChosen] = useState(null);
+  const divisionId = division.id;
+
+  return (
+    <Page title={t('tournament.tabs.bracket')} subtitle={division.name} onRefresh={reload}>
+      {slots
+        .filter(({ flagged, game }) => flagged || game?.cancelled)
+        .map((slot) => (
+          <OpenQuestion key={slot.id} slot={slot} />
+        ))}
+      <Text color="muted">{t('manage.bracket.intro')}</Text>
+      <BracketTrees slots={slots} timeZone={tournament.timeZone} onSlotPress={setChosen} />
+      <RowGroup>
+        <ListRow icon="plus" title={t('manage.slot.new')} onPress={() => open('EditSlot', { divisionId })} />
+        <ListRow
+          icon="tournament"
+          title={t('manage.bracket.reseed')}
+          onPress={() => open('SeedBracket', { divisionId })}
+        />
+      </RowGroup>
+      {chosen && <SlotActions slot={chosen} open={open} onClose={() => setChosen(null)} />}
+    </Page>
+  );
+}
+
+export default function ManageBracketScreen() {
+  const { t } = useTranslation();
+  return (
+    <ForBracket title={t('tournament.tabs.bracket')}>{(bracket) => <BracketDesk {...bracket} />}</ForBracket>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page, TopTabs } from '../../../components';
+import { enumOptions } from '../../../helpers/manageForms.helper';
+import { useLiveTournament } from '../../../hooks/useLiveTournament';
+import { useTournamentQuery } from '../../../hooks/useTournamentQuery';
+import { ForOrganizer } from '../ForOrganizer';
+import { DashboardTab } from './DashboardTab';
+import { SetupTab } from './SetupTab';
+import { WrapUpTab } from './WrapUpTab';
+
+const SECTIONS = { setup: SetupTab, games: DashboardTab, results: WrapUpTab };
+
+function AdminTabs({ tournament, dashboard, tab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reload } = useLiveTournament(tournament.id);
+  const [openingTab] = useState(dashboard.games.length > 0 ? 'games' : 'setup');
+  const current = Object.hasOwn(SECTIONS, tab) ? tab : openingTab;
+  const Content = SECTIONS[current];
+  const isDashboard = current === 'games';
+  const publicPage = {
+    icon: 'eye-outline',
+    label: t('manage.viewPublic'),
+    onPress: () => navigation.navigate('Tournament', { tournamentId: tournament.id }, { pop: true }),
+  };
+
+  return (
+    <Page
+      title={t('tournament.admin')}
+      subtitle={tournament.name}
+      actions={[publicPage]}
+      scroll={!isDashboard}
+      contentKey={current}
+      onRefresh={reload}
+      top={
+        <TopTabs
+          options={enumOptions(Object.keys(SECTIONS), 'manage.tabs', t)}
+          value={current}
+          onChange={(next) => navigation.setParams({ tab: next })}
+        />
+      }
+    >
+      <Content tournament={tournament} dashboard={dashboard} onRefresh={reload} />
+    </Page>
+  );
+}
+
+export default function ManageTournamentScreen({ route }) {
+  const { t } = useTranslation();
+  const { tournamentId, tab } = route.params;
+  const query = useTournamentQuery(tournamentId, 'dashboard');
+  return (
+    <ForOrganizer title={t('tournament.admin')} queries={[query]}>
+      {(tournament, dashboard) => <AdminTabs tournament={tournament} dashboard={dashboard} tab={tab} />}
+    </ForOrganizer>
+  );
+}

@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, RowGroup, Section, Text } from '../../../components';
+import { missingPairings } from '../../../helpers/setupSteps.helper';
+import { useDates } from '../../../hooks/useDates';
+import { useOpenManaged } from '../../../hooks/useOpenManaged';
+import { DivisionPills, useChosenDivision } from '../../Tournament/DivisionPills';
+import { TeamRows } from '../../Tournament/TeamsTab';
+import { NextStep } from './NextStep';
+
+function PoolRows({ division, games, open }) {
+  const { t } = useTranslation();
+  if (division.pools.length === 0) return <Text color="muted">{t('manage.pool.none')}</Text>;
+  const namesOf = ({ teamIds }) =>
+    division.teams
+      .filter(({ id }) => teamIds.includes(id))
+      .map(({ name }) => name)
+      .join(', ');
+
+  return division.pools.map((pool) => {
+    const params = { divisionId: division.id, poolId: pool.id };
+    const count = missingPairings(pool, games);
+    return (
+      <RowGroup key={pool.id}>
+        <ListRow title={pool.name} subtitle={namesOf(pool)} onPress={() => open('EditPool', params)} />
+        {count > 0 && (
+          <ListRow
+            icon="calendar-sync-outline"
+            title={t('manage.roundRobin.open')}
+            subtitle={t('manage.roundRobin.missing', { count, name: pool.name })}
+            onPress={() => open('RoundRobin', params)}
+          />
+        )}
+      </RowGroup>
+    );
+  });
+}
+
+function DivisionSetup({ division, games, open }) {
+  const { t } = useTranslation();
+  const params = { divisionId: division.id };
+  const rules = { ...division, type: t(`enums.divisionType.${division.type}`) };
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="shape-outline"
+          title={division.name}
+          subtitle={t('manage.division.rules', rules)}
+          onPress={() => open('EditDivision', params)}
+        />
+      </RowGroup>
+      <Section
+        title={t('tournament.tabs.teams')}
+        action={{ label: t('manage.team.add'), onPress: () => open('AddTeam', params) }}
+      >
+        {division.teams.length > 0 ? (
+          <TeamRows division={division} onPress={({ id }) => open('ManageRoster', { teamId: id })} />
+        ) : (
+          <Text color="muted">{t('manage.team.none')}</Text>
+        )}
+      </Section>
+      <Section
+        title={t('tournament.tabs.pools')}
+        action={{ label: t('manage.pool.add'), onPress: () => open('EditPool', params) }}
+      >
+        <PoolRows division={division} games={games} open={open} />
+      </Section>
+      <Button kind="secondary" icon="calendar-plus" onPress={() => open('EditGame', params)}>
+        {t('manage.game.add')}
+      </Button>
+    </>
+  );
+}
+
+export function SetupTab({ tournament, dashboard }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const open = useOpenManaged(tournament);
+  const choice = useChosenDivision(tournament);
+  const summary = [
+    dates.range(tournament.startDate, tournament.endDate),
+    t(`enums.tournamentStatus.${tournament.status}`),
+  ];
+
+  return (
+    <>
+      <NextStep tournament={tournament} dashboard={dashboard} />
+      <DivisionPills {...choice} />
+      {choice.division && <DivisionSetup division={choice.division} games={dashboard.games} open={open} />}
+      <Section title={t('tournament.title')}>
+        <RowGroup>
+          <ListRow
+            icon="pencil-outline"
+            title={t('manage.tournament.details')}
+            subtitle={summary.join(' · ')}
+            onPress={() => open('EditTournament')}
+          />
+          <ListRow
+            icon="shape-plus-outline"
+            title={t('manage.division.new')}
+            onPress={() => open('EditDivision')}
+          />
+          <ListRow
+            icon="account-multiple-outline"
+            title={t('manage.organizers.title')}
+            onPress={() => open('Organizers')}
+          />
+          <ListRow icon="history" title={t('manage.auditTrail')} onPress={() => open('TournamentAudit')} />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
