@@ -28,7 +28,7 @@ export class Draft {
     awards: 0,
   };
   keyOf = memoized(nameKey);
-  #newRows = new WeakSet();
+  #newRows = new Set();
 
   constructor({ organization, options, file, aliases }) {
     Object.assign(this, { organization, options, skipped: file.skipped });

@@ -1,6 +1,7 @@
 import { newId } from '../../storage/ids.js';
 import { venueTime } from '../../tournaments/venueTime.js';
 import { rowKey } from '../skips.js';
+import { startOfDay } from '../values/dates.js';
 import { memoized } from '../values/names.js';
 import { groupBy } from './collections.js';
 import { entryOf, poolMemberOf, poolOf } from './entries.js';
@@ -11,7 +12,8 @@ const instantOf = memoized((key) => venueTime(...key.split(' ')).startTime);
 function verdictOf({ result, entryA, entryB }) {
   const teamIds = { A: entryA.row.teamId, B: entryB.row.teamId };
   if (result.forfeit) return { type: 'forfeit', teamId: teamIds[result.forfeit] ?? null };
-  return result.winner ? { type: 'result', teamId: teamIds[result.winner] } : { type: 'result', ...result };
+  if (result.winner) return { type: 'result', teamId: teamIds[result.winner] };
+  return { type: 'result', scoreA: result.scoreA, scoreB: result.scoreB };
 }
 
 /** The same for a game whichever side is listed first. A win with no score may be a forfeit in another file. */
@@ -26,8 +28,10 @@ function listedGame(plan, record) {
   const [teamAId, teamBId] = [entryA.row.teamId, entryB.row.teamId];
   const winnerId =
     { A: teamAId, B: teamBId }[result.winner] ?? { A: teamBId, B: teamAId }[result.forfeit] ?? null;
-  const outcome = outcomeKey({ teamAId, teamBId, winnerId, ...result });
-  return { ...slotOf(plan.draft, record), record, result, entryA, entryB, teamAId, teamBId, outcome };
+  const outcome = outcomeKey({ teamAId, teamBId, winnerId, scoreA: result.scoreA, scoreB: result.scoreB });
+  const { poolKey, roundKey, day, time } = slotOf(plan.draft, record);
+  // Spelt out in full, since spreading objects is most of the cost of planning a large file.
+  return { poolKey, roundKey, day, time, record, result, entryA, entryB, teamAId, teamBId, outcome };
 }
 
 /** The columns that say where and when. */
@@ -48,20 +52,27 @@ function placeAndTime(plan, { record, entryA, entryB }) {
 
 function addGame(plan, game) {
   const { draft } = plan;
-  const { teamAId, teamBId, poolKey, roundKey, day, time, record } = game;
+  const { teamAId, teamBId, poolKey, roundKey, record } = game;
   const { division } = record;
+  const { poolId, stage, label, field, startTime, day, time } = placeAndTime(plan, game);
   const row = draft.insert('games', {
     id: newId(),
     tournamentId: division.tournament.id,
     divisionId: division.row.id,
     teamAId,
     teamBId,
-    ...placeAndTime(plan, game),
+    poolId,
+    stage,
+    label,
+    field,
+    startTime,
+    day,
+    time,
     verdict: verdictOf(game),
     // Dated in its own time, so that it neither opens a spirit form nor counts as news.
-    finalAt: new Date(day ?? division.tournament.startDate).toISOString(),
+    finalAt: startOfDay(day ?? division.tournament.startDate),
   });
-  division.games.push({ row, poolKey, roundKey, day, time });
+  if (plan.hasSpiritSheets) division.games.push({ row, poolKey, roundKey, day, time });
   draft.added.games += 1;
   draft.touched.add(division);
 }

@@ -1,3 +1,4 @@
+import { groupBy } from './collections.js';
 import { entryOf, poolMemberOf, poolOf } from './entries.js';
 
 /** Gives an entry the place or spirit average that it lacks, and says whether it lacked either. */
@@ -15,11 +16,22 @@ function skipSecondMention(draft, record, first, placeOf) {
   draft.skipped.add(record, placeOf(first) === placeOf(record) ? 'repeated' : 'contradicts', first.row);
 }
 
+/** A list of spirit scores may give a team one row for each game. They become one row, with the average. */
+function withSpiritAveraged(plan, records) {
+  const isPerGame = ({ place, spirit }) => place === null && spirit !== null;
+  const perTeam = groupBy(records.filter(isPerGame), ({ division, team }) => entryOf(plan, division, team));
+  const averaged = [...perTeam.values()].map((rows) => ({
+    ...rows[0],
+    spirit: rows.reduce((sum, { spirit }) => sum + spirit, 0) / rows.length,
+  }));
+  return [...averaged, ...records.filter((record) => !isPerGame(record))];
+}
+
 /** Rows that list a team, with or without its final place, spirit average and pool. */
 export function planEntries(plan, records) {
   const { draft, players } = plan;
   const firstMentions = new Map();
-  for (const record of records) {
+  for (const record of withSpiritAveraged(plan, records)) {
     const { division, place, spirit } = record;
     const entry = entryOf(plan, division, record.team);
     const first = firstMentions.get(entry);

@@ -40,6 +40,7 @@ export async function planImport({ file, organization, options }, load) {
     storedSheets: new Map(),
     awards: new Map(),
     awarded: new Set(),
+    hasSpiritSheets: records.some(({ type }) => type === 'spiritSheet'),
     notes: { spiritWithoutGame: 0 },
   };
   await loadTeams(plan, load, tournaments);
@@ -52,7 +53,7 @@ export async function planImport({ file, organization, options }, load) {
   const aboutPeople = records.filter(({ person }) => person);
   const aboutTeams = records.filter(({ person }) => !person);
   const storedDivisions = distinct(aboutTeams, ({ division }) => !draft.isNew(division.row) && division);
-  await loadGames(plan, load, storedDivisions, { withSheets: byType.has('spiritSheet') });
+  await loadGames(plan, load, storedDivisions);
   if (aboutPeople.length > 0) await loadPlayers(plan, load, tournaments, aboutPeople);
 
   for (const [type, planRecords] of Object.entries(PLANNERS)) planRecords(plan, byType.get(type) ?? []);

@@ -18,11 +18,15 @@ function describe(name) {
   return { letters, spaced: `${words.join(' ')} `, shelves };
 }
 
+const sorted = (letters) => [...letters].sort().join('');
+
 function areSpeltAlike(a, b) {
   const length = Math.min(a.letters.length, b.letters.length);
   const slips = length < 10 ? 1 : 2;
   if (length < SHORTEST_LIKENESS || Math.abs(a.letters.length - b.letters.length) > slips) return false;
-  return distance(a.letters, b.letters) <= slips;
+  const edits = distance(a.letters, b.letters);
+  // Two letters swapped are two edits, but one slip.
+  return edits <= slips || (edits === 2 && sorted(a.letters) === sorted(b.letters));
 }
 
 const extendsName = (longer, shorter) =>

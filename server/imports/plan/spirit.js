@@ -1,5 +1,6 @@
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { newId } from '../../storage/ids.js';
+import { startOfDay } from '../values/dates.js';
 import { addTo, ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
 import { fillEntry } from './placings.js';
@@ -14,7 +15,7 @@ function addSheet({ draft }, record, game, teamIds) {
     ...teamIds,
     ...(record.marks ?? NO_MARKS),
     total: Math.round(record.total),
-    submittedAt: new Date(game.day ?? record.tournament.startDate).toISOString(),
+    submittedAt: startOfDay(game.day ?? record.tournament.startDate),
   });
   draft.added.spiritScores += 1;
   draft.touched.add(record.division);

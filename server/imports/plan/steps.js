@@ -1,11 +1,14 @@
 import { rowsOfResult } from '../../scoring/bulk.js';
 import { inChunks } from '../../storage/queries.js';
+import { groupBy } from './collections.js';
 import { keyColumnsOf } from './draft.js';
 
 // Each step takes a few milliseconds, so that a transaction can end soon after its time is up.
 const ROWS_PER_STEP = 100;
 const UPDATES_PER_STEP = 25;
-const ENTRIES_PER_STEP = 16;
+const ENTRIES_PER_STEP = 50;
+const PLAYERS_LIKE_AN_ENTRY = 5;
+const USUAL_ROSTER = 20;
 
 const CONTAINERS = ['series', 'teams', 'players', 'tournaments', 'divisions', 'pools'];
 const CONTENTS = [
@@ -18,10 +21,12 @@ const CONTENTS = [
   'import_aliases',
 ];
 
-const packed = (table, rows) => {
+function packed(table, rows) {
   const columns = Object.keys(rows[0]);
-  return { table, columns, values: rows.flatMap((row) => columns.map((column) => row[column])) };
-};
+  const values = [];
+  for (const row of rows) for (const column of columns) values.push(row[column]);
+  return { table, columns, values };
+}
 
 function insertStep(table, rows, now) {
   const keys = rows.map((row) => (row.id ? row.id : keyColumnsOf(table).map((column) => row[column])));
@@ -42,25 +47,47 @@ function insertStep(table, rows, now) {
   };
 }
 
-/** Each division whose totals change, with its entries in small lots. The last lot also settles the division. */
-function refreshSteps({ draft, divisionsOf, awarded }) {
-  const changed = [...draft.updates.keys()].filter((row) => draft.updates.get(row).table === 'tournaments');
-  const whole = [...changed, ...awarded].flatMap(({ id }) => divisionsOf.get(id) ?? []);
-  return [...new Set([...draft.touched, ...whole])].flatMap(({ row, entries }) => {
-    const lots = [
-      ...inChunks(
-        [...entries.values()].map((entry) => entry.row.id),
-        ENTRIES_PER_STEP,
-      ),
-    ];
-    return lots.map((entryIds, index) => ({
-      action: 'refresh',
-      tournamentId: row.tournamentId,
-      divisionId: index === lots.length - 1 ? row.id : null,
-      entryIds,
-    }));
-  });
+/** The divisions whose totals change. A tournament's dates and series count in all of its divisions. */
+function changedDivisions({ draft, divisionsOf }) {
+  const changed = [...draft.updates.values()].filter(({ table }) => table === 'tournaments');
+  return [...new Set([...draft.touched, ...changed.flatMap(({ key }) => divisionsOf.get(key.id) ?? [])])];
 }
+
+/** Totals are stored in the order of entry ids, so a team's run of ids puts its totals on a few pages. */
+function numberEntriesByTeam(draft) {
+  const entries = draft.inserts.get('entries') ?? [];
+  const ids = entries.map(({ id }) => id).sort();
+  [...groupBy(entries, ({ teamId }) => teamId).values()]
+    .flat()
+    .forEach((entry, index) => (entry.id = ids[index]));
+}
+
+/** A team's totals are worked out over its whole past, so its entries are refreshed together. */
+function refreshSteps({ draft, rosters }, divisions) {
+  const entries = divisions.flatMap(({ tournament, entries: own }) =>
+    [...own.values()].map(({ row, team }) => {
+      const players = rosters.get(tournament.id)?.get(team)?.size ?? (draft.isNew(row) ? 0 : USUAL_ROSTER);
+      return { id: row.id, team, work: 1 + players / PLAYERS_LIKE_AN_ENTRY };
+    }),
+  );
+  const steps = [];
+  let work = Infinity;
+  for (const entry of [...groupBy(entries, ({ team }) => team).values()].flat()) {
+    if (work >= ENTRIES_PER_STEP) {
+      steps.push({ action: 'refresh', entryIds: [] });
+      work = 0;
+    }
+    steps.at(-1).entryIds.push(entry.id);
+    work += entry.work;
+  }
+  return steps;
+}
+
+/** Brackets and proposed places follow from pools, and only a stored tournament can have followers. */
+const settleSteps = ({ draft }, divisions) =>
+  divisions
+    .filter(({ tournament, pools }) => pools.size > 0 || !draft.isNew(tournament))
+    .map(({ row }) => ({ action: 'settle', tournamentId: row.tournamentId, divisionId: row.id }));
 
 /** Filing a tournament under a series is undone with the series, once no second edition is left in it. */
 function updateStep(changes) {
@@ -87,7 +114,9 @@ export function stepsOf(plan, now) {
       (rows) => () => insertStep(table, rows, now),
     );
   const ready = (steps) => steps.map((step) => () => step);
-  const refreshes = refreshSteps(plan);
+  numberEntriesByTeam(draft);
+  const divisions = changedDivisions(plan);
+  const refreshes = [...refreshSteps(plan, divisions), ...settleSteps(plan, divisions)];
   const created = (draft.inserts.get('tournaments') ?? []).map(({ id }) => id);
   const written = new Set([...draft.touched].map(({ tournament }) => tournament.id));
   for (const { id } of plan.awarded) written.add(id);

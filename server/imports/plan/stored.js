@@ -30,7 +30,7 @@ export async function loadTeams(plan, load, tournaments) {
 }
 
 /** The pools and games of the stored divisions that the file adds to. */
-export async function loadGames(plan, load, divisionList, { withSheets }) {
+export async function loadGames(plan, load, divisionList) {
   const { draft } = plan;
   const divisions = new Map(divisionList.map((division) => [division.row.id, division]));
   const pools = new Map();
@@ -46,7 +46,7 @@ export async function loadGames(plan, load, divisionList, { withSheets }) {
     const slot = slotOf(draft, { ...row, pool: pools.get(row.poolId)?.row.name, round: row.label });
     divisions.get(row.divisionId).games.push({ row, ...slot });
   }
-  for (const row of withSheets ? await load('spiritSheets', idsOf(games), KEYS_AT_ONCE) : []) {
+  for (const row of plan.hasSpiritSheets ? await load('spiritSheets', idsOf(games), KEYS_AT_ONCE) : []) {
     plan.storedSheets.set(`${row.gameId} ${row.fromTeamId}`, { total: row.total });
   }
 }

@@ -74,7 +74,8 @@ function givenDate(text, order) {
 export async function readFile(bytes, options) {
   const sheets = (await readSheets(bytes)).map((sheet, index) => {
     const layout = findLayout(sheet.rows, options.mapping?.[index]);
-    return { ...sheet, ...layout, index, rows: sheet.rows.slice(layout.headerIndex + 1) };
+    sheet.rows.splice(0, layout.headerIndex + 1);
+    return { ...sheet, ...layout, index };
   });
   const described = sheets.map(describeSheet);
   if (!described.some((sheet) => sheet.headers.length > 0)) throw notATable('The file has no columns.');

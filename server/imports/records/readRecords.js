@@ -53,6 +53,8 @@ export function readRecords(source, { skipped, warnings }) {
 
   const records = [];
   rows.forEach((cells, offset) => {
+    // A large file is not held twice, as cells and as records.
+    rows[offset] = null;
     if (isEmptyRow(cells)) return;
     const row = new Row(sheet, cells, headerIndex + offset + 2);
     try {

@@ -1,4 +1,5 @@
 import { foldName } from '@ultimate-tracker/rules/names';
+import { memoized } from './names.js';
 
 const FIRST_YEAR = 1950;
 const LAST_YEAR = 2100;
@@ -122,3 +123,6 @@ export const withoutYear = (name) =>
     .replace(/^[ \-–_,:/]+|[ \-–_,:/]+$/g, '') || name;
 
 export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+
+/** The first instant of a day or year. Remembered, so that a day's games share one string. */
+export const startOfDay = memoized((date) => new Date(date).toISOString());

@@ -35,7 +35,7 @@ async function claimByEmail(tx, emails) {
   for (const { email } of accounts) await claimPlayer(tx, email);
 }
 
-/** What each kind of step does. `update` and `refresh` also serve to undo. */
+/** What each kind of step does. `update`, `refresh` and `settle` also serve to undo. */
 export const ACTIONS = {
   mark() {},
 
@@ -72,9 +72,9 @@ export const ACTIONS = {
   publish: (tx, { tournamentIds }) =>
     tx.updateTable('tournaments').set({ status: 'finished' }).where('id', 'in', tournamentIds).execute(),
 
-  async refresh(tx, { tournamentId, divisionId, entryIds }) {
-    await refreshEntries(tx, entryIds);
-    if (!divisionId) return;
+  refresh: (tx, { entryIds }) => refreshEntries(tx, entryIds),
+
+  async settle(tx, { tournamentId, divisionId }) {
     await refreshDivision(tx, divisionId);
     announceChange(tx, tournamentId);
   },

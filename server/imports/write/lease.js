@@ -1,16 +1,27 @@
 import { hostname } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { conflict } from '../../http/errors.js';
 import { newId } from '../../storage/ids.js';
+import { preparedRow } from '../../storage/queries.js';
 
 const HEARTBEAT_MS = 10_000;
 const PRESUMED_DEAD_MS = 60_000;
-const TRANSACTION_MS = 12;
+// Longer transactions rewrite fewer pages, but a goal may have to wait for one.
+const TRANSACTION_MS = { whileScoring: 16, otherwise: 60 };
 
 const THIS_PROCESS = `${hostname()} ${process.pid}`;
 /** The runners that are at work in this process. */
 const atWork = new Set();
 const beat = () => new Date().toISOString();
+
+const findLiveGame = preparedRow((db) =>
+  db
+    .selectFrom('games')
+    .select('tournamentId')
+    .where(sql`status = 'live'`)
+    .limit(1),
+);
 
 function isAlive(pid) {
   try {
@@ -72,14 +83,16 @@ export class Lease {
   /** Runs `work` while the lease holds. What it returns is set on the import's row. */
   transact(work) {
     return this.write(async (tx) => {
-      const changes = await work(tx);
-      const { numUpdatedRows } = await tx
-        .updateTable('imports')
-        .set({ heartbeatAt: beat(), ...changes })
-        .where('id', '=', this.importId)
-        .where('runner', '=', this.#runner)
-        .executeTakeFirst();
+      const update = (changes) =>
+        tx
+          .updateTable('imports')
+          .set(changes)
+          .where((row) => row.and({ id: this.importId, runner: this.#runner }))
+          .executeTakeFirst();
+      const { numUpdatedRows } = await update({ heartbeatAt: beat() });
       if (numUpdatedRows === 0n) throw new Error('Another process has taken over this import.');
+      const changes = await work(tx);
+      if (changes) await update(changes);
     });
   }
 
@@ -87,7 +100,8 @@ export class Lease {
   async inSlices(step, progress) {
     for (let hasMore = true; hasMore; await sleep(this.pauseMs)) {
       await this.transact(async (tx) => {
-        const deadline = performance.now() + TRANSACTION_MS;
+        const deadline =
+          performance.now() + TRANSACTION_MS[(await findLiveGame(tx)) ? 'whileScoring' : 'otherwise'];
         do hasMore = await step(tx);
         while (hasMore && performance.now() < deadline);
         return progress();

@@ -15,15 +15,11 @@ const stepBefore = (tx, importId, position) =>
     .limit(1)
     .executeTakeFirst();
 
-async function refreshWhatRemains(tx, undo) {
-  const division = tx.selectFrom('divisions').select('id').where('id', '=', undo.divisionId);
-  await ACTIONS.refresh(tx, { ...undo, divisionId: (await division.executeTakeFirst())?.id });
-}
+const UNDOING = { ...ACTIONS, remove: removeUnused };
 
 /** Takes back one step and strikes it from the journal. Gives the ids of its rows that had to stay. */
 async function undoStep(tx, { importId, position }, undo) {
-  const perform = { remove: removeUnused, update: ACTIONS.update, refresh: refreshWhatRemains }[undo.action];
-  const kept = (await perform(tx, undo)) ?? [];
+  const kept = (await UNDOING[undo.action](tx, undo)) ?? [];
   const isThisStep = (step) => step.and({ importId, position });
   if (kept.length > 0 && SHARED_TABLES.has(undo.table)) {
     const rest = JSON.stringify({ ...undo, keys: kept });
@@ -79,7 +75,7 @@ export async function rollBack(db, lease, organizationId) {
   });
   const kept = await playBackwards(lease, importId, (stepsDone) => ({ stepsDone }));
   for (const { id } of await undoneWithLeftovers(db, organizationId))
-    await playBackwards(lease, id, () => ({}));
+    await playBackwards(lease, id, () => {});
   await lease.transact(async (tx) => {
     await tx.deleteFrom('import_tournaments').where('importId', '=', importId).execute();
   });
