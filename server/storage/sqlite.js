@@ -40,6 +40,8 @@ export function openSqlite(file, hub) {
   // Erased names must not linger in free pages.
   database.pragma('secure_delete = ON');
   database.pragma('cache_size = -32000');
+  // Inserts of many rows would otherwise spill their statement journals to files.
+  database.pragma('temp_store = MEMORY');
 
   const config = { database: withStatementCache(database) };
   const dialect = Object.assign(new SqliteDialect(config), {
