@@ -1,9 +1,7 @@
-import { isFedBy, sourcesOf } from '@ultimate-tracker/rules/bracket';
-
-const feedersOf = (slot, slots) =>
-  sourcesOf(slot)
+const feedersOf = ({ sideA, sideB }, slots) =>
+  [sideA.source, sideB.source]
     .filter((source) => source.kind === 'winner')
-    .map((source) => slots.find((feeder) => isFedBy(source, feeder)))
+    .map(({ round, position }) => slots.find((slot) => slot.round === round && slot.position === position))
     .filter(Boolean);
 
 /** Opening games take a row each, and every later game sits midway between the games that feed it. */

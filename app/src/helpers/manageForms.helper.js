@@ -1,4 +1,5 @@
 import { venueDate } from './calendar.helper';
+import { describeSource } from './gameCard.helper';
 
 /** Only what was edited is sent, so that two organizers can change different parts of one record. */
 export const editedFields = (before, values) =>
@@ -37,8 +38,8 @@ export const divisionWith = ({ divisions }, list, id) =>
 
 export const matchupName = (game, t) =>
   t('manage.matchup', {
-    teamA: game.teamA?.name ?? t('gameCard.undecided'),
-    teamB: game.teamB?.name ?? t('gameCard.undecided'),
+    teamA: game.teamA?.name ?? describeSource(game.sourceA, t),
+    teamB: game.teamB?.name ?? describeSource(game.sourceB, t),
   });
 
 export const shirtName = ({ number, name }) => (number == null ? name : `#${number} ${name}`);

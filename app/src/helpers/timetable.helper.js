@@ -7,6 +7,8 @@ const naturally = new Intl.Collator(undefined, { numeric: true }).compare;
 export const isOver = ({ status, endDate, timeZone }) =>
   status === 'finished' || endDate < venueDate(Date.now(), timeZone).slice(0, endDate.length);
 
+const isLive = ({ status }) => status === 'live';
+
 export const dayOf = (game) => game.day ?? UNDATED;
 
 /** The days of games that come in schedule order, where the undated are last. */
@@ -15,19 +17,24 @@ export const daysOf = (games) => [...new Set(games.map(dayOf))];
 /** The day to open on: where play is live, else today or the next day with games, else the last. */
 export function openingDay(games, venueToday) {
   const dated = games.filter((game) => game.day);
-  const game = games.find(({ status }) => status === 'live') ?? dated.find(({ day }) => day >= venueToday);
+  const game = games.find(isLive) ?? dated.find(({ day }) => day >= venueToday);
   return dayOf(game ?? dated.at(-1) ?? {});
 }
 
-/** Splits games by `field` or `time`. Field 10 follows field 9, and games with no value come last. */
+/**
+ * Splits games by `field` or `time`, after a `live` group of those in play.
+ * Field 10 follows field 9, and games with no value come last.
+ */
 export function groupGames(games, key) {
+  const live = games.filter(isLive);
   const groups = new Map();
-  for (const game of games) {
+  for (const game of games.filter((other) => !isLive(other))) {
     const value = game[key] || null;
     if (!groups.has(value)) groups.set(value, []);
     groups.get(value).push(game);
   }
-  return [...groups]
+  const rest = [...groups]
     .sort(([a], [b]) => (a === null) - (b === null) || naturally(a, b))
-    .map(([value, data]) => ({ value, data }));
+    .map(([value, data]) => ({ key: `${key} ${value}`, value, data }));
+  return live.length > 0 ? [{ key: 'live', live: true, data: live }, ...rest] : rest;
 }

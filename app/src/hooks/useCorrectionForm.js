@@ -1,4 +1,4 @@
-import { correctionsInput } from '@ultimate-tracker/rules/events';
+import { correctionsInput } from '@ultimate-tracker/rules/eventInputs';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

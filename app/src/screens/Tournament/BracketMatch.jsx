@@ -64,7 +64,7 @@ export function BracketMatch({ slot, timeZone, onPress }) {
     <Frame
       {...(slot.game && { onPress: () => onPress(slot) })}
       flex={1}
-      px="m"
+      px="s"
       py="s"
       bg={slot.game ? 'surface' : 'ground'}
       borderRadius="m"
@@ -72,8 +72,10 @@ export function BracketMatch({ slot, timeZone, onPress }) {
       borderColor={status.color && status.color !== 'muted' ? status.color : 'line'}
     >
       <Box flexDirection="row" justifyContent="space-between" gap="s">
-        <Text variant="caption">{slotCode(slot)}</Text>
-        <Text variant="caption" color={status.color ?? 'muted'} numberOfLines={1}>
+        <Text variant="caption" fontSize={12}>
+          {slotCode(slot)}
+        </Text>
+        <Text variant="caption" fontSize={12} color={status.color ?? 'muted'} numberOfLines={1}>
           {status.text}
         </Text>
       </Box>

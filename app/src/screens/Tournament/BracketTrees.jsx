@@ -6,8 +6,8 @@ import { roundName } from '../../helpers/bracketText.helper';
 import { useAppTheme } from '../../theme';
 import { BracketMatch } from './BracketMatch';
 
-const MATCH = { width: 188, height: 96 };
-const GAP = { across: 28, down: 12 };
+const MATCH = { width: 172, height: 96 };
+const GAP = { across: 20, down: 12 };
 const STROKE = 1;
 
 /** Pixel positions for a laid-out tree. Matches grow with the phone's text size. */

@@ -11,7 +11,8 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 function useGroupTitle(groupBy) {
   const { t } = useTranslation();
   const dates = useDates();
-  return ({ value }) => {
+  return ({ value, live }) => {
+    if (live) return t('tournament.schedule.liveNow');
     if (value === null) return t(`tournament.schedule.without.${groupBy}`);
     if (groupBy === 'time') return dates.clock(value);
     return /^\w{1,2}$/.test(value) ? t('gameCard.field', { field: value }) : value;
@@ -63,7 +64,7 @@ export function GameTimetable({ games, timeZone, renderGame, header, empty, onRe
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <Box px="l" pt="l" gap="m">
+        <Box px="l" pt="s" gap="s">
           {header}
           {days.length > 0 && (
             <TimetableControls

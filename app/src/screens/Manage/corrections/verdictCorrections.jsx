@@ -1,4 +1,4 @@
-import { correctionsInput } from '@ultimate-tracker/rules/events';
+import { correctionsInput } from '@ultimate-tracker/rules/eventInputs';
 import { id } from '@ultimate-tracker/rules/fields';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';

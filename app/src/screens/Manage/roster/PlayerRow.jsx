@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Box, ListRow, Text } from '../../../components';
+import { Box, Icon, ListRow, Text } from '../../../components';
 
 export function PlayerRow({ player: { name, number, gender, captain, email }, ...row }) {
   const { t } = useTranslation();
@@ -17,7 +17,11 @@ export function PlayerRow({ player: { name, number, gender, captain, email }, ..
           alignItems="center"
           justifyContent="center"
         >
-          <Text variant="figure">{number ?? '–'}</Text>
+          {number == null ? (
+            <Icon name="account-outline" size={20} />
+          ) : (
+            <Text variant="figure">{number}</Text>
+          )}
         </Box>
       }
       {...row}

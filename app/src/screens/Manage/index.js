@@ -1,0 +1,23 @@
+// Each screen under the name of its route.
+export { default as AddPlayer } from './roster/AddPlayerScreen';
+export { default as AddTeam } from './AddTeamScreen';
+export { default as EditAward } from './EditAwardScreen';
+export { default as EditDivision } from './EditDivisionScreen';
+export { default as EditEntry } from './EditEntryScreen';
+export { default as EditGame } from './EditGameScreen';
+export { default as EditPlacings } from './EditPlacingsScreen';
+export { default as EditPool } from './EditPoolScreen';
+export { default as EditRosterPlayer } from './roster/EditRosterPlayerScreen';
+export { default as EditSlot } from './bracket/EditSlotScreen';
+export { default as EditTournament } from './EditTournamentScreen';
+export { default as GameCorrections } from './corrections/GameCorrectionsScreen';
+export { default as KnownPlayers } from './roster/KnownPlayersScreen';
+export { default as ManageBracket } from './bracket/ManageBracketScreen';
+export { default as ManageRoster } from './roster/RosterScreen';
+export { default as ManageTournament } from './hub/ManageTournamentScreen';
+export { default as NewTournament } from './NewTournamentScreen';
+export { default as Organizers } from './OrganizersScreen';
+export { default as PastePlayers } from './roster/PastePlayersScreen';
+export { default as RoundRobin } from './RoundRobinScreen';
+export { default as SeedBracket } from './bracket/SeedBracketScreen';
+export { default as SettleRanks } from './SettleRanksScreen';
