@@ -5,7 +5,7 @@ import { id, label, pointCount } from './fields.js';
 const eventId = z.guid();
 const seq = z.int().min(1).max(1_000_000);
 const deviceId = label(100).min(1);
-const score = z.int().min(0).max(999);
+export const score = z.int().min(0).max(999);
 const credit = { scorerId: id.nullish(), assistId: id.nullish() };
 
 const playFields = {
