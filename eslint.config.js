@@ -1,7 +1,9 @@
 import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { fileURLToPath } from 'node:url';
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run app → rules ← server.' }] }],
@@ -11,7 +13,21 @@ export default [
   { ignores: ['app/dist/', 'app/.expo/', 'app/generated/', 'data/'] },
   js.configs.recommended,
   {
+    plugins: { import: imports },
+    languageOptions: { parserOptions: { ecmaVersion: 'latest', ecmaFeatures: { jsx: true } } },
+    settings: {
+      'import/extensions': ['.js', '.jsx'],
+      'import/ignore': ['node_modules'],
+      'import/resolver': {
+        [fileURLToPath(new URL('scripts/lint-resolver.cjs', import.meta.url))]: {},
+        node: { extensions: ['.js', '.jsx'] },
+      },
+    },
     rules: {
+      // With no type checker, a renamed export would otherwise fail only when its screen opens.
+      'import/named': 'error',
+      'import/default': 'error',
+      'import/namespace': 'error',
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
@@ -26,7 +42,6 @@ export default [
     files: ['app/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
-      parserOptions: { ecmaFeatures: { jsx: true } },
       globals: { ...globals.browser, __DEV__: 'readonly', process: 'readonly', require: 'readonly' },
     },
     settings: { react: { version: 'detect' } },
