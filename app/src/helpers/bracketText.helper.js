@@ -10,6 +10,8 @@ export function roundName({ place, loserPlace }, t) {
   return t(place === 3 ? 'tournament.round.third' : 'tournament.round.place', { place });
 }
 
+export const slotName = (slot, t) => `${roundName(slot, t)} · ${slotCode(slot)}`;
+
 /** Where a side comes from, for a source that is not a named team. */
 export const sourceName = (source, t) =>
   t(`tournament.source.${source.kind}`, { pool: source.poolName, rank: source.rank, slot: slotCode(source) });

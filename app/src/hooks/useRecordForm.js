@@ -13,7 +13,8 @@ export function useRecordForm({ kind, id, prepare = (raw) => raw, ...options }) 
   return useSchemaForm({
     prepare,
     save: (values) => saveRecord(kind, id, id ? editedFields(before, values) : values),
-    done: t('common.saved'),
+    // A new record shows in the list that opens next.
+    done: id && t('common.saved'),
     onSaved: goBack,
     ...options,
   });

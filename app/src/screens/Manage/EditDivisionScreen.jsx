@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormPage, NumberField, TextField } from '../../components/form';
 import { enumOptions } from '../../helpers/manageForms.helper';
+import { useFieldChange } from '../../hooks/useFieldChange';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { FieldPair } from './FieldPair';
@@ -24,6 +25,9 @@ function DivisionForm({ title, tournament, division }) {
     schema: divisionInput,
     defaultValues: { tournamentId: tournament.id, name, type, pointCap, halfAt, tiebreak },
     prepare: (raw) => ({ ...raw, name: raw.name.trim() || typeName(raw.type) }),
+  });
+  useFieldChange(form, ['pointCap'], (values) => {
+    if (values.pointCap > 0) form.setValue('halfAt', Math.ceil(values.pointCap / 2));
   });
   const chosen = useWatch({ control: form.control });
 

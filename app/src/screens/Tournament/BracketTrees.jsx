@@ -6,7 +6,7 @@ import { roundName } from '../../helpers/bracketText.helper';
 import { useAppTheme } from '../../theme';
 import { BracketMatch } from './BracketMatch';
 
-const MATCH = { width: 172, height: 96 };
+const MATCH = { width: 168, height: 96 };
 const GAP = { across: 20, down: 12 };
 const STROKE = 1;
 

@@ -1,32 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { Loadable } from '../../components';
 import { useTournamentQuery } from '../../hooks/useTournamentQuery';
 import { NothingYet } from './NothingYet';
 
-const PARTS = {
-  standings: { list: 'pools', icon: 'table' },
-  bracket: { list: 'slots', icon: 'tournament' },
-  spirit: { list: 'rows', icon: 'handshake-outline' },
+const LISTS = {
+  standings: ({ pools }) => pools,
+  bracket: ({ slots }) => slots,
+  spirit: ({ rows }) => (rows.some(({ rank }) => rank !== null) ? rows : []),
 };
 
 /** Loads a read that comes by division, and hands over this division's list unless it is empty. */
 export function DivisionPart({ tournament, division, part, children }) {
-  const { t } = useTranslation();
   const query = useTournamentQuery(tournament.id, part);
-  const { list, icon } = PARTS[part];
   return (
     <Loadable query={query}>
       {(divisions) => {
-        const items = divisions.find(({ id }) => id === division?.id)?.[list] ?? [];
-        if (items.length > 0) return children(items);
-        return (
-          <NothingYet
-            tournament={tournament}
-            icon={icon}
-            title={t(`tournament.empty.${part}`)}
-            message={t(`tournament.empty.${part}Hint`)}
-          />
-        );
+        const items = divisions.filter(({ id }) => id === division?.id).flatMap(LISTS[part]);
+        return items.length > 0 ? children(items) : <NothingYet tournament={tournament} part={part} />;
       }}
     </Loadable>
   );

@@ -15,7 +15,7 @@ export function ReportActions({ tournament }) {
   const { t, i18n } = useTranslation();
   const report = useSave(
     ({ format, deliver }) =>
-      deliver(reportPath(tournament.id, format, i18n.resolvedLanguage), `${tournament.name}.${format}`),
+      deliver(reportPath(tournament.id, format, i18n.language), `${tournament.name}.${format}`),
     { invalidates: [] },
   );
 

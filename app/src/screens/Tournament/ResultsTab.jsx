@@ -16,16 +16,7 @@ function Placings({ tournament, rows }) {
   const navigation = useNavigation();
   const placed = rows.filter(({ place }) => place !== null);
   if (placed.length === 0) {
-    return (
-      <NothingYet
-        tournament={tournament}
-        manageTab="results"
-        compact
-        icon="podium"
-        title={t('tournament.empty.results')}
-        message={t('tournament.empty.resultsHint')}
-      />
-    );
+    return <NothingYet tournament={tournament} part="results" compact />;
   }
   const belowPodium = placed.filter(({ place }) => place > PODIUM_PLACES);
   return (

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { GameCard, Loadable } from '../../components';
-import { gameCaption } from '../../helpers/gameCaption.helper';
+import { useGameCaption } from '../../hooks/useGameCaption';
 import { useTournamentQuery } from '../../hooks/useTournamentQuery';
 import { GameTimetable } from './GameTimetable';
 import { NothingYet } from './NothingYet';
 
 export function ScheduleTab({ tournament, division, filter, onRefresh }) {
-  const { t } = useTranslation();
   const query = useTournamentQuery(tournament.id, 'schedule');
+  const captionOf = useGameCaption(tournament, query.data);
   const { timeZone } = tournament;
 
   return (
@@ -18,17 +17,8 @@ export function ScheduleTab({ tournament, division, filter, onRefresh }) {
           timeZone={timeZone}
           header={filter}
           onRefresh={onRefresh}
-          renderGame={(game) => (
-            <GameCard game={game} timeZone={timeZone} caption={gameCaption(game, tournament)} />
-          )}
-          empty={
-            <NothingYet
-              tournament={tournament}
-              icon="calendar-blank-outline"
-              title={t('tournament.empty.schedule')}
-              message={t('tournament.empty.scheduleHint')}
-            />
-          }
+          renderGame={(game) => <GameCard game={game} timeZone={timeZone} caption={captionOf(game)} />}
+          empty={<NothingYet tournament={tournament} part="schedule" />}
         />
       )}
     </Loadable>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, Loadable, Pills, ShowMore, Table } from '../../components';
+import { Loadable, Pills, ShowMore, Table } from '../../components';
 import { useTournamentStatsQuery } from '../../hooks/useTournamentQuery';
+import { NothingYet } from './NothingYet';
 import { ColumnKey, figureColumn, NameCell, teamColumn } from './tableColumns';
 
 const TEAMS = 'teams';
@@ -32,11 +33,11 @@ const teamColumns = (t) => [
   ...['games', 'wins', 'pointsFor', 'assists', 'blocks'].map((key) => figureColumn(t, key)),
 ];
 
-function StatsTable({ tournamentId, divisionId, view }) {
+function StatsTable({ tournament, divisionId, view }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ofTeams = view === TEAMS;
-  const query = useTournamentStatsQuery(tournamentId, ofTeams ? 'team-stats' : 'leaders', {
+  const query = useTournamentStatsQuery(tournament.id, ofTeams ? 'team-stats' : 'leaders', {
     divisionId,
     stat: ofTeams ? undefined : view,
   });
@@ -48,11 +49,7 @@ function StatsTable({ tournamentId, divisionId, view }) {
     <Loadable query={query}>
       {() =>
         query.items.length === 0 ? (
-          <EmptyView
-            icon="chart-bar"
-            title={t('tournament.empty.stats')}
-            message={t('tournament.empty.statsHint')}
-          />
+          <NothingYet tournament={tournament} part="stats" />
         ) : (
           <>
             <Table columns={columns} rows={query.items} keyOf={(_, index) => index} onRowPress={open} />
@@ -72,7 +69,7 @@ export function StatsTab({ tournament, division }) {
   return (
     <>
       <Pills options={options} value={view} onChange={setView} />
-      <StatsTable tournamentId={tournament.id} divisionId={division?.id} view={view} />
+      <StatsTable tournament={tournament} divisionId={division?.id} view={view} />
     </>
   );
 }

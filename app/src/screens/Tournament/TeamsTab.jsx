@@ -29,17 +29,9 @@ export function TeamRows({ division, onPress }) {
 }
 
 export function TeamsTab({ tournament, division }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (!division?.teams.length) {
-    return (
-      <NothingYet
-        tournament={tournament}
-        icon="account-group-outline"
-        title={t('tournament.empty.teams')}
-        message={t('tournament.empty.teamsHint')}
-      />
-    );
+    return <NothingYet tournament={tournament} part="teams" />;
   }
   return <TeamRows division={division} onPress={({ id }) => navigation.navigate('Team', { teamId: id })} />;
 }

@@ -3,7 +3,7 @@ import { placementGameSchema, slotSourcesSchema } from '@ultimate-tracker/rules/
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { FormPage, NumberField, SelectField, TextField } from '../../../components/form';
-import { roundName, slotCode, sourceName } from '../../../helpers/bracketText.helper';
+import { slotCode, slotName, sourceName } from '../../../helpers/bracketText.helper';
 import { venueClock } from '../../../helpers/manageForms.helper';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -51,11 +51,7 @@ function SlotForm({ title, tournament, division, slots, slot }) {
   });
 
   return (
-    <FormPage
-      title={title}
-      subtitle={slot ? `${roundName(slot, t)} · ${slotCode(slot)}` : division.name}
-      form={form}
-    >
+    <FormPage title={title} subtitle={slot ? slotName(slot, t) : division.name} form={form}>
       <Text color="muted">{t(slot ? 'manage.slot.editIntro' : 'manage.slot.newIntro')}</Text>
       <SelectField form={form} name="sourceA" label={t('manage.game.teamA')} options={options} />
       <SelectField form={form} name="sourceB" label={t('manage.game.teamB')} options={options} />

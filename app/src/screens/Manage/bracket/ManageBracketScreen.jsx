@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Page, RowGroup, Sheet, Text } from '../../../components';
 import { useFeedback } from '../../../context/Feedback.context';
-import { roundName, sideName, slotCode } from '../../../helpers/bracketText.helper';
+import { sideName, slotCode, slotName } from '../../../helpers/bracketText.helper';
 import { matchupName } from '../../../helpers/manageForms.helper';
 import { useLiveTournament } from '../../../hooks/useLiveTournament';
 import { useOpenManaged } from '../../../hooks/useOpenManaged';
@@ -55,7 +55,7 @@ function SlotActions({ slot, open, onClose }) {
     open(screen, params);
   }
   return (
-    <Sheet visible title={`${roundName(slot, t)} · ${slotCode(slot)}`} onClose={onClose}>
+    <Sheet visible title={slotName(slot, t)} onClose={onClose}>
       <RowGroup>
         <ListRow
           icon="calendar-edit"

@@ -1,4 +1,4 @@
-import { correctionsInput } from '@ultimate-tracker/rules/eventInputs';
+import { score } from '@ultimate-tracker/rules/eventInputs';
 import { id } from '@ultimate-tracker/rules/fields';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
@@ -10,11 +10,6 @@ import { FieldPair } from '../FieldPair';
 import { CorrectionSheet } from './CorrectionSheet';
 
 const BOTH_TEAMS = 'both';
-
-const resultEvent = correctionsInput.shape.events.element.options.find(
-  ({ shape }) => shape.type.value === 'result',
-);
-const score = resultEvent.shape.scoreA.unwrap().unwrap();
 
 export function PaperResult({ sheet, title, onClose }) {
   const { t } = useTranslation();

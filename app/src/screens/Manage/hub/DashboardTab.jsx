@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, EmptyView, GameCard, StatCards } from '../../../components';
-import { gameCaption } from '../../../helpers/gameCaption.helper';
 import { matchupName } from '../../../helpers/manageForms.helper';
+import { useGameCaption } from '../../../hooks/useGameCaption';
 import { DivisionPills, useChosenDivision } from '../../Tournament/DivisionPills';
 import { GameTimetable } from '../../Tournament/GameTimetable';
 import { NeedsAttention } from './NeedsAttention';
@@ -37,6 +37,7 @@ export function DashboardTab({ tournament, dashboard, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choice = useChosenDivision(tournament, { allowAll: true });
+  const captionOf = useGameCaption(tournament, dashboard.games);
   const { timeZone } = tournament;
   const games = dashboard.games.filter(
     ({ divisionId }) => !choice.division || divisionId === choice.division.id,
@@ -63,7 +64,7 @@ export function DashboardTab({ tournament, dashboard, onRefresh }) {
         <GameCard
           game={game}
           timeZone={timeZone}
-          caption={gameCaption(game, tournament)}
+          caption={captionOf(game)}
           footer={<GameActions game={game} />}
         />
       )}
