@@ -9,8 +9,7 @@ export const editedFields = (before, values) =>
     ),
   );
 
-export const enumOptions = (values, prefix, t) =>
-  values.map((value) => ({ value, label: t(`${prefix}.${value}`) }));
+export const enumOptions = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
 export const recordOptions = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
 

@@ -78,7 +78,7 @@ function AwardForm({ heading, tournament, award }) {
         form={form}
         name="medal"
         label={t('manage.award.medal')}
-        options={enumOptions(MEDALS, 'enums.medal', t)}
+        options={enumOptions(MEDALS, (value) => t(`enums.medal.${value}`))}
       />
       {id ? (
         <RemoveButton kind="awards" id={id} name={title} form={form} onRemoved={goBack} />

@@ -38,7 +38,7 @@ function DivisionForm({ title, tournament, division }) {
         name="type"
         label={t('manage.division.type')}
         hint={chosen.type === 'mixed' && t('manage.division.mixedHint')}
-        options={enumOptions(divisionType.options, 'enums.divisionType', t)}
+        options={enumOptions(divisionType.options, typeName)}
       />
       <TextField
         form={form}
@@ -56,7 +56,7 @@ function DivisionForm({ title, tournament, division }) {
         name="tiebreak"
         label={t('manage.division.tiebreak')}
         hint={t(`tournament.tiebreak.${chosen.tiebreak}`)}
-        options={enumOptions(TIEBREAKS, 'manage.division.tiebreaks', t)}
+        options={enumOptions(TIEBREAKS, (value) => t(`manage.division.tiebreaks.${value}`))}
       />
       {id && <RemoveButton kind="divisions" id={id} name={name} form={form} onRemoved={goBack} />}
     </FormPage>

@@ -74,7 +74,7 @@ export function TournamentFields({ form, organizations, statuses, yearOnly }) {
         name="status"
         label={t('manage.tournament.status')}
         hint={t(`manage.tournament.statusHint.${status}`)}
-        options={enumOptions(statuses, 'enums.tournamentStatus', t)}
+        options={enumOptions(statuses, (value) => t(`enums.tournamentStatus.${value}`))}
       />
       {organizations.length > 0 && <FilingFields form={form} organizations={organizations} />}
     </>

@@ -73,7 +73,7 @@ function SeedForm({ tournament, division, slots }) {
           form={form}
           name="from"
           label={t('manage.seed.from')}
-          options={enumOptions(['pools', 'teams'], 'manage.seed.sources', t)}
+          options={enumOptions(['pools', 'teams'], (value) => t(`manage.seed.sources.${value}`))}
         />
       )}
       {from === 'pools' ? (
@@ -91,7 +91,7 @@ function SeedForm({ tournament, division, slots }) {
         form={form}
         name="placement"
         label={t('manage.seed.placement')}
-        options={enumOptions(PLACEMENTS, 'manage.seed.placements', t)}
+        options={enumOptions(PLACEMENTS, (value) => t(`manage.seed.placements.${value}`))}
       />
       <TimetableFields form={form} tournament={tournament} ignores={isReplaced} />
     </FormPage>

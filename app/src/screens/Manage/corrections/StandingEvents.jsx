@@ -26,7 +26,7 @@ export function StandingEvents({ sheet: { game, log, state }, onAmend, onVoid })
   return (
     <Section title={t('manage.correct.events')}>
       <Pills
-        options={enumOptions(Object.keys(VIEWS), 'manage.correct.views', t)}
+        options={enumOptions(Object.keys(VIEWS), (value) => t(`manage.correct.views.${value}`))}
         value={view}
         onChange={setView}
       />

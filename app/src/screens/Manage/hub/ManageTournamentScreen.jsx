@@ -36,7 +36,7 @@ function AdminTabs({ tournament, dashboard, tab }) {
       onRefresh={reload}
       top={
         <TopTabs
-          options={enumOptions(Object.keys(SECTIONS), 'manage.tabs', t)}
+          options={enumOptions(Object.keys(SECTIONS), (value) => t(`manage.tabs.${value}`))}
           value={current}
           onChange={(next) => navigation.setParams({ tab: next })}
         />

@@ -17,7 +17,7 @@ export function GenderField(props) {
   return (
     <ChoiceField
       label={t('common.gender')}
-      options={enumOptions(gender.options, 'enums.gender', t)}
+      options={enumOptions(gender.options, (value) => t(`enums.gender.${value}`))}
       {...props}
     />
   );
