@@ -55,7 +55,7 @@ test('a player renames herself, hides her name, takes her data and deletes her a
   await shot('delete');
   await press('Delete my account');
   await press('Delete for good');
-  await sees('Sign in to continue');
+  await sees('Take part');
   assert.equal((await api.send('GET', '/me')).status, 401);
   assert.equal((await stage.server.fan.get(`/games/${game.id}`)).scoreA, 4);
 });
@@ -79,6 +79,6 @@ test('a sole organizer is asked to hand over, and signing out leaves no draft on
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Secret Cup'));
   await press('Back');
   await press('Sign out');
-  await sees('Sign in to continue');
+  await sees('Take part');
   await page.waitForFunction(() => !/Secret Cup|organizer@example/.test(JSON.stringify(localStorage)));
 });

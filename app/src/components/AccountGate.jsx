@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/Session.context';
 import { EmptyView } from './EmptyView';
 
-export function AccountGate({ message, children }) {
+export function AccountGate({ title, message, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (useSession().isSignedIn && children) return children;
   return (
     <EmptyView
       icon="account-circle-outline"
-      title={t('states.signInTitle')}
+      title={title ?? t('states.signInTitle')}
       message={message ?? t('states.signInMessage')}
       action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
     />

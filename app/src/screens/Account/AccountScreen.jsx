@@ -65,7 +65,10 @@ export default function AccountScreen({ navigation }) {
     return (
       <Page tab title={t('tabs.account')}>
         <Card flush>
-          <AccountGate message={t(user ? 'account.expired' : 'account.pitch')} />
+          <AccountGate
+            title={t('account.signInTitle')}
+            message={t(user ? 'account.expired' : 'account.pitch')}
+          />
         </Card>
         <Preferences />
         <RowGroup>{user && <SignOutRow />}</RowGroup>

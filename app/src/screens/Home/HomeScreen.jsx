@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyView, Loadable, Page, Section } from '../../components';
+import { Box, Button, EmptyView, Loadable, Page, Section } from '../../components';
 import { useSession } from '../../context/Session.context';
 import { useHomeFeedQuery } from '../../hooks/useExploreQuery';
 import { CountryButton } from './CountryButton';
@@ -33,7 +33,7 @@ function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
 
   if (live.length + upcoming.length + recent.length === 0) {
     return (
-      <>
+      <Box>
         <EmptyView
           icon="flag-variant-outline"
           title={t(country ? 'home.emptyCountry' : 'home.empty')}
@@ -45,7 +45,7 @@ function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
             {t('home.showEverywhere')}
           </Button>
         )}
-      </>
+      </Box>
     );
   }
   return (
