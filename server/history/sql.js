@@ -26,4 +26,5 @@ export const sharing =
 // A partial index serves only a query that repeats its condition as a literal.
 export const aboveZero = (column) => sql`${sql.ref(column)} > 0`;
 export const onPodium = (table) => sql`${sql.ref(`${table}.place`)} <= 3`;
+export const hasMedals = sql`gold + silver + bronze > 0`;
 export const isPublished = sql`tournaments.status != 'draft'`;

@@ -9,6 +9,8 @@ function blankResult({ entry, lines }, playerId) {
     entryId: entry.entryId,
     playerId,
     organizationId: entry.organizationId,
+    clubId: entry.clubId,
+    startDate: entry.startDate,
     goals: start,
     assists: start,
     blocks: start,

@@ -23,7 +23,7 @@ export const PLAYER_RESULTS = table(
   'player_results',
   ['entryId', 'playerId'],
   [
-    ...['organizationId', ...PLAYER_STATS, 'imported', 'points'],
+    ...['organizationId', 'clubId', 'startDate', ...PLAYER_STATS, 'imported', 'points'],
     ...['bestGamePoints', 'bestGameGoals', 'bestGameId', 'partners'],
   ],
 );

@@ -41,7 +41,7 @@ function runsOf(teamGames) {
 function spiritOf({ entry, games }) {
   if (entry.publishedSpirit !== null)
     return { spirit: entry.publishedSpirit, spiritSheets: games.length || 1 };
-  const sheets = games.filter(({ spirit }) => spirit !== null);
+  const sheets = games.filter(({ spirit, outcome }) => spirit !== null && outcome !== 'forfeit');
   const spirit = sheets.length > 0 ? sumOf(sheets, 'spirit') / sheets.length : null;
   return { spirit, spiritSheets: sheets.length };
 }

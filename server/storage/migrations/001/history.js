@@ -67,6 +67,8 @@ async function createEntryRollups(db) {
       entryId: TEXT,
       playerId: TEXT,
       organizationId: 'text',
+      clubId: 'text',
+      startDate: TEXT,
       ...Object.fromEntries(PLAYER_STATS.map((stat) => [stat, 'integer'])),
       ...counts('imported', 'points', 'bestGamePoints', 'bestGameGoals'),
       bestGameId: 'text',
@@ -74,7 +76,11 @@ async function createEntryRollups(db) {
     },
     {
       key: ['entryId', 'playerId'],
-      indexes: [['playerId'], bestIn('organizationId', 'points'), bestIn('organizationId', 'bestGamePoints')],
+      indexes: [
+        ['playerId', 'startDate', 'clubId'],
+        bestIn('organizationId', 'points'),
+        bestIn('organizationId', 'bestGamePoints'),
+      ],
     },
   );
 }

@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import { preparedVariants } from '../../storage/queries.js';
+import { scopeOf } from '../projection/scopes.js';
+import { alphabetical, readAlphabetical } from './alphabet.js';
+import { latestFirst } from './finishes.js';
+
+const MAX_SORTED_ON_REQUEST = 1000;
+
+const matching = ($, filters) => (query) =>
+  filters.reduce((narrowed, column) => narrowed.where(column, '=', $[column]), query);
+
+const findOrganizations = preparedVariants((db, $, filters) =>
+  alphabetical(db, $, db.selectFrom('organizations').selectAll().$call(matching($, filters))).select([
+    'id',
+    'kind',
+    'name',
+    'country',
+    'logoUrl',
+  ]),
+);
+
+export function listOrganizations(db, query) {
+  const filters = ['country', 'kind'].filter((column) => query[column]);
+  return readAlphabetical('organizations', findOrganizations(filters), db, query);
+}
+
+const TEAMS = { table: 'teams', id: 'teamId', results: 'team_results', totals: 'team_totals' };
+const PLAYERS = { table: 'players', id: 'playerId', results: 'player_results', totals: 'leader_totals' };
+
+const findBeyondFew = preparedVariants((db, $, totals) =>
+  db.selectFrom(totals).select('scope').where('scope', '=', $.scope).limit(1).offset(MAX_SORTED_ON_REQUEST),
+);
+
+/** A small organization's names are sorted when asked; a large one's are picked out of the index of names. */
+async function reachOf(db, { totals }, organizationId) {
+  if (!organizationId) return { reach: 'all' };
+  const scope = scopeOf({ organizationId });
+  return { scope, reach: (await findBeyondFew(totals)(db, { scope })).length > 0 ? 'many' : 'few' };
+}
+
+/** Only those with a published entry are listed, which leaves out drafts and records merged away. */
+function withHistory(db, $, { table, id, results, totals }, reach) {
+  const rows = db.selectFrom(table).select(['id', 'sortName', 'name']);
+  const entries =
+    reach === 'all' ? db.selectFrom(results) : db.selectFrom(totals).where('scope', '=', $.scope);
+  if (reach === 'few') return rows.where('id', 'in', entries.select(id));
+  return rows.where((row) => row.exists(entries.select(id).whereRef(id, '=', `${table}.id`)));
+}
+
+const findTeams = preparedVariants((db, $, { reach, filters }) => {
+  const teams = withHistory(db, $, TEAMS, reach)
+    .select(['logoUrl', 'country', 'gender'])
+    .$call(matching($, filters));
+  return alphabetical(db, $, teams).select([
+    'id as teamId',
+    'name',
+    'logoUrl',
+    'country',
+    'gender as division',
+  ]);
+});
+
+export async function listTeams(db, query) {
+  const { reach, scope } = await reachOf(db, TEAMS, query.organizationId);
+  const find = findTeams({ reach, filters: query.country ? ['country'] : [] });
+  return readAlphabetical('teams', find, db, { ...query, scope });
+}
+
+/** An erased profile sorts under its id, and has no name to be found by. */
+export const isNotErased = sql`players."sortName" != '~' || players.id`;
+
+const findPlayers = preparedVariants((db, $, reach) => {
+  const latestEntry = db
+    .selectFrom('player_results')
+    .select('entryId')
+    .whereRef('playerId', '=', 'page.id')
+    .$call(latestFirst('player_results'))
+    .limit(1);
+  return alphabetical(db, $, withHistory(db, $, PLAYERS, reach).where(isNotErased))
+    .leftJoin('team_results', (join) => join.on('team_results.entryId', '=', latestEntry))
+    .select(['page.id as playerId', 'page.name', 'team_results.name as teamName', 'season']);
+});
+
+export async function listPlayers(db, query) {
+  const { reach, scope } = await reachOf(db, PLAYERS, query.organizationId);
+  return readAlphabetical('players', findPlayers(reach), db, { ...query, scope });
+}

@@ -1,0 +1,109 @@
+import { divisionType } from '@ultimate-tracker/rules/fields';
+import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
+import { findFederation, isActive } from '../../organizations/affiliations.js';
+import { ORGANIZATION_COLUMNS } from '../../organizations/organizations.js';
+import { prepared, preparedRow } from '../../storage/queries.js';
+import { isOrganizationAdmin } from '../../tournaments/access.js';
+import { MEDALS, sumOf } from '../figures.js';
+import { scopeOf } from '../projection/scopes.js';
+import { isPublished, onPodium } from '../sql.js';
+import { findSeries, listSeasons } from './editions.js';
+import { FINISH, latestFirst } from './finishes.js';
+import { readPage, windowed } from './paging.js';
+
+const counted = (query) => query.select((row) => row.fn.countAll().as('count'));
+const medalCounts = MEDALS.map((medal, index) =>
+  sql`count(case when place = ${sql.lit(index + 1)} then 1 end)`.as(medal),
+);
+
+const memberships = (db, $) => db.selectFrom('affiliations').where('federationId', '=', $.id).where(isActive);
+
+const teamsOfClub = (db, $) =>
+  db.selectFrom('teams').where('teams.clubId', '=', $.id).whereRef('teams.id', '=', 'teams.canonicalId');
+
+const findCounts = preparedRow((db, $) =>
+  db.selectNoFrom((row) => [
+    counted(memberships(db, $)).as('members'),
+    counted(teamsOfClub(db, $)).as('teams'),
+    ...divisionType.options.map((division) =>
+      row.exists(db.selectFrom('team_totals').select('scope').where('scope', '=', $[division])).as(division),
+    ),
+  ]),
+);
+
+const findSeriesList = prepared((db, $) =>
+  db
+    .selectFrom('series')
+    .select(['id', 'name'])
+    .select(
+      counted(db.selectFrom('tournaments').whereRef('seriesId', '=', 'series.id').where(isPublished)).as(
+        'editions',
+      ),
+    )
+    .where('organizationId', '=', $.id)
+    .orderBy('sortName'),
+);
+
+export async function organizationPage(db, organization, actor) {
+  const { id } = organization;
+  const scopes = divisionType.options.map((division) => [
+    division,
+    scopeOf({ organizationId: id, division }),
+  ]);
+  const { members, teams, ...played } = await findCounts(db, { id, ...Object.fromEntries(scopes) });
+  const seasons = await listSeasons(db, { organizationId: id });
+  return {
+    ...organization,
+    canEdit: await isOrganizationAdmin(db, actor, id),
+    federation: (await findFederation(db, { id })) ?? null,
+    seasons,
+    series: (await findSeriesList(db, { id })).filter(({ editions }) => editions > 0),
+    divisions: divisionType.options.filter((division) => played[division]),
+    counts: { tournaments: sumOf(seasons, 'tournaments'), members, teams },
+  };
+}
+
+/** The filters on an organization's tables. Another organization's series is refused. */
+export async function viewOf(db, organization, { division, season, seriesId }) {
+  if (seriesId && (await findSeries(db, { seriesId }))?.organizationId !== organization.id)
+    throw notFound('series');
+  return { organizationId: organization.id, division, season, seriesId };
+}
+
+const findMembers = prepared((db, $) =>
+  memberships(db, $)
+    .innerJoin('organizations', 'organizations.id', 'memberId')
+    .select(ORGANIZATION_COLUMNS)
+    .orderBy('sortName')
+    .orderBy('organizations.id')
+    .$call(windowed($)),
+);
+
+export const membersOf = (db, { id }, page) => readPage('members', findMembers, db, { id }, page);
+
+const findClubTeams = prepared((db, $) =>
+  teamsOfClub(db, $)
+    .leftJoin('team_results', 'team_results.teamId', 'teams.id')
+    .select(['teams.id as teamId', 'teams.name', 'teams.logoUrl', 'gender as division', ...medalCounts])
+    .select((row) => row.fn.count('entryId').as('tournaments'))
+    .groupBy('teams.id')
+    .orderBy('sortName')
+    .orderBy('teams.id')
+    .$call(windowed($)),
+);
+
+export const clubTeams = (db, { id }, page) => readPage('teams', findClubTeams, db, { id }, page);
+
+// A trophy stays with the club that the team belonged to on the day.
+const trophies = (db, $) =>
+  db.selectFrom('team_results').where('clubId', '=', $.id).where(onPodium('team_results'));
+const findTrophyCounts = preparedRow((db, $) => trophies(db, $).select(medalCounts));
+const findTrophies = prepared((db, $) =>
+  trophies(db, $).select(FINISH).$call(latestFirst('team_results')).$call(windowed($)),
+);
+
+export const trophyCabinet = async (db, { id }, page) => ({
+  medals: await findTrophyCounts(db, { id }),
+  ...(await readPage('rows', findTrophies, db, { id }, page)),
+});

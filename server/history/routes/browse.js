@@ -1,0 +1,38 @@
+import { organizationKind } from '@ultimate-tracker/rules/organizations';
+import { z } from 'zod';
+import { described } from '../../http/route.js';
+import { letterFilter as letter } from '../reads/alphabet.js';
+import { listOrganizations, listPlayers, listTeams } from '../reads/directory.js';
+import { editionLines, listEditions, listSeasons } from '../reads/editions.js';
+import { anyCountry as country, anyId, EDITION_COLUMNS, season } from './filters.js';
+import { tablesOf } from './tableRoute.js';
+
+export default async function browseRoutes(app) {
+  const table = tablesOf(app, '');
+  const listing = (list) => (db, subject, query) => list(db, query, query);
+
+  table('/organizations', 'Organizations from A to Z', {
+    filters: { country, letter, kind: organizationKind.optional() },
+    read: listing(listOrganizations),
+  });
+  table('/teams', 'Teams from A to Z', {
+    filters: { country, letter, organizationId: anyId },
+    read: listing(listTeams),
+  });
+  table('/players', 'Players from A to Z', {
+    filters: { letter, organizationId: anyId },
+    read: listing(listPlayers),
+  });
+  tablesOf(app, '/history')('/tournaments', 'Tournaments with their podiums, latest season first', {
+    filters: { country, season: season.optional() },
+    read: listing(listEditions),
+    columns: EDITION_COLUMNS,
+    linesOf: editionLines,
+  });
+
+  app.get(
+    '/history/seasons',
+    described('Seasons that have a published tournament', { querystring: z.object({ country }) }),
+    async ({ query }) => ({ seasons: (await listSeasons(app.db, query)).map((row) => row.season) }),
+  );
+}
