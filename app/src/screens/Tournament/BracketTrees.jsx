@@ -6,14 +6,17 @@ import { roundName } from '../../helpers/bracketText.helper';
 import { useAppTheme } from '../../theme';
 import { BracketMatch } from './BracketMatch';
 
-const MATCH = { width: 168, height: 96 };
+const MATCH = { minWidth: 150, maxWidth: 200, height: 96 };
 const GAP = { across: 20, down: 12 };
 const STROKE = 1;
+// Beside two rounds: the page's margin, and a glimpse of the lines that lead on to the third.
+const MARGINS = 34;
 
 /** Pixel positions for a laid-out tree. Matches grow with the phone's text size. */
 function useGeometry({ columns, rowCount }) {
-  const { fontScale } = useWindowDimensions();
-  const width = MATCH.width * Math.max(1, fontScale);
+  const { fontScale, width: screenWidth } = useWindowDimensions();
+  const halfScreen = (screenWidth - MARGINS - GAP.across) / 2;
+  const width = Math.min(Math.max(halfScreen, MATCH.minWidth), MATCH.maxWidth) * Math.max(1, fontScale);
   const height = MATCH.height * Math.max(1, fontScale);
   const cornerOf = ({ column, row }) => ({
     left: column * (width + GAP.across),
@@ -46,7 +49,7 @@ function BracketTree({ tree, timeZone, onSlotPress }) {
 
   return (
     <Box style={{ marginHorizontal: -spacing.l }}>
-      <ScrollView horizontal>
+      <ScrollView horizontal tabIndex={0}>
         <Box px="l" pb="m" gap="s">
           <Box flexDirection="row" style={{ gap: GAP.across }}>
             {tree.columns.map((slot) => (

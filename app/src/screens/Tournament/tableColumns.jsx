@@ -9,11 +9,7 @@ export function NameCell({ team, name = team.name, note }) {
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-        {note ? (
-          <Text variant="caption" numberOfLines={2}>
-            {note}
-          </Text>
-        ) : null}
+        {note ? <Text variant="caption">{note}</Text> : null}
       </Box>
     </Box>
   );

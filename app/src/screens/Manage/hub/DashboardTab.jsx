@@ -43,7 +43,7 @@ export function DashboardTab({ tournament, dashboard, onRefresh }) {
     ({ divisionId }) => !choice.division || divisionId === choice.division.id,
   );
   const counts = STATUSES.map((status) => ({
-    label: t(`enums.gameStatus.${status}`),
+    label: t(`manage.dashboard.counts.${status}`),
     value: dashboard.games.filter((game) => game.status === status && !game.cancelled).length,
   }));
 
