@@ -7,15 +7,16 @@ const EVENT = ['tournament', 'division', 'level', 'gender', 'season', 'date'];
 const PERSON = ['firstName', 'lastName', 'player', 'email'];
 const SPIRIT = ['rules', 'fouls', 'fairness', 'attitude', 'communication', 'spirit'];
 const SLOT = ['time', 'pool', 'round'];
+const TOTALS = ['goals', 'assists', 'blocks', 'played'];
 const RECORD = ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst'];
 
 /** What the columns of each kind of sheet can hold. An earlier field has first pick of the columns. */
 export const FIELDS_BY_KIND = {
   spirit: ['team', 'fromTeam', ...SPIRIT, ...EVENT, ...SLOT],
   awards: ['award', 'medal', ...PERSON, 'team', ...EVENT],
-  rosters: [...PERSON, 'team', 'club', 'number', 'captain', 'goals', 'assists', 'blocks', 'played', ...EVENT],
+  rosters: [...PERSON, 'team', 'club', 'number', 'captain', ...TOTALS, 'game', ...EVENT],
   games: ['teamA', 'teamB', 'outcome', 'score', 'scoreA', 'scoreB', ...EVENT, ...SLOT, 'field'],
-  podiums: ['gold', 'silver', 'bronze', ...EVENT],
+  podiums: ['gold', 'silver', 'bronze', 'sharedBronze', ...EVENT],
   tables: ['team', 'pool', 'place', ...RECORD, ...EVENT],
   placings: ['team', 'place', 'club', 'country', 'played', ...SPIRIT, ...EVENT],
   teams: ['team', 'club', 'country', 'pool', 'played', ...SPIRIT, ...EVENT],
@@ -28,6 +29,8 @@ const rowKey = z.string().max(20);
 
 const sheetMapping = z.object({
   kind: z.enum([...SHEET_KINDS, 'ignore']).optional(),
+  // Counted from 1, or 0 when the sheet has no header.
+  headerRow: index.optional(),
   // Replaces the columns that were worked out: field name to column, counted from 0.
   columns: z.partialRecord(z.enum([...new Set(Object.values(FIELDS_BY_KIND).flat())]), index).optional(),
 });

@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
+import { rateLimited } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { recordChange } from '../tournaments/audit.js';
-import { IMPORTS_AT_ONCE } from './limits.js';
+import { IMPORTS_AT_ONCE, MAX_IMPORTS_WAITING } from './limits.js';
 import { startPlanner } from './planner.js';
 import { abandon } from './undo.js';
 import { applySteps } from './write/apply.js';
 import { assertNoneRunning, Lease } from './write/lease.js';
 
+const RETRY_SECONDS = 30;
 const inTurn = pLimit(IMPORTS_AT_ONCE);
 
 async function write(store, planner, { organization, actor, fileName, options, onStart }) {
@@ -51,8 +53,9 @@ async function write(store, planner, { organization, actor, fileName, options, o
  * `job` is `{organization, actor, bytes, fileName, options, onStart?}`. With `options.dryRun` nothing is written;
  * otherwise `onStart(id)` is called once the file has been read and the import has a row to watch.
  */
-export const runImport = (store, job) =>
-  inTurn(async () => {
+export async function runImport(store, job) {
+  if (inTurn.pendingCount >= MAX_IMPORTS_WAITING) throw rateLimited(RETRY_SECONDS);
+  return inTurn(async () => {
     const planner = startPlanner(store.db);
     try {
       await planner.read(job.bytes, job.options);
@@ -63,3 +66,4 @@ export const runImport = (store, job) =>
       await planner.stop();
     }
   });
+}

@@ -12,11 +12,18 @@ function withColumn(columns, column, field) {
   return { ...Object.fromEntries(others), ...(field && { [field]: column }) };
 }
 
+const remapped = (mapping, { index }, changes) => ({
+  mapping: { ...mapping, [index]: { ...mapping[index], ...changes } },
+});
+
 const CHANGES = {
-  setKind: ({ mapping }, { sheet, kind }) => ({ mapping: { ...mapping, [sheet.index]: { kind } } }),
+  // Another kind or header starts again from the columns that the server works out.
+  setKind: ({ mapping }, { sheet, kind }) => remapped(mapping, sheet, { kind, columns: undefined }),
+  setHeaderRow: ({ mapping }, { sheet, headerRow }) =>
+    remapped(mapping, sheet, { headerRow, columns: undefined }),
   setColumn({ mapping }, { sheet, column, field }) {
     const columns = withColumn(mapping[sheet.index]?.columns ?? sheet.columns, column, field);
-    return { mapping: { ...mapping, [sheet.index]: { kind: sheet.kind, columns } } };
+    return remapped(mapping, sheet, { kind: sheet.kind, columns });
   },
   decide: ({ decisions }, { keys, value }) => ({
     decisions: { ...decisions, ...Object.fromEntries(keys.map((key) => [key, value])) },

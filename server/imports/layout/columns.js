@@ -21,12 +21,15 @@ const mostly = (test) => (cells) => cells.filter(test).length * 2 >= cells.lengt
 const eitherOrder = (cell) => readMoment(cell, 'dmy') ?? readMoment(cell, 'mdy');
 const holdsNames = mostly((cell) => readDecimal(cell) === undefined);
 const holdsDates = mostly((cell) => eitherOrder(cell)?.date);
+const holdsDays = mostly((cell) => eitherOrder(cell)?.date ?? eitherOrder(cell)?.monthDay);
 const holdsSides = mostly((cell) => readSide(cell) !== undefined);
 const holdsCounts = mostly((cell) => readCount(cell) !== undefined);
 
 /** What a column's cells must look like, where its header alone could mislead. */
 const CONTENT_TESTS = {
-  ...Object.fromEntries(['teamA', 'teamB', 'player', 'gold', 'silver', 'bronze'].map((f) => [f, holdsNames])),
+  ...Object.fromEntries(
+    ['teamA', 'teamB', 'player', 'gold', 'silver', 'bronze', 'sharedBronze'].map((f) => [f, holdsNames]),
+  ),
   ...Object.fromEntries(['goals', 'assists', 'blocks', 'played', 'wins'].map((f) => [f, holdsCounts])),
   scoreA: holdsSides,
   scoreB: holdsSides,
@@ -52,7 +55,7 @@ const VAGUE_TESTS = {
 };
 
 /** "Day" may hold "Saturday", but a "Date" that cannot be read is still the date, and is reported row by row. */
-const isUsableDate = (key, cells) => cells.length > 0 && (/dat|fecha/.test(key) || holdsDates(cells));
+const isUsableDate = (key, cells) => cells.length > 0 && (/dat|fecha/.test(key) || holdsDays(cells));
 
 function dropMisreadings(kind, columns, keys) {
   // On a roster that gives heights, "Year" is the player's year at school.

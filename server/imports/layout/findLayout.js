@@ -45,8 +45,14 @@ function headerCandidates(rows) {
     .slice(0, HEADERS_TRIED);
 }
 
-function guessLayout(rows) {
-  const candidates = headerCandidates(rows);
+function chosenHeader(rows, headerRow) {
+  const width = Math.max(0, ...sampleBelow(rows, headerRow - 1).map((cells) => cells.length));
+  const headers = Array.from({ length: width }, (_, column) => rows[headerRow - 1]?.[column] ?? '');
+  return { headerIndex: headerRow - 1, headers };
+}
+
+function guessLayout(rows, { headerRow }) {
+  const candidates = headerRow === undefined ? headerCandidates(rows) : [chosenHeader(rows, headerRow)];
   for (const candidate of candidates) {
     const found = findKind(candidate.headers, sampleBelow(rows, candidate.headerIndex));
     if (found) return { ...candidate, ...found };
@@ -59,7 +65,7 @@ function guessLayout(rows) {
  * `chosen` is what the admin changed.
  */
 export function findLayout(rows, chosen = {}) {
-  const { headerIndex, headers, ...guess } = guessLayout(rows);
+  const { headerIndex, headers, ...guess } = guessLayout(rows, chosen);
   const sample = sampleBelow(rows, headerIndex);
   const examples = headers.map((_, column) => sample.find((cells) => cells[column])?.[column] ?? '');
   const kind = chosen.kind === 'ignore' || headers.length === 0 ? null : (chosen.kind ?? guess.kind);

@@ -2,7 +2,7 @@ import { SHEET_KINDS } from '@ultimate-tracker/rules/imports';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { readPlace } from '../values/numbers.js';
 import { findColumns } from './columns.js';
-import { namesTheWinner } from './vocabulary.js';
+import { isBareName, namesATeam, namesTheWinner } from './vocabulary.js';
 
 const PERSON = [['player'], ['lastName']];
 
@@ -37,11 +37,23 @@ function ranksEachPool(columns, sample) {
   return new Set(leaders.map((cells) => cells[columns.pool])).size * 2 > pools.size;
 }
 
+const canBe = (kind, headers, sample) =>
+  missingFields(kind, findColumns(kind, headers, sample), headers).length === 0;
+
+/** A bare "Name" beside places or scores is that of a team or a game. */
+function listsPeople(columns, sample, headers) {
+  if (hasAny(columns, ['firstName', 'lastName', 'assists'])) return true;
+  const isOtherwise =
+    isBareName(headers[columns.player]) && ['games', 'placings'].some((kind) => canBe(kind, headers, sample));
+  const isLeaderboard =
+    'goals' in columns && namesATeam(headers[columns.team]) && !canBe('games', headers, sample);
+  return hasAny(columns, ['team', 'number']) && (!isOtherwise || isLeaderboard);
+}
+
 /** What else must hold before a kind is assumed without being asked for. */
 const EVIDENCE = {
-  spirit: (columns, sample, headers) =>
-    'rules' in columns || missingFields('games', findColumns('games', headers, sample), headers).length > 0,
-  rosters: (columns) => hasAny(columns, ['team', 'firstName', 'lastName', 'number', 'assists']),
+  spirit: (columns, sample, headers) => 'rules' in columns || !canBe('games', headers, sample),
+  rosters: listsPeople,
   podiums: (columns, sample, headers) =>
     hasAny(columns, ['silver', 'season', 'date', 'tournament']) &&
     !('teamB' in findColumns('games', headers, sample)),

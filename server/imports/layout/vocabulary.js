@@ -19,13 +19,17 @@ const AWAY = `away, visitor, visitors, visiting, guest, visitante, gast, auswart
 const OPPONENT = 'opponent, opponents, opp, opposition, rival, oponente, contrario, gegner, adversaire, vs';
 const WINNER = 'winner, winning, ganador, sieger, gewinner, vainqueur, gagnant';
 const LOSER = 'loser, losing, perdedor, verlierer, perdant';
-const FIRST = `${HOME}, 1, a, one, team 1, team a, home team, equipo 1, equipo a, equipe 1, equipe a`;
-const SECOND = `${AWAY}, 2, b, two, team 2, team b, away team, equipo 2, equipo b, equipe 2, equipe b`;
+const side = (words, marks) =>
+  `${words}, ${marks}, ${paired(`${words}, ${marks}`, 'team, equipo, equipe, mannschaft')}`;
+const FIRST = side(HOME, '1, a, one');
+const SECOND = side(AWAY, '2, b, two');
 const FOR = 'for, scored, favor, a favor, pour, marques, erzielt';
 const AGAINST = 'against, allowed, conceded, contra, en contra, contre, encaisses, gegen';
 const LEVEL = 'level, league, tier, nivel, liga, spielklasse, ligue, niveau';
 const PLACE = `place, placing, placement, standing, standings, rank, ranking, position, pos, finish, puesto,
   posicion, lugar, clasificacion, platz, platzierung, rang, classement`;
+const THIRD = `bronze, 3rd, 3rd place, third, third place, semifinalist, semifinalists, bronce, tercero, dritter,
+  3 platz, platz 3, 3e`;
 const SPIRIT = 'spirit, sotg, spirit of the game, espiritu, espiritu de juego, edj, esprit, esprit du jeu';
 
 const teamOf = (sides) => paired(sides, `${TEAM}, ${NAME}`);
@@ -40,7 +44,8 @@ const HEADERS = {
     series, ${LEVEL}`,
   level: `comp division, competition division, competition level, comp level, ${LEVEL}`,
   gender: 'gender, sex, gender match, matching, genero, sexo, geschlecht, genre, sexe, rama',
-  season: 'season, temporada, saison, spielzeit, year, yr, ano, anio, jahr, annee',
+  season:
+    'season, event year, tournament year, temporada, saison, spielzeit, year, yr, ano, anio, jahr, annee',
   date: `date, game date, match date, start date, date time, fecha, fecha y hora, datum, day, dia, tag, jour,
     played on, played at, timestamp, when, dates`,
   time: 'time, start time, start, game time, hora, horario, zeit, uhrzeit, beginn, heure, horaire',
@@ -62,12 +67,13 @@ const HEADERS = {
   score: `final score, endstand, spielstand, score final, resultat, final, ${POINTS}`,
   outcome: 'outcome, w/l, win/loss, result, resultado, ergebnis, resultat',
 
-  place: `${paired('final, overall, end, pool', PLACE)}, ${PLACE}, medal, medalla, medaille`,
+  place: `${paired('final, overall, end, pool, finish, finishing, finished, team', PLACE)}, ${PLACE}, medal, medalla, medaille`,
   gold: `gold, champion, champions, 1st, 1st place, first, first place, oro, campeon, primero, meister, 1 platz,
     platz 1, or, 1er, ${WINNER}`,
   silver: `silver, runner up, runners up, finalist, 2nd, 2nd place, second, second place, plata, subcampeon,
     segundo, silber, vizemeister, zweiter, 2 platz, platz 2, argent, finaliste, 2e`,
-  bronze: 'bronze, 3rd, 3rd place, third, third place, bronce, tercero, dritter, 3 platz, platz 3, 3e',
+  bronze: THIRD,
+  sharedBronze: THIRD,
   played: `games, games played, played, gp, matches, partidos, partidos jugados, pj, spiele, sp, matchs,
     matchs joues, mj`,
   wins: 'wins, won, w, ganados, victorias, pg, siege, s, victoires, v',
@@ -84,6 +90,7 @@ const HEADERS = {
   email: 'email, email address, mail, correo, correo electronico, courriel, email adresse',
   number: `jersey, jersey number, jersey no, shirt, shirt number, dorsal, camiseta, trikot, trikotnummer,
     ruckennummer, maillot, number, no, num, numero, nummer, nr, n°, #`,
+  game: `${OPPOSING_TEAM}, game id, game, match, partido, spiel, week`,
   captain: 'captain, capitan, kapitan, capitaine',
   goals: 'goals, goal, gs, g, gls, goles, anotaciones, tore, buts, scores, points, pts, puntos, punkte',
   assists: 'assists, assist, as, a, ast, asistencias, vorlagen, passes decisives, passes',
@@ -134,6 +141,7 @@ function isHeaderFor(list) {
   return (header = '') => keys.has(headerKey(header));
 }
 
+export const isBareName = isHeaderFor(NAME);
 export const namesATeam = isHeaderFor(TEAM);
 export const namesTheOpponent = isHeaderFor(OPPOSING_TEAM);
 export const namesTheWinner = isHeaderFor(`${WINNER}, ${teamOf(WINNER)}`);

@@ -1,3 +1,5 @@
+export { groupBy } from '../../history/figures.js';
+
 /** The value under a key, made on first use. */
 export function ensure(map, key, create) {
   if (!map.has(key)) map.set(key, create());
@@ -5,12 +7,6 @@ export function ensure(map, key, create) {
 }
 
 export const addTo = (map, key, item) => ensure(map, key, () => []).push(item);
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) addTo(groups, keyOf(item), item);
-  return groups;
-}
 
 export const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 export const idsOf = (rows) => rows.map(({ id }) => id);

@@ -1,6 +1,7 @@
+import { addKnown } from '../../history/figures.js';
 import { newId } from '../../storage/ids.js';
 import { nameKey } from '../values/names.js';
-import { ensure } from './collections.js';
+import { ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
 import { NO_TEAM } from './players.js';
 
@@ -58,9 +59,30 @@ function rosterPlaceOf(plan, record) {
   });
 }
 
+/** A sheet with a row for each player in each game becomes one row for each player, with their totals. */
+function withGamesAddedUp(plan, records) {
+  const personKey = ({ division, team, person, number }) =>
+    `${entryOf(plan, division, team).row.id} ${nameKey(person.name)} ${number}`;
+  const perPlayer = groupBy(
+    records.filter(({ isOneGame }) => isOneGame),
+    personKey,
+  );
+  const addedUp = [...perPlayer.values()].map((games) => {
+    const sumOf = (stat) => games.reduce((sum, { totals }) => addKnown(sum, totals[stat]), null);
+    const totals = {
+      goals: sumOf('goals'),
+      assists: sumOf('assists'),
+      blocks: sumOf('blocks'),
+      played: games.length,
+    };
+    return { ...games[0], totals };
+  });
+  return [...records.filter(({ isOneGame }) => !isOneGame), ...addedUp];
+}
+
 export function planRosters(plan, records) {
   const { draft } = plan;
-  for (const record of records) {
+  for (const record of withGamesAddedUp(plan, records)) {
     const { goals, assists, blocks, played } = record.totals;
     const totals = {
       importedGoals: goals,

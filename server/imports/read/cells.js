@@ -1,6 +1,8 @@
 const MINUTE = 60_000;
 // Spreadsheets store a time of day as a moment on their day zero, in 1899 or 1904.
 const LAST_DAY_ZERO_YEAR = 1904;
+// Longer than any name or email, and it bounds the work done on each cell.
+const LONGEST_CELL = 400;
 const NEEDS_CLEANING = /[^\x21-\x7e ]| {2}|^ | $/;
 
 function dateText(date) {
@@ -15,7 +17,7 @@ function dateText(date) {
 export function cellText(cell) {
   if (cell == null) return '';
   if (cell instanceof Date) return dateText(cell);
-  const text = String(cell);
+  const text = String(cell).slice(0, LONGEST_CELL);
   if (!NEEDS_CLEANING.test(text)) return text;
   return text
     .normalize('NFC')

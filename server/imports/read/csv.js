@@ -3,12 +3,12 @@ import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { Refusal } from '../../http/errors.js';
 import { countKnownHeaders, HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
-import { MAX_ROWS } from '../limits.js';
+import { MAX_COLUMNS, MAX_ROW_LENGTH, MAX_ROWS } from '../limits.js';
 import { notATable, tooManyRows } from '../refusals.js';
 import { cellText } from './cells.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 64 * 1024;
+const SAMPLE_BYTES = 128 * 1024;
 const LINE_FEED = 0x0a;
 const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -16,6 +16,9 @@ const LENIENT = {
   relax_quotes: true,
   skip_records_with_error: true,
   ltrim: true,
+  // Past the limit on columns, separators join the last cell, so that a row's length bounds its memory.
+  ignore_last_delimiters: MAX_COLUMNS + 1,
+  max_record_size: MAX_ROW_LENGTH,
 };
 
 /** Counted on the bytes, so that a file past the limit is refused before the slow steps. */
@@ -34,9 +37,16 @@ function decode(bytes) {
   }
 }
 
+/** The start of a file shows whether it is a table at all, long before the whole could be decoded. */
+function assertLooksLikeRows(sample) {
+  const controls = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
+  if (controls > 10 + sample.length / 100) throw notATable('The file is not text.');
+  if (sample.split(/[\r\n]/).some((line) => line.length > MAX_ROW_LENGTH))
+    throw notATable('The file’s lines are too long to be rows.');
+}
+
 /** Titles and decimal commas mislead a count of characters, so the header decides. */
-function chooseSeparator(text) {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+function chooseSeparator(sample) {
   const candidates = SEPARATORS.map((delimiter) => {
     const rows = parse(sample, { ...LENIENT, delimiter, to: HEADER_SEARCH_ROWS });
     return {
@@ -52,17 +62,19 @@ function chooseSeparator(text) {
 function assertOnlyLastRowIsBroken(text, error, row) {
   const afterLastQuote = text.slice(text.lastIndexOf('"')).trimEnd();
   if (error.code === 'CSV_QUOTE_NOT_CLOSED' && !/[\r\n]/.test(afterLastQuote)) return;
-  const message = `Row ${row} has a quotation mark that is never closed. Remove or close it.`;
+  const message = `Row ${row} never ends. If it has a quotation mark that is not closed, remove or close it.`;
   throw new Refusal(422, 'open_quote', message, { row });
 }
 
 export function readCsv(bytes) {
   assertFewEnoughLines(bytes);
+  const sample = decode(bytes.subarray(0, SAMPLE_BYTES));
+  assertLooksLikeRows(sample);
   const text = decode(bytes);
   const sheet = { name: null, isText: true, cutRow: null };
   sheet.rows = parse(text, {
     ...LENIENT,
-    delimiter: chooseSeparator(text),
+    delimiter: chooseSeparator(sample),
     to: MAX_ROWS + HEADER_SEARCH_ROWS + 1,
     on_skip: (error) => {
       sheet.cutRow = error.records + 1;

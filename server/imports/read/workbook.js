@@ -32,7 +32,9 @@ async function openWorkbook(bytes) {
     assertUnpacksWithinLimit(bytes);
     return await readExcelFile(bytes);
   } catch (error) {
-    throw error instanceof Refusal ? error : notATable('The file is not a workbook that can be read.');
+    throw error instanceof Refusal
+      ? error
+      : notATable(`The file is not a workbook that can be read (${error.message.slice(0, 120)}).`);
   }
 }
 

@@ -34,13 +34,23 @@ export function dateOrderOf(sheets) {
 
 export const momentReader = (order) => (text) => readMoment(text, order);
 
+/** A schedule often leaves out the year, which the season, the tournament's name or the admin gives. */
+function inOwnYear(row, monthDay) {
+  const { defaults, remembered, readMoment: read } = row.sheet;
+  const sources = [seasonOf(row), row.text('tournament'), defaults.year, defaults.date, defaults.tournament];
+  const year = yearInName(sources.join(' | '));
+  return year && remembered(read)(`${year}-${monthDay}`)?.date;
+}
+
 function momentOf(row) {
   const { remembered, readMoment: read } = row.sheet;
   const dateText = row.text('date');
   const day = dateText ? remembered(read)(dateText) : {};
   if (!day) throw new Skip('bad_date', dateText);
   const clock = row.optional('time', read);
-  return { date: day.date ?? clock?.date, time: clock?.time ?? day.time ?? null };
+  const monthDay = day.monthDay ?? clock?.monthDay;
+  const date = day.date ?? clock?.date ?? (monthDay && inOwnYear(row, monthDay));
+  return { date, time: clock?.time ?? day.time ?? null };
 }
 
 function seasonOf(row) {

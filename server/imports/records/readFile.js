@@ -8,6 +8,7 @@ import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
 import { dateOrderOf, defaultsFor, momentReader } from './context.js';
 import { readRecords } from './readRecords.js';
 
+const ROWS_CHECKED_FOR_DATES = 1000;
 const LONGEST_EXAMPLE = 60;
 const shortened = (cells) => cells.map((cell) => cell.slice(0, LONGEST_EXAMPLE));
 
@@ -35,12 +36,15 @@ function columnProblem(sheets) {
 function openQuestions(sheets, answers, ambiguous) {
   const anySheet = (lacks) => sheets.some((sheet) => lacks((field) => field in sheet.columns, sheet));
   const isDated = (has, { rows, columns, defaults, readMoment: read }) =>
-    has('date') ||
     has('season') ||
     Boolean(defaults.date ?? defaults.year ?? yearInName(defaults.tournament)) ||
-    rows.some(
-      (cells) => read(cells[columns.time] ?? '')?.date || yearInName(cells[columns.tournament] ?? ''),
-    );
+    rows
+      .slice(0, ROWS_CHECKED_FOR_DATES)
+      .some(
+        (cells) =>
+          ['date', 'time'].some((field) => read(cells[columns[field]] ?? '')?.date) ||
+          yearInName(cells[columns.tournament] ?? ''),
+      );
   return [
     anySheet((has) => !has('tournament') && !has('level') && !answers.tournament) && [
       'tournament',
@@ -48,7 +52,7 @@ function openQuestions(sheets, answers, ambiguous) {
     ],
     anySheet((has, sheet) => !isDated(has, sheet)) && [
       'date',
-      'The file has no date: give `date`, or only a year.',
+      'The file gives no year: give `date`, or only a year.',
     ],
     anySheet((has, { kind, defaults }) => kind === 'rosters' && !has('team') && !defaults.team) && [
       'team',

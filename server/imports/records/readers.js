@@ -73,18 +73,15 @@ function placing(row) {
   return canDoWithout ? record : { ...record, place: row.required('place', readPlace, PLACE_PROBLEMS) };
 }
 
+const PODIUM_PLACES = { gold: 1, silver: 2, bronze: 3, sharedBronze: 3 };
+
 function podium(row) {
-  const medals = MEDAL_ORDER.filter((medal) => row.text(medal));
-  if (medals.length === 0) throw new Skip('no_team');
-  return medals.flatMap((medal) => {
+  const steps = Object.entries(PODIUM_PLACES).filter(([field]) => row.text(field));
+  if (steps.length === 0) throw new Skip('no_team');
+  return steps.flatMap(([field, place]) => {
     // Both losing semi-finalists often share the bronze cell.
-    const names = medal === 'bronze' ? row.team(medal).split(/ \/ |; /) : [row.team(medal)];
-    return names.map((name) => ({
-      type: 'entry',
-      team: name,
-      place: MEDAL_ORDER.indexOf(medal) + 1,
-      spirit: null,
-    }));
+    const names = field === 'bronze' ? row.team(field).split(/ \/ |; /) : [row.team(field)];
+    return names.map((name) => ({ type: 'entry', team: name, place, spirit: null }));
   });
 }
 
@@ -116,6 +113,7 @@ const rosterEntry = (row) => ({
   club: row.label('club'),
   number: row.optional('number', readNumber),
   captain: row.sheet.remembered(isYes)(row.text('captain')),
+  isOneGame: row.has('game') && !row.has('played'),
   totals: counts(row, ['goals', 'assists', 'blocks', 'played']),
 });
 

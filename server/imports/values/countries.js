@@ -1,6 +1,5 @@
 import countries from 'i18n-iso-countries';
-
-const LANGUAGES = ['en', 'es', 'de', 'fr'];
+import { LANGUAGES } from './names.js';
 
 /** The two-letter code of a country given by name or by its ISO code. */
 export function countryCodeOf(text) {

@@ -1,17 +1,23 @@
 import { foldName } from '@ultimate-tracker/rules/names';
-import { memoized } from './names.js';
+import { LANGUAGES, memoized } from './names.js';
 
+const LEAP_YEAR = 2000;
 const FIRST_YEAR = 1950;
 const LAST_YEAR = 2100;
 const DAY_MS = 86_400_000;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-const MONTH_NAMES = ['en', 'es', 'de', 'fr'].flatMap((language) => {
+const MONTH_NAMES = LANGUAGES.flatMap((language) => {
   const format = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
   return Array.from({ length: 12 }, (_, index) => [
     foldName(format.format(Date.UTC(2000, index))),
     index + 1,
   ]);
+});
+
+const WEEKDAY_NAMES = LANGUAGES.flatMap((language) => {
+  const format = new Intl.DateTimeFormat(language, { weekday: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 7 }, (_, index) => foldName(format.format(index * DAY_MS)));
 });
 
 const CLOCK =
@@ -23,6 +29,8 @@ const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})\.?(?: ?[-–/] ?[\d./-]
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST =
   /^(?:[a-z]+\.?,? )?(?:(\d{1,2})\.? ?[-–] ?(?=\d+\.))?(\d{1,2})([-/.]) ?(\d{1,2})\3 ?(\d{4}|\d{2})$/;
+const DAY_AND_MONTH = /^(?:[a-z]+\.?,? )?(\d{1,2})([-/.]) ?(\d{1,2})\.?$/;
+const SHORT_YEAR = /^\d+[^\d]*[a-z][^\d]*(\d{2})$|\d, ?(\d{2})$/;
 const SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 const DAY_FRACTION = /^0[.,]\d+$/;
 
@@ -35,6 +43,11 @@ function calendarDay(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === +day;
   return exists && isPlausibleYear(+year) ? { date: date.toISOString().slice(0, 10) } : undefined;
+}
+
+function dayInAnyYear(month, day) {
+  const found = calendarDay(LEAP_YEAR, month, day);
+  return found && { monthDay: found.date.slice(5) };
 }
 
 function clockOf([, hours, minutes = '00', half]) {
@@ -56,31 +69,32 @@ function spelledDay(text) {
     .map((word) => MONTH_NAMES.find(([name]) => name.startsWith(word))?.[1])
     .filter(Boolean);
   const numbers = text.match(/\d+/g) ?? [];
-  if (months.length === 0 || numbers.length === 0) return undefined;
+  const isWeekday = text.length > 1 && WEEKDAY_NAMES.some((name) => name.startsWith(text.replace('.', '')));
+  if (months.length === 0 || numbers.length === 0) return isWeekday ? {} : undefined;
   // In "mar. 30 abril" the first is a weekday; in "30 May - 2 June" the first is the start.
   const month = numbers.length > 2 ? months[0] : months.at(-1);
-  const longYear = numbers.find((digits) => digits.length === 4);
-  if (numbers.length === 1) return longYear && yearOnly(longYear);
+  const year = numbers.find((digits) => digits.length === 4) ?? SHORT_YEAR.exec(text)?.slice(1).find(Boolean);
   const day = numbers.find((digits) => digits.length <= 2);
-  return calendarDay(fullYear(longYear ?? numbers.at(-1)), month, day);
+  if (!day) return yearOnly(year);
+  return year ? calendarDay(fullYear(year), month, day) : dayInAnyYear(month, day);
 }
 
 function readDay(text, order) {
   let match;
   if ((match = YEAR.exec(text) ?? TWO_YEARS.exec(text))) return yearOnly(match[1]);
   if ((match = YEAR_FIRST.exec(text) ?? COMPACT.exec(text))) return calendarDay(match[1], match[2], match[3]);
+  // Dots are written only where the day comes first.
+  const monthAndDay = (first, separator, second) =>
+    separator === '.' || order !== 'mdy' ? [second, first] : [first, second];
+  if ((match = DAY_AND_MONTH.exec(text))) return dayInAnyYear(...monthAndDay(...match.slice(1)));
   if (!(match = YEAR_LAST.exec(text))) return spelledDay(text);
   const [, rangeStart, first, separator, second, year] = match;
-  // Dots are written only where the day comes first.
-  const isDayFirst = separator === '.' || order !== 'mdy';
-  return isDayFirst
-    ? calendarDay(fullYear(year), second, rangeStart ?? first)
-    : calendarDay(fullYear(year), first, second);
+  return calendarDay(fullYear(year), ...monthAndDay(rangeStart ?? first, separator, second));
 }
 
 /**
  * `{date?, time?}` on the venue's clock, where `date` is `YYYY-MM-DD` or a year, or undefined when unreadable.
- * `order` (`dmy` or `mdy`) settles `03/04/2019`.
+ * A day with no year gives `monthDay` in place of `date`. `order` (`dmy` or `mdy`) settles `03/04/2019`.
  */
 export function readMoment(cell, order) {
   const text = foldName(cell);
@@ -100,7 +114,10 @@ export function findDateOrder(cells) {
   const proofs = { dmy: 0, mdy: 0 };
   let ambiguous;
   for (const cell of cells) {
-    const [dayFirst, monthFirst] = ['dmy', 'mdy'].map((order) => readMoment(cell, order)?.date);
+    const [dayFirst, monthFirst] = ['dmy', 'mdy'].map((order) => {
+      const { date, monthDay } = readMoment(cell, order) ?? {};
+      return date ?? monthDay;
+    });
     if (dayFirst === monthFirst) continue;
     if (dayFirst && monthFirst) ambiguous ??= cell;
     else proofs[dayFirst ? 'dmy' : 'mdy'] += 1;

@@ -1,5 +1,7 @@
 import { foldName } from '@ultimate-tracker/rules/names';
 
+export const LANGUAGES = ['en', 'es', 'de', 'fr'];
+
 const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe' };
 
 /** The words of a name, without case, accents or punctuation. */

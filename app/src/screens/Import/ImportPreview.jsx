@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Box, Button, Callout, EmptyView, Page, Section, Skeleton, Text } from '../../components';
 import { describeFailure } from '../../helpers/failure.helper';
 import { useImportPreviewQuery } from '../../hooks/useImportQuery';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useConfirmDiscard, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
 import { importSettingsReducer, NO_IMPORT_SETTINGS } from '../../reducers/importSettings.reducer';
 import { beginImport } from '../../services/imports.api';
@@ -48,7 +48,13 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
     quiet: true,
     onSuccess: onStarted,
   });
-  useLeaveGuard(settings !== NO_IMPORT_SETTINGS, () => false);
+  const hasChoices = settings !== NO_IMPORT_SETTINGS;
+  const confirmDiscard = useConfirmDiscard();
+  useLeaveGuard(hasChoices);
+
+  async function discard() {
+    if (!hasChoices || (await confirmDiscard())) onDiscard();
+  }
 
   const { data: reply, error } = preview;
   const questions = reply?.questions ?? [];
@@ -56,7 +62,7 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
   const canRetry =
     PASSING_STATUSES.includes(error?.status) || error?.status >= 500 || error?.code === 'invalid_input';
   const retry = { label: t('common.retry'), onPress: () => preview.refetch() };
-  const anotherFile = { label: t('import.anotherFile'), onPress: onDiscard };
+  const anotherFile = { label: t('import.anotherFile'), onPress: discard };
 
   const footer = hasReport && (
     <>

@@ -1,9 +1,10 @@
 import { FIELDS_BY_KIND, SHEET_KINDS } from '@ultimate-tracker/rules/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Icon, ListRow, OptionSheet, RowGroup } from '../../components';
+import { Callout, ListRow, OptionSheet, RowGroup } from '../../components';
 
 const UNUSED = '';
+const HEADER_ROWS = Array.from({ length: 11 }, (_, row) => row);
 
 /** How one sheet is read: its kind, and the field in each column. Both can be changed. */
 export function SheetColumns({ sheet, isAsked, dispatch }) {
@@ -23,6 +24,14 @@ export function SheetColumns({ sheet, isAsked, dispatch }) {
       options: [...SHEET_KINDS, 'ignore'].map((value) => ({ value, label: kindLabel(value) })),
       value: kind ?? 'ignore',
       onChange: (value) => dispatch({ type: 'setKind', sheet, kind: value }),
+    });
+  const headerLabel = (row) => (row ? t('import.row', { row }) : t('import.noHeader'));
+  const pickHeaderRow = () =>
+    setPicking({
+      title: t('import.headerRow'),
+      options: HEADER_ROWS.map((value) => ({ value, label: headerLabel(value) })),
+      value: sheet.headerRow,
+      onChange: (headerRow) => dispatch({ type: 'setHeaderRow', sheet, headerRow }),
     });
   const pickField = (column) =>
     setPicking({
@@ -49,10 +58,16 @@ export function SheetColumns({ sheet, isAsked, dispatch }) {
             all: headers.length,
           })}
           aria-expanded={isExpanded}
-          right={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
           onPress={() => setIsExpanded(!isExpanded)}
         />
         {isExpanded && <ListRow title={t('import.holds')} value={kindLabel(kind)} onPress={pickKind} />}
+        {isExpanded && (
+          <ListRow
+            title={t('import.headerRow')}
+            value={headerLabel(sheet.headerRow)}
+            onPress={pickHeaderRow}
+          />
+        )}
         {isExpanded &&
           headers.map((_, column) => (
             <ListRow

@@ -14,8 +14,12 @@ export function SkippedRows({ report: { skipped, skippedCounts, warnings, sheets
 
   const nameOfRow = ({ sheet, row }) =>
     [sheets.length > 1 && sheets[sheet].name, t('import.row', { row })].filter(Boolean).join(' · ');
+  function toggleKeep(row) {
+    if (keepRows.includes(row) || skippedCounts[openCode] === 1) setOpenCode(null);
+    dispatch({ type: 'toggleKeep', row });
+  }
   const keepButton = (key, label) => (
-    <Button kind="quiet" compact onPress={() => dispatch({ type: 'toggleKeep', row: key })}>
+    <Button kind="quiet" compact onPress={() => toggleKeep(key)}>
       {label}
     </Button>
   );
