@@ -1,5 +1,5 @@
 const PUBLISHED_UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|uuid';
 
 const project = (platform) => ({
   displayName: platform,

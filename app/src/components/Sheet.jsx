@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextEntryContext } from '../context/TextEntry.context';
 import { kitStyles } from '../styles/kit.styles';
@@ -17,7 +18,7 @@ const TALL = ['90%'];
 export function Sheet({ visible, onClose, title, tall, locked, children }) {
   const { colors, borderRadii, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  if (!useIsFocused() || !visible) return null;
   return (
     <Overlay onClose={onClose}>
       <BottomSheet

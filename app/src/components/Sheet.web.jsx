@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { kitStyles } from '../styles/kit.styles';
 import { Overlay } from './Overlay';
@@ -11,7 +12,7 @@ const { rising } = StyleSheet.create({
 
 /** The phone's sheet without its drag gesture, whose libraries would double a first visit's download. */
 export function Sheet({ visible, onClose, title, tall, locked, children }) {
-  if (!visible) return null;
+  if (!useIsFocused() || !visible) return null;
   return (
     <Overlay onClose={onClose} label={title}>
       <Box flex={1} justifyContent="flex-end" alignItems="center">

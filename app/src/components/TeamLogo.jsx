@@ -15,7 +15,14 @@ export function TeamLogo({ team, size = 32 }) {
 
   if (team?.logoUrl && team.logoUrl !== failedUrl) {
     return (
-      <Box {...frame} bg="plate" borderWidth={1} borderColor="line" testID="team-logo">
+      <Box
+        {...frame}
+        bg="plate"
+        borderWidth={1}
+        borderColor="line"
+        style={{ padding: size * 0.07 }}
+        testID="team-logo"
+      >
         <Image
           source={serverUrl(team.logoUrl)}
           accessibilityLabel={team.name}

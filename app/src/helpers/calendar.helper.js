@@ -18,7 +18,9 @@ const TWO = '2-digit';
 const WALL_CLOCK = { year: 'numeric', month: TWO, day: TWO, hour: TWO, minute: TWO, hourCycle: 'h23' };
 
 function wallClock(instant, timeZone) {
-  const parts = formatterFor('en-US', { ...WALL_CLOCK, timeZone }).formatToParts(new Date(instant));
+  const parts = formatterFor('en-US', { ...WALL_CLOCK, timeZone: timeZone ?? undefined }).formatToParts(
+    new Date(instant),
+  );
   return Object.fromEntries(parts.map(({ type, value }) => [type, value]));
 }
 

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform } from 'react-native';
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Box, Text } from '../components/primitives';
 import { Tappable } from '../components/Tappable';
 import { MAIN_TABS } from '../constants/tabs.constants';
 import { touch } from '../helpers/touch.helper';
+import { useSyncSummary } from '../hooks/useSyncSummary';
 import { kitStyles } from '../styles/kit.styles';
 import { shadows, sizes, spacing } from '../theme';
 
@@ -24,7 +26,7 @@ function Highlight({ index, width }) {
   );
 }
 
-function TabButton({ name, selected, onPress }) {
+function TabButton({ name, selected, unsynced, onPress }) {
   const { t } = useTranslation();
   const { label, icon, activeIcon } = MAIN_TABS[name];
   const color = selected ? 'sky' : 'onCharcoalMuted';
@@ -32,14 +34,17 @@ function TabButton({ name, selected, onPress }) {
     <Tappable
       role="tab"
       aria-selected={selected}
-      label={t(label)}
+      label={unsynced ? `${t(label)}, ${t('tabs.unsynced', { count: unsynced })}` : t(label)}
       onPress={onPress}
       flex={1}
       alignItems="center"
       justifyContent="center"
       borderRadius="pill"
     >
-      <Icon name={selected ? activeIcon : icon} color={color} size={22} />
+      <Box>
+        <Icon name={selected ? activeIcon : icon} color={color} size={22} />
+        <CountBadge count={unsynced} top={-4} left={16} />
+      </Box>
       <Text
         weight="semibold"
         fontSize={11}
@@ -56,6 +61,7 @@ function TabButton({ name, selected, onPress }) {
 
 export function FloatingTabs({ state, navigation, insets }) {
   const [width, setWidth] = useState(0);
+  const { pending } = useSyncSummary();
 
   function open({ key, name }) {
     touch.tap();
@@ -95,6 +101,7 @@ export function FloatingTabs({ state, navigation, insets }) {
               key={route.key}
               name={route.name}
               selected={index === state.index}
+              unsynced={route.name === 'MyGames' ? pending : 0}
               onPress={() => open(route)}
             />
           ))}

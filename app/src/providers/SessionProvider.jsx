@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useMemo, useReducer } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
 import { i18next, LANGUAGES, phoneLanguage } from '../config/i18n';
 import { cacheKey } from '../constants/cacheKeys.constants';
 import { SessionContext } from '../context/Session.context';
@@ -7,7 +7,7 @@ import { sessionReducer } from '../reducers/session.reducer';
 import { authorizeWith } from '../services/http';
 import { forgetReplies } from '../services/replyCache';
 import { fetchMe, revokeToken } from '../services/session.api';
-import { restoreSession, storeSession } from '../services/session.storage';
+import { restoreSession, storeSessionChanges } from '../services/session.storage';
 
 function useSessionActions(dispatch, userId) {
   const queryClient = useQueryClient();
@@ -54,8 +54,10 @@ export function SessionProvider({ children }) {
     i18next.changeLanguage(LANGUAGES.includes(language) ? language : phoneLanguage());
   }, [language]);
 
+  const stored = useRef(null);
   useEffect(() => {
-    if (session) storeSession(session);
+    if (stored.current) storeSessionChanges(stored.current, session);
+    stored.current = session;
   }, [session]);
 
   const { data: freshUser } = useQuery({

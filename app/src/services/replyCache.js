@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import manifest from '../../app.json';
 import { STORED } from '../constants/storage.constants';
 import { serializeWithin } from '../helpers/cacheBudget.helper';
 
@@ -30,6 +31,8 @@ export const persistOptions = {
     serialize: (persisted) => serializeWithin(BUDGET_CHARACTERS, persisted),
   }),
   maxAge: KEEP_MS,
+  // A new version of the app may read replies of another shape.
+  buster: manifest.expo.version,
   dehydrateOptions: {
     shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
     shouldDehydrateMutation: () => false,

@@ -18,11 +18,15 @@ export async function restoreSession() {
 
 const keep = (key, value) => (value ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key));
 
-export function storeSession({ token, user, language, country }) {
-  return Promise.allSettled([
-    token ? keepSecret(STORED.token, token) : forgetSecret(STORED.token),
-    keep(STORED.user, user && JSON.stringify(user)),
-    keep(STORED.language, language),
-    keep(STORED.country, country),
-  ]);
+const WRITERS = {
+  token: (token) => (token ? keepSecret(STORED.token, token) : forgetSecret(STORED.token)),
+  user: (user) => keep(STORED.user, user && JSON.stringify(user)),
+  language: (language) => keep(STORED.language, language),
+  country: (country) => keep(STORED.country, country),
+};
+
+/** Writes only what changed, so that one browser tab does not undo a sign-in made in another. */
+export function storeSessionChanges(before, after) {
+  const changed = Object.keys(WRITERS).filter((part) => before[part] !== after[part]);
+  return Promise.allSettled(changed.map((part) => WRITERS[part](after[part])));
 }

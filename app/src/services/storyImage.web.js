@@ -1,6 +1,6 @@
 import html2canvas from 'html2canvas';
 import { STORY_PIXELS } from '../constants/story.constants';
-import { saveBlob } from '../helpers/files.helper';
+import { saveBlob } from '../helpers/files.helper.web';
 
 // view-shot's own web capture paints a white background, which a sticker must not have.
 async function capture(view, options) {
