@@ -9,6 +9,7 @@ import { cellText } from './cells.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 128 * 1024;
+const UNPRINTABLE = /[^\P{Cc}\s]|[\p{Co}\p{Cs}\ufffd]/gu;
 const LINE_FEED = 0x0a;
 const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -39,8 +40,8 @@ function decode(bytes) {
 
 /** The start of a file shows whether it is a table at all, long before the whole could be decoded. */
 function assertLooksLikeRows(sample) {
-  const controls = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
-  if (controls > 10 + sample.length / 100) throw notATable('The file is not text.');
+  const unprintable = sample.match(UNPRINTABLE)?.length ?? 0;
+  if (unprintable > 10 + sample.length / 30) throw notATable('The file is not text.');
   if (sample.split(/[\r\n]/).some((line) => line.length > MAX_ROW_LENGTH))
     throw notATable('The file’s lines are too long to be rows.');
 }

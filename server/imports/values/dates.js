@@ -86,8 +86,10 @@ function readDay(text, order) {
   // Dots are written only where the day comes first.
   const monthAndDay = (first, separator, second) =>
     separator === '.' || order !== 'mdy' ? [second, first] : [first, second];
-  if ((match = DAY_AND_MONTH.exec(text))) return dayInAnyYear(...monthAndDay(...match.slice(1)));
-  if (!(match = YEAR_LAST.exec(text))) return spelledDay(text);
+  if (!(match = YEAR_LAST.exec(text))) {
+    match = DAY_AND_MONTH.exec(text);
+    return spelledDay(text) ?? (match ? dayInAnyYear(...monthAndDay(...match.slice(1))) : undefined);
+  }
   const [, rangeStart, first, separator, second, year] = match;
   return calendarDay(fullYear(year), ...monthAndDay(rangeStart ?? first, separator, second));
 }
