@@ -1,3 +1,4 @@
+import { computeStandings } from '@ultimate-tracker/rules/standings';
 import { setImmediate } from 'node:timers/promises';
 import { awardsOf } from '../competition/awards.js';
 import { gamesOf } from '../competition/dashboard.js';
@@ -5,7 +6,10 @@ import { divisionsOf } from '../competition/divisions.js';
 import { placingsOf } from '../competition/placings.js';
 import { resolvedSlots } from '../competition/slots.js';
 import { divisionTables } from '../competition/tables.js';
+import { tournamentLeaders, tournamentTeamStats } from '../history/reads/tournament.js';
 import { spiritRankingOf } from '../spirit/ranking.js';
+
+const EVERY_ROW = { offset: 0, limit: 100_000 };
 
 /** Adds each game's pool name or bracket slot, and whether its result is still `awaited`. */
 function placeGames(games, pools, slots) {
@@ -19,20 +23,30 @@ function placeGames(games, pools, slots) {
   });
 }
 
-async function divisionFacts(db, { id, name }, games) {
+/** The record comes from the games, since the history keeps none for a draft. */
+async function teamFacts(db, tournament, divisionId, games) {
+  const { rows } = await tournamentTeamStats(db, tournament, { divisionId, ...EVERY_ROW });
+  const standings = computeStandings({ teamIds: rows.map(({ teamId }) => teamId), games });
+  const records = new Map(standings.map((record) => [record.teamId, record]));
+  return rows.map((team) => ({ ...team, ...records.get(team.teamId) }));
+}
+
+async function playerFacts(db, tournament, divisionId) {
+  const { rows } = await tournamentLeaders(db, tournament, { divisionId, everyone: true, ...EVERY_ROW });
+  return rows.map((player) => ({ ...player, playerName: player.name }));
+}
+
+async function divisionFacts(db, tournament, { id, name }, allGames) {
   const pools = await divisionTables(db, id);
+  const games = allGames.filter(({ divisionId }) => divisionId === id);
   return {
     name,
     pools,
-    games: placeGames(
-      games.filter(({ divisionId }) => divisionId === id),
-      pools,
-      await resolvedSlots(db, id),
-    ),
+    games: placeGames(games, pools, await resolvedSlots(db, id)),
     placings: await placingsOf(db, id),
     spirit: await spiritRankingOf(db, id),
-    teams: [],
-    players: [],
+    teams: await teamFacts(db, tournament, id, games),
+    players: await playerFacts(db, tournament, id),
   };
 }
 
@@ -43,7 +57,7 @@ export async function reportFacts(db, tournament) {
   for (const division of await divisionsOf(db, tournament.id)) {
     // SQLite never yields by itself, so let waiting uploads in between divisions.
     await setImmediate();
-    divisions.push(await divisionFacts(db, division, games));
+    divisions.push(await divisionFacts(db, tournament, division, games));
   }
   return { tournament, divisions, awards: await awardsOf(db, tournament.id) };
 }

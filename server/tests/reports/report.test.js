@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { extractText } from 'unpdf';
 import { REPORT_LABELS } from '../../reports/labels.js';
 import { enterResult, serverWithOrganizer, setUpEntrants, setUpPool } from '../competition/support.js';
+import { recorder, setUpGame } from '../support/fixtures.js';
 
 const NAMES = ['Ñandúes de Bogotá', 'Долгорукие', '=SUM(A1:A9)', '@Łódź, "B"', '-5', '+one'];
 const { organizer, fan } = await serverWithOrganizer();
@@ -55,6 +56,19 @@ test('a long table repeats its heading on every page and loses no row', async ()
   assert.ok(pages.length > 2);
   for (const page of pages) assert.match(page, /Mixed · Results/);
   assert.equal(pages.join().match(/Not played/g).length, 120);
+});
+
+test('a draft’s report has its stats, for its organizers alone', async () => {
+  const draft = await setUpGame(organizer, { tournament: { status: 'draft' } });
+  const { teamA, game } = draft;
+  const record = recorder();
+  const goal = record('goal', { teamId: teamA.id, scorerId: teamA.women[0], assistId: teamA.men[0] });
+  await organizer.post(`/games/${game.id}/events`, { events: [goal, record('end')] });
+
+  const csv = (await organizer.get(`/tournaments/${draft.tournament.id}/report.csv`)).toString();
+  assert.match(csv, /^Condors,1,1,0,0,1,0,1,1,0/m);
+  assert.match(csv, /^Ana Condors,Condors,1,0,0/m);
+  assert.equal((await download('report.csv', draft.tournament)).status, 404);
 });
 
 test('a tournament with nothing in it says so', async () => {
