@@ -7,7 +7,7 @@ import { mustFind, organizedBy } from '../tournaments/access.js';
 import { earliestToday } from '../tournaments/venueTime.js';
 import { ERASED_NAME, eraseMentions } from './mentions.js';
 
-/** The rows of `table` that nobody but this user looks after, going by `link.key`. */
+/** The rows of `table` that nobody but this user looks after, going by `link.key`. An invitation is not enough. */
 const selectRunAlone = (tx, userId, table, link, key) =>
   tx
     .selectFrom(table)
@@ -16,7 +16,13 @@ const selectRunAlone = (tx, userId, table, link, key) =>
     .where((row) =>
       row.not(
         row.exists(
-          row.selectFrom(link).select(key).whereRef(key, '=', `${table}.id`).where('userId', '!=', userId),
+          row
+            .selectFrom(link)
+            .innerJoin('users', 'users.id', 'userId')
+            .select(key)
+            .whereRef(key, '=', `${table}.id`)
+            .where('userId', '!=', userId)
+            .where('verifiedAt', 'is not', null),
         ),
       ),
     )
@@ -37,10 +43,14 @@ async function requireHandOver(tx, { userId, now }) {
     .execute();
   if (organizations.length + tournaments.length === 0) return;
   const names = [...organizations, ...tournaments].map(({ name }) => name).join(', ');
-  throw conflict('sole_admin', `Nobody else can run ${names}. Add another admin or organizer first.`, {
-    organizations,
-    tournaments,
-  });
+  throw conflict(
+    'sole_admin',
+    `Nobody else can run ${names}. Another admin or organizer must be added and sign in first.`,
+    {
+      organizations,
+      tournaments,
+    },
+  );
 }
 
 /** The user's own profile and every profile merged with it. */
