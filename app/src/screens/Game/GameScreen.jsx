@@ -1,5 +1,5 @@
 import { playerLines } from '@ultimate-tracker/rules/stats';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs } from '../../components';
 import { useSession } from '../../context/Session.context';
@@ -11,6 +11,8 @@ import { Corrections } from './Corrections';
 import { PointLog } from './PointLog';
 import { ScoreHeader } from './ScoreHeader';
 import { TeamTotals } from './TeamTotals';
+
+const SpiritCard = lazy(() => import('../Spirit/SpiritCard'));
 
 function Scoresheet({ game, state, navigation }) {
   const { t } = useTranslation();
@@ -104,6 +106,13 @@ function GameBody({ game, log, state, isConnected, navigation }) {
           />
         )}
       </RowGroup>
+      {state.status === 'final' && (
+        <Suspense>
+          <SpiritCard
+            game={{ ...game, status: state.status, outcome: state.outcome, cancelled: state.cancelled }}
+          />
+        </Suspense>
+      )}
       <Scoresheet game={game} state={state} navigation={navigation} />
       <Corrections game={game} log={log} />
     </>

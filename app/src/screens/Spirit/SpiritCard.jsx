@@ -65,6 +65,9 @@ function GameSpirit({ game }) {
   useTournamentChannel(game.tournamentId, ({ type }) => type === 'changed' && query.refetch());
   const openForm = (fromTeamId) => navigation.navigate('SpiritForm', { gameId: game.id, fromTeamId });
 
+  // An old or imported game that was never rated has nothing to show.
+  if (query.data && !query.data.open && query.data.scores.length === 0) return null;
+
   return (
     <Section title={t('spirit.title')}>
       <Loadable query={query} skeleton={<Skeleton rows={2} />}>
