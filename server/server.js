@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import accountRoutes from './accounts/routes.js';
 import archiveRoutes from './archive/routes.js';
 import competitionRoutes from './competition/routes.js';
+import curationRoutes from './curation/routes.js';
 import exploreRoutes from './explore/routes.js';
 import historyRoutes from './history/routes.js';
 import { notFound, replyWithError } from './http/errors.js';
@@ -37,6 +38,7 @@ const SUBJECTS = [
   exploreRoutes,
   organizationRoutes,
   historyRoutes,
+  curationRoutes,
   importRoutes,
   archiveRoutes,
   webAppRoutes,

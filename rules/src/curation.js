@@ -27,7 +27,11 @@ export const pastTournamentInput = z
     divisions: z
       .array(z.object({ name, type: divisionType, placings: z.array(placing).min(1).max(MAX_PLACE) }))
       .min(1)
-      .max(30),
+      .max(30)
+      .refine(
+        (divisions) => divisions.flatMap(({ placings }) => placings).length <= MAX_PLACE,
+        'Too many teams',
+      ),
   })
   .refine((dates) => !dates.endDate || datesInOrder(dates), {
     path: ['endDate'],

@@ -114,6 +114,10 @@ export async function deleteIdentity(tx, table, { id, canonicalId }) {
   const sharing = await tx.selectFrom(table).select('id').where('canonicalId', '=', canonicalId).execute();
   if (sharing.length > 1) throw inUse('This record is part of a merge. Undo the merge first.');
   await tx.deleteFrom(table).where('id', '=', id).execute();
+  await tx
+    .deleteFrom('merge_requests')
+    .where((row) => row.or({ keepId: id, mergeId: id }))
+    .execute();
 }
 
 export async function deleteTeam(tx, actor, id) {

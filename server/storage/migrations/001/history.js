@@ -130,7 +130,6 @@ async function createCurationTables(db) {
       keptId: TEXT,
       mergedId: 'text not null unique',
       organizationId: `${mayReference('organizations')} on delete set null`,
-      hiddenAtMerge: COUNT,
       at: TEXT,
     },
     { indexes: [['keptId'], ['organizationId', 'at']] },

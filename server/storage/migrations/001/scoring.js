@@ -43,7 +43,6 @@ export async function createScoringTables(db) {
         ['teamAId', 'divisionId'],
         ['teamBId', 'divisionId'],
         { on: ['tournamentId'], where: "status = 'live'" },
-        { on: ['startTime'], where: "status = 'live'" },
       ],
     },
   );

@@ -1,0 +1,101 @@
+import { MATCH_RECORD, MEDALS, pick, yearOf } from '../history/figures.js';
+import { countTournaments, summarizeResults } from '../history/reads/finishes.js';
+import { careerOf, teamsIn, totalsIn } from '../history/reads/player.js';
+import { teamResults } from '../history/reads/team.js';
+import { aliasesOf, sharing } from '../history/sql.js';
+import { conflict } from '../http/errors.js';
+import { canEditPlayer, canEditTeam } from '../tournaments/access.js';
+
+const listingsOf = (db, playerId) =>
+  db.selectFrom('roster_entries').where('playerId', 'in', aliasesOf(db, 'players', playerId));
+
+const entriesOfTeam = (db, teamId) =>
+  db.selectFrom('entries').where('teamId', 'in', aliasesOf(db, 'teams', teamId));
+
+async function shareAGame(db, a, b) {
+  const isOnSheet = (row, { id }) =>
+    row.exists(
+      row
+        .selectFrom('game_lines')
+        .select('gameId')
+        .whereRef('gameId', '=', 'games.id')
+        .where('game_lines.playerId', 'in', aliasesOf(db, 'players', id)),
+    );
+  const bothListedIn = listingsOf(db, a.id)
+    .select('tournamentId')
+    .intersect(listingsOf(db, b.id).select('tournamentId'));
+  const game = await db
+    .selectFrom('games')
+    .select('id')
+    .where('tournamentId', 'in', bothListedIn)
+    .where((row) => row.and([isOnSheet(row, a), isOnSheet(row, b)]))
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(game);
+}
+
+async function shareADivision(db, a, b) {
+  const [ofA, ofB] = [a, b].map(({ id }) => entriesOfTeam(db, id).select('divisionId'));
+  return Boolean(await ofA.intersect(ofB).executeTakeFirst());
+}
+
+const PLAYER = {
+  table: 'players',
+  canEdit: canEditPlayer,
+  // An email is how a person claims a profile, and a hidden name must stay hidden, so those are kept.
+  precedence: ({ email, hidden }) => (email ? 2 : hidden),
+  async obstacle(db, keep, merge) {
+    if (await shareAGame(db, keep, merge)) {
+      return conflict('same_game', 'They appear in the same game, so they are two people.');
+    }
+    if (keep.email && merge.email) return conflict('two_emails', 'Each has an email. Take one off first.');
+    if (merge.hidden && !keep.hidden) {
+      return conflict('hidden_name', 'One name is hidden and the other is not. Hide both or neither first.');
+    }
+    return null;
+  },
+  entries: (db, id) =>
+    listingsOf(db, id).innerJoin('entries', sharing('entries', 'roster_entries', 'tournamentId', 'teamId')),
+  results: careerOf,
+  totals: totalsIn,
+  marks: async (db, player, career) => ({ teams: (await teamsIn(db, career)).map(({ name }) => name) }),
+};
+
+const TEAM = {
+  table: 'teams',
+  canEdit: canEditTeam,
+  precedence: () => 0,
+  obstacle: async (db, keep, merge) =>
+    (await shareADivision(db, keep, merge))
+      ? conflict('same_division', 'They played in the same division, so they are two teams.')
+      : null,
+  entries: entriesOfTeam,
+  results: teamResults,
+  totals: (results) => pick(summarizeResults(results), [...MEDALS, ...MATCH_RECORD]),
+  marks: (db, { logoUrl }) => ({ logoUrl }),
+};
+
+/** What differs between merging players and merging teams. */
+export const IDENTITIES = { player: PLAYER, team: TEAM };
+
+function summarize(kind, results) {
+  const years = results.map(({ startDate }) => yearOf(startDate)).sort((a, b) => a - b);
+  return {
+    tournaments: countTournaments(results),
+    firstYear: years[0] ?? null,
+    lastYear: years.at(-1) ?? null,
+    totals: IDENTITIES[kind].totals(results),
+  };
+}
+
+/** Enough of two records' public pasts to tell whether they are one, and what they would add up to. */
+export async function comparePair(db, kind, records) {
+  const { results, marks } = IDENTITIES[kind];
+  const pasts = await Promise.all(records.map(({ id }) => results(db, id)));
+  const sideOf = async (record, index) => ({
+    ...pick(record, ['id', 'name']),
+    ...summarize(kind, pasts[index]),
+    ...(await marks(db, record, pasts[index])),
+  });
+  return { sides: await Promise.all(records.map(sideOf)), together: summarize(kind, pasts.flat()) };
+}
