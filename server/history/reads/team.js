@@ -1,7 +1,7 @@
 import { foldName } from '@ultimate-tracker/rules/names';
 import { prepared, preparedRow } from '../../storage/queries.js';
 import { canEditTeam } from '../../tournaments/access.js';
-import { compareText, groupBy, MATCH_RECORD, SCORING_STATS, yearOf } from '../figures.js';
+import { compareText, groupBy, MATCH_RECORD, pick, SCORING_STATS, yearOf } from '../figures.js';
 import { sumsOf } from '../sql.js';
 import { FINISH, latestFirst, summarizeResults } from './finishes.js';
 import { figuresOfTeam } from './leaders.js';
@@ -59,26 +59,6 @@ function formerNamesIn(results, team) {
 
 const organizationOrNull = (db, id) => (id ? findOrganization(db, { id }) : null);
 
-const asPlacing = ({
-  entryId,
-  tournamentId,
-  tournamentName,
-  startDate,
-  season,
-  divisionName,
-  name,
-  place,
-}) => ({
-  entryId,
-  tournamentId,
-  tournamentName,
-  startDate,
-  season,
-  divisionName,
-  name,
-  place,
-});
-
 export async function teamPage(db, team, actor) {
   const { id, name, country, logoUrl, gender } = team;
   const results = await findResults(db, { id });
@@ -97,7 +77,7 @@ export async function teamPage(db, team, actor) {
     placings: results
       .filter(({ place }) => place)
       .slice(-MAX_CHARTED_PLACINGS)
-      .map(asPlacing),
+      .map((result) => pick(result, CHARTED)),
   };
 }
 
