@@ -30,7 +30,7 @@ const findLiveGames = preparedVariants((db, $, { byCountry }) => {
 const fromLatest = (db, $, byCountry, table) => (query) => {
   const latest = db
     .selectFrom('tournaments')
-    .select(['id', 'name', 'endDate'])
+    .select('id')
     .where('status', '!=', 'draft')
     .where('startDate', '<=', $.today)
     .$call(inCountry($, byCountry))
@@ -38,7 +38,8 @@ const fromLatest = (db, $, byCountry, table) => (query) => {
     .orderBy('id', 'desc')
     .limit(HIGHLIGHT_TOURNAMENTS);
   return query
-    .innerJoin(latest.as('latest'), 'latest.id', `${table}.tournamentId`)
+    .innerJoin('tournaments as latest', 'latest.id', `${table}.tournamentId`)
+    .where(`${table}.tournamentId`, 'in', latest)
     .select(['latest.name as tournamentName', 'latest.endDate as date'])
     .orderBy('latest.endDate', 'desc');
 };
