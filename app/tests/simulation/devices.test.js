@@ -76,6 +76,19 @@ test('a server restored from an older backup', async (t) => {
     assert.deepEqual(await world.serverLog(game.id), before);
   });
 
+  await t.test('and scored anew to the same count, still reaches a fan who was cut off', async (t) => {
+    const { world, game, keeper, phone, teamB, restore } = await loseThreeGoals(t);
+    const fan = world.addFan(game.id);
+    await world.settle();
+    phone.kill();
+    await restore();
+    const events = Array(3).fill({ type: 'goal', teamId: teamB.id });
+    await keeper.post(`/games/${game.id}/corrections`, { reason: 'From paper', events });
+    world.time.advance(60_000);
+    await world.settle();
+    assert.deepEqual(fan.log, await world.serverLog(game.id));
+  });
+
   await t.test('is given a finished game at the next launch, with no console opened', async (t) => {
     const { world, game, phone, sheet, restore } = await loseThreeGoals(t);
     await sheet.record([{ type: 'end' }]);

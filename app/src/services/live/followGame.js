@@ -1,8 +1,5 @@
-/**
- * Feeds a game's socket messages to its mirror, and has it fetch what it missed after each drop.
- * `whole` refetches everything then, which a device that must notice lost events needs.
- */
-export function followGame({ gameId, live, token, mirror, whole = false, onConnection }) {
+/** Feeds a game's socket messages to its mirror, and has it fetch what it missed after each drop. */
+export function followGame({ gameId, live, token, mirror, onConnection }) {
   let dropped = false;
 
   function listen(message) {
@@ -12,7 +9,7 @@ export function followGame({ gameId, live, token, mirror, whole = false, onConne
       onConnection(false);
     }
     if (message.type === 'connected') {
-      if (dropped) mirror.refresh({ whole });
+      if (dropped) mirror.refresh();
       onConnection(true);
     }
   }

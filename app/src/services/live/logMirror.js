@@ -32,30 +32,34 @@ export function createLogMirror({ gameId, transport, timers, read, write }) {
   }
 
   /** A count that still differs afterwards means a late event with a lower `seq`, or a restored server. */
-  async function pullNewer() {
+  async function pullNewer({ verify }) {
     const before = read();
     const { events, total } = await transport.getEvents(gameId, before.at(-1)?.seq ?? 0);
-    if (before.length + events.length === total) add(events);
-    else await pullWhole();
+    const addsUp = before.length + events.length === total;
+    if (addsUp) add(events);
+    if (!addsUp || verify) await pullWhole();
   }
 
   const refetch = createRetrier({
     timers,
     async job() {
-      const whole = wantsWhole;
+      const verify = wantsWhole;
       wantsWhole = false;
       try {
-        await (whole ? pullWhole() : pullNewer());
+        await pullNewer({ verify });
       } catch (failure) {
-        wantsWhole ||= whole;
+        wantsWhole ||= verify;
         throw failure;
       }
     },
   });
 
-  /** Catches up in the background, retrying until it has. */
-  function refresh({ whole = false } = {}) {
-    wantsWhole ||= whole;
+  /**
+   * Catches up after a drop, retrying until it has. The newer events come first, being few. The whole log
+   * follows, since a server restored meanwhile can hold other events that add up to the same count.
+   */
+  function refresh() {
+    wantsWhole = true;
     refetch.hurry();
   }
 

@@ -172,7 +172,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
   function open(token) {
     gameLoads.hurry();
     const onConnection = (connected) => connected && uploads.hurry();
-    return followGame({ gameId, live, token, mirror, whole: true, onConnection });
+    return followGame({ gameId, live, token, mirror, onConnection });
   }
 
   function storeAhead(fresh) {
