@@ -1,7 +1,4 @@
-const ALL_STATS = ['goals', 'assists', 'blocks', 'gamesPlayed'];
-
-const years = ({ firstYear, lastYear }) =>
-  firstYear === lastYear ? String(firstYear ?? '') : `${firstYear}–${lastYear}`;
+import { knownTotals, PLAYER_STATS, yearSpan } from './figures.helper';
 
 /** For each scope: the route param and the list that choose its subject, and that subject's two lines. */
 export const STORY_SCOPES = {
@@ -19,7 +16,7 @@ export const STORY_SCOPES = {
       row.place ? t('share.teamPlace', { team: row.name, place: row.place }) : row.name,
     ],
   },
-  team: { param: 'teamId', describe: (row) => [row.name, years(row)] },
+  team: { param: 'teamId', describe: (row) => [row.name, yearSpan(row)] },
   game: {
     param: 'gameId',
     list: 'games',
@@ -31,14 +28,11 @@ export const STORY_SCOPES = {
 };
 
 /** The career as a row like any other, in which a stat that was never recorded is null. */
-export function careerRow(career) {
-  const known = ALL_STATS.map((stat) => [stat, career.unknown.includes(stat) ? null : career.totals[stat]]);
-  return { ...career, ...Object.fromEntries(known) };
-}
+export const careerRow = (career) => ({ ...career, ...knownTotals(career) });
 
 /** What a card says, or null with nothing to show. An unknown stat is left off, never shown as zero. */
 export function composeStory({ name, scope, row }, t) {
-  const stats = ALL_STATS.filter((stat) => row?.[stat] != null).map((stat) => ({
+  const stats = PLAYER_STATS.filter((stat) => row?.[stat] != null).map((stat) => ({
     stat,
     value: row[stat],
     label: t(`share.stat.${stat}`, { count: row[stat] }),

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { get, set, useForm } from 'react-hook-form';
+import { useFeedback } from '../context/Feedback.context';
 import { describeFailure } from '../helpers/failure.helper';
 import { touch } from '../helpers/touch.helper';
 import { describeIssue, describeMessage, settleBlanks } from '../helpers/validation.helper';
@@ -35,6 +36,7 @@ export function useSchemaForm({
   guard = true,
   ...saveOptions
 }) {
+  const { dismiss } = useFeedback();
   const shownFields = useRef({});
   const saving = useSave(save, { ...saveOptions, quiet: true });
   const form = useForm({
@@ -71,6 +73,8 @@ export function useSchemaForm({
   async function submit() {
     if (stage.current !== 'editing') return;
     stage.current = 'saving';
+    // An earlier "Saved" would cover this form's error.
+    dismiss();
     try {
       await form.handleSubmit(send, (errors) => {
         touch.warning();

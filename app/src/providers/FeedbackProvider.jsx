@@ -16,6 +16,7 @@ export function FeedbackProvider({ children }) {
         setToast({ id, text, action });
         return () => setToast((shown) => (shown?.id === id ? null : shown));
       },
+      dismiss: () => setToast(null),
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
     }),
     [],

@@ -5,8 +5,6 @@ import { CountryField, DateField, FormPage, TextField, useSchemaForm } from '../
 import { ApiError } from '../../src/services/http';
 import { renderScreen } from '../support/renderScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
-
 const FILLED = { name: 'Nationals', country: 'CO', startDate: '2027-06-05', endDate: '2027-06-06' };
 
 function TournamentForm({ values, ...options }) {

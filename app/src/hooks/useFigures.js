@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { figuresIn, PLAYER_STATS, UNKNOWN } from '../helpers/figures.helper';
+
+// Every cell of every table formats a number, and building a formatter is the slow part.
+const byLanguage = new Map();
+
+export function useFigures() {
+  const { t, i18n } = useTranslation();
+  if (!byLanguage.has(i18n.language)) byLanguage.set(i18n.language, figuresIn(i18n.language));
+  const numbers = byLanguage.get(i18n.language);
+  return {
+    ...numbers,
+    place: (place) => (place == null ? UNKNOWN : t('history.place', { count: place, ordinal: true })),
+    /** "12 goals" for each of `stats` that the row knows. */
+    statPhrases: (row, stats = PLAYER_STATS) =>
+      stats
+        .filter((stat) => row[stat] != null)
+        .map((stat) => t(`history.count.${stat}`, { count: row[stat] })),
+  };
+}

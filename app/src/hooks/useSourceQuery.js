@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { cacheKey } from '../constants/cacheKeys.constants';
+import { readSource } from '../services/history.api';
+import { usePagedQuery } from './usePagedQuery';
+
+export const HISTORY_KEY = cacheKey('history');
+
+const keyOf = ({ path, params }, shape) => [...HISTORY_KEY, shape, path, params];
+
+// What only admins may read, such as emails, is never left on the device.
+const optionsFor = ({ path }) => ({ meta: { path, persist: !path.startsWith('/admin/') } });
+
+/** One reply from a source of `history.api` or `curate.api`. */
+export const useSourceQuery = (source, options) =>
+  useQuery({
+    queryKey: keyOf(source, 'whole'),
+    queryFn: () => readSource(source),
+    ...optionsFor(source),
+    ...options,
+  });
+
+/** A source's rows, a page at a time. */
+export const useSourceRows = (source, options) =>
+  usePagedQuery(keyOf(source, 'paged'), (offset) => readSource(source, offset), source.field, {
+    ...optionsFor(source),
+    ...options,
+  });

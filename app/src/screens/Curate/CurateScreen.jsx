@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { ListRow, Page, RowGroup, Section, Tag } from '../../components';
+import { saveFromServer } from '../../helpers/files.helper';
+import { useSave } from '../../hooks/useSave';
+import { useSourceRows } from '../../hooks/useSourceQuery';
+import { archivePath, curated } from '../../services/curate.api';
+import { LinkRow, OrganizationRow } from '../History/parts/links';
+import { awaitsUs } from './parts/affiliation';
+import { adminScreen } from './parts/Editable';
+
+const MENU = {
+  results: [
+    { name: 'newTournament', to: 'NewTournament', icon: 'calendar-plus' },
+    { name: 'pastTournament', to: 'PastTournament', icon: 'podium' },
+    { name: 'import', to: 'Import', icon: 'file-import-outline' },
+  ],
+  records: [
+    { name: 'teams', to: 'CurateTeams', icon: 'shield-outline' },
+    { name: 'players', to: 'CuratePlayers', icon: 'account-outline' },
+    { name: 'series', to: 'CurateSeries', icon: 'trophy-variant-outline' },
+    { name: 'duplicates', to: 'Duplicates', icon: 'content-duplicate' },
+    { name: 'merges', to: 'Merges', icon: 'call-merge' },
+    { name: 'audit', to: 'OrganizationAudit', icon: 'history' },
+  ],
+  organization: [
+    { name: 'details', to: 'EditOrganization', icon: 'pencil-outline' },
+    { name: 'admins', to: 'OrganizationAdmins', icon: 'account-key-outline' },
+    { name: 'affiliations', to: 'Affiliations', icon: 'link-variant' },
+  ],
+};
+
+function ArchiveRow({ organization: { id, name } }) {
+  const { t } = useTranslation();
+  const download = useSave(() => saveFromServer(archivePath(id), `${name}.archive.jsonl.gz`), {
+    invalidates: [],
+  });
+  return (
+    <ListRow
+      icon="tray-arrow-down"
+      title={t('curate.menu.archive.title')}
+      subtitle={t('curate.menu.archive.hint')}
+      chevron={false}
+      disabled={download.isPending}
+      right={download.isPending && <ActivityIndicator />}
+      onPress={() => download.mutate()}
+    />
+  );
+}
+
+function CurateMenu({ organization, header }) {
+  const { t } = useTranslation();
+  const waiting = {
+    affiliations: useSourceRows(curated.affiliations(organization.id)).items.filter((affiliation) =>
+      awaitsUs(affiliation, organization.id),
+    ).length,
+    merges: useSourceRows(curated.mergeRequests).items.filter(({ incoming }) => incoming).length,
+  };
+  return (
+    <Page {...header}>
+      <RowGroup>
+        <OrganizationRow organization={organization} subtitle={t('curate.menu.publicPage')} />
+      </RowGroup>
+      {Object.entries(MENU).map(([section, rows]) => (
+        <Section key={section} title={t(`curate.menu.sections.${section}`)}>
+          <RowGroup>
+            {rows.map(({ name, ...row }) => (
+              <LinkRow
+                key={name}
+                {...row}
+                params={{ organizationId: organization.id }}
+                title={t(`curate.menu.${name}.title`)}
+                subtitle={t(`curate.menu.${name}.hint`)}
+                right={
+                  waiting[name] > 0 && (
+                    <Tag tone="warning" label={t('curate.menu.waiting', { count: waiting[name] })} />
+                  )
+                }
+              />
+            ))}
+            {section === 'organization' && <ArchiveRow organization={organization} />}
+          </RowGroup>
+        </Section>
+      ))}
+    </Page>
+  );
+}
+
+export default adminScreen('curate.manage', CurateMenu);

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, Card, Loadable, Page, Table, Text } from '../../components';
+import { describeFailure } from '../../helpers/failure.helper';
+import { MEDALS, PLAYER_STATS } from '../../helpers/figures.helper';
+import { useFigures } from '../../hooks/useFigures';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useMergePreviewQuery } from '../../hooks/useMergePreviewQuery';
+import { useSave } from '../../hooks/useSave';
+import { HISTORY_KEY } from '../../hooks/useSourceQuery';
+import { merge, requestMerge } from '../../services/curate.api';
+import { Footnote } from '../History/parts/Listing';
+import { MergeSide } from './parts/MergeSide';
+
+const LABELS = {
+  player: Object.fromEntries(PLAYER_STATS.map((stat) => [stat, `stats.${stat}`])),
+  team: {
+    games: 'history.stat.gamesPlayed',
+    wins: 'history.meetings.wins',
+    ...Object.fromEntries(MEDALS.map((medal) => [medal, `enums.medal.${medal}`])),
+  },
+};
+
+const needsConsent = (preview) => preview?.refusal?.code === 'merge_across_owners';
+
+function Outcome({ kind, preview }) {
+  const { t } = useTranslation();
+  const { whole } = useFigures();
+  const rows = Object.entries({ tournaments: 'history.tabs.tournaments', ...LABELS[kind] }).map(
+    ([id, label]) => ({ id, label: t(label) }),
+  );
+  const column = (key) => ({
+    key,
+    width: 64,
+    title: t(`curate.merge.columns.${key}`),
+    strong: key === 'result',
+    render: ({ id }) => whole(preview[key][id] ?? preview[key].totals[id]),
+  });
+  return (
+    <Table
+      label={t('curate.merge.title')}
+      rows={rows}
+      columns={[{ key: 'label', grow: true }, ...['keep', 'merge', 'result'].map(column)]}
+    />
+  );
+}
+
+function Preview({ kind, preview, onSwap }) {
+  const { t } = useTranslation();
+  const { refusal, swapped } = preview;
+  return (
+    <>
+      {refusal && (
+        <Callout tone={needsConsent(preview) ? 'info' : 'danger'}>{describeFailure(refusal)}</Callout>
+      )}
+      <Card gap="s">
+        <Text variant="overline">{t('curate.merge.kept')}</Text>
+        <MergeSide kind={kind} side={preview.keep} />
+        <Text variant="overline" mt="s">
+          {t('curate.merge.foldedIn')}
+        </Text>
+        <MergeSide kind={kind} side={preview.merge} />
+        {swapped ? (
+          <Text variant="caption">{t('curate.merge.swapped')}</Text>
+        ) : (
+          <Button kind="quiet" compact icon="swap-vertical" onPress={onSwap}>
+            {t('curate.merge.swap')}
+          </Button>
+        )}
+      </Card>
+      {(!refusal || needsConsent(preview)) && (
+        <>
+          <Outcome kind={kind} preview={preview} />
+          <Footnote>{t('curate.merge.note', { name: preview.result.name })}</Footnote>
+        </>
+      )}
+    </>
+  );
+}
+
+export default function MergeScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { kind, keepId, mergeId } = route.params;
+  const query = useMergePreviewQuery({ kind, keepId, mergeId });
+  const asking = needsConsent(query.data);
+  const save = useSave(asking ? requestMerge : merge, {
+    invalidates: [HISTORY_KEY],
+    done: t(asking ? 'curate.merge.asked' : 'curate.merge.done'),
+    onSuccess: useGoBack(),
+  });
+  const footer = query.data && (asking || !query.data.refusal) && (
+    <Button icon="call-merge" loading={save.isPending} onPress={() => save.mutate({ kind, keepId, mergeId })}>
+      {t(asking ? 'curate.merge.ask' : 'curate.merge.confirm')}
+    </Button>
+  );
+  return (
+    <Page title={t('curate.merge.title')} footer={footer}>
+      <Loadable query={query}>
+        {(preview) => (
+          <Preview
+            kind={kind}
+            preview={preview}
+            onSwap={() => navigation.setParams({ keepId: mergeId, mergeId: keepId })}
+          />
+        )}
+      </Loadable>
+    </Page>
+  );
+}

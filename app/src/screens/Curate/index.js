@@ -1,0 +1,17 @@
+export { default as AdminsScreen } from './AdminsScreen';
+export { default as AffiliationsScreen } from './AffiliationsScreen';
+export { default as AuditScreen } from './AuditScreen';
+export { default as CareerEntriesScreen } from './CareerEntriesScreen';
+export { default as CurateScreen } from './CurateScreen';
+export { default as DuplicatesScreen } from './DuplicatesScreen';
+export { default as EditOrganizationScreen } from './EditOrganizationScreen';
+export { default as EditPlayerScreen } from './EditPlayerScreen';
+export { default as EditTeamScreen } from './EditTeamScreen';
+export { default as MergeRequestsScreen } from './MergeRequestsScreen';
+export { default as MergeScreen } from './MergeScreen';
+export { default as MergesScreen } from './MergesScreen';
+export { default as NewOrganizationScreen } from './NewOrganizationScreen';
+export { default as PastTournamentScreen } from './PastTournamentScreen';
+export { default as PlayersScreen } from './PlayersScreen';
+export { default as SeriesScreen } from './SeriesScreen';
+export { default as TeamsScreen } from './TeamsScreen';

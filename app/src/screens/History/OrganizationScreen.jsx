@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { organizationSources } from '../../services/history.api';
+import { PlayerIndex, TeamIndex } from './browse/indexes';
+import { ClubPlayersPanel, ClubTeamsPanel, TrophiesPanel } from './organization/clubPanels';
+import { Overview } from './organization/Overview';
+import { LeadersPanel, MedalsPanel, MembersPanel, SeasonsPanel } from './organization/panels';
+import { RecordsPanel } from './organization/RecordsPanel';
+import { RecordPage } from './parts/RecordPage';
+
+const OwnTeams = ({ record }) => <TeamIndex organizationId={record.id} />;
+const OwnPlayers = ({ record }) => <PlayerIndex organizationId={record.id} />;
+
+function panelsFor({ kind, counts }) {
+  const hosts = counts.tournaments > 0;
+  return {
+    overview: Overview,
+    ...(kind === 'club' && counts.teams > 0 && { teams: ClubTeamsPanel }),
+    ...(kind === 'club' && { trophies: TrophiesPanel, players: ClubPlayersPanel }),
+    ...(hosts && {
+      seasons: SeasonsPanel,
+      medals: MedalsPanel,
+      leaders: LeadersPanel,
+      records: RecordsPanel,
+    }),
+    ...(hosts && kind !== 'club' && { teams: OwnTeams, players: OwnPlayers }),
+    ...(counts.members > 0 && { members: MembersPanel }),
+  };
+}
+
+export default function OrganizationScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { organizationId } = route.params;
+  const sources = organizationSources(organizationId);
+  const manage = {
+    icon: 'cog-outline',
+    label: t('curate.manage'),
+    onPress: () => navigation.navigate('CurateOrganization', { organizationId }),
+  };
+  return (
+    <RecordPage
+      source={sources.page}
+      panelProps={{ sources }}
+      describe={(organization) => ({
+        title: organization.name,
+        actions: [organization.canEdit && manage],
+        panels: panelsFor(organization),
+      })}
+    />
+  );
+}

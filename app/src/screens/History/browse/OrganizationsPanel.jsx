@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyView, Loadable, Pills, RowGroup, Section, ShowMore } from '../../../components';
+import { useSession } from '../../../context/Session.context';
+import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
+import { useSourceRows } from '../../../hooks/useSourceQuery';
+import { directory, myOrganizations } from '../../../services/history.api';
+import { LinkRow, OrganizationRow, OrganizationRows } from '../parts/links';
+import { Excerpt } from '../parts/Listing';
+import { LetterIndex } from './indexes';
+
+const KINDS = ['federation', 'league', 'club'];
+
+function Mine() {
+  const { t } = useTranslation();
+  const query = useSourceRows(myOrganizations);
+  if (query.items.length === 0) return null;
+  return (
+    <Section title={t('history.browse.mine')}>
+      <OrganizationRows organizations={query.items} to="CurateOrganization" />
+      <ShowMore query={query} />
+    </Section>
+  );
+}
+
+function EveryKind({ country, empty, onKind }) {
+  const { t } = useTranslation();
+  const { user, isSignedIn } = useSession();
+  const any = useSourceRows(directory.organizations({ country }));
+  return (
+    <Loadable query={any}>
+      {() => (
+        <>
+          {user?.playerId && (
+            <RowGroup>
+              <LinkRow
+                to="Player"
+                params={{ playerId: user.playerId }}
+                icon="account-star-outline"
+                title={t('history.browse.myCareer')}
+              />
+            </RowGroup>
+          )}
+          {KINDS.map((kind) => (
+            <Excerpt
+              key={kind}
+              source={directory.organizations({ country, kind })}
+              title={t(`history.kinds.${kind}`)}
+              onSeeAll={() => onKind(kind)}
+            >
+              {(organizations) => <OrganizationRows organizations={organizations} />}
+            </Excerpt>
+          ))}
+          {any.items.length === 0 && <EmptyView {...empty} />}
+          {isSignedIn && <Mine />}
+          {any.items.length > 0 && (
+            <Button kind="secondary" icon="plus" onPress={empty.action.onPress}>
+              {empty.action.label}
+            </Button>
+          )}
+        </>
+      )}
+    </Loadable>
+  );
+}
+
+export function OrganizationsPanel({ country }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [kind, setKind] = useLinkedChoice('kind', [undefined, ...KINDS]);
+  const options = [
+    { label: t('common.all') },
+    ...KINDS.map((value) => ({ value, label: t(`history.kinds.${value}`) })),
+  ];
+  const empty = {
+    icon: 'bank-outline',
+    title: t(country ? 'history.browse.noOrganizationsHere' : 'history.browse.noOrganizations'),
+    message: t('history.browse.noOrganizationsMessage'),
+    action: { label: t('curate.organization.new'), onPress: () => navigation.navigate('NewOrganization') },
+  };
+  return (
+    <>
+      <Pills label={t('curate.organization.kind')} options={options} value={kind} onChange={setKind} />
+      {kind ? (
+        <LetterIndex
+          sourceFor={(filters) => directory.organizations({ ...filters, country, kind })}
+          empty={empty}
+          renderRow={(organization) => <OrganizationRow key={organization.id} organization={organization} />}
+        />
+      ) : (
+        <EveryKind country={country} empty={empty} onKind={setKind} />
+      )}
+    </>
+  );
+}

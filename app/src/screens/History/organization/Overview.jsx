@@ -1,0 +1,173 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Box, EmptyView, RowGroup, Section, TeamLogo, Text } from '../../../components';
+import { useFigures } from '../../../hooks/useFigures';
+import { useSourceRows } from '../../../hooks/useSourceQuery';
+import { shadows } from '../../../theme';
+import { MedalShelf } from '../parts/badges';
+import { Banner, BannerCountry, BannerLink, BannerText } from '../parts/Banner';
+import { EditionCard } from '../parts/EditionCard';
+import { Leaderboard } from '../parts/Leaderboard';
+import { LinkArea, LinkRow, OrganizationRows } from '../parts/links';
+import { Excerpt } from '../parts/Listing';
+import { ClubPlayers, ClubTeams, Trophies } from './clubPanels';
+import { MedalTable } from './tables';
+
+function OrganizationBanner({ organization }) {
+  const { t } = useTranslation();
+  const { whole } = useFigures();
+  const { kind, country, federation, counts, seasons } = organization;
+  const figures = Object.entries({ seasons: seasons.length, ...counts })
+    .filter(([name, count]) => count > 0 && (name !== 'teams' || kind === 'club'))
+    .map(([name, count]) => ({ label: t(`history.noun.${name}`, { count }), value: whole(count) }));
+  return (
+    <Banner emblem={<TeamLogo team={organization} size={64} />} name={organization.name} figures={figures}>
+      <BannerCountry country={country} kind={t(`enums.organizationKind.${kind}`)} />
+      {federation && (
+        <BannerText>
+          {t('history.organization.memberOf')}{' '}
+          <BannerLink to="Organization" params={{ organizationId: federation.id }}>
+            {federation.name}
+          </BannerLink>
+        </BannerText>
+      )}
+    </Banner>
+  );
+}
+
+function SeasonTiles({ organization }) {
+  return (
+    <Box flexDirection="row" flexWrap="wrap" gap="s">
+      {organization.seasons.map(({ season }) => (
+        <LinkArea
+          key={season}
+          to="Season"
+          params={{ organizationId: organization.id, season }}
+          minWidth={58}
+          px="s"
+          justifyContent="center"
+          bg="surface"
+          borderRadius="m"
+          style={shadows.card}
+        >
+          <Text variant="figure">{season}</Text>
+        </LinkArea>
+      ))}
+    </Box>
+  );
+}
+
+function LatestChampions({ sources, onSeeAll }) {
+  const { t } = useTranslation();
+  const decided = useSourceRows(sources.tournaments()).items.find(({ podium }) => podium.length > 0);
+  if (!decided) return null;
+  return (
+    <Section title={t('history.organization.latestChampions')} onSeeAll={onSeeAll}>
+      <EditionCard edition={decided} />
+    </Section>
+  );
+}
+
+function AsHost({ record, sources, openTab }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LatestChampions sources={sources} onSeeAll={openTab('seasons')} />
+      <Section title={t('history.tabs.seasons')}>
+        <SeasonTiles organization={record} />
+      </Section>
+      <Excerpt source={sources.medals()} title={t('history.medals.title')} onSeeAll={openTab('medals')}>
+        {(rows) => <MedalTable rows={rows} />}
+      </Excerpt>
+      <Excerpt
+        source={sources.leaders({ stat: 'goals' })}
+        count={3}
+        title={t('history.leaders.topScorers')}
+        onSeeAll={openTab('leaders')}
+      >
+        {(rows) => <Leaderboard rows={rows} stat="goals" />}
+      </Excerpt>
+      {record.series.length > 0 && (
+        <Section title={t('history.series.rolls')}>
+          <RowGroup>
+            {record.series.map(({ id, name, editions }) => (
+              <LinkRow
+                key={id}
+                to="Series"
+                params={{ organizationId: record.id, seriesId: id }}
+                icon="trophy-variant-outline"
+                title={name}
+                subtitle={t('history.count.editions', { count: editions })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function AsClub({ sources, openTab }) {
+  const { t } = useTranslation();
+  const { firstPage: cabinet } = useSourceRows(sources.trophies());
+  return (
+    <>
+      {cabinet && <MedalShelf medals={cabinet.medals} />}
+      <Excerpt source={sources.teams()} title={t('history.tabs.teams')} onSeeAll={openTab('teams')}>
+        {(teams) => <ClubTeams teams={teams} />}
+      </Excerpt>
+      <Excerpt
+        source={sources.trophies()}
+        count={3}
+        title={t('history.club.cabinet')}
+        onSeeAll={openTab('trophies')}
+      >
+        {(rows) => <Trophies rows={rows} />}
+      </Excerpt>
+      <Excerpt
+        source={sources.players()}
+        title={t('history.club.longestServing')}
+        onSeeAll={openTab('players')}
+      >
+        {(rows) => <ClubPlayers rows={rows} />}
+      </Excerpt>
+    </>
+  );
+}
+
+function NothingYet({ organization: { id, kind, canEdit } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const start = {
+    label: t('history.organization.start'),
+    onPress: () => navigation.navigate('CurateOrganization', { organizationId: id }),
+  };
+  return (
+    <EmptyView
+      icon="book-open-blank-variant-outline"
+      title={t('history.organization.emptyTitle')}
+      message={t(kind === 'club' ? 'history.club.emptyMessage' : 'history.organization.emptyMessage')}
+      action={canEdit && start}
+    />
+  );
+}
+
+export function Overview(props) {
+  const { t } = useTranslation();
+  const { record, sources, openTab } = props;
+  const { tournaments, teams, members } = record.counts;
+  const isClub = record.kind === 'club';
+  return (
+    <>
+      <OrganizationBanner organization={record} />
+      {isClub && <AsClub {...props} />}
+      {tournaments > 0 && <AsHost {...props} />}
+      {tournaments === 0 && !(isClub && teams > 0) && <NothingYet organization={record} />}
+      {members > 0 && (
+        <Excerpt source={sources.members()} title={t('history.tabs.members')} onSeeAll={openTab('members')}>
+          {(rows) => <OrganizationRows organizations={rows} />}
+        </Excerpt>
+      )}
+    </>
+  );
+}

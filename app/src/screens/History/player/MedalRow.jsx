@@ -1,0 +1,42 @@
+import { ScrollView } from 'react-native';
+import { Box, Medal, Text } from '../../../components';
+import { kitStyles } from '../../../styles/kit.styles';
+import { historyStyles } from '../../../styles/history.styles';
+import { shadows } from '../../../theme';
+import { editionName } from '../parts/FinishRow';
+import { LinkArea } from '../parts/links';
+
+/** A player's own awards: what, where and when. */
+export const MedalRow = ({ awards }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    style={kitStyles.strip}
+    contentContainerStyle={historyStyles.medalRow}
+    testID="medal-row"
+  >
+    {awards.map(({ id, title, medal, tournamentId, tournamentName, year }) => (
+      <LinkArea
+        key={id}
+        to="Tournament"
+        params={{ tournamentId }}
+        flexDirection="column"
+        width={136}
+        p="m"
+        bg="surface"
+        borderRadius="l"
+        style={shadows.card}
+      >
+        <Medal medal={medal} size={44} />
+        <Box gap="xxs">
+          <Text variant="label" lineHeight={18} textAlign="center">
+            {title}
+          </Text>
+          <Text variant="caption" fontSize={12} lineHeight={16} textAlign="center">
+            {editionName({ tournamentName, season: String(year) })}
+          </Text>
+        </Box>
+      </LinkArea>
+    ))}
+  </ScrollView>
+);

@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyView, RowGroup, Section } from '../../../components';
+import { useSession } from '../../../context/Session.context';
+import { dotted, knownTotals, medalCounts, PLAYER_STATS, yearSpan } from '../../../helpers/figures.helper';
+import { useFigures } from '../../../hooks/useFigures';
+import { SeasonChart } from '../charts/SeasonChart';
+import { MedalShelf, Monogram } from '../parts/badges';
+import { Banner, BannerLink, BannerText } from '../parts/Banner';
+import { StatPills } from '../parts/filters';
+import { FinishRow } from '../parts/FinishRow';
+import { ImportedNote } from '../parts/Leaderboard';
+import { LinkRow } from '../parts/links';
+import { Excerpt, Footnote } from '../parts/Listing';
+import { MedalRow } from './MedalRow';
+import { Partners, TournamentCard } from './tables';
+import { Timeline } from './Timeline';
+
+const FINISHES_AT_FIRST = 3;
+
+function CareerBanner({ player }) {
+  const { t } = useTranslation();
+  const { whole, decimal } = useFigures();
+  const { teams, rates, tournaments } = player;
+  const totals = knownTotals(player);
+  const figures = PLAYER_STATS.map((stat) => ({
+    label: t(`history.stat.${stat}`),
+    value: whole(totals[stat]),
+    detail: rates[stat] != null && t('history.player.perGame', { rate: decimal(rates[stat]) }),
+  }));
+  const years =
+    teams.length > 0 &&
+    yearSpan({
+      firstYear: Math.min(...teams.map((team) => team.firstYear)),
+      lastYear: Math.max(...teams.map((team) => team.lastYear)),
+    });
+  return (
+    <Banner emblem={<Monogram bright name={player.name} size={64} />} name={player.name} figures={figures}>
+      {teams.length > 0 && (
+        <BannerLink to="Team" params={{ teamId: teams[0].teamId }}>
+          {teams[0].name}
+        </BannerLink>
+      )}
+      <BannerText>{dotted(years, t('history.count.tournaments', { count: tournaments }))}</BannerText>
+    </Banner>
+  );
+}
+
+function TeamFinishes({ finishes }) {
+  const { t } = useTranslation();
+  const [all, setAll] = useState(false);
+  const more = !all && finishes.length > FINISHES_AT_FIRST;
+  return (
+    <Section title={t('history.player.finishes')} onSeeAll={more && (() => setAll(true))}>
+      <MedalShelf medals={medalCounts(finishes)} />
+      <RowGroup>
+        {(more ? finishes.slice(0, FINISHES_AT_FIRST) : finishes).map((finish) => (
+          <FinishRow key={finish.entryId} finish={finish} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function BySeason({ seasons, onSeeAll }) {
+  const { t } = useTranslation();
+  const recorded = PLAYER_STATS.filter((stat) => seasons.some((season) => season[stat] != null));
+  const [chosen, setChosen] = useState();
+  const stat = recorded.includes(chosen) ? chosen : recorded[0];
+  if (!stat || seasons.length < 2) return null;
+  return (
+    <Section title={t('history.player.bySeason')} onSeeAll={onSeeAll}>
+      <StatPills stats={recorded} value={stat} onChange={setChosen} />
+      <SeasonChart seasons={seasons} stat={stat} />
+    </Section>
+  );
+}
+
+/** What the viewer can do to put this career right: their own, or an unclaimed one that is also theirs. */
+function Corrections({ player }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const mayBeMine = user?.playerId && !player.claimed;
+  return (
+    <RowGroup>
+      {player.isMe && (
+        <LinkRow
+          to="CareerEntries"
+          icon="playlist-remove"
+          title={t('curate.career.title')}
+          subtitle={t('curate.career.hint')}
+        />
+      )}
+      {player.isMe && <LinkRow to="MergeRequests" icon="call-merge" title={t('curate.requests.title')} />}
+      {mayBeMine && (
+        <LinkRow
+          to="Merge"
+          params={{ kind: 'player', keepId: user.playerId, mergeId: player.id }}
+          icon="account-question-outline"
+          title={t('curate.career.isThisYou')}
+          subtitle={t('curate.career.isThisYouHint')}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+export function Overview({ record: player, sources, openTab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { awards, finishes, teams, unknown, tournaments } = player;
+  return (
+    <>
+      <CareerBanner player={player} />
+      {player.imported ? <Footnote>{t('history.player.includesImported')}</Footnote> : null}
+      {unknown.length > 0 && tournaments > 0 && <Footnote>{t('history.player.unknownNote')}</Footnote>}
+      {unknown.length < PLAYER_STATS.length && (
+        <Button icon="export-variant" onPress={() => navigation.navigate('Share', { playerId: player.id })}>
+          {t('common.share')}
+        </Button>
+      )}
+      {tournaments === 0 && (
+        <EmptyView icon="run" title={t('history.noTournaments')} message={t('history.player.emptyMessage')} />
+      )}
+      {awards.length > 0 && (
+        <Section title={t('history.player.awards')}>
+          <MedalRow awards={awards} />
+        </Section>
+      )}
+      <BySeason seasons={player.seasons} onSeeAll={openTab('seasons')} />
+      <Excerpt
+        source={sources.tournaments()}
+        count={2}
+        title={t('history.tabs.tournaments')}
+        onSeeAll={openTab('tournaments')}
+      >
+        {(rows) => rows.map((row) => <TournamentCard key={row.entryId} playerId={player.id} row={row} />)}
+      </Excerpt>
+      {finishes.length > 0 && <TeamFinishes finishes={finishes} />}
+      {teams.length > 0 && (
+        <Section title={t('history.tabs.teams')}>
+          <Timeline player={player} />
+          <ImportedNote rows={teams} />
+        </Section>
+      )}
+      <Excerpt
+        source={sources.partners()}
+        count={3}
+        title={t('history.player.topPartners')}
+        onSeeAll={openTab('partners')}
+      >
+        {(rows) => <Partners rows={rows} />}
+      </Excerpt>
+      <Corrections player={player} />
+    </>
+  );
+}
