@@ -59,7 +59,7 @@ for (const mode of ['light', 'dark']) {
 
     const findings = [];
     for (const [account, screens] of await screensOf(stage.server, demo.ids)) {
-      const { page, open, shot } = await stage.device({
+      const { page, open, settled, shot } = await stage.device({
         account,
         dark: mode === 'dark',
         serviceWorkers: 'block',
@@ -68,8 +68,7 @@ for (const mode of ['light', 'dark']) {
       for (const [name, way] of Object.entries(screens)) {
         const [path, button] = [way].flat();
         await open(path);
-        await page.getByRole('heading', { level: 1 }).waitFor();
-        await page.waitForLoadState('networkidle');
+        await settled();
         assert.equal(new URL(page.url()).pathname, path.split('?')[0]);
         if (button) await page.getByRole('button', { name: button }).click();
         await shot(`${name}-${mode}`);

@@ -13,9 +13,9 @@ const FOLDER = new URL('../docs/screenshots/', import.meta.url);
 const [server, browser] = await Promise.all([startTestServer(), launchChromium()]);
 
 async function take(name, path, account) {
-  const { page, open } = await openDevice(browser, server.url, { account, deviceScaleFactor: 2 });
+  const { page, open, settled } = await openDevice(browser, server.url, { account, deviceScaleFactor: 2 });
   await open(path);
-  await page.waitForLoadState('networkidle');
+  await settled();
   const file = fileURLToPath(new URL(`${name}.png`, FOLDER));
   await sharp(await page.screenshot())
     .png({ palette: true, effort: 10 })

@@ -14,6 +14,21 @@ function storageOf(origin, account) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
+/** Gives a function that waits until no skeleton shows and no request has come or gone for a moment. */
+function watchLoading(page) {
+  let traffic = 0;
+  for (const event of ['request', 'requestfinished']) page.on(event, () => traffic++);
+  return async () => {
+    let seen;
+    do {
+      seen = traffic;
+      await page.getByRole('heading', { level: 1 }).first().waitFor();
+      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      await page.waitForTimeout(SETTLE_MS);
+    } while (seen !== traffic);
+  };
+}
+
 /** A phone-sized browser with storage of its own, signed in as `account` when given one. */
 export async function openDevice(browser, url, { account, small, dark, ...contextOptions } = {}) {
   const context = await browser.newContext({
@@ -27,6 +42,7 @@ export async function openDevice(browser, url, { account, small, dark, ...contex
   });
   context.setDefaultTimeout(PATIENCE_MS);
   const page = await context.newPage();
+  const settled = watchLoading(page);
 
   return {
     context,
@@ -40,6 +56,7 @@ export async function openDevice(browser, url, { account, small, dark, ...contex
     readyForOffline: () => page.waitForFunction(() => navigator.serviceWorker.controller),
     /** Waits for a text on the screen in front; the screens beneath it stay in the page, hidden. */
     sees: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    settled,
     async shot(name) {
       if (!process.env.SHOTS_DIR) return;
       await page.waitForTimeout(SETTLE_MS);

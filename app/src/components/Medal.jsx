@@ -15,7 +15,20 @@ export function Medal({ medal, size = 28 }) {
       alignItems="center"
       justifyContent="center"
     >
-      <Icon name={medal === 'special' ? 'star' : 'medal'} size={size * 0.62} color="onSky" />
+      <Box
+        width={size * 0.78}
+        height={size * 0.78}
+        borderRadius="pill"
+        borderWidth={Math.max(1, size / 24)}
+        borderColor="plate"
+        opacity={0.65}
+        position="absolute"
+      />
+      <Icon
+        name={medal === 'special' ? 'star-four-points' : 'star'}
+        size={Math.round(size * 0.54)}
+        color="engraving"
+      />
     </Box>
   );
 }

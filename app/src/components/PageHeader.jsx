@@ -25,7 +25,7 @@ export function PageHeader({ title, subtitle, actions = [], accessory, shareable
   const goBack = useGoBack();
   const shareAction = useShareAction();
   const buttons = [...actions, shareable && shareAction].filter(Boolean);
-  // Equal sides keep the title centred.
+  // Equal sides keep the title centred, until a long one needs the room.
   const sideWidth = Math.max(1, buttons.length) * sizes.target;
   const textAlign = tab ? 'left' : 'center';
 
@@ -39,11 +39,11 @@ export function PageHeader({ title, subtitle, actions = [], accessory, shareable
       gap="xs"
     >
       {!tab && (
-        <Box width={sideWidth}>
+        <Box width={sideWidth} minWidth={sizes.target} flexShrink={100}>
           <IconAction icon="chevron-left" size={30} label={t('common.back')} onPress={goBack} />
         </Box>
       )}
-      <Box flex={1}>
+      <Box flexGrow={1} flexShrink={1}>
         {title ? (
           <Text
             variant={tab ? 'display' : 'subheading'}

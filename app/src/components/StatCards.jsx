@@ -5,10 +5,12 @@ import { Box, Text } from './primitives';
 /** An unknown value shows as a dash, never as zero. */
 export function StatCards({ stats }) {
   const { language } = useTranslation().i18n;
+  const shown = stats.map(({ value }) => value?.toLocaleString(language) ?? '–');
+  const variant = shown.some((text) => text.length > 4) ? 'title' : 'display';
   const flexBasis = stats.length === 4 ? '40%' : '28%';
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="m">
-      {stats.map(({ label, value }) => (
+      {stats.map(({ label }, index) => (
         <Card
           key={label}
           accessible
@@ -17,8 +19,8 @@ export function StatCards({ stats }) {
           py="m"
           px={stats.length === 4 ? 'l' : 'm'}
         >
-          <Text variant="display" color="accent" tabular numberOfLines={1} adjustsFontSizeToFit>
-            {value?.toLocaleString(language) ?? '–'}
+          <Text variant={variant} color="accent" tabular numberOfLines={1} adjustsFontSizeToFit>
+            {shown[index]}
           </Text>
           <Text variant="caption">{label}</Text>
         </Card>

@@ -31,6 +31,12 @@ export const knownTotals = ({ totals, unknown }) =>
 
 export const hasFigures = (row) => PLAYER_STATS.some((stat) => row[stat] != null);
 
+/** Whether a tournament has begun by `day`; an entry in one still to come has nothing to show. */
+export const hasBegun =
+  (day) =>
+  ({ startDate }) =>
+    startDate <= day;
+
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Consecutive rows that share `keyOf`, as `[{key, rows}]`. */

@@ -4,6 +4,8 @@ import { figuresIn, PLAYER_STATS, UNKNOWN } from '../helpers/figures.helper';
 // Every cell of every table formats a number, and building a formatter is the slow part.
 const byLanguage = new Map();
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function useFigures() {
   const { t, i18n } = useTranslation();
   if (!byLanguage.has(i18n.language)) byLanguage.set(i18n.language, figuresIn(i18n.language));
@@ -15,6 +17,6 @@ export function useFigures() {
     statPhrases: (row, stats = PLAYER_STATS) =>
       stats
         .filter((stat) => row[stat] != null)
-        .map((stat) => t(`history.count.${stat}`, { count: row[stat] })),
+        .map((stat) => t(`history.count.${stat}`, { count: row[stat] }).replace(' ', NO_BREAK_SPACE)),
   };
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { cacheKey } from '../constants/cacheKeys.constants';
+import { hasFigures } from '../helpers/figures.helper';
 import { careerRow, STORY_SCOPES } from '../helpers/story.helper';
 import { fetchAppearances, fetchCareer } from '../services/share.api';
 import { usePagedQuery } from './usePagedQuery';
@@ -7,7 +8,7 @@ import { usePagedQuery } from './usePagedQuery';
 export const useCareerQuery = (playerId) =>
   useQuery({ queryKey: cacheKey('story', playerId, 'career'), queryFn: () => fetchCareer(playerId) });
 
-/** The row that a card is about: the one with `subjectId`, or else the latest. `choices` are the others. */
+/** The row that a card is about: the one with `subjectId`, or else the latest with stats. `choices` are the others. */
 export function useStorySubject(careerQuery, scope, subjectId) {
   const career = careerQuery.data;
   const { list, param } = STORY_SCOPES[scope];
@@ -20,11 +21,11 @@ export function useStorySubject(careerQuery, scope, subjectId) {
   );
   const subject = useQuery({
     queryKey: cacheKey('story', career.id, scope, 'subject', subjectId),
-    queryFn: () => fetchAppearances(career.id, list, { [param]: subjectId, limit: 1 }),
+    queryFn: () => fetchAppearances(career.id, list, { [param]: subjectId }),
     enabled,
   });
 
-  if (list) return { query: subject, row: subject.data?.rows[0], choices };
+  if (list) return { query: subject, row: subject.data?.rows.find(hasFigures), choices };
   if (scope === 'career') return { query: careerQuery, row: careerRow(career) };
   const row = career.teams.find(({ teamId }) => teamId === subjectId) ?? career.teams[0];
   return { query: careerQuery, row, choices: { items: career.teams } };

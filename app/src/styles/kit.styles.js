@@ -12,6 +12,9 @@ export const kitStyles = StyleSheet.create({
   listContent: { flexGrow: 1, padding: spacing.l, paddingTop: spacing.s },
   sheetContent: { padding: spacing.l, paddingTop: spacing.xs, gap: spacing.l },
   strip: { flexGrow: 0, flexShrink: 0 },
+  // A row of cards that scrolls out to the screen's edges, with room for their shadows.
+  cardRail: { flexGrow: 0, marginHorizontal: -spacing.l, marginVertical: -spacing.s },
+  cardRailContent: { paddingHorizontal: spacing.l, paddingVertical: spacing.s, gap: spacing.m },
   pills: { gap: spacing.s },
   grow: { flexGrow: 1 },
   tabHighlight: { position: 'absolute', top: 0, bottom: 0 },

@@ -9,6 +9,7 @@ const shared = {
   silver: '#C3CAD2',
   bronze: '#DB9A66',
   special: '#B7A6F0',
+  engraving: 'rgba(25, 30, 36, 0.72)',
   scrim: 'rgba(8, 11, 15, 0.55)',
   transparent: 'transparent',
 };

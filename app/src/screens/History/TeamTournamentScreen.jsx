@@ -59,7 +59,7 @@ export default function TeamTournamentScreen({ route }) {
             {games.length > 0 && (
               <Section title={t('history.tabs.games')}>
                 {games.map((game) => (
-                  <GameCard key={game.id} game={game} showDate caption={game.label} />
+                  <GameCard key={game.id} game={game} showDate caption={game.label ?? game.divisionName} />
                 ))}
               </Section>
             )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Section, Tag, TeamLogo, Text } from '../../components';
 import { describeField, gameState } from '../../helpers/gameCard.helper';
-import { homeStyles } from '../../styles/home.styles';
+import { kitStyles } from '../../styles/kit.styles';
 
 function LiveSide({ team, score }) {
   return (
@@ -57,7 +57,7 @@ export function LiveGames({ games }) {
       {games.length === 1 ? (
         <LiveCard game={games[0]} />
       ) : (
-        <ScrollView horizontal style={homeStyles.toEdges} contentContainerStyle={homeStyles.liveRow}>
+        <ScrollView horizontal style={kitStyles.cardRail} contentContainerStyle={kitStyles.cardRailContent}>
           {games.map((game) => (
             <LiveCard key={game.id} game={game} width={292} />
           ))}

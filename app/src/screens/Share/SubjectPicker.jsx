@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, ShowMore } from '../../components';
 import { PickerButton } from '../../components/form/PickerButton';
+import { hasFigures } from '../../helpers/figures.helper';
 import { STORY_SCOPES } from '../../helpers/story.helper';
 
 /** Chooses which tournament, team or game the card is about. */
@@ -12,7 +13,7 @@ export function SubjectPicker({ scope, row, choices, onChange }) {
   if (!choices || (!row && choices.items.length === 0)) return null;
 
   const title = t(`share.scope.${scope}`);
-  const options = choices.items.map((choice) => {
+  const options = choices.items.filter(hasFigures).map((choice) => {
     const [label, subtitle] = describe(choice, t);
     return { value: choice[param], label, subtitle };
   });

@@ -21,8 +21,15 @@ function OrganizationBanner({ organization }) {
     .filter(([name, count]) => count > 0 && (name !== 'teams' || kind === 'club'))
     .map(([name, count]) => ({ label: t(`history.noun.${name}`, { count }), value: whole(count) }));
   return (
-    <Banner emblem={<TeamLogo team={organization} size={64} />} name={organization.name} figures={figures}>
+    <Banner
+      emblem={<TeamLogo team={organization} size={64} />}
+      name={organization.name}
+      figures={figures.length > 1 ? figures : []}
+    >
       <BannerCountry country={country} kind={t(`enums.organizationKind.${kind}`)} />
+      {figures.length === 1 && (
+        <BannerText>{`${figures[0].value} ${figures[0].label.toLowerCase()}`}</BannerText>
+      )}
       {federation && (
         <BannerText>
           {t('history.organization.memberOf')}{' '}

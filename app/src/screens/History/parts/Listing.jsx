@@ -55,8 +55,8 @@ export function Listing({ source, empty, csvName, note, children }) {
 }
 
 /** The first rows of a table, or nothing when it has none. It shares the table's reply, so "See all" is instant. */
-export function Excerpt({ source, count = 5, title, onSeeAll, children }) {
-  const { items } = useSourceRows(source);
+export function Excerpt({ source, count = 5, only = Boolean, title, onSeeAll, children }) {
+  const items = useSourceRows(source).items.filter(only);
   if (items.length === 0) return null;
   return (
     <Section title={title} onSeeAll={onSeeAll}>

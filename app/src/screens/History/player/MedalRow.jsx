@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Box, Medal, Text } from '../../../components';
 import { kitStyles } from '../../../styles/kit.styles';
-import { historyStyles } from '../../../styles/history.styles';
+
 import { shadows } from '../../../theme';
 import { editionName } from '../parts/FinishRow';
 import { LinkArea } from '../parts/links';
@@ -11,8 +11,8 @@ export const MedalRow = ({ awards }) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
-    style={kitStyles.strip}
-    contentContainerStyle={historyStyles.medalRow}
+    style={kitStyles.cardRail}
+    contentContainerStyle={kitStyles.cardRailContent}
     testID="medal-row"
   >
     {awards.map(({ id, title, medal, tournamentId, tournamentName, year }) => (

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyView, RowGroup, Section } from '../../../components';
 import { useSession } from '../../../context/Session.context';
-import { dotted, knownTotals, medalCounts, PLAYER_STATS, yearSpan } from '../../../helpers/figures.helper';
+import { today } from '../../../helpers/calendar.helper';
+import {
+  hasBegun,
+  dotted,
+  knownTotals,
+  medalCounts,
+  PLAYER_STATS,
+  yearSpan,
+} from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { SeasonChart } from '../charts/SeasonChart';
 import { MedalShelf, Monogram } from '../parts/badges';
@@ -131,6 +139,7 @@ export function Overview({ record: player, sources, openTab }) {
       <BySeason seasons={player.seasons} onSeeAll={openTab('seasons')} />
       <Excerpt
         source={sources.tournaments()}
+        only={hasBegun(today())}
         count={2}
         title={t('history.tabs.tournaments')}
         onSeeAll={openTab('tournaments')}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, GameCard, Section, StatCards, TeamLogo } from '../../../components';
-import { recordText, winShare, yearSpan } from '../../../helpers/figures.helper';
+import { today } from '../../../helpers/calendar.helper';
+import { hasBegun, recordText, winShare, yearSpan } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { useSourceQuery, useSourceRows } from '../../../hooks/useSourceQuery';
 import { PlacingsChart } from '../charts/PlacingsChart';
@@ -99,7 +100,8 @@ function RecentGames({ sources, onSeeAll }) {
 export function Overview({ record: team, sources, openTab }) {
   const { t } = useTranslation();
   const { totals, placings } = team;
-  const [latest] = useSourceRows(sources.tournaments()).items;
+  const { items: entries } = useSourceRows(sources.tournaments());
+  const latest = entries.find(hasBegun(today())) ?? entries[0];
   return (
     <>
       <TeamBanner team={team} />
@@ -126,6 +128,7 @@ export function Overview({ record: team, sources, openTab }) {
       )}
       <Excerpt
         source={sources.tournaments()}
+        only={hasBegun(today())}
         count={3}
         title={t('history.tabs.results')}
         onSeeAll={openTab('results')}

@@ -99,7 +99,7 @@ export const GamesByTournament = ({ games }) =>
     <Box key={rows[0].id} gap="s">
       <NameCell to="Tournament" params={{ tournamentId }} name={editionName(rows[0])} px="xs" />
       {rows.map((game) => (
-        <GameCard key={game.id} game={game} showDate caption={game.label} />
+        <GameCard key={game.id} game={game} showDate caption={game.label ?? game.divisionName} />
       ))}
     </Box>
   ));
