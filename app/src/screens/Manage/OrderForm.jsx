@@ -43,7 +43,7 @@ export function OrderForm({ rows: latestRows, position, schema, save, intro, ...
                   form={form}
                   name={`${list}.${index}.${position}`}
                   aria-label={t(`manage.order.${position}Of`, { name: row.name })}
-                  placeholder={String(row.computed ?? '–')}
+                  placeholder={row.computed ? `(${row.computed})` : '–'}
                 />
               </Box>
             }
