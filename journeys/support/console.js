@@ -16,6 +16,8 @@ export function thumbOn(page) {
   };
 
   async function tap(name) {
+    // The keys are drawn after the score, so wait until this one takes taps before measuring it.
+    await key(name).click({ trial: true });
     const { x, y, width, height } = await key(name).boundingBox();
     const spot = { x: x + width / 2, y: y + height / 2 };
     const gap = Math.hypot(spot.x - last.x, spot.y - last.y);
