@@ -67,6 +67,8 @@ test('an archivist uploads a file, fixes a doubtful name, imports, reads the res
   await press(phone, /^Undo$/);
   await sees('Everything it added is gone.');
   await shot('import-undone');
+  await press(phone, 'Import a file');
+  await sees(/^Undone$/);
   assert.deepEqual(await golds(), ['Condors 1', 'Otters 0']);
 });
 

@@ -1,4 +1,4 @@
-import { conflict } from '../http/errors.js';
+import { conflict, inUse } from '../http/errors.js';
 import { mustFind } from '../tournaments/access.js';
 import { recordChange } from '../tournaments/audit.js';
 import { assertNoneRunning, isAbandoned, Lease } from './write/lease.js';
@@ -19,6 +19,17 @@ async function assertNothingBuiltOn(tx, importId) {
   if (!later) return;
   const message = `A later import (${later.fileName}) added to the same tournament. Undo that one first.`;
   throw conflict('undo_later_first', message, { later });
+}
+
+async function assertStillFiledHere(tx, { id, organizationId }) {
+  const moved = tx
+    .selectFrom('import_tournaments')
+    .innerJoin('tournaments', 'tournaments.id', 'tournamentId')
+    .select('tournaments.id')
+    .where('importId', '=', id)
+    .where((row) => row('organizationId', 'is', null).or('organizationId', '!=', organizationId));
+  if (await moved.executeTakeFirst())
+    throw inUse('A tournament of this import has since left the organization.');
 }
 
 async function completeUndo(store, lease, actor, { id, organizationId, fileName, summary }) {
@@ -50,6 +61,7 @@ export async function undoImport(store, actor, importId, onStart) {
     await assertNoneRunning(tx, row.organizationId);
     if (row.status !== 'done') throw conflict('already_undone', 'This import has already been taken back.');
     await assertNothingBuiltOn(tx, importId);
+    await assertStillFiledHere(tx, row);
     await tx
       .updateTable('imports')
       .set({ ...held, status: 'undoing', stepsDone: 0 })

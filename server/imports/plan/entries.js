@@ -12,11 +12,13 @@ export function matchTeamNames({ draft, teams }, records) {
         type: row.type,
         name,
         uses: 0,
+        divisions: new Set(),
         row: record.row,
         country: record.country,
         entered: entriesByName.get(draft.keyOf(name))?.team,
       }));
       spelling.uses += 1;
+      spelling.divisions.add(record.division);
     }
   }
   for (const spelling of [...spellings.values()].sort((a, b) => b.uses - a.uses)) {
@@ -27,7 +29,7 @@ export function matchTeamNames({ draft, teams }, records) {
 /** `{row, team}`: the entry of the team with this name in a division, planned if it has none. */
 export function entryOf({ draft, teams }, division, written) {
   return ensure(division.entriesByName, draft.keyOf(written), () => {
-    const { team, name } = teams.match(division.row.type, written, {});
+    const { team, name } = teams.matches.get(teams.keyFor(division.row.type, written));
     return ensure(division.entries, team.id, () => {
       draft.touched.add(division);
       const row = draft.insert('entries', {
@@ -36,7 +38,6 @@ export function entryOf({ draft, teams }, division, written) {
         divisionId: division.row.id,
         teamId: team.id,
         name,
-        logoUrl: null,
         clubId: team.clubId,
         place: null,
         publishedSpirit: null,

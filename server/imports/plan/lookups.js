@@ -6,9 +6,7 @@ const page = (query, table, after) =>
 const allOf = (table, column) => (db, keys, after) =>
   page(db.selectFrom(table).selectAll().where(column, 'in', keys), table, after);
 
-const TEAM = ['id', 'name', 'gender', 'clubId', 'logoUrl'].map(
-  (column) => `team.${column} as team_${column}`,
-);
+const TEAM = ['id', 'name', 'gender', 'clubId'].map((column) => `team.${column} as team_${column}`);
 const PLAYER = ['id', 'name', 'gender', 'email'].map((column) => `player.${column} as player_${column}`);
 
 /** Each row comes with the name that it was made under and the record that it has been merged into. */

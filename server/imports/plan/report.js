@@ -6,14 +6,21 @@ const MOST_DOUBTS = 2000;
 const MOST_TOURNAMENTS_KEPT = 30;
 const MOST_BRIEF_ROWS = 300;
 
+const byName = new Intl.Collator('en', { numeric: true }).compare;
+
 function newAndMatched(items, isNew, describe) {
+  const listed = (group) =>
+    group
+      .slice(0, MOST_NAMES)
+      .map(describe)
+      .sort((a, b) => byName(a.name, b.name));
   const groups = groupBy(items, isNew);
   const [created, matched] = [groups.get(true) ?? [], groups.get(false) ?? []];
   return {
     newCount: created.length,
     matchedCount: matched.length,
-    new: created.slice(0, MOST_NAMES).map(describe),
-    matched: matched.slice(0, MOST_NAMES).map(describe),
+    new: listed(created),
+    matched: listed(matched),
   };
 }
 

@@ -23,8 +23,15 @@ export class Teams {
 
   /** Takes in a stored row that has a team joined to it, and gives that team. */
   know(row, type = row.team_gender) {
-    const { team_id: id, team_name: name, team_clubId: clubId, team_logoUrl: logoUrl } = row;
-    const team = ensure(this.#byId, id, () => ({ id, ref: id, name, clubId, logoUrl, isNew: false }));
+    const { team_id: id, team_name: name, team_clubId: clubId } = row;
+    const team = ensure(this.#byId, id, () => ({
+      id,
+      ref: id,
+      name,
+      clubId,
+      divisions: new Set(),
+      isNew: false,
+    }));
     for (const each of type ? [type] : divisionType.options) {
       for (const spelling of [name, row.name]) this.#index(team, each, spelling);
     }
@@ -63,17 +70,21 @@ export class Teams {
       organizationId: organization.id,
     });
     added.teams += 1;
-    const team = { id, ref: key, name, clubId: null, logoUrl: null, isNew: true };
+    const team = { id, ref: key, name, clubId: null, divisions: new Set(), isNew: true };
     this.#index(team, type, name);
     return team;
   }
 
-  #choose(key, type, name, row) {
+  #choose(key, type, name, { row, divisions }) {
     const namesakes = this.#byName.get(key) ?? [];
     const remembered = this.#byId.get(this.draft.recall(key));
     if (remembered || namesakes.length === 1) return remembered ?? namesakes[0];
 
-    const candidates = namesakes.length > 0 ? namesakes : this.#similar.get(type).like(name);
+    // "Texas" and "Texas State" in one division are two teams, but "Texsa" there is still a slip.
+    const isRival = (team) =>
+      [...divisions].some((division) => team.divisions.has(division) || division.entries.has(team.id));
+    const couldBe = (team) => isMisspelling(name, team.name) || !isRival(team);
+    const candidates = namesakes.length > 0 ? namesakes : this.#similar.get(type).like(name).filter(couldBe);
     if (candidates.length === 0) return undefined;
     const usual = namesakes[0]?.ref ?? 'new';
     const chosen = this.draft.decide({
@@ -91,10 +102,14 @@ export class Teams {
   }
 
   /** `{team, name}`: the team that a name in the file means, and what to call it in that tournament. */
-  match(type, name, { row, country, entered }) {
+  match(type, name, { row, country, entered, divisions }) {
     const key = this.keyFor(type, name);
     return ensure(this.matches, key, () => {
-      const team = entered ?? this.#choose(key, type, name, row) ?? this.#create(key, type, name, country);
+      const team =
+        entered ??
+        this.#choose(key, type, name, { row, divisions }) ??
+        this.#create(key, type, name, country);
+      for (const division of divisions) team.divisions.add(division);
       const isSameName = key === this.keyFor(type, team.name) || isMisspelling(name, team.name);
       return { team, type, written: name, name: isSameName ? team.name : name };
     });

@@ -38,11 +38,11 @@ test('teams match within their gender division, and recurring events become a se
 test('a near name is new until the admin says otherwise, and the decision is remembered', async (t) => {
   const archive = await openArchive(t);
   await archive.upload(csv('Place,Team', '1,Condors'), cup('2017'));
-  const slip = csv('Place,Team', '1,Condros', '2,Condors 2');
+  const slip = csv('Place,Team', '1,Condros', '2,Condors 2', '3,Texas', '4,Texas State');
   const { doubts, added } = await archive.preview(slip, cup('2018'));
   assert.deepEqual(
     [added.teams, doubts.map(({ name, choices }) => [name, choices[0].name])],
-    [2, [['Condros', 'Condors']]],
+    [4, [['Condros', 'Condors']]],
   );
 
   await archive.upload(slip, cup('2018', choosing(doubts[0])));

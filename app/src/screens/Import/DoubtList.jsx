@@ -16,11 +16,13 @@ function optionsFor({ kind, choices }, t) {
   return [...sameAs, { value: 'new', label: t(`import.asNew.${kind}`) }];
 }
 
-function hintFor({ kind, team, choices: [likeliest] }, t) {
+function hintFor({ kind, type, team, choices: [likeliest] }, t) {
   if (kind === 'division') return t('import.whoPlays');
   const name =
     likeliest.team && likeliest.team !== team ? `${likeliest.name} (${likeliest.team})` : likeliest.name;
-  return [team, t('import.maybe', { name })].filter(Boolean).join(' · ');
+  return [team, type && t(`enums.divisionType.${type}`), t('import.maybe', { name })]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Names that might be someone already known. Left alone, each keeps the choice shown. */

@@ -52,7 +52,10 @@ export function FileAnswers({ reply, answers, isBusy, onAnswer }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const questions = reply?.questions ?? [];
-  const names = [...new Set([...Object.keys(answers), ...questions])];
+  // A file that gives only a level, such as "College", can be imported as it is, but reads better with a name.
+  const isUnnamed = reply?.sheets.some(({ columns }) => 'level' in columns && !('tournament' in columns));
+  const offered = isUnnamed && questions.length === 0 ? ['tournament'] : [];
+  const names = [...new Set([...Object.keys(answers), ...questions, ...offered])];
   if (names.length === 0) return null;
 
   function answer(values) {
@@ -72,9 +75,12 @@ export function FileAnswers({ reply, answers, isBusy, onAnswer }) {
     );
   }
   const { tournament, date, team, dateOrder } = answers;
-  const [title, ...rest] = [tournament, team, date, dateOrder && t(`import.dateOrder.${dateOrder}`)].filter(
-    Boolean,
-  );
+  const [title = t('import.nameIt'), ...rest] = [
+    tournament,
+    team,
+    date,
+    dateOrder && t(`import.dateOrder.${dateOrder}`),
+  ].filter(Boolean);
   return (
     <RowGroup>
       <ListRow

@@ -71,6 +71,23 @@ function Imported({ record, navigation }) {
   );
 }
 
+function TakenBack({ record: { status, kept = {}, organizationId }, navigation }) {
+  const { t } = useTranslation();
+  const undone = Object.keys(kept).length > 0 ? 'import.undoneExceptUsed' : 'import.undone';
+  return (
+    <>
+      {status === 'failed' ? (
+        <Callout tone="danger">{t('import.failed')}</Callout>
+      ) : (
+        <Callout>{t(undone)}</Callout>
+      )}
+      <Button kind="secondary" icon="upload" onPress={() => navigation.popTo('Import', { organizationId })}>
+        {t('import.importAnother')}
+      </Button>
+    </>
+  );
+}
+
 function UndoButton({ importId, navigation }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
@@ -106,14 +123,7 @@ export default function ImportResultScreen({ route, navigation }) {
 
   function renderRecord(record) {
     if (isUnderWay(record)) return <Progress record={record} />;
-    if (record.status === 'failed') return <Callout tone="danger">{t('import.failed')}</Callout>;
-    if (record.status === 'undone') {
-      return (
-        <Callout>
-          {t(Object.keys(record.kept).length > 0 ? 'import.undoneExceptUsed' : 'import.undone')}
-        </Callout>
-      );
-    }
+    if (record.status !== 'done') return <TakenBack record={record} navigation={navigation} />;
     return (
       <>
         <Imported record={record} navigation={navigation} />

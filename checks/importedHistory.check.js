@@ -5,9 +5,9 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/node';
-import { openArchive } from './support.js';
+import { openArchive } from '../server/tests/imports/support.js';
 
-const FOLDER = new URL('../../../../shared/data/history/', import.meta.url);
+const FOLDER = new URL('../../shared/data/history/', import.meta.url);
 const skip = !existsSync(FOLDER) && 'the federations’ files are not in ../shared/data/history';
 
 const STAMP = /^(\d{4})-(\d{2})-(\d{2})( \d{2}:\d{2})?(?::\d{2})?$/;
