@@ -16,11 +16,25 @@ class AtomicSchemaAdapter extends SqliteAdapter {
   }
 }
 
+/** Makes row objects in JavaScript, which takes about half the time that the driver's native code does. */
+function readingAsArrays(statement) {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blankRow = { ...Object.fromEntries(names.map((name) => [name, null])) };
+  function toRow(cells) {
+    const row = { ...blankRow };
+    for (let index = 0; index < names.length; index++) row[names[index]] = cells[index];
+    return row;
+  }
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 function withStatementCache(database) {
   const statements = new LRUCache({
     maxSize: 1_000_000,
     sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => database.prepare(text),
+    memoMethod: (text) => readingAsArrays(database.prepare(text)),
   });
   return {
     prepare: (text) => statements.memo(text),
