@@ -6,13 +6,14 @@ import { useGoBack } from './useGoBack';
 import { useSchemaForm } from './useSchemaForm';
 
 /** A form that creates a record of `kind`, or changes the one with `id`, and then goes back. */
-export function useRecordForm({ kind, id, prepare = (raw) => raw, ...options }) {
+export function useRecordForm({ kind, id, alwaysSent = () => ({}), prepare = (raw) => raw, ...options }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const [before] = useState(() => prepare(options.defaultValues));
   return useSchemaForm({
     prepare,
-    save: (values) => saveRecord(kind, id, id ? editedFields(before, values) : values),
+    save: (values) =>
+      saveRecord(kind, id, id ? { ...editedFields(before, values), ...alwaysSent(values) } : values),
     // A new record shows in the list that opens next.
     done: id && t('common.saved'),
     onSaved: goBack,

@@ -20,6 +20,8 @@ function EditTournamentForm({ tournament, myOrganizations }) {
       Object.keys(tournamentInput.shape).map((key) => [key, tournament[key]]),
     ),
     prepare: withoutStraySeries,
+    // The server drops the series of a tournament that changes organization, unless it is named again.
+    alwaysSent: ({ seriesName }) => ({ seriesName }),
   });
   const filedElsewhere = organizationId && !myOrganizations.some((mine) => mine.id === organizationId);
 

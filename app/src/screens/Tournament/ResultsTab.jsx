@@ -53,8 +53,9 @@ function Editions({ tournamentId }) {
   const { data: editions } = useTournamentQuery(tournamentId, 'editions');
   const directions = Object.keys(EDITION_ICONS).filter((direction) => editions?.[direction]);
   if (directions.length === 0) return null;
+  const { id: seriesId, name, organizationId } = editions.series;
   return (
-    <Section title={editions.series.name}>
+    <Section title={name} onSeeAll={() => navigation.navigate('Series', { organizationId, seriesId })}>
       <RowGroup>
         {directions.map((direction) => (
           <ListRow

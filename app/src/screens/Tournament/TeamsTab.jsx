@@ -33,5 +33,10 @@ export function TeamsTab({ tournament, division }) {
   if (!division?.teams.length) {
     return <NothingYet tournament={tournament} part="teams" />;
   }
-  return <TeamRows division={division} onPress={({ id }) => navigation.navigate('Team', { teamId: id })} />;
+  return (
+    <TeamRows
+      division={division}
+      onPress={({ id }) => navigation.navigate('TeamTournament', { teamId: id, tournamentId: tournament.id })}
+    />
+  );
 }

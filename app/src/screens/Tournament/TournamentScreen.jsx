@@ -14,7 +14,7 @@ import { StatsTab } from './StatsTab';
 import { TeamsTab } from './TeamsTab';
 import { TournamentSummary } from './TournamentSummary';
 
-const SECTIONS = {
+const TOURNAMENT_TABS = {
   schedule: { Content: ScheduleTab, spansDivisions: true, scrollsItself: true },
   pools: { Content: PoolsTab },
   bracket: { Content: BracketTab },
@@ -26,7 +26,7 @@ const SECTIONS = {
 
 /** Once a tournament is over, its podium is what people come for. */
 function tabNamesOf(tournament) {
-  const names = Object.keys(SECTIONS);
+  const names = Object.keys(TOURNAMENT_TABS);
   return isOver(tournament) ? [...new Set(['results', ...names])] : names;
 }
 
@@ -35,7 +35,7 @@ function TournamentTabs({ tournament, tab, onTabChange }) {
   const { reload } = useLiveTournament(tournament.id);
   const names = tabNamesOf(tournament);
   const current = names.includes(tab) ? tab : names[0];
-  const { Content, spansDivisions, scrollsItself } = SECTIONS[current];
+  const { Content, spansDivisions, scrollsItself } = TOURNAMENT_TABS[current];
   const choice = useChosenDivision(tournament, { allowAll: spansDivisions });
   const filter = <DivisionPills {...choice} />;
 

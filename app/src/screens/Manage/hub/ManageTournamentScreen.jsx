@@ -10,15 +10,15 @@ import { DashboardTab } from './DashboardTab';
 import { SetupTab } from './SetupTab';
 import { WrapUpTab } from './WrapUpTab';
 
-const SECTIONS = { setup: SetupTab, games: DashboardTab, results: WrapUpTab };
+const ADMIN_TABS = { setup: SetupTab, games: DashboardTab, results: WrapUpTab };
 
 function AdminTabs({ tournament, dashboard, tab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reload } = useLiveTournament(tournament.id);
   const [openingTab] = useState(dashboard.games.length > 0 ? 'games' : 'setup');
-  const current = Object.hasOwn(SECTIONS, tab) ? tab : openingTab;
-  const Content = SECTIONS[current];
+  const current = Object.hasOwn(ADMIN_TABS, tab) ? tab : openingTab;
+  const Content = ADMIN_TABS[current];
   const isDashboard = current === 'games';
   const publicPage = {
     icon: 'eye-outline',
@@ -36,7 +36,7 @@ function AdminTabs({ tournament, dashboard, tab }) {
       onRefresh={reload}
       top={
         <TopTabs
-          options={enumOptions(Object.keys(SECTIONS), (value) => t(`manage.tabs.${value}`))}
+          options={enumOptions(Object.keys(ADMIN_TABS), (value) => t(`manage.tabs.${value}`))}
           value={current}
           onChange={(next) => navigation.setParams({ tab: next })}
         />
