@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { recorder, setUpGame } from '../server/tests/support/fixtures.js';
+import { recorder, scheduleGame, setUpDivision } from '../server/tests/support/fixtures.js';
 import { openStage } from './support/stage.js';
 
 function handsOn({ page }) {
@@ -56,7 +56,10 @@ test('an admin enters an old podium and renames its champion, who keeps the meda
 
 /** A new profile for Lucía, who scores `goals` in a new tournament of the organization. */
 async function registerLucia(admin, organizationId, goals) {
-  const { tournament, teamA, game } = await setUpGame(admin, { tournament: { organizationId } });
+  const { tournament, division } = await setUpDivision(admin, { tournament: { organizationId } });
+  const enter = (name) => admin.post('/admin/teams', { name, country: 'CO', divisionId: division.id });
+  const teamA = await enter('Condors');
+  const game = await scheduleGame(admin, division, teamA, await enter('Otters'));
   const { entries } = await admin.post('/admin/rosters', {
     tournamentId: tournament.id,
     teamId: teamA.id,
@@ -98,8 +101,7 @@ test('two profiles with 10 and 5 goals merge to 15, and unmerge again', async (t
   await open(`/app/organizations/${id}/curate`);
   await follow('Possible duplicates');
   const pair = page.getByTestId('duplicate-pair').filter({ hasText: 'Lucía Peña' });
-  await sees('Review merge');
-  if (await page.getByRole('button', { name: 'Show more' }).isVisible()) await press('Show more');
+
   await pair.getByRole('button', { name: 'Review merge' }).click();
   await page.getByRole('row', { name: /^Goals (10 5|5 10) 15$/ }).waitFor();
   await admin.shot('merge-preview');

@@ -13,7 +13,8 @@ test('a fan goes from a federation down to one game, and reads it again offline'
   const { season } = federation.seasons[2];
   const [edition] = (await fan.get(`/organizations/${federation.id}/tournaments?season=${season}`))
     .tournaments;
-  const champion = edition.podium.find(({ place }) => place === 1);
+  const [division] = (await fan.get(`/tournaments/${edition.id}`)).divisions;
+  const champion = edition.podium.find(({ place, divisionId }) => place === 1 && divisionId === division.id);
   const team = await fan.get(`/teams/${champion.teamId}`);
   const [scorer] = (await fan.get(`/teams/${team.id}/leaders?stat=goals`)).rows;
   const [line] = (await fan.get(`/players/${scorer.playerId}/games`)).rows;

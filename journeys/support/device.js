@@ -22,7 +22,7 @@ function watchLoading(page) {
     let seen;
     do {
       seen = traffic;
-      await page.getByRole('heading', { level: 1 }).first().waitFor();
+      await page.getByRole('button').first().waitFor();
       await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
       await page.waitForTimeout(SETTLE_MS);
     } while (seen !== traffic);

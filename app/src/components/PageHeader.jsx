@@ -43,7 +43,7 @@ export function PageHeader({ title, subtitle, actions = [], accessory, shareable
           <IconAction icon="chevron-left" size={30} label={t('common.back')} onPress={goBack} />
         </Box>
       )}
-      <Box flexGrow={1} flexShrink={1}>
+      <Box flexGrow={1} flexShrink={1} py="s">
         {title ? (
           <Text
             variant={tab ? 'display' : 'subheading'}

@@ -58,7 +58,7 @@ export function figuresIn(language) {
   const whole = formatter();
   return {
     whole,
-    signed: (value) => (value > 0 ? `+${whole(value)}` : whole(value)),
+    signed: (value) => (value ? `${value > 0 ? '+' : '−'}${whole(Math.abs(value))}` : whole(value)),
     decimal: formatter({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     percent: formatter({ style: 'percent' }),
   };

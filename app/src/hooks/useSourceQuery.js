@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { cacheKey } from '../constants/cacheKeys.constants';
 import { readSource } from '../services/history.api';
 import { usePagedQuery } from './usePagedQuery';
@@ -25,3 +26,12 @@ export const useSourceRows = (source, options) =>
     ...optionsFor(source),
     ...options,
   });
+
+/** Every row of a short list, such as the choices of a picker. */
+export function useEveryRow(source) {
+  const { items, hasNextPage, isFetching, isError, fetchNextPage } = useSourceRows(source);
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return items;
+}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountGate } from '../components/AccountGate';
 import { CrashGuard } from '../components/CrashGuard';
@@ -8,9 +8,29 @@ import { Skeleton } from '../components/Skeleton';
 import { MAIN_TABS } from '../constants/tabs.constants';
 import { useSession } from '../context/Session.context';
 
+/** Like React's `lazy`, but without the 300 ms that Suspense holds a fallback on screen. */
+function onDemand(load) {
+  let Loaded;
+  return function OnDemand({ fallback, ...props }) {
+    const [{ Screen, error }, setOutcome] = useState({ Screen: Loaded });
+    useEffect(() => {
+      if (Screen) return;
+      load().then(
+        (module) => {
+          Loaded = module.default;
+          setOutcome({ Screen: Loaded });
+        },
+        (failure) => setOutcome({ error: failure }),
+      );
+    }, [Screen]);
+    if (error) throw error;
+    return Screen ? <Screen {...props} /> : fallback;
+  };
+}
+
 /** Loads a screen's code when it is first shown: a fan who opens one game downloads no other screen. */
 export function lazyScreen({ name, load, needsAccount }) {
-  const Content = lazy(load);
+  const Content = onDemand(load);
   const tab = MAIN_TABS[name];
 
   return function LazyScreen(props) {
@@ -31,9 +51,7 @@ export function lazyScreen({ name, load, needsAccount }) {
     if (!viewer || openedBy !== viewer) return allowed ? null : frame(<AccountGate />);
     return (
       <CrashGuard frame={frame}>
-        <Suspense fallback={frame(<Skeleton />)}>
-          <Content {...props} />
-        </Suspense>
+        <Content fallback={frame(<Skeleton />)} {...props} />
       </CrashGuard>
     );
   };

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow, Page, RowGroup, Section, Tag } from '../../components';
 import { saveFromServer } from '../../helpers/files.helper';
 import { useSave } from '../../hooks/useSave';
-import { useSourceRows } from '../../hooks/useSourceQuery';
+import { useEveryRow } from '../../hooks/useSourceQuery';
 import { archivePath, curated } from '../../services/curate.api';
 import { LinkRow, OrganizationRow } from '../History/parts/links';
 import { awaitsUs } from './parts/affiliation';
@@ -51,10 +51,10 @@ function ArchiveRow({ organization: { id, name } }) {
 function CurateMenu({ organization, header }) {
   const { t } = useTranslation();
   const waiting = {
-    affiliations: useSourceRows(curated.affiliations(organization.id)).items.filter((affiliation) =>
+    affiliations: useEveryRow(curated.affiliations(organization.id)).filter((affiliation) =>
       awaitsUs(affiliation, organization.id),
     ).length,
-    merges: useSourceRows(curated.mergeRequests).items.filter(({ incoming }) => incoming).length,
+    merges: useEveryRow(curated.mergeRequests).filter(({ incoming }) => incoming).length,
   };
   return (
     <Page {...header}>

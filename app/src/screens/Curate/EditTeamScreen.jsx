@@ -4,7 +4,7 @@ import { Button, TeamLogo } from '../../components';
 import { FormPage, SelectField, useSchemaForm } from '../../components/form';
 import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useSourceRows } from '../../hooks/useSourceQuery';
+import { useEveryRow } from '../../hooks/useSourceQuery';
 import { changeTeam, deleteTeam } from '../../services/curate.api';
 import { myOrganizations, teamSources } from '../../services/history.api';
 import { Editable } from './parts/Editable';
@@ -13,9 +13,7 @@ import { MergeSection } from './parts/merges';
 
 function ClubField({ form, current }) {
   const { t } = useTranslation();
-  const mine = useSourceRows(myOrganizations).items.filter(
-    ({ id, kind }) => kind === 'club' && id !== current?.id,
-  );
+  const mine = useEveryRow(myOrganizations).filter(({ id, kind }) => kind === 'club' && id !== current?.id);
   const clubs = [current, ...mine].filter(Boolean);
   const options = [
     { value: null, label: t('curate.team.noClub') },
@@ -32,16 +30,16 @@ function ClubField({ form, current }) {
   );
 }
 
-function TeamForm({ team, title }) {
+function TeamForm({ team, title, navigation }) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+
   const { id, name, country, logoUrl, club } = team;
   const form = useSchemaForm({
     schema: teamChange.required({ name: true }),
     defaultValues: { name, country, logoUrl, clubId: club?.id ?? null },
     save: (values) => changeTeam(id, values),
     done: t('common.saved'),
-    onSaved: goBack,
+    onSaved: useGoBack(),
   });
   const remove = useConfirmedSave(
     () => deleteTeam(id),
@@ -50,7 +48,8 @@ function TeamForm({ team, title }) {
       message: t('curate.deleteMessage'),
       confirmLabel: t('common.delete'),
     },
-    { onSuccess: goBack },
+    // The team's own page may lie under this one, and is gone too.
+    { onSuccess: () => navigation.pop(navigation.getState().routes.at(-2).name === 'Team' ? 2 : 1) },
   );
   return (
     <FormPage title={title} subtitle={name} form={form}>
@@ -66,12 +65,12 @@ function TeamForm({ team, title }) {
   );
 }
 
-export default function EditTeamScreen({ route }) {
+export default function EditTeamScreen({ route, navigation }) {
   const { t } = useTranslation();
   const title = t('curate.team.edit');
   return (
     <Editable source={teamSources(route.params.teamId).page} title={title}>
-      {(team) => <TeamForm key={team.id} team={team} title={title} />}
+      {(team) => <TeamForm key={team.id} team={team} title={title} navigation={navigation} />}
     </Editable>
   );
 }

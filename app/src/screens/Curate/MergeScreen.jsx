@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, Loadable, Page, Table, Text } from '../../components';
+import { cacheKey } from '../../constants/cacheKeys.constants';
 import { describeFailure } from '../../helpers/failure.helper';
 import { MEDALS, PLAYER_STATS } from '../../helpers/figures.helper';
 import { useFigures } from '../../hooks/useFigures';
@@ -83,7 +84,7 @@ export default function MergeScreen({ route, navigation }) {
   const query = useMergePreviewQuery({ kind, keepId, mergeId });
   const asking = needsConsent(query.data);
   const save = useSave(asking ? requestMerge : merge, {
-    invalidates: [HISTORY_KEY],
+    invalidates: [HISTORY_KEY, cacheKey('me')],
     done: t(asking ? 'curate.merge.asked' : 'curate.merge.done'),
     onSuccess: useGoBack(),
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
-import { useSourceRows } from '../../hooks/useSourceQuery';
+import { useEveryRow } from '../../hooks/useSourceQuery';
 import { curated } from '../../services/curate.api';
 import { Listing } from '../History/parts/Listing';
 import { adminScreen } from './parts/Editable';
@@ -9,7 +9,7 @@ import { MergeRows } from './parts/merges';
 
 function Merges({ organization, header }) {
   const { t } = useTranslation();
-  const { items: requests } = useSourceRows(curated.mergeRequests);
+  const requests = useEveryRow(curated.mergeRequests);
   return (
     <Page {...header}>
       {requests.map((request) => (

@@ -12,10 +12,10 @@ import { SubjectPicker } from './SubjectPicker';
 
 const CONTROLS_HEIGHT = 340;
 
-/** A multiple of 9, so that a 9:16 preview is whole points both ways, and no taller than the room left. */
+/** A multiple of 9, so that a 9:16 preview is whole points both ways, and fits the room left if it can. */
 function usePreviewWidth() {
   const { height } = useWindowDimensions();
-  return 9 * Math.max(18, Math.min(32, Math.floor((height - CONTROLS_HEIGHT) / 16)));
+  return 9 * Math.max(22, Math.min(32, Math.floor((height - CONTROLS_HEIGHT) / 16)));
 }
 
 function ShareButtons({ actions }) {

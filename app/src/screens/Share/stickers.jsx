@@ -52,7 +52,7 @@ function Heading({ story, nameSize, textAlign }) {
       <Line size={fitted(15, story.title, 60)} textAlign={textAlign}>
         {story.title}
       </Line>
-      <Line size={13} tone="muted" weight="regular" numberOfLines={2} textAlign={textAlign}>
+      <Line size={13} tone="muted" weight="regular" textAlign={textAlign}>
         {story.subtitle}
       </Line>
     </Stack>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Section, ShowMore } from '../../../components';
 import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
 import { useDates } from '../../../hooks/useDates';
-import { useSourceRows } from '../../../hooks/useSourceQuery';
+import { useEveryRow, useSourceRows } from '../../../hooks/useSourceQuery';
 import { curated, unmerge } from '../../../services/curate.api';
 import { directory, myOrganizations } from '../../../services/history.api';
 import { PickSheet, playerRow, useTeamRow } from './PickSheet';
@@ -50,7 +50,7 @@ function OtherRecordSheet({ kind, subject, ...sheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const teamRow = useTeamRow();
-  const { items: organizations } = useSourceRows(myOrganizations);
+  const organizations = useEveryRow(myOrganizations);
   const list = kind === 'team' ? 'teams' : 'players';
   return (
     <PickSheet

@@ -44,18 +44,18 @@ function OrganizationBanner({ organization }) {
 
 function SeasonTiles({ organization }) {
   return (
-    <Box flexDirection="row" flexWrap="wrap" gap="s">
+    <Box flexDirection="row" flexWrap="wrap" rowGap="s">
       {organization.seasons.map(({ season }) => (
         <LinkArea
           key={season}
           to="Season"
           params={{ organizationId: organization.id, season }}
-          minWidth={58}
+          minWidth="18%"
           px="s"
           justifyContent="center"
           bg="surface"
           borderRadius="m"
-          style={shadows.card}
+          style={[shadows.card, { marginHorizontal: '1%' }]}
         >
           <Text variant="figure">{season}</Text>
         </LinkArea>
@@ -146,8 +146,9 @@ function NothingYet({ organization: { id, kind, canEdit } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const start = {
-    label: t('history.organization.start'),
-    onPress: () => navigation.navigate('CurateOrganization', { organizationId: id }),
+    label: t(kind === 'club' ? 'curate.team.add' : 'history.organization.start'),
+    onPress: () =>
+      navigation.navigate(kind === 'club' ? 'CurateTeams' : 'CurateOrganization', { organizationId: id }),
   };
   return (
     <EmptyView
