@@ -18,6 +18,7 @@ export const openDivision = (row, tournament) => ({
   entriesByName: new Map(),
   pools: new Map(),
   games: [],
+  newGameCount: 0,
 });
 
 /** The type under which most of these teams are already known. */

@@ -73,6 +73,7 @@ function addGame(plan, game) {
     finalAt: startOfDay(day ?? division.tournament.startDate),
   });
   if (plan.hasSpiritSheets) division.games.push({ row, poolKey, roundKey, day, time });
+  division.newGameCount += 1;
   draft.added.games += 1;
   draft.touched.add(division);
 }

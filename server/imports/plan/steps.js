@@ -6,7 +6,8 @@ import { keyColumnsOf } from './draft.js';
 // Each step takes a few milliseconds, so that a transaction can end soon after its time is up.
 const ROWS_PER_STEP = 100;
 const UPDATES_PER_STEP = 25;
-const ENTRIES_PER_STEP = 50;
+const ENTRIES_PER_STEP = 70;
+const GAMES_LIKE_AN_ENTRY = 10;
 const PLAYERS_LIKE_AN_ENTRY = 5;
 const USUAL_ROSTER = 20;
 
@@ -64,10 +65,11 @@ function numberEntriesByTeam(draft) {
 
 /** A team's totals are worked out over its whole past, so its entries are refreshed together. */
 function refreshSteps({ draft, rosters }, divisions) {
-  const entries = divisions.flatMap(({ tournament, entries: own }) =>
+  const entries = divisions.flatMap(({ tournament, entries: own, games, newGameCount }) =>
     [...own.values()].map(({ row, team }) => {
       const players = rosters.get(tournament.id)?.get(team)?.size ?? (draft.isNew(row) ? 0 : USUAL_ROSTER);
-      return { id: row.id, team, work: 1 + players / PLAYERS_LIKE_AN_ENTRY };
+      const played = (2 * (games.length + newGameCount)) / own.size;
+      return { id: row.id, team, work: 1 + players / PLAYERS_LIKE_AN_ENTRY + played / GAMES_LIKE_AN_ENTRY };
     }),
   );
   const steps = [];

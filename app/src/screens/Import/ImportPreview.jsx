@@ -84,7 +84,7 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
         <EmptyView
           icon="file-alert-outline"
           title={t('import.unreadable')}
-          message={t([`import.refusals.${error.code}`, `errors.${error.code}`, 'errors.unknown'], {
+          message={t([`errors.${error.code}`, 'errors.unknown'], {
             row: error.body?.error?.row,
           })}
           action={canRetry ? retry : anotherFile}
@@ -96,7 +96,7 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
           <Skeleton />
         </Box>
       )}
-      {questions.includes('columns') && <Callout tone="warning">{t('import.needsColumns')}</Callout>}
+      {questions.includes('columns') && <Callout tone="warning">{t('errors.needs_columns')}</Callout>}
       {!questions.includes('columns') && (
         <FileAnswers
           reply={reply}
