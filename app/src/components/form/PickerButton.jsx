@@ -7,9 +7,10 @@ import { Tappable } from '../Tappable';
 /** Looks like a text field, and opens a picker. */
 export function PickerButton({ label, text, placeholder, left, icon = 'chevron-down', invalid, onPress }) {
   const { t } = useTranslation();
+  const shown = text || (placeholder ?? t('form.choose'));
   return (
     <Tappable
-      label={text ? `${label}: ${text}` : label}
+      label={`${label}: ${shown}`}
       onPress={onPress}
       flexDirection="row"
       alignItems="center"
@@ -24,7 +25,7 @@ export function PickerButton({ label, text, placeholder, left, icon = 'chevron-d
     >
       {left}
       <Text flex={1} fontSize={16} color={text ? 'ink' : 'muted'} numberOfLines={1}>
-        {text || (placeholder ?? t('form.choose'))}
+        {shown}
       </Text>
       <Icon name={icon} />
     </Tappable>

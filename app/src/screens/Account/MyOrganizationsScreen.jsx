@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ListRow, Page, PagedList, TeamLogo } from '../../components';
+import { EmptyView, Page, PagedList } from '../../components';
 import { useMyOrganizationsQuery } from '../../hooks/useAccountQuery';
-import { useCountries } from '../../hooks/useCountries';
+import { OrganizationRow } from '../History/parts/links';
 
 export default function MyOrganizationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { nameOf } = useCountries();
+
   const create = {
     icon: 'plus',
     label: t('account.createOrganization'),
@@ -16,14 +16,7 @@ export default function MyOrganizationsScreen({ navigation }) {
       <PagedList
         grouped
         query={useMyOrganizationsQuery()}
-        renderItem={(organization) => (
-          <ListRow
-            left={<TeamLogo team={organization} size={36} />}
-            title={organization.name}
-            subtitle={`${t(`enums.organizationKind.${organization.kind}`)} · ${nameOf(organization.country)}`}
-            onPress={() => navigation.navigate('Organization', { organizationId: organization.id })}
-          />
-        )}
+        renderItem={(organization) => <OrganizationRow organization={organization} />}
         empty={
           <EmptyView
             icon="account-group-outline"

@@ -13,7 +13,7 @@ export function CountryButton({ compact }) {
   const { nameOf } = useCountries();
   const active = useActiveCountriesQuery();
   const [open, setOpen] = useState(false);
-  const name = country ? nameOf(country) : t('common.allCountries');
+  const name = country ? `${nameOf(country)} (${country})` : t('home.world');
 
   function choose() {
     active.refetch();
