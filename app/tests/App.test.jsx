@@ -7,6 +7,7 @@ import { http } from '../src/services/http';
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '192.168.1.20:8081' } }));
 jest.mock('expo-linking', () => ({ createURL: () => 'ultimatetracker://' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
+jest.mock('expo-intent-launcher', () => ({}));
 
 const REPLIES = {
   '/explore': { live: [], upcoming: [], recent: [], highlights: [] },
