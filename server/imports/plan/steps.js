@@ -6,7 +6,7 @@ import { keyColumnsOf } from './draft.js';
 // Each step takes a few milliseconds, so that a transaction can end soon after its time is up.
 const ROWS_PER_STEP = 100;
 const UPDATES_PER_STEP = 25;
-const ENTRIES_PER_STEP = 70;
+const ENTRIES_PER_STEP = 50;
 const GAMES_LIKE_AN_ENTRY = 10;
 const PLAYERS_LIKE_AN_ENTRY = 5;
 const USUAL_ROSTER = 20;

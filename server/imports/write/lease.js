@@ -8,7 +8,7 @@ import { preparedRow } from '../../storage/queries.js';
 const HEARTBEAT_MS = 10_000;
 const PRESUMED_DEAD_MS = 60_000;
 // Longer transactions rewrite fewer pages, but a goal may have to wait for one.
-const TRANSACTION_MS = { whileScoring: 16, otherwise: 60 };
+const TRANSACTION_MS = { whileScoring: 24, otherwise: 120 };
 
 const THIS_PROCESS = `${hostname()} ${process.pid}`;
 /** The runners that are at work in this process. */
@@ -58,6 +58,8 @@ export async function assertNoneRunning(tx, organizationId) {
 export class Lease {
   #runner = `${THIS_PROCESS} ${newId()}`;
   #heartbeat;
+  /** How much of a recent transaction went on its steps. The rest went on its commit. */
+  #workShare = 0.5;
 
   /** `pauseMs` is the rest between transactions, in which others get to write. */
   constructor({ write, pauseMs = 2 }, importId) {
@@ -99,13 +101,17 @@ export class Lease {
   /** Calls `step(tx)` until it gives false, in transactions short enough that a goal never waits long. */
   async inSlices(step, progress) {
     for (let hasMore = true; hasMore; await sleep(this.pauseMs)) {
+      let start, workMs;
       await this.transact(async (tx) => {
-        const deadline =
-          performance.now() + TRANSACTION_MS[(await findLiveGame(tx)) ? 'whileScoring' : 'otherwise'];
-        do hasMore = await step(tx);
-        while (hasMore && performance.now() < deadline);
+        start = performance.now();
+        const allowedMs = TRANSACTION_MS[(await findLiveGame(tx)) ? 'whileScoring' : 'otherwise'];
+        do {
+          hasMore = await step(tx);
+          workMs = performance.now() - start;
+        } while (hasMore && workMs < allowedMs * this.#workShare);
         return progress();
       });
+      this.#workShare = 0.7 * this.#workShare + (0.3 * workMs) / (performance.now() - start);
     }
   }
 
