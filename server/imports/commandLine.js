@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { foldName } from '@ultimate-tracker/rules/names';
+import { findOrganization } from '../cli/findOrganization.js';
 import { withStore } from '../cli/withStore.js';
 import { mustFind } from '../tournaments/access.js';
 import { MAX_FILE_BYTES } from './limits.js';
@@ -13,7 +13,6 @@ import { fileNameOf, parseOptions } from './upload.js';
 // A server on the same SQLite file retries for the lock at intervals, so it needs longer gaps to get it.
 const PAUSE_MS = 25;
 const PROGRESS_MS = 1000;
-const MOST_LISTED = 20;
 
 const operator = () => ({ userId: null, now: new Date().toISOString() });
 
@@ -23,19 +22,6 @@ const withRecoveredStore = (work) =>
     await recoverAbandoned(store);
     return work(store);
   });
-
-async function findOrganization(db, wanted) {
-  const all = db.selectFrom('organizations').selectAll().orderBy('sortName').limit(MOST_LISTED);
-  const matching = wanted ? all.where((row) => row.or({ id: wanted, sortName: foldName(wanted) })) : all;
-  const found = await matching.execute();
-  if (found.length === 1) return found[0];
-  const choices = (found.length > 0 ? found : await all.execute()).map(
-    ({ id, name }) => `\n  ${id}  ${name}`,
-  );
-  if (choices.length === 0)
-    throw new Error('There is no organization yet. Create one in the app, under History.');
-  throw new Error(`Choose one organization with --organization:${choices.join('')}`);
-}
 
 function showProgress(db, id) {
   return setInterval(async () => {
