@@ -27,18 +27,18 @@ const findPlayers = prepared((db, $) => {
         .where('scope', '=', scope)
         .whereRef('playerId', '=', 'players.id'),
     );
-  const registeredByMe = (row) =>
-    row('registrarId', '=', $.userId).and(
-      playedHere(row, 'leader_totals', $.scope).or(playedHere(row, 'squad_totals', $.id)),
-    );
-  const players = db
+  const unclaimed = db
     .selectFrom('players')
     .select(['id', 'sortName', 'name'])
-    .where((row) => row('organizationId', '=', $.id).or(registeredByMe(row)))
     .where('userId', 'is', null)
     .whereRef('id', '=', 'canonicalId')
     .where(isNotErased);
-  return alphabetical(db, $, players).select(['id as playerId', 'name']);
+  const imported = unclaimed.where('organizationId', '=', $.id);
+  const registeredByMe = unclaimed
+    .where('registrarId', '=', $.userId)
+    .where((row) => row('organizationId', 'is', null).or('organizationId', '!=', $.id))
+    .where((row) => playedHere(row, 'leader_totals', $.scope).or(playedHere(row, 'squad_totals', $.id)));
+  return alphabetical(db, $, imported, registeredByMe).select(['id as playerId', 'name']);
 });
 
 /** The teams and players that an organization's admin may edit, with or without results. */

@@ -1,62 +1,64 @@
 import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
-import { canSee, mustFind } from './access.js';
+import { sharing } from '../history/sql.js';
+import { mustFindSurvivor, organizedBy, teamIdsBehind } from './access.js';
 import { rosterOf } from './rosters.js';
 
-const MAX_CLUB_PLAYERS = 5 * MAX_ROSTER;
+const CLUB_ROSTERS_REMEMBERED = 40;
 
-async function lastRosterOf(db, actor, team, tournamentId) {
-  const earlier = await db
-    .selectFrom('teams')
-    .innerJoin('roster_entries', 'roster_entries.teamId', 'teams.id')
-    .innerJoin('tournaments', 'tournaments.id', 'tournamentId')
-    .select([
-      'tournaments.id',
-      'tournaments.name',
-      'tournaments.organizationId',
-      'status',
-      'startDate',
-      'teamId',
-    ])
-    .distinct()
-    .where('canonicalId', '=', team.canonicalId)
-    .where('tournamentId', '!=', tournamentId)
-    .orderBy('startDate', 'desc')
-    .execute();
-  for (const tournament of earlier) {
-    if (!(await canSee(db, actor, tournament))) continue;
-    const roster = await rosterOf(db, tournament.id, tournament.teamId);
-    const players = roster.map((player) => ({ ...player, playerId: player.canonicalId }));
-    return { tournamentName: tournament.name, players };
-  }
-  return null;
-}
-
-const clubPlayersOf = (db, clubId) =>
+/** Entries that have a roster and that the actor may see, latest first. */
+const rosteredEntries = (db, { userId }) =>
   db
     .selectFrom('entries')
     .innerJoin('tournaments', 'tournaments.id', 'entries.tournamentId')
-    .innerJoin('roster_entries', (join) =>
-      join
-        .onRef('roster_entries.tournamentId', '=', 'entries.tournamentId')
-        .onRef('roster_entries.teamId', '=', 'entries.teamId'),
+    .select(['entries.tournamentId', 'entries.teamId', 'tournaments.name as tournamentName', 'startDate'])
+    .where((row) => row('status', '!=', 'draft').or('tournaments.id', 'in', organizedBy(db, userId)))
+    .where((row) =>
+      row.exists(
+        row
+          .selectFrom('roster_entries')
+          .select('playerId')
+          .whereRef('roster_entries.tournamentId', '=', 'entries.tournamentId')
+          .whereRef('roster_entries.teamId', '=', 'entries.teamId'),
+      ),
     )
+    .orderBy('startDate', 'desc');
+
+async function lastRosterOf(db, actor, team, tournamentId) {
+  const last = await rosteredEntries(db, actor)
+    .where('entries.teamId', 'in', teamIdsBehind(db, team.id))
+    .where('entries.tournamentId', '!=', tournamentId)
+    .limit(1)
+    .executeTakeFirst();
+  if (!last) return null;
+  const roster = await rosterOf(db, last.tournamentId, last.teamId);
+  const players = roster.map((player) => ({ ...player, playerId: player.canonicalId }));
+  return { tournamentName: last.tournamentName, players };
+}
+
+const clubPlayersOf = (db, actor, clubId) =>
+  db
+    .selectFrom(
+      rosteredEntries(db, actor)
+        .where('entries.clubId', '=', clubId)
+        .limit(CLUB_ROSTERS_REMEMBERED)
+        .as('recent'),
+    )
+    .innerJoin('roster_entries', sharing('roster_entries', 'recent', 'tournamentId', 'teamId'))
     .innerJoin('players as listed', 'listed.id', 'playerId')
     .innerJoin('players', 'players.id', 'listed.canonicalId')
     .select(['players.id as playerId', 'players.name', 'players.gender'])
-    .where('entries.clubId', '=', clubId)
-    .where('status', '!=', 'draft')
     .where('disowned', '=', 0)
     .groupBy('players.id')
     .orderBy((row) => row.fn.max('startDate'), 'desc')
     .orderBy('players.sortName')
-    .limit(MAX_CLUB_PLAYERS)
+    .limit(5 * MAX_ROSTER)
     .execute();
 
 /** Who an organizer is likely to list: the team's latest roster, and its club's players, most recent first. */
 export async function rosterSuggestions(db, actor, { tournamentId, teamId }) {
-  const team = await mustFind(db, 'teams', teamId);
+  const team = await mustFindSurvivor(db, 'teams', teamId);
   return {
     lastRoster: await lastRosterOf(db, actor, team, tournamentId),
-    clubPlayers: team.clubId ? await clubPlayersOf(db, team.clubId) : [],
+    clubPlayers: team.clubId ? await clubPlayersOf(db, actor, team.clubId) : [],
   };
 }

@@ -15,6 +15,8 @@ import { differences, recordChange } from './audit.js';
 import { createEntry } from './entries.js';
 import { earliestToday } from './venueTime.js';
 
+const TOURNAMENTS_REMEMBERED = 50;
+
 async function requireClubAdmin(tx, actor, clubId) {
   const { kind } = await administeredOrganization(tx, actor, clubId);
   if (kind !== 'club') throw forbidden('Only a club can own a team.');
@@ -126,17 +128,19 @@ export async function deleteTeam(tx, actor, id) {
   await recordTeamChange(tx, actor, 'delete', team, { name: team.name });
 }
 
-/** The teams that a user is likely to enter: their own, their organizations', and those they entered before. */
+/** The teams that a user is likely to enter: their own, their organizations', and those they entered lately. */
 export function teamsKnownTo(db, userId) {
   const organizations = db
     .selectFrom('organization_admins')
     .select('organizationId')
     .where('userId', '=', userId);
-  const enteredBefore = db
+  const latestRun = db
     .selectFrom('tournament_organizers')
-    .innerJoin('entries', 'entries.tournamentId', 'tournament_organizers.tournamentId')
-    .select('teamId')
-    .where('userId', '=', userId);
+    .select('tournamentId')
+    .where('userId', '=', userId)
+    .orderBy('tournamentId', 'desc')
+    .limit(TOURNAMENTS_REMEMBERED);
+  const enteredBefore = db.selectFrom('entries').select('teamId').where('tournamentId', 'in', latestRun);
   return db
     .selectFrom('teams')
     .select(['id', 'name', 'country', 'logoUrl', 'gender', 'clubId'])

@@ -16,11 +16,15 @@ function boundsOf(letter) {
   return { from: letter, to: String.fromCharCode(letter.charCodeAt(0) + 1), laterTo: AFTER_Z };
 }
 
-/** One `page` of `rows`, which selects `id` and `sortName`, in order of name. Run it with `readAlphabetical`. */
-export function alphabetical(db, $, rows) {
-  const between = (from, to) => rows.where('sortName', '>=', from).where('sortName', '<', to);
-  const byName = (query) => query.orderBy('sortName').orderBy('id');
-  const page = between($.from, $.to).unionAll(between(AFTER_Z, $.laterTo)).$call(byName).$call(windowed($));
+/**
+ * One `page` of the `sources` together, in order of name. Each selects `id` and `sortName`, and is walked along
+ * its own index. Run it with `readAlphabetical`.
+ */
+export function alphabetical(db, $, ...sources) {
+  const between = (from, to) =>
+    sources.map((rows) => rows.where('sortName', '>=', from).where('sortName', '<', to));
+  const [first, ...others] = [...between($.from, $.to), ...between(AFTER_Z, $.laterTo)];
+  const page = first.unionAll(others).orderBy('sortName').orderBy('id').$call(windowed($));
   return db.selectFrom(page.as('page')).orderBy('page.sortName').orderBy('page.id');
 }
 

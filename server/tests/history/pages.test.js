@@ -67,6 +67,14 @@ test('results become careers, leaders, records and head-to-heads by themselves',
   );
 });
 
+test('a new team of the club is offered the club’s players, most recent first', async () => {
+  const { club, editions } = await twoSeasons();
+  const { id: teamId } = await foundTeam(admin, 'Chicks', { clubId: club.id });
+  const query = new URLSearchParams({ tournamentId: editions[1].tournament.id, teamId });
+  const { lastRoster, clubPlayers } = await admin.get(`/admin/rosters/suggestions?${query}`);
+  assert.deepEqual([lastRoster, cells(clubPlayers, 'name')], [null, ['Ana', 'Bea']]);
+});
+
 test('a correction years later, or a game in progress, changes the totals at once', async () => {
   const { teams, ana, bea, editions, games, home } = await twoSeasons();
   await correctGame(admin, games[0], {

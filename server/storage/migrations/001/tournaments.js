@@ -53,7 +53,7 @@ async function createLastingTables(db) {
         ['sortName'],
         { ...whereSet('email'), unique: true },
         { ...whereSet('userId'), unique: true },
-        whereSet('registrarId'),
+        whereSet('registrarId', 'sortName'),
         whereSet('organizationId', 'sortName'),
       ],
     },
