@@ -24,12 +24,6 @@ export function describeSource(source, teamName) {
   return source.kind === 'team' ? teamName : 'Bye';
 }
 
-/** The source behind a game's "Winner R1-2" or "Loser R1-2", so that it can be translated; else null. */
-export function readSourceLabel(label) {
-  const [, kind, round, position] = /^(Winner|Loser) R(\d+)-(\d+)$/.exec(label) ?? [];
-  return kind ? { kind: kind.toLowerCase(), round: Number(round), position: Number(position) } : null;
-}
-
 function poolSide({ poolId, rank }, tables) {
   const table = tables.find(({ id }) => id === poolId);
   const row = table?.rows[rank - 1];

@@ -9,7 +9,7 @@ const FOR_SPREADSHEETS = {
   escape_formulas: true,
 };
 
-export function toCsv(rows) {
+function toCsv(rows) {
   return stringify(rows, FOR_SPREADSHEETS);
 }
 

@@ -13,7 +13,7 @@ import { addOrganizer, organizerIdsOf } from './organizers.js';
 import { venueTime } from './venueTime.js';
 
 /** The id of an organization's series of this name, which is made on first use. */
-export async function ensureSeries(tx, organizationId, name) {
+async function ensureSeries(tx, organizationId, name) {
   const sortName = foldName(name);
   const series = await tx
     .selectFrom('series')

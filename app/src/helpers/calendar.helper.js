@@ -8,7 +8,7 @@ dayjs.extend(timezone);
 const formatters = new Map();
 
 /** Building a formatter costs far more than using one, and a schedule formats hundreds of times. */
-export function formatterFor(locale, options) {
+function formatterFor(locale, options) {
   const key = JSON.stringify([locale, options]);
   if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat(locale, options));
   return formatters.get(key);

@@ -41,7 +41,7 @@ export const matchupName = (game, t) =>
     teamB: game.teamB?.name ?? describeSource(game.sourceB, t),
   });
 
-export const shirtName = ({ number, name }) => (number == null ? name : `#${number} ${name}`);
+const shirtName = ({ number, name }) => (number == null ? name : `#${number} ${name}`);
 
 export const playerOptions = (roster) =>
   roster.map((player) => ({ value: player.playerId, label: shirtName(player) }));

@@ -16,7 +16,7 @@ import { countTournaments, FINISH, latestFirst } from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { addUpFigures, asFigures, liveLinesOfPlayer } from './playerFigures.js';
 
-export const resultsOfPlayer = (db, $, { byTournament } = {}) =>
+const resultsOfPlayer = (db, $, { byTournament } = {}) =>
   db
     .selectFrom('player_results as result')
     .innerJoin('team_results', 'team_results.entryId', 'result.entryId')

@@ -47,7 +47,7 @@ export function entryOf({ draft, teams }, division, written) {
   });
 }
 
-export const NO_PUBLISHED_FIGURES = {
+const NO_PUBLISHED_FIGURES = {
   publishedRank: null,
   publishedGames: null,
   publishedWins: null,

@@ -7,7 +7,7 @@ import { newId } from '../../storage/ids.js';
 /** Set by `npm run test:postgres`. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-export async function asPostgresAdmin(statement) {
+async function asPostgresAdmin(statement) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

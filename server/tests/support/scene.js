@@ -21,7 +21,7 @@ export function fileForm(name, content) {
   form.append('file', new Blob([content]), name);
   return form;
 }
-export const logoForm = async () => fileForm('logo.webp', await drawLogo(1));
+const logoForm = async () => fileForm('logo.webp', await drawLogo(1));
 export const placingsForm = () =>
   fileForm('old.csv', 'Tournament,Year,Place,Team\nOld Cup,1999,1,Elders\nOld Cup,1999,2,Sages\n');
 

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { apiClient, signInThrough } from './api.js';
 
-export const CLI = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
+const CLI = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
 const PATIENCE_MS = 60_000;
 
 const environmentFor = ({ dataDir = '', databaseUrl = '' }, extra) => ({

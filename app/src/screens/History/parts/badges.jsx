@@ -43,7 +43,7 @@ export const Monogram = ({ name, size = 36, bright }) => (
   </Disc>
 );
 
-export const RESULT_FILLS = { win: 'success', draw: 'muted', loss: 'danger' };
+const RESULT_FILLS = { win: 'success', draw: 'muted', loss: 'danger' };
 
 export function ResultBadge({ result }) {
   const { t } = useTranslation();
