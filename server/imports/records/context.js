@@ -1,9 +1,10 @@
 import { Skip } from '../skips.js';
-import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
+import { findDateOrder, readMoment, withoutYear, yearInName } from '../values/dates.js';
 import { divisionTypeOf } from '../values/words.js';
 import { checkedName } from './row.js';
 
 const DATE_FIELDS = ['date', 'time', 'season'];
+const END_OF_WINTER = '05-01';
 const SEASON = /^\d{4} ?[-–/] ?(\d{2}|\d{4})$/;
 // "Sheet1", "Hoja 2" and their like say nothing about what is in them.
 const UNNAMED_SHEET = /^(sheet|hoja|tabelle|feuil|feuille|blatt) ?\d*$/i;
@@ -61,6 +62,14 @@ function seasonOf(row) {
   return SEASON.test(text) ? text : date.slice(0, 4);
 }
 
+/** A year in the name that the admin gave does not overrule the years that the file gives. */
+function givenName(name, season, date) {
+  if (!season && !date) return name;
+  const yearsLater = (season ?? date).slice(0, 4) - yearInName(name);
+  const runsIntoNewYear = yearsLater === 1 && !season && date.length > 4 && date.slice(5) < END_OF_WINTER;
+  return yearsLater === 0 || runsIntoNewYear ? name : withoutYear(name);
+}
+
 /** The event that a row belongs to. Rows with the same one share an object. */
 function eventOf(row, ownDate) {
   const { defaults, events, kind } = row.sheet;
@@ -69,7 +78,7 @@ function eventOf(row, ownDate) {
   const key = [named, level, season, row.label('division'), gender, ownDate].join('\n');
   if (events.has(key)) return events.get(key);
 
-  const title = [named || defaults.tournament, level].filter(Boolean).join(' ');
+  const title = [named || givenName(defaults.tournament, season, ownDate), level].filter(Boolean).join(' ');
   if (!title) throw new Skip('no_tournament');
   const year = season?.slice(0, 4) ?? yearInName(named) ?? defaults.year;
   const fitsYear = defaults.date && (!year || defaults.date.startsWith(year));

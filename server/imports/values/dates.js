@@ -129,9 +129,13 @@ export function findDateOrder(cells) {
   return { order: proofs.mdy > proofs.dmy ? 'mdy' : 'dmy' };
 }
 
-const YEAR_IN_NAME = /(?<!\d)((?:19[5-9]|20\d)\d)(?: ?[-–/] ?(?:\d{4}|\d{2}))?(?!\d)/;
+const YEAR_IN_NAME = /(?<!\d)((?:19[5-9]|20\d)\d)(?: ?[-–/] ?(\d{4}|\d{2}))?(?!\d)/;
 
-export const yearInName = (name) => YEAR_IN_NAME.exec(name)?.[1];
+/** "2018/19" is the season of 2018, but "1979-2019" is no one year. */
+export function yearInName(name) {
+  const [, year, last] = YEAR_IN_NAME.exec(name) ?? [];
+  return last?.length === 4 && last - year > 1 ? undefined : year;
+}
 
 /** What the editions of an event have in common: "2019-EUCF" and "EUCF (2018)" give "EUCF". */
 export const withoutYear = (name) =>

@@ -50,6 +50,17 @@ test('a near name is new until the admin says otherwise, and the decision is rem
   assert.equal(medalLine((await archive.medals())[0]), 'Condors mixed 3-0-0');
 });
 
+test('a year in the given name does not join the file’s own years', async (t) => {
+  const archive = await openArchive(t);
+  const file = csv('Year,Place,Team', '2017,1,Otters', '2018,1,Otters', '2019,1,Otters');
+  for (const tournament of ['Nationals 2017-2019', 'Nationals 2018'])
+    await archive.upload(file, { tournament, date: '2019' });
+  assert.deepEqual(
+    (await archive.tournaments()).map(({ name }) => name),
+    ['Nationals 2019', 'Nationals 2018', 'Nationals 2017'],
+  );
+});
+
 test('a renamed team still matches by its former name', async (t) => {
   const archive = await openArchive(t);
   await archive.upload(csv('Place,Team', '1,Otters'), cup('2017'));
