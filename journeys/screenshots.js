@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { startDemo } from '../server/sample/demo.js';
 import { DEMO_EMAILS } from '../server/sample/demoPlan.js';
+import { recorder } from '../server/tests/support/fixtures.js';
 import { startTestServer } from '../server/tests/support/testServer.js';
 import { launchChromium } from './support/chromium.js';
 import { openDevice } from './support/device.js';
@@ -22,12 +23,27 @@ async function take(name, path, account) {
     .toFile(file);
 }
 
+/** Puts seven of each team on the field, so that the console shows a point being played. */
+async function sendLines(scorekeeper, gameId) {
+  const { teamA, teamB, ratio, lastSeq } = await scorekeeper.get(`/games/${gameId}`);
+  const record = recorder('screenshots', lastSeq);
+  const women = ratio === 'W4' ? 4 : 3;
+  const events = [teamA, teamB].map(({ id, roster }) => {
+    const first = (count, gender) => roster.filter((player) => player.gender === gender).slice(0, count);
+    const line = [...first(women, 'woman'), ...first(7 - women, 'man')];
+    return record('line', { teamId: id, playerIds: line.map(({ playerId }) => playerId) });
+  });
+  await scorekeeper.post(`/games/${gameId}/events`, { events });
+}
+
 try {
   const { ids, stop } = await startDemo(server.store);
   await stop();
   const [game] = (await server.fan.get('/explore')).live;
   const organizer = await server.signIn(DEMO_EMAILS.organizer);
   await organizer.patch(`/admin/games/${game.id}`, { scorekeeperIds: [organizer.user.id] });
+
+  await sendLines(organizer, game.id);
 
   await mkdir(FOLDER, { recursive: true });
   await take('home', '/');

@@ -2,8 +2,13 @@ import { Children, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { kitStyles } from '../styles/kit.styles';
 
-/** A row that scrolls sideways, and keeps the child at `selectedIndex` in the middle where it can. */
-export function SideScroller({ selectedIndex, itemStyle, children, ...props }) {
+const SLACK = 8;
+
+/**
+ * A row that scrolls sideways, and keeps the child at `selectedIndex` in the middle where it can.
+ * `onMore` hears whether part of the row lies beyond the right edge.
+ */
+export function SideScroller({ selectedIndex, itemStyle, onMore, children, ...props }) {
   const scroller = useRef();
   const frames = useRef({});
 
@@ -13,9 +18,20 @@ export function SideScroller({ selectedIndex, itemStyle, children, ...props }) {
   }, [selectedIndex]);
   useEffect(centre, [centre]);
 
+  function reportMore() {
+    const { row, offset = 0, [Children.count(children) - 1]: last } = frames.current;
+    if (row && last) onMore?.(last.x + last.width - offset - row.width > SLACK);
+  }
+
+  function follow({ nativeEvent }) {
+    frames.current.offset = nativeEvent.contentOffset.x;
+    reportMore();
+  }
+
   const measure = (part) => (event) => {
     frames.current[part] = event.nativeEvent.layout;
     centre();
+    reportMore();
   };
 
   return (
@@ -24,6 +40,8 @@ export function SideScroller({ selectedIndex, itemStyle, children, ...props }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={measure('row')}
+      onScroll={follow}
+      scrollEventThrottle={50}
       style={kitStyles.strip}
       {...props}
     >

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { touch } from '../helpers/touch.helper';
 import { kitStyles } from '../styles/kit.styles';
 import { shadows, sizes, useAppTheme } from '../theme';
+import { Icon } from './Icon';
 import { Box, Text } from './primitives';
 import { SideScroller } from './SideScroller';
 import { Tappable } from './Tappable';
@@ -36,6 +38,7 @@ function Segment({ label, selected, onPress }) {
 
 /** Shares the width between its tabs, and scrolls when they do not fit. */
 export function TopTabs({ options, value, onChange }) {
+  const [hasMore, setHasMore] = useState(false);
   function choose(chosen) {
     touch.tap();
     onChange(chosen);
@@ -44,6 +47,7 @@ export function TopTabs({ options, value, onChange }) {
     <Box bg="sunken" borderRadius="m" overflow="hidden">
       <SideScroller
         role="tablist"
+        onMore={setHasMore}
         selectedIndex={options.findIndex((option) => option.value === value)}
         itemStyle={kitStyles.grow}
         contentContainerStyle={kitStyles.grow}
@@ -57,6 +61,19 @@ export function TopTabs({ options, value, onChange }) {
           />
         ))}
       </SideScroller>
+      {hasMore && (
+        <Box
+          position="absolute"
+          top={0}
+          right={0}
+          bottom={0}
+          justifyContent="center"
+          bg="sunken"
+          style={kitStyles.untouchable}
+        >
+          <Icon name="chevron-right" size={18} />
+        </Box>
+      )}
     </Box>
   );
 }
