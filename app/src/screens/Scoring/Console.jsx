@@ -44,7 +44,7 @@ export function Console({ sheet, view }) {
     <Box role="main" flex={1} bg="ground" style={{ paddingBottom: insets.bottom }}>
       <Box bg="charcoal" style={{ paddingTop: insets.top }}>
         <View style={consoleStyles.board}>
-          <TopBar view={view} onShow={actions.show} />
+          <TopBar view={keypad.view} onShow={actions.show} />
           <Scoreboard game={view.game} state={view.state} />
         </View>
       </Box>

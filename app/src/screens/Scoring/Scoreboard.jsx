@@ -30,7 +30,7 @@ const Side = memo(function Side({ team, score, hasDisc, mirrored, testID }) {
 });
 
 /** Score, possession and ratio, which stay in view whatever the console is asking. */
-export function Scoreboard({ game, state }) {
+export const Scoreboard = memo(function Scoreboard({ game, state }) {
   const { t } = useTranslation();
   const playing = state.status !== 'final';
   const holds = (team) => playing && Boolean(team) && state.possession === team.id;
@@ -53,4 +53,4 @@ export function Scoreboard({ game, state }) {
       </Box>
     </Box>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { syncStatus } from '../../helpers/syncStatus.helper';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -6,7 +7,7 @@ import { Key, KeyRow } from './Key';
 
 const BANNER_TONES = { neutral: 'onBoard', warning: 'warning', danger: 'danger' };
 
-export function TopBar({ view, onShow }) {
+export const TopBar = memo(function TopBar({ view, onShow }) {
   const { t } = useTranslation();
   const { headline, tone, icon, note } = syncStatus(view, { isOnline: useIsOnline(), t });
   return (
@@ -29,4 +30,4 @@ export function TopBar({ view, onShow }) {
       />
     </KeyRow>
   );
-}
+});

@@ -5,6 +5,7 @@ import { followGame } from '../live/followGame.js';
 import { createLogMirror } from '../live/logMirror.js';
 import { createRetrier, isRefusal } from '../live/retrier.js';
 import { createEventQueue } from './eventQueue.js';
+import { createReplayer } from './replayer.js';
 import { isSignInNeeded, uploadBatch } from './upload.js';
 
 /** A scorekeeper may upload lost play again. A lost correction can only be shown. */
@@ -17,6 +18,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
   const queue = createEventQueue({ saved: savedEntries, store, timers, onChange: queueChanged });
   let game = saved?.game ?? null;
   let confirmed = (saved?.log ?? []).filter((event) => !queue.has(event.id));
+  const replayOnce = createReplayer();
   let derived = null;
   let stopped = false;
 
@@ -102,8 +104,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
 
   function derive() {
     const pending = queue.pending();
-    const log = mergeLogs(confirmed, pending);
-    const state = game && replay(log, game);
+    const { log, state } = replayOnce(mergeLogs(confirmed, pending), game);
     return {
       gameId,
       deviceId,
