@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { initialsOf, pickFor } from '../helpers/names.helper';
 import { serverUrl } from '../services/http';
 import { kitStyles } from '../styles/kit.styles';
@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Box, Text } from './primitives';
 
 /** Decorative, since the team's name is always beside it. A team not yet known gets an empty shield. */
-export function TeamLogo({ team, size = 32 }) {
+export const TeamLogo = memo(function TeamLogo({ team, size = 32 }) {
   const [failedUrl, setFailedUrl] = useState();
   const frame = { 'aria-hidden': true, width: size, height: size, borderRadius: 'pill', overflow: 'hidden' };
   const centred = { ...frame, alignItems: 'center', justifyContent: 'center' };
@@ -54,4 +54,4 @@ export function TeamLogo({ team, size = 32 }) {
       </Text>
     </Box>
   );
-}
+});
