@@ -61,6 +61,10 @@ function dropMisreadings(kind, columns, keys) {
   // On a roster that gives heights, "Year" is the player's year at school.
   const isSchoolYear = keys[columns.season] === 'year' && keys.some((key) => HEIGHT_KEYS.includes(key));
   if (kind === 'rosters' && isSchoolYear) delete columns.season;
+  // Beside an award's title, "Winner" is the person who got it, not a champion team.
+  if (kind === 'awards' && !('player' in columns) && keys.some(namesTheWinner)) {
+    columns.player = keys.findIndex(namesTheWinner);
+  }
   if (kind !== 'games') return;
   // "Score" twice is often one header over two cells.
   if ('scoreA' in columns && !('scoreB' in columns) && keys[columns.scoreA + 1] === '') {

@@ -48,6 +48,8 @@ test('the kind of sheet follows from its columns', async () => {
     ['tables', 'Gruppe,Platz,Mannschaft,Siege', 'A,1,Otters,3'],
     ['rosters', 'Vorname,Name,Verein', 'Ana,Ruiz,Otters'],
     ['awards', 'Premio,Jugadora', 'MVP,Ana Ruiz'],
+    ['awards', 'Year,Award,Winner,Team', '2018,MVP,Ana Ruiz,Otters'],
+    ['podiums', 'Year,Title,Winner', '2018,Nationals,Otters'],
     ['spirit', 'Team,Opponent,Spirit', 'Otters,Condors,11'],
   ];
   for (const [kind, ...lines] of sheets)
