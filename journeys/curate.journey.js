@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recorder, scheduleGame, setUpDivision } from '../server/tests/support/fixtures.js';
+import { handsOn } from './support/hands.js';
 import { openStage } from './support/stage.js';
-
-function handsOn({ page }) {
-  return {
-    press: (name) => page.getByRole('button', { name, exact: true }).last().click(),
-    follow: (name) => page.getByRole('link', { name }).first().click(),
-    type: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
-  };
-}
 
 test('an admin enters an old podium and renames its champion, who keeps the medal', async (t) => {
   const stage = await openStage(t);

@@ -1,7 +1,8 @@
-// One download holds all of these. Split up, the code that they share would go into every fan's first visit.
-const loader = (name) => async () => ({ default: (await import('../../screens/Manage'))[name] });
+import { screensIn } from '../screensIn';
 
-const admin = (name, path) => ({ name, path, load: loader(name), needsAccount: true });
+const screen = screensIn(() => import('../../screens/Manage'));
+
+const admin = (name, path) => ({ name, path, load: screen(name), needsAccount: true });
 const within = (name, path) => admin(name, `tournaments/:tournamentId/manage${path}`);
 
 // A form takes the id of the record to change as a query parameter, and creates one without it.
