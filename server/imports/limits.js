@@ -6,6 +6,7 @@ export const MAX_UNPACKED_BYTES = 120 * MEGABYTE;
 export const MAX_ROWS = 200_000;
 export const MAX_COLUMNS = 250;
 export const MAX_ROW_LENGTH = 50_000;
+export const MAX_SHEET_CELLS = 10_000_000;
 export const MAX_SHEETS = 200;
 export const MAX_WORKER_HEAP_MEGABYTES = 640;
 export const IMPORTS_AT_ONCE = 2;

@@ -181,6 +181,7 @@ test('what is not a table, or is past a limit, is refused', async () => {
     ['too_many_rows', `Place,Team\n${'1,a\n'.repeat(MAX_ROWS + 100)}`],
     ['too_many_columns', `Place,Team${',x'.repeat(300)}\n1,Otters`],
     ['import_too_large', zipSync({ 'xl/sheet.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 })],
+    ['import_too_large', zipSync({ 'xl/sheet.xml': strToU8('<c r="XFD1048576"><v>1</v></c>') })],
   ];
   for (const [index, [code, content]] of files.entries()) {
     assert.equal((await refusalOf(content)).code, code, `file ${index}`);
