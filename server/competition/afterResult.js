@@ -2,7 +2,7 @@ import { pendingMoves, resolveBracket, sourcesOf } from '@ultimate-tracker/rules
 import { proposePlaces } from '@ultimate-tracker/rules/placings';
 import { refreshEntries } from '../history/refresh.js';
 import { inUse } from '../http/errors.js';
-import { preparedRow, updateRow } from '../storage/queries.js';
+import { prepared, preparedRow, updateRow } from '../storage/queries.js';
 import { entriesOf } from './divisions.js';
 import { nameSlots, saveSources, SIDES, slotsOf } from './slots.js';
 import { divisionTables } from './tables.js';
@@ -37,6 +37,10 @@ async function fillGames(tx, slots, tables, entries) {
   }
 }
 
+const setProposedPlace = prepared((db, $) =>
+  db.updateTable('entries').set({ proposedPlace: $.place }).where('id', '=', $.id),
+);
+
 async function saveProposals(tx, entries, results) {
   const placed = entries.filter(({ place }) => place !== null);
   const published = new Map(placed.map(({ teamId, place }) => [teamId, place]));
@@ -45,25 +49,27 @@ async function saveProposals(tx, entries, results) {
 
   const changed = entries.filter((entry) => entry.proposedPlace !== proposalFor(entry));
   for (const entry of changed) {
-    await updateRow(tx, 'entries', entry.entryId, { proposedPlace: proposalFor(entry) });
+    await setProposedPlace(tx, { id: entry.entryId, place: proposalFor(entry) });
   }
-  if (changed.length > 0)
-    await refreshEntries(
-      tx,
-      changed.map(({ entryId }) => entryId),
-    );
+  return changed.map(({ entryId }) => entryId);
 }
 
-/** Moves teams into the bracket's unstarted games and brings the proposed places up to date. */
-export async function refreshDivision(tx, divisionId) {
+/**
+ * Moves teams into the bracket's unstarted games and brings the proposed places up to date.
+ * Gives the entries whose place changed, which the caller must pass to `refreshEntries`.
+ */
+export async function settleDivision(tx, divisionId) {
   const stored = await slotsOf(tx, divisionId);
   const endedWithPools = stored.length === 0 && Boolean(await findEndedWithPools(tx, { divisionId }));
   const tables = stored.length > 0 || endedWithPools ? await divisionTables(tx, divisionId) : [];
   const slots = resolveBracket(stored, tables);
   const entries = await entriesOf(tx, divisionId);
   await fillGames(tx, slots, tables, entries);
-  await saveProposals(tx, entries, { slots, tables, endedWithPools });
+  return saveProposals(tx, entries, { slots, tables, endedWithPools });
 }
+
+export const refreshDivision = async (tx, divisionId) =>
+  refreshEntries(tx, await settleDivision(tx, divisionId));
 
 export const afterResult = (tx, game) => refreshDivision(tx, game.divisionId);
 

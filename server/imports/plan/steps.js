@@ -85,11 +85,17 @@ function refreshSteps({ draft, rosters }, divisions) {
   return steps;
 }
 
-/** Brackets and proposed places follow from pools, and only a stored tournament can have followers. */
+/** Only a stored tournament can have a bracket or followers. */
 const settleSteps = ({ draft }, divisions) =>
   divisions
-    .filter(({ tournament, pools }) => pools.size > 0 || !draft.isNew(tournament))
+    .filter(({ tournament }) => !draft.isNew(tournament))
     .map(({ row }) => ({ action: 'settle', tournamentId: row.tournamentId, divisionId: row.id }));
+
+/** A new division gets its places before its totals, so that no team's past is gone through once a division. */
+const proposeSteps = ({ draft }, divisions) =>
+  divisions
+    .filter(({ row, pools }) => pools.size > 0 && draft.isNew(row))
+    .map(({ row }) => ({ action: 'propose', divisionId: row.id }));
 
 /** Filing a tournament under a series is undone with the series, once no second edition is left in it. */
 function updateStep(changes) {
@@ -134,6 +140,7 @@ export function stepsOf(plan, now) {
     ...ready(
       [...inChunks(created, ROWS_PER_STEP)].map((tournamentIds) => ({ action: 'publish', tournamentIds })),
     ),
+    ...ready(proposeSteps(plan, divisions)),
     ...ready(refreshes),
   ];
 }

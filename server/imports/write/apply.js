@@ -1,5 +1,5 @@
 import { claimPlayer } from '../../accounts/users.js';
-import { refreshDivision } from '../../competition/afterResult.js';
+import { refreshDivision, settleDivision } from '../../competition/afterResult.js';
 import { refreshEntries } from '../../history/refresh.js';
 import { announceChange } from '../../live/messages.js';
 import { insertMany, prepared, preparedVariants } from '../../storage/queries.js';
@@ -71,6 +71,8 @@ export const ACTIONS = {
 
   publish: (tx, { tournamentIds }) =>
     tx.updateTable('tournaments').set({ status: 'finished' }).where('id', 'in', tournamentIds).execute(),
+
+  propose: (tx, { divisionId }) => settleDivision(tx, divisionId),
 
   refresh: (tx, { entryIds }) => refreshEntries(tx, entryIds),
 

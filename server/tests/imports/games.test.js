@@ -156,3 +156,25 @@ test('a published pool table keeps its order, and can be taken as the final plac
   );
   assert.equal((await archive.medals()).find(({ gold }) => gold === 1).name, 'Condors');
 });
+
+test('a league of one pool gives its medals, and its undo leaves nothing', async (t) => {
+  const archive = await openArchive(t);
+  const before = await snapshot(archive.server.store.db);
+  const file = csv(
+    `Pool,${HEADER}`,
+    'League,Otters,Condors,15,9',
+    'League,Condors,Herons,15,3',
+    'League,Herons,Otters,7,15',
+  );
+  const report = await archive.upload(file, CUP);
+  assert.deepEqual(
+    (await archive.medals()).map(({ name, gold, silver, bronze }) => [name, gold, silver, bronze]),
+    [
+      ['Otters', 1, 0, 0],
+      ['Condors', 0, 1, 0],
+      ['Herons', 0, 0, 1],
+    ],
+  );
+  await archive.undo(report);
+  assert.deepEqual(await snapshot(archive.server.store.db), before);
+});
