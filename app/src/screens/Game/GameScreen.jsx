@@ -3,6 +3,7 @@ import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs } from '../../components';
 import { useSession } from '../../context/Session.context';
+import { describeField } from '../../helpers/gameCard.helper';
 import { useDates } from '../../hooks/useDates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveGame } from '../../hooks/useLiveGame';
@@ -57,8 +58,7 @@ function Scoresheet({ game, state, navigation }) {
 function useWhenAndWhere(game) {
   const { t } = useTranslation();
   const dates = useDates();
-  const field = /^\w{1,2}$/.test(game.field ?? '') ? t('gameCard.field', { field: game.field }) : game.field;
-  return [game.day && dates.date(game.day), game.time && dates.clock(game.time), field]
+  return [game.day && dates.date(game.day), game.time && dates.clock(game.time), describeField(game.field, t)]
     .filter(Boolean)
     .join(' · ');
 }

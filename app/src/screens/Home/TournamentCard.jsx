@@ -50,8 +50,12 @@ export function TournamentCard({ tournament }) {
           {tournament.name}
         </Text>
         <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s" rowGap="xs">
-          <Flag country={tournament.country} size={18} />
-          <Text variant="caption">{dates.range(tournament.startDate, tournament.endDate)}</Text>
+          <Box flexDirection="row" flexShrink={1} alignItems="center" gap="s">
+            <Flag country={tournament.country} size={18} />
+            <Text variant="caption" flexShrink={1}>
+              {dates.range(tournament.startDate, tournament.endDate)}
+            </Text>
+          </Box>
           <StateTag tournament={tournament} />
         </Box>
       </Box>
