@@ -1,6 +1,7 @@
-import { MATCH_RECORD, MEDALS, pick, yearOf } from '../history/figures.js';
+import { MATCH_RECORD, MEDALS, pick, PLAYER_STATS, yearOf } from '../history/figures.js';
 import { countTournaments, summarizeResults } from '../history/reads/finishes.js';
-import { careerOf, teamsIn, totalsIn } from '../history/reads/player.js';
+import { careerOf, teamsIn } from '../history/reads/player.js';
+import { addUpFigures } from '../history/reads/playerFigures.js';
 import { teamResults } from '../history/reads/team.js';
 import { aliasesOf, sharing } from '../history/sql.js';
 import { conflict } from '../http/errors.js';
@@ -57,7 +58,7 @@ const PLAYER = {
   entries: (db, id) =>
     listingsOf(db, id).innerJoin('entries', sharing('entries', 'roster_entries', 'tournamentId', 'teamId')),
   results: careerOf,
-  totals: totalsIn,
+  totals: (career) => pick(addUpFigures(career), PLAYER_STATS),
   marks: async (db, player, career) => ({ teams: (await teamsIn(db, career)).map(({ name }) => name) }),
 };
 

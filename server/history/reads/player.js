@@ -102,8 +102,7 @@ function rateOf(career, stat) {
   return known.length > 0 ? sumOf(known, stat) / sumOf(known, 'gamesPlayed') : null;
 }
 
-export const totalsIn = (career) =>
-  Object.fromEntries(PLAYER_STATS.map((stat) => [stat, sumOf(career, stat)]));
+const totalsIn = (career) => Object.fromEntries(PLAYER_STATS.map((stat) => [stat, sumOf(career, stat)]));
 
 export async function playerPage(db, player, actor) {
   const career = await careerOf(db, player.id);

@@ -61,6 +61,12 @@ test('10 and 5 goals merge to 15, old links open, and unmerging restores both', 
   assert.deepEqual(await goalsOf(...players), [10, 5]);
 });
 
+test('a preview leaves unknown what was never recorded', async () => {
+  const players = [await registerPlayer(admin, 'Ana'), await registerPlayer(admin, 'Anita')];
+  const { result } = await admin.post('/admin/merges/preview', pairOf(...players));
+  assert.deepEqual(result.totals, { goals: null, assists: null, blocks: null, gamesPlayed: null });
+});
+
 test('undoing one merge of a chain leaves the others', async () => {
   const { players } = await scorers([1, 2, 4]);
   const [a, b, c] = players;
