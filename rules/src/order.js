@@ -1,4 +1,4 @@
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+export const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 /** The one order of a game's log, the same on every device whatever order events arrived in. */
 export const compareEvents = (a, b) =>

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { scopeOf } from '../history/projection/scopes.js';
+import { countsIn } from '../history/sql.js';
 import { toPage } from '../http/paging.js';
 import { SimilarNames } from '../imports/plan/similarNames.js';
 import { prepared } from '../storage/queries.js';
@@ -10,11 +11,6 @@ const NAMES_A_TURN = 500;
 // A very common name would otherwise fill the list with every pair of its bearers.
 const NAMESAKES_COMPARED = 5;
 const PROOFS_OF_TWO = new Set(['same_game', 'same_division']);
-
-const countsIn = (row, totals, id, scope, table) =>
-  row.exists(
-    row.selectFrom(totals).select('scope').where('scope', '=', scope).whereRef(id, '=', `${table}.id`),
-  );
 
 const nextByName = (table, $) => (query) =>
   query

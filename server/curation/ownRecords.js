@@ -1,6 +1,7 @@
 import { scopeOf } from '../history/projection/scopes.js';
 import { alphabetical, readAlphabetical } from '../history/reads/alphabet.js';
 import { isNotErased } from '../history/reads/directory.js';
+import { countsIn } from '../history/sql.js';
 import { prepared } from '../storage/queries.js';
 
 const findTeams = prepared((db, $) => {
@@ -19,14 +20,7 @@ const findTeams = prepared((db, $) => {
 });
 
 const findPlayers = prepared((db, $) => {
-  const playedHere = (row, totals, scope) =>
-    row.exists(
-      row
-        .selectFrom(totals)
-        .select('scope')
-        .where('scope', '=', scope)
-        .whereRef('playerId', '=', 'players.id'),
-    );
+  const playedHere = (row, totals, scope) => countsIn(row, totals, 'playerId', scope, 'players');
   const unclaimed = db
     .selectFrom('players')
     .select(['id', 'sortName', 'name'])

@@ -20,6 +20,6 @@ export function groupBy(rows, keyOf) {
   return groups;
 }
 
-export const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+export { compareText } from '@ultimate-tracker/rules/order';
 
 export const yearOf = (date) => Number(date.slice(0, 4));

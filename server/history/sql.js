@@ -28,3 +28,9 @@ export const aboveZero = (column) => sql`${sql.ref(column)} > 0`;
 export const onPodium = (table) => sql`${sql.ref(`${table}.place`)} <= 3`;
 export const hasMedals = sql`gold + silver + bronze > 0`;
 export const isPublished = sql`tournaments.status != 'draft'`;
+
+/** Whether a team or player of `table` has a row of `totals` in this scope. */
+export const countsIn = (row, totals, id, scope, table) =>
+  row.exists(
+    row.selectFrom(totals).select('scope').where('scope', '=', scope).whereRef(id, '=', `${table}.id`),
+  );
