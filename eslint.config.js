@@ -4,10 +4,19 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import { fileURLToPath } from 'node:url';
+import { LAYERS } from './scripts/layers.js';
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run app → rules ← server.' }] }],
 });
+
+const folders = Object.values(LAYERS).flat();
+const layerZones = folders.slice(0, -1).map((folder, index) => ({
+  target: `server/${folder}`,
+  from: 'server',
+  except: [...folders.slice(0, index + 1), 'version.js'],
+  message: 'A server folder imports only from those below it: see scripts/layers.js.',
+}));
 
 export default [
   { ignores: ['app/dist/', 'app/.expo/', 'app/generated/', 'data/'] },
@@ -28,6 +37,7 @@ export default [
       'import/named': 'error',
       'import/default': 'error',
       'import/namespace': 'error',
+      'import/no-duplicates': 'error',
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
@@ -37,7 +47,21 @@ export default [
   // These hand functions to a browser page.
   { files: ['journeys/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['rules/src/**'], rules: forbidImports('node:*', '**/server/**', '**/app/**') },
-  { files: ['server/**'], rules: forbidImports('**/app/src/**') },
+  {
+    files: ['server/**'],
+    rules: {
+      ...forbidImports('**/app/src/**'),
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['app/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks },

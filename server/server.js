@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { guardRequests, needsAccount } from './access/guards.js';
 import accountRoutes from './accounts/routes.js';
 import archiveRoutes from './archive/routes.js';
 import competitionRoutes from './competition/routes.js';
@@ -10,14 +11,13 @@ import curationRoutes from './curation/routes.js';
 import exploreRoutes from './explore/routes.js';
 import historyRoutes from './history/routes.js';
 import { notFound, replyWithError } from './http/errors.js';
-import { guardRequests } from './http/guards.js';
 import { documentRoutes } from './http/openapi.js';
 import { checkPathIds, described } from './http/route.js';
-import webAppRoutes from './http/webApp.js';
 import importRoutes from './imports/routes.js';
 import liveRoutes from './live/routes.js';
 import mediaRoutes from './media/routes.js';
 import organizationRoutes from './organizations/routes.js';
+import webAppRoutes from './pages/webApp.js';
 import privacyRoutes from './privacy/routes.js';
 import reportRoutes from './reports/routes.js';
 import scoringRoutes from './scoring/routes.js';
@@ -75,7 +75,7 @@ export async function buildServer({ store, signIn, clock = () => new Date(), tru
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await guardRequests(app);
   await app.register(multipart);
-  await documentRoutes(app);
+  await documentRoutes(app, needsAccount);
 
   app.get('/health', described('Answers once the server and its database are ready'), async () => {
     await sql`select 1`.execute(app.db);

@@ -14,3 +14,16 @@ export const initialsOf = (name) =>
     .split(/\s+/)
     .map((word) => `${[...word][0].toUpperCase()}.`)
     .join(' ');
+
+const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe' };
+
+/** The words of a name, without case, accents or punctuation. */
+export const wordsOf = (text) =>
+  foldName(text)
+    .replace(/[øłđıæœ]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/['’`.]/g, '')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(Boolean);
+
+/** Equal for two spellings that differ only in case, accents, spacing or punctuation. */
+export const nameKey = (text) => wordsOf(text).join('') || foldName(text);

@@ -1,10 +1,10 @@
-import { accountChange, codeAnswer, codeRequest } from '@ultimate-tracker/rules/records';
 import { Refusal } from '../http/errors.js';
 import { described } from '../http/route.js';
 import { updateRow } from '../storage/queries.js';
 import { spendCode, storeCode } from './codes.js';
 import { bearerToken, endSession, startSession } from './sessions.js';
 import { accountOf, claimPlayer, ensureUser } from './users.js';
+import { accountChange, codeAnswer, codeRequest } from '@ultimate-tracker/rules/records';
 
 const open = { config: { open: true } };
 

@@ -1,9 +1,9 @@
+import { z } from 'zod';
+import { prepared } from '../storage/queries.js';
 import { correctionReason, correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
 import { MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { id } from '@ultimate-tracker/rules/fields';
 import { compareEvents } from '@ultimate-tracker/rules/order';
-import { z } from 'zod';
-import { prepared } from '../storage/queries.js';
 
 const orderFields = playEvent.options[0].pick({ id: true, seq: true, deviceId: true, createdAt: true }).shape;
 const correctionFields = { reason: correctionReason.optional(), correctedBy: id.optional() };

@@ -1,7 +1,7 @@
-import * as field from '@ultimate-tracker/rules/fields';
-import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { z } from 'zod';
 import { archivedEvents } from './events.js';
+import * as field from '@ultimate-tracker/rules/fields';
+import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 export const FORMAT = 'ultimate-tracker-archive';
 export const VERSION = 1;

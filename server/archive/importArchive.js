@@ -1,18 +1,17 @@
-import { completeEvent } from '@ultimate-tracker/rules/events';
-import { foldName } from '@ultimate-tracker/rules/names';
-import { compareEvents } from '@ultimate-tracker/rules/order';
 import { claimPlayer, ensureUser } from '../accounts/users.js';
-import { refreshDivision } from '../competition/afterResult.js';
-import { refreshEntries } from '../history/refresh.js';
+import { recordChange } from '../audit/record.js';
 import { isUniqueViolation } from '../http/errors.js';
 import { storeLogo } from '../media/logos.js';
 import { rowsOfGame } from '../scoring/bulk.js';
-import { inChunks, insertMany } from '../storage/queries.js';
-import { recordChange } from '../tournaments/audit.js';
+import { insertMany } from '../storage/queries.js';
+import { touchAll } from '../storage/touched.js';
 import { earliestToday } from '../tournaments/venueTime.js';
 import { KINDS } from './format.js';
 import { ArchiveError, readArchive } from './readArchive.js';
 import { logoIdOf } from './references.js';
+import { completeEvent } from '@ultimate-tracker/rules/events';
+import { foldName } from '@ultimate-tracker/rules/names';
+import { compareEvents } from '@ultimate-tracker/rules/order';
 
 const ROWS_PER_FLUSH = 5000;
 const TABLES = [
@@ -112,8 +111,8 @@ async function load(tx, stream, { adminEmail, now, limits }) {
   await flush();
 
   for (const email of loaded.emails) await claimPlayer(tx, email);
-  for (const divisionId of loaded.divisionTypes.keys()) await refreshDivision(tx, divisionId);
-  for (const entryIds of inChunks(loaded.entryIds)) await refreshEntries(tx, entryIds);
+  touchAll(tx, 'division', loaded.divisionTypes.keys());
+  touchAll(tx, 'entry', loaded.entryIds);
   const change = {
     action: 'organization.restore',
     subjectId: organizationId,

@@ -1,5 +1,5 @@
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { accountOf } from '../accounts/users.js';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 /** The user's own profile and those merged with it. */
 const selectProfiles = (db, userId) =>

@@ -1,6 +1,6 @@
+import { administeredOrganization } from '../access/rights.js';
+import { sendDownload } from '../http/download.js';
 import { described } from '../http/route.js';
-import { sendDownload } from '../reports/download.js';
-import { administeredOrganization } from '../tournaments/access.js';
 import { exportArchive } from './exportArchive.js';
 import { personalData } from './personalData.js';
 

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { canEditPlayer } from '../access/rights.js';
 import { inChunks } from '../storage/queries.js';
-import { canEditPlayer } from '../tournaments/access.js';
 import { KINDS } from './format.js';
 import { REFERENCED_KINDS, referencesOf } from './references.js';
 

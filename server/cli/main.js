@@ -1,11 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import addArchiveCommands from '../archive/commands.js';
-import addHistoryCommands from '../history/commands.js';
-import addImportCommands from '../imports/commands.js';
 import { SETTINGS_HELP } from '../settings.js';
-import addBackupCommands from '../storage/commands.js';
 import { version } from '../version.js';
+import addArchiveCommands from './archiveCommands.js';
+import addBackupCommands from './backupCommands.js';
+import addImportCommands from './importCommands.js';
+import addHistoryCommands from './rebuildCommand.js';
 
 const settingLines = SETTINGS_HELP.map(({ name, description }) => `  ${name.padEnd(14)}${description}`);
 const program = new Command('ultimate-tracker')

@@ -1,7 +1,7 @@
 import { realSignIn, standInSignIn } from '../accounts/mailer.js';
+import { openDatabase } from '../database.js';
 import { buildServer } from '../server.js';
 import { readSettings } from '../settings.js';
-import { openStore } from '../storage/store.js';
 import { openConfiguredStore } from './withStore.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -43,7 +43,7 @@ export async function serve() {
 /** The stand-in never opens the configured database, since anyone can sign in to it. */
 export async function serveDemo() {
   const settings = readSettings();
-  const store = await openStore();
+  const store = await openDatabase();
   const { startDemo } = await import('../sample/demo.js');
   const demo = await startDemo(store);
   await listen({ store, signIn: standInSignIn, settings, beforeClose: demo.stop });

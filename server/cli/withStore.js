@@ -2,9 +2,9 @@ import { readSettings } from '../settings.js';
 
 /** Opens the database that the settings name, and says which setting to look at if that fails. */
 export async function openConfiguredStore(settings) {
-  const { openStore } = await import('../storage/store.js');
+  const { openDatabase } = await import('../database.js');
   try {
-    return await openStore(settings);
+    return await openDatabase(settings);
   } catch (error) {
     const place = settings.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`;
     const [reason] = (error.message || error.code).split('\n');

@@ -1,11 +1,10 @@
-import { MEDALS } from '@ultimate-tracker/rules/awards';
-import { refreshEntries } from '../history/refresh.js';
+import { mustFind, organizedRow, organizedTournament } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, prepared, updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow, organizedTournament } from '../tournaments/access.js';
-import { differences, recordChange } from '../tournaments/audit.js';
-import { entryIdsWhere } from '../tournaments/entries.js';
+import { touchEntries } from '../tournaments/touches.js';
+import { MEDALS } from '@ultimate-tracker/rules/awards';
 
 /** Awards under the public name of the profile that their player has become. */
 export const selectAwards = (db) =>
@@ -54,7 +53,7 @@ async function listingsOf(tx, { tournamentId, playerId }) {
 
 async function afterAwardChange(tx, actor, verb, { tournament, ...award }, changes) {
   for (const { teamId } of await listingsOf(tx, award)) {
-    await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: tournament.id, teamId }));
+    await touchEntries(tx, { tournamentId: tournament.id, teamId });
   }
   const details = { playerId: award.playerId, ...(changes ?? { title: award.title, medal: award.medal }) };
   await recordChange(tx, actor, { action: `award.${verb}`, subjectId: award.id, tournament, details });

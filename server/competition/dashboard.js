@@ -1,12 +1,12 @@
-import { resolveBracket } from '@ultimate-tracker/rules/bracket';
-import { spiritWindow, takesSpirit } from '@ultimate-tracker/rules/spirit';
+import { organizedTournament } from '../access/rights.js';
 import { selectAwaitingOrganizer } from '../scoring/refusedEvents.js';
 import { prepared } from '../storage/queries.js';
-import { organizedTournament } from '../tournaments/access.js';
 import { selectGameCards, toGameCard } from '../tournaments/gameCards.js';
 import { divisionsOf } from './divisions.js';
 import { slotsOf } from './slots.js';
 import { divisionTables } from './tables.js';
+import { resolveBracket } from '@ultimate-tracker/rules/bracket';
+import { spiritWindow, takesSpirit } from '@ultimate-tracker/rules/spirit';
 
 const findGames = prepared((db, $) =>
   selectGameCards(db)

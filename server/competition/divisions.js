@@ -1,6 +1,6 @@
+import { visibleTournament } from '../access/rights.js';
 import { Refusal } from '../http/errors.js';
 import { prepared } from '../storage/queries.js';
-import { visibleTournament } from '../tournaments/access.js';
 
 export const teamNotInDivision = () =>
   new Refusal(400, 'team_not_in_division', 'This team is not entered in the division.');

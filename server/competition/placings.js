@@ -1,11 +1,10 @@
-import { sharedAmong } from '@ultimate-tracker/rules/ranking';
-import { refreshEntries } from '../history/refresh.js';
+import { organizedRow } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { updateRow } from '../storage/queries.js';
-import { organizedRow } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { refreshDivision } from './afterResult.js';
+import { touch } from '../storage/touched.js';
 import { entriesOf, placeOutOfRange, teamNotInDivision } from './divisions.js';
 import { sortByName } from './tables.js';
+import { sharedAmong } from '@ultimate-tracker/rules/ranking';
 
 // An old tournament may be known by only part of its podium.
 const PODIUM_SIZE = 3;
@@ -34,16 +33,13 @@ export async function publishPlaces(tx, actor, divisionId, { places }) {
     if (place === entry.place) continue;
     if (place > lastPlace) throw placeOutOfRange(lastPlace);
     await updateRow(tx, 'entries', entry.entryId, { place });
+    touch(tx, 'entry', entry.entryId);
     changes.push({ teamId, from: entry.place, to: place });
   }
   if (changes.length > 0) {
-    await refreshDivision(tx, divisionId);
-    await refreshEntries(
-      tx,
-      changes.map(({ teamId }) => entries.get(teamId).entryId),
-    );
+    touch(tx, 'division', divisionId);
     const details = { name, places: changes };
     await recordChange(tx, actor, { action: 'placings.update', subjectId: divisionId, tournament, details });
   }
-  return { id: divisionId, name, rows: await placingsOf(tx, divisionId) };
+  return async () => ({ id: divisionId, name, rows: await placingsOf(tx, divisionId) });
 }

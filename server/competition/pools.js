@@ -1,13 +1,13 @@
-import { MAX_ROUND_ROBIN_TEAMS, roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
-import { layOutRounds } from '@ultimate-tracker/rules/timetable';
+import { recordChange } from '../audit/record.js';
 import { conflict, Refusal } from '../http/errors.js';
-import { recordChange } from '../tournaments/audit.js';
+import { touch } from '../storage/touched.js';
 import { selectGameCards, toGameCard } from '../tournaments/gameCards.js';
 import { scheduleGame } from '../tournaments/games.js';
 import { organizedPool, poolTeamIds } from '../tournaments/pools.js';
 import { venueTime } from '../tournaments/venueTime.js';
-import { refreshDivision } from './afterResult.js';
 import { poolStandings } from './tables.js';
+import { MAX_ROUND_ROBIN_TEAMS, roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
+import { layOutRounds } from '@ultimate-tracker/rules/timetable';
 
 export async function publishRanks(tx, actor, poolId, { ranks }) {
   const { divisionId, tournament } = await organizedPool(tx, actor, poolId);
@@ -25,7 +25,7 @@ export async function publishRanks(tx, actor, poolId, { ranks }) {
       .where('teamId', '=', teamId)
       .execute();
   }
-  await refreshDivision(tx, divisionId);
+  touch(tx, 'division', divisionId);
   await recordChange(tx, actor, { action: 'pool.rank', subjectId: poolId, tournament, details: { ranks } });
   return poolStandings(tx, actor, poolId);
 }
@@ -56,7 +56,7 @@ export async function scheduleRoundRobin(tx, actor, poolId, input) {
     });
     addedIds.add(game.id);
   }
-  await refreshDivision(tx, division.id);
+  touch(tx, 'division', division.id);
   const details = { games: addedIds.size };
   await recordChange(tx, actor, { action: 'pool.schedule', subjectId: poolId, tournament, details });
 

@@ -1,3 +1,14 @@
+import { visibleTournament } from '../access/rights.js';
+import { described } from '../http/route.js';
+import { awardsOf, createAward, deleteAward, updateAward } from './awards.js';
+import { dashboardOf } from './dashboard.js';
+import { perDivision } from './divisions.js';
+import { placingsOf, publishPlaces } from './placings.js';
+import { publishRanks, scheduleRoundRobin } from './pools.js';
+import { seedBrackets } from './seed.js';
+import { addPlacementGame, changeSources, deleteSlot, settleSlot } from './slotEdits.js';
+import { bracketOf } from './slots.js';
+import { divisionTables, poolStandings } from './tables.js';
 import { awardChangeSchema, awardSchema } from '@ultimate-tracker/rules/awards';
 import {
   bracketSeedSchema,
@@ -8,17 +19,6 @@ import {
 import { placingsSchema } from '@ultimate-tracker/rules/placings';
 import { roundRobinSchema } from '@ultimate-tracker/rules/roundRobin';
 import { poolRanksSchema } from '@ultimate-tracker/rules/standings';
-import { described } from '../http/route.js';
-import { visibleTournament } from '../tournaments/access.js';
-import { awardsOf, createAward, deleteAward, updateAward } from './awards.js';
-import { dashboardOf } from './dashboard.js';
-import { perDivision } from './divisions.js';
-import { placingsOf, publishPlaces } from './placings.js';
-import { publishRanks, scheduleRoundRobin } from './pools.js';
-import { seedBrackets } from './seed.js';
-import { addPlacementGame, changeSources, deleteSlot, settleSlot } from './slotEdits.js';
-import { bracketOf } from './slots.js';
-import { divisionTables, poolStandings } from './tables.js';
 
 /** Seeding has a default for everything, so it may come with no body. */
 async function allowNoBody(request) {

@@ -1,17 +1,17 @@
+import { organizedRow, organizedTournament } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
+import { conflict, notFound } from '../http/errors.js';
+import { touchAll } from '../storage/touched.js';
+import { venueTime } from '../tournaments/venueTime.js';
+import { divisionsOf, entriesOf, perDivision, teamNotInDivision } from './divisions.js';
+import { removeSlots, scheduleSlotGame } from './slotGames.js';
+import { bracketOf, insertSlot, slotsOf } from './slots.js';
+import { divisionTables } from './tables.js';
 import { playedSlots } from '@ultimate-tracker/rules/bracket';
 import { MAX_BRACKET_TEAMS } from '@ultimate-tracker/rules/bracketInput';
 import { groupByMeasure } from '@ultimate-tracker/rules/ranking';
 import { planBracket, seedsFromPools } from '@ultimate-tracker/rules/seeding';
 import { layOutRounds } from '@ultimate-tracker/rules/timetable';
-import { conflict, notFound } from '../http/errors.js';
-import { organizedRow, organizedTournament } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { venueTime } from '../tournaments/venueTime.js';
-import { refreshDivision } from './afterResult.js';
-import { divisionsOf, entriesOf, perDivision, teamNotInDivision } from './divisions.js';
-import { removeSlots, scheduleSlotGame } from './slotGames.js';
-import { bracketOf, insertSlot, slotsOf } from './slots.js';
-import { divisionTables } from './tables.js';
 
 const tooManyTeams = () => conflict('too_many_teams', `A bracket takes up to ${MAX_BRACKET_TEAMS} teams.`);
 
@@ -89,6 +89,6 @@ export async function seedBrackets(tx, actor, tournamentId, input) {
     slot.gameId = (await scheduleSlotGame(tx, actor, divisions.get(slot.divisionId), game)).id;
   }
   for (const slot of plan) await insertSlot(tx, slot);
-  for (const divisionId of divisions.keys()) await refreshDivision(tx, divisionId);
-  return perDivision(tx, actor, tournamentId, 'slots', bracketOf);
+  touchAll(tx, 'division', divisions.keys());
+  return () => perDivision(tx, actor, tournamentId, 'slots', bracketOf);
 }

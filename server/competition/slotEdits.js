@@ -1,3 +1,14 @@
+import { mustFind, organizedRow } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
+import { conflict } from '../http/errors.js';
+import { updateRow } from '../storage/queries.js';
+import { touch } from '../storage/touched.js';
+import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
+import { SIDES } from '../tournaments/slotSources.js';
+import { entriesOf, placeOutOfRange } from './divisions.js';
+import { cancelGame, removeSlots, scheduleSlotGame } from './slotGames.js';
+import { bracketOf, insertSlot, resolvedSlots, saveSources, slotsOf } from './slots.js';
+import { divisionTables } from './tables.js';
 import {
   feeds,
   findBracketFault,
@@ -6,16 +17,6 @@ import {
   sourceKey,
   sourcesOf,
 } from '@ultimate-tracker/rules/bracket';
-import { conflict } from '../http/errors.js';
-import { updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
-import { refreshDivision } from './afterResult.js';
-import { entriesOf, placeOutOfRange } from './divisions.js';
-import { cancelGame, removeSlots, scheduleSlotGame } from './slotGames.js';
-import { bracketOf, insertSlot, resolvedSlots, saveSources, SIDES, slotsOf } from './slots.js';
-import { divisionTables } from './tables.js';
 
 const FAULTS = {
   invalid_source: 'A side must come from this division’s teams, its pools or an earlier round.',
@@ -49,11 +50,11 @@ async function organizedSlot(tx, actor, id) {
   return { division, slots, slot: slots.find((slot) => slot.id === id) };
 }
 
-async function finishEdit(tx, actor, { id, tournament }, verb, { round, position }) {
-  await refreshDivision(tx, id);
+async function finishEdit(tx, actor, { id, tournament }, verb, { round, position }, reply) {
+  touch(tx, 'division', id);
   const details = { round, position };
   await recordChange(tx, actor, { action: `bracket.${verb}`, subjectId: id, tournament, details });
-  return { slots: await bracketOf(tx, id) };
+  return async () => ({ ...reply, slots: await bracketOf(tx, id) });
 }
 
 /** Every `[slot, side]` of these slots. */
@@ -81,7 +82,7 @@ export async function addPlacementGame(tx, actor, { divisionId, place, sourceA, 
   const slot = { divisionId, round, position, gameId, sourceA, sourceB, place, loserPlace: place + 1 };
   const { id } = await insertSlot(tx, slot);
   await requireSoundBracket(tx, divisionId);
-  return { id, ...(await finishEdit(tx, actor, division, 'add', slot)) };
+  return finishEdit(tx, actor, division, 'add', slot, { id });
 }
 
 export async function changeSources(tx, actor, id, changes) {

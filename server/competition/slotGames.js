@@ -4,7 +4,7 @@ import { scheduleGame } from '../tournaments/games.js';
 
 const uncachedLogs = { read: (tx, game) => loadLog(tx, game.id) };
 
-/** A bracket game whose teams the next refresh fills in. */
+/** A bracket game whose teams are derived from its slot. */
 export const scheduleSlotGame = (
   tx,
   actor,

@@ -1,11 +1,10 @@
-import { describeSource, resolveBracket } from '@ultimate-tracker/rules/bracket';
 import { newId } from '../storage/ids.js';
 import { insertRow, prepared, updateRow } from '../storage/queries.js';
 import { selectGameCards, toGameCard } from '../tournaments/gameCards.js';
+import { SIDES, withSources } from '../tournaments/slotSources.js';
 import { entriesOf } from './divisions.js';
 import { divisionTables } from './tables.js';
-
-export const SIDES = ['A', 'B'];
+import { describeSource, resolveBracket } from '@ultimate-tracker/rules/bracket';
 
 const findSlots = prepared((db, $) =>
   db
@@ -27,12 +26,7 @@ export async function slotsOf(db, divisionId) {
   const rows = await findSlots(db, { divisionId });
   if (rows.length === 0) return rows;
   const games = new Map((await findSlotGames(db, { divisionId })).map((row) => [row.id, toGameCard(row)]));
-  return rows.map((row) => ({
-    ...row,
-    sourceA: JSON.parse(row.sourceA),
-    sourceB: JSON.parse(row.sourceB),
-    game: games.get(row.gameId) ?? null,
-  }));
+  return rows.map((row) => ({ ...withSources(row), game: games.get(row.gameId) ?? null }));
 }
 
 const sourceColumns = ({ sourceA, sourceB }) => ({

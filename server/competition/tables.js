@@ -1,8 +1,8 @@
-import { foldName } from '@ultimate-tracker/rules/names';
-import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
+import { canSee } from '../access/rights.js';
 import { notFound } from '../http/errors.js';
 import { prepared, preparedRow } from '../storage/queries.js';
-import { canSee } from '../tournaments/access.js';
+import { foldName } from '@ultimate-tracker/rules/names';
+import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
 
 const PUBLISHED_FIGURES = {
   played: 'publishedGames',

@@ -1,11 +1,10 @@
-import { refreshEntries } from '../history/refresh.js';
-import { isPublished, sharing } from '../history/sql.js';
+import { mustFind } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { updateRow } from '../storage/queries.js';
-import { mustFind } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { entryIdsWhere } from '../tournaments/entries.js';
+import { isPublished, sharing } from '../storage/sql.js';
+import { touchEntries } from '../tournaments/touches.js';
 
 /** The published rosters that list a user's profile, or any that was merged into it. */
 const listingsOf = (db, userId) =>
@@ -38,7 +37,7 @@ export async function setDisowned(tx, actor, rosterEntryId, { disowned }) {
   if (!listing) throw notFound('entry in your career');
   const { playerId, ...ofTeam } = listing;
   await updateRow(tx, 'roster_entries', rosterEntryId, { disowned: Number(disowned) });
-  await refreshEntries(tx, await entryIdsWhere(tx, ofTeam));
+  await touchEntries(tx, ofTeam);
   const tournament = await mustFind(tx, 'tournaments', ofTeam.tournamentId);
   await recordChange(tx, actor, {
     action: disowned ? 'player.disown' : 'player.reclaim',

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { administeredOrganization } from '../access/rights.js';
 import { scopeOf } from '../history/projection/scopes.js';
-import { countsIn } from '../history/sql.js';
 import { toPage } from '../http/paging.js';
-import { SimilarNames } from '../imports/plan/similarNames.js';
 import { prepared } from '../storage/queries.js';
-import { administeredOrganization } from '../tournaments/access.js';
+import { countsIn } from '../storage/sql.js';
 import { comparePair, IDENTITIES } from './identities.js';
+import { SimilarNames } from './similarNames.js';
 
 const NAMES_A_TURN = 500;
 // A very common name would otherwise fill the list with every pair of its bearers.

@@ -1,11 +1,11 @@
+import { canEditPlayer, canEditTeam } from '../access/rights.js';
 import { MATCH_RECORD, MEDALS, pick, PLAYER_STATS, yearOf } from '../history/figures.js';
 import { countTournaments, summarizeResults } from '../history/reads/finishes.js';
 import { careerOf, teamsIn } from '../history/reads/player.js';
 import { addUpFigures } from '../history/reads/playerFigures.js';
 import { teamResults } from '../history/reads/team.js';
-import { aliasesOf, sharing } from '../history/sql.js';
 import { conflict } from '../http/errors.js';
-import { canEditPlayer, canEditTeam } from '../tournaments/access.js';
+import { aliasesOf, sharing } from '../storage/sql.js';
 
 const listingsOf = (db, playerId) =>
   db.selectFrom('roster_entries').where('playerId', 'in', aliasesOf(db, 'players', playerId));

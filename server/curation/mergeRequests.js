@@ -1,8 +1,8 @@
+import { mustFind, mustFindSurvivor } from '../access/rights.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { newId } from '../storage/ids.js';
 import { insertRow } from '../storage/queries.js';
-import { mustFind, mustFindSurvivor } from '../tournaments/access.js';
 import { comparePair, IDENTITIES } from './identities.js';
 import { applyMerge, planMerge } from './merges.js';
 

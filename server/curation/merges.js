@@ -1,11 +1,10 @@
-import { refreshEntries } from '../history/refresh.js';
+import { administeredOrganization, mustFind, mustFindSurvivor } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, notFound, Refusal } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { announceChange } from '../live/messages.js';
 import { newId } from '../storage/ids.js';
 import { insertRow } from '../storage/queries.js';
-import { administeredOrganization, mustFind, mustFindSurvivor } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
+import { touchEntriesAndTournaments } from '../tournaments/touches.js';
 import { comparePair, IDENTITIES } from './identities.js';
 
 const acrossOwners = () =>
@@ -61,12 +60,10 @@ export async function previewMerge(db, actor, input) {
 async function repoint(tx, kind, ids, canonicalId) {
   const { table, entries } = IDENTITIES[kind];
   await tx.updateTable(table).set({ canonicalId }).where('id', 'in', ids).execute();
-  const touched = await entries(tx, canonicalId).select(['entries.id', 'entries.tournamentId']).execute();
-  await refreshEntries(
+  touchEntriesAndTournaments(
     tx,
-    touched.map(({ id }) => id),
+    await entries(tx, canonicalId).select(['entries.id', 'entries.tournamentId']).execute(),
   );
-  for (const id of new Set(touched.map(({ tournamentId }) => tournamentId))) announceChange(tx, id);
 }
 
 /** The organization whose trail a merge belongs in: a record's own, or the latest that it played in. */

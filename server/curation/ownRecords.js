@@ -1,8 +1,8 @@
 import { scopeOf } from '../history/projection/scopes.js';
 import { alphabetical, readAlphabetical } from '../history/reads/alphabet.js';
 import { isNotErased } from '../history/reads/directory.js';
-import { countsIn } from '../history/sql.js';
 import { prepared } from '../storage/queries.js';
+import { countsIn } from '../storage/sql.js';
 
 const findTeams = prepared((db, $) => {
   const teams = db

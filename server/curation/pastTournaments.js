@@ -1,12 +1,12 @@
-import { foldName } from '@ultimate-tracker/rules/names';
+import { administeredOrganization, mustFindSurvivor } from '../access/rights.js';
 import { publishPlaces } from '../competition/placings.js';
 import { conflict } from '../http/errors.js';
-import { administeredOrganization, mustFindSurvivor } from '../tournaments/access.js';
+import { updateRow } from '../storage/queries.js';
 import { createDivision } from '../tournaments/divisions.js';
 import { enterTeam } from '../tournaments/entries.js';
 import { createTeam } from '../tournaments/teams.js';
 import { createTournament } from '../tournaments/tournaments.js';
-import { updateRow } from '../storage/queries.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 /** The organization's team of this name and gender, even if that record has since been merged into another. */
 const findTeamNamed = (tx, organizationId, gender, name) =>

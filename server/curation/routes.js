@@ -1,3 +1,15 @@
+import { administeredOrganization, organizedTournament } from '../access/rights.js';
+import { letterFilter } from '../history/reads/alphabet.js';
+import { tablesOf } from '../history/routes/tableRoute.js';
+import { pageQuery } from '../http/paging.js';
+import { described } from '../http/route.js';
+import { auditLines, auditTrailBy } from './auditTrail.js';
+import { careerEntriesOf, setDisowned } from './careerEntries.js';
+import { dismissDuplicate, suggestDuplicates } from './duplicates.js';
+import { acceptRequest, dropRequest, requestMerge, requestsOf } from './mergeRequests.js';
+import { listMerges, mergeRecords, previewMerge, unmerge } from './merges.js';
+import { ownPlayers, ownTeams } from './ownRecords.js';
+import { enterPastTournament } from './pastTournaments.js';
 import {
   duplicateDismissal,
   entryOwnership,
@@ -6,18 +18,6 @@ import {
   pastTournamentInput,
 } from '@ultimate-tracker/rules/curation';
 import { id } from '@ultimate-tracker/rules/fields';
-import { letterFilter } from '../history/reads/alphabet.js';
-import { tablesOf } from '../history/routes/tableRoute.js';
-import { pageQuery } from '../http/paging.js';
-import { described } from '../http/route.js';
-import { administeredOrganization, organizedTournament } from '../tournaments/access.js';
-import { auditLines, auditTrailBy } from './auditTrail.js';
-import { careerEntriesOf, setDisowned } from './careerEntries.js';
-import { dismissDuplicate, suggestDuplicates } from './duplicates.js';
-import { acceptRequest, dropRequest, requestMerge, requestsOf } from './mergeRequests.js';
-import { listMerges, mergeRecords, previewMerge, unmerge } from './merges.js';
-import { ownPlayers, ownTeams } from './ownRecords.js';
-import { enterPastTournament } from './pastTournaments.js';
 
 const ORGANIZATION = '/admin/organizations/:id';
 const paged = { querystring: pageQuery };

@@ -1,9 +1,9 @@
-import { SPIRIT_WINDOW_MS, spiritWindow } from '@ultimate-tracker/rules/spirit';
+import { organizedBy } from '../access/rights.js';
 import { selectCaptaincies } from '../spirit/sheets.js';
 import { prepared } from '../storage/queries.js';
-import { organizedBy } from '../tournaments/access.js';
 import { selectGameCards } from '../tournaments/gameCards.js';
 import { earliestToday } from '../tournaments/venueTime.js';
+import { SPIRIT_WINDOW_MS, spiritWindow } from '@ultimate-tracker/rules/spirit';
 
 const MOST_OF_A_KIND = 50;
 

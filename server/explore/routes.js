@@ -1,8 +1,8 @@
-import { country } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
 import { described } from '../http/route.js';
 import { countriesWithTournaments, homeFeed } from './feed.js';
 import { noticesFor } from './notices.js';
+import { country } from '@ultimate-tracker/rules/fields';
 
 const querystring = z.object({ country: country.optional() });
 

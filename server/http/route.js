@@ -1,5 +1,5 @@
-import { id } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
+import { id } from '@ultimate-tracker/rules/fields';
 
 /** A route's options: its line in the OpenAPI document and its `body`, `querystring` or `response` schemas. */
 export const described = (summary, schema = {}, options = {}) => ({

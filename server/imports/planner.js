@@ -1,6 +1,6 @@
+import { createBirpc } from 'birpc';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
-import { createBirpc } from 'birpc';
 import { Refusal } from '../http/errors.js';
 import { MAX_WORKER_HEAP_MEGABYTES, MEGABYTE } from './limits.js';
 import { LOOKUPS } from './plan/lookups.js';

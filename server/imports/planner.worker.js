@@ -1,5 +1,5 @@
-import { parentPort } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
+import { parentPort } from 'node:worker_threads';
 import { Refusal } from '../http/errors.js';
 import { loaderThrough } from './plan/lookups.js';
 import { planImport } from './plan/planImport.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { administeredOrganization, mustFind } from '../access/rights.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
-import { administeredOrganization, mustFind } from '../tournaments/access.js';
 import { runImport } from './runImport.js';
 import { recoverAbandoned, undoImport } from './undo.js';
 import { readUpload } from './upload.js';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
+import { recordChange } from '../audit/record.js';
 import { rateLimited } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
-import { recordChange } from '../tournaments/audit.js';
 import { IMPORTS_AT_ONCE, MAX_IMPORTS_WAITING } from './limits.js';
 import { startPlanner } from './planner.js';
 import { abandon } from './undo.js';

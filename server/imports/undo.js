@@ -1,6 +1,6 @@
+import { mustFind } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, inUse } from '../http/errors.js';
-import { mustFind } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
 import { assertNoneRunning, isAbandoned, Lease } from './write/lease.js';
 import { rollBack } from './write/rollBack.js';
 

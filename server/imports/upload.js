@@ -1,9 +1,9 @@
-import { importAnswers, importChoices } from '@ultimate-tracker/rules/imports';
 import { z } from 'zod';
 import { invalidInput } from '../http/errors.js';
-import { cellText } from './read/cells.js';
 import { MAX_FILE_BYTES } from './limits.js';
+import { cellText } from './read/cells.js';
 import { fileTooLarge } from './refusals.js';
+import { importAnswers, importChoices } from '@ultimate-tracker/rules/imports';
 
 const LONGEST_FILE_NAME = 200;
 const flag = z.stringbool().optional();

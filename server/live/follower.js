@@ -1,10 +1,10 @@
-import { id } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
+import { visibleGame, visibleTournament } from '../access/rights.js';
 import { userIdOfToken } from '../accounts/sessions.js';
 import { Refusal } from '../http/errors.js';
-import { visibleGame, visibleTournament } from '../tournaments/access.js';
-import { accessChannel, gameChannel, tournamentChannel } from './hub.js';
+import { accessChannel, gameChannel, tournamentChannel } from './channels.js';
 import { changedMessage, stateMessage } from './messages.js';
+import { id } from '@ultimate-tracker/rules/fields';
 
 const MAX_SUBSCRIPTIONS = 50;
 const MAX_UNSENT_BYTES = 1024 * 1024;

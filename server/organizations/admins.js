@@ -1,8 +1,8 @@
+import { administeredOrganization } from '../access/rights.js';
 import { ensureUser } from '../accounts/users.js';
+import { recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
-import { announceAccessChange } from '../live/messages.js';
-import { administeredOrganization } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
+import { touch } from '../storage/touched.js';
 import { addAdmin } from './organizations.js';
 
 const MAX_ADMINS = 100;
@@ -37,7 +37,7 @@ async function closeDraftsToFormerAdmins(tx, organizationId) {
     .where('organizationId', '=', organizationId)
     .where('status', '=', 'draft')
     .execute();
-  for (const { id } of drafts) announceAccessChange(tx, id);
+  for (const { id } of drafts) touch(tx, 'access', id);
 }
 
 export async function removeAdmin(tx, actor, organizationId, userId) {

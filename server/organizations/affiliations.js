@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
+import { isOrganizationAdmin, mustFind } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { preparedRow } from '../storage/queries.js';
-import { isOrganizationAdmin, mustFind } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
 import { ORGANIZATION_COLUMNS, organizationView } from './organizations.js';
 
 export const isActive = sql`"federationAgreed" = 1 and "memberAgreed" = 1`;

@@ -1,8 +1,8 @@
-import { foldName } from '@ultimate-tracker/rules/names';
+import { administeredOrganization, mustFind } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { administeredOrganization, mustFind } from '../tournaments/access.js';
-import { differences, recordChange } from '../tournaments/audit.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 export const ORGANIZATION_COLUMNS = ['id', 'kind', 'name', 'country', 'logoUrl'].map(
   (column) => `organizations.${column}`,

@@ -1,14 +1,7 @@
-import {
-  affiliationInput,
-  organizationChange,
-  organizationInput,
-  seriesChange,
-} from '@ultimate-tracker/rules/organizations';
-import { codeRequest } from '@ultimate-tracker/rules/records';
+import { administeredOrganization } from '../access/rights.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
+import { recordRoutes } from '../http/recordRoutes.js';
 import { described } from '../http/route.js';
-import { administeredOrganization } from '../tournaments/access.js';
-import { recordRoutes } from '../tournaments/adminRoutes.js';
 import { adminsOf, inviteAdmin, removeAdmin } from './admins.js';
 import { affiliationsOf, agreeToAffiliation, endAffiliation } from './affiliations.js';
 import {
@@ -18,6 +11,13 @@ import {
   renameSeries,
   updateOrganization,
 } from './organizations.js';
+import {
+  affiliationInput,
+  organizationChange,
+  organizationInput,
+  seriesChange,
+} from '@ultimate-tracker/rules/organizations';
+import { codeRequest } from '@ultimate-tracker/rules/records';
 
 function adminRoutes(app) {
   const url = '/admin/organizations/:id/admins';

@@ -1,9 +1,9 @@
+import { mustFind, organizedBy } from '../access/rights.js';
 import { digest } from '../accounts/secrets.js';
-import { refreshEntries } from '../history/refresh.js';
 import { conflict } from '../http/errors.js';
-import { announceAccessChange, announceChange } from '../live/messages.js';
 import { updateRow } from '../storage/queries.js';
-import { mustFind, organizedBy } from '../tournaments/access.js';
+import { touch } from '../storage/touched.js';
+import { touchEntriesAndTournaments } from '../tournaments/touches.js';
 import { earliestToday } from '../tournaments/venueTime.js';
 import { ERASED_NAME, eraseMentions } from './mentions.js';
 
@@ -103,11 +103,7 @@ async function eraseProfiles(tx, profiles, names) {
   await eraseMentions(tx, playedIn, names);
 
   const entries = await selectEntries(tx, profiles).select(['entries.id', 'entries.tournamentId']).execute();
-  await refreshEntries(
-    tx,
-    entries.map(({ id }) => id),
-  );
-  for (const id of new Set(entries.map(({ tournamentId }) => tournamentId))) announceChange(tx, id);
+  touchEntriesAndTournaments(tx, entries);
 }
 
 export async function eraseAccount(tx, actor) {
@@ -121,8 +117,7 @@ export async function eraseAccount(tx, actor) {
     tx.selectFrom('game_scorekeepers').select('gameId').where('userId', '=', user.id),
     names,
   );
-  for (const { tournamentId } of await organizedBy(tx, user.id).execute())
-    announceAccessChange(tx, tournamentId);
+  for (const { tournamentId } of await organizedBy(tx, user.id).execute()) touch(tx, 'access', tournamentId);
 
   await tx
     .updateTable('spirit_scores')

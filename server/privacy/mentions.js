@@ -1,9 +1,8 @@
-import { publish } from '../storage/store.js';
+import { LOGS_REWRITTEN } from '../scoring/log.js';
 import { updateRow } from '../storage/queries.js';
+import { publish } from '../storage/store.js';
 
 export const ERASED_NAME = 'Anonymous';
-/** Tells every server process that event logs changed in place, so that it drops its copies. */
-export const LOGS_REWRITTEN = 'logs-rewritten';
 
 const asLiteral = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 

@@ -1,4 +1,3 @@
-import { computeStandings } from '@ultimate-tracker/rules/standings';
 import { setImmediate } from 'node:timers/promises';
 import { awardsOf } from '../competition/awards.js';
 import { gamesOf } from '../competition/dashboard.js';
@@ -8,6 +7,7 @@ import { resolvedSlots } from '../competition/slots.js';
 import { divisionTables } from '../competition/tables.js';
 import { tournamentLeaders, tournamentTeamStats } from '../history/reads/tournament.js';
 import { spiritRankingOf } from '../spirit/ranking.js';
+import { computeStandings } from '@ultimate-tracker/rules/standings';
 
 const EVERY_ROW = { offset: 0, limit: 100_000 };
 

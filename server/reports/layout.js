@@ -1,5 +1,5 @@
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { REPORT_LABELS } from './labels.js';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 // A column is a row's key and its share of the page's width.
 const text = (key, share) => ({ key, share, numeric: false });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { visibleTournament } from '../access/rights.js';
+import { sendCsv } from '../http/csv.js';
+import { sendDownload } from '../http/download.js';
 import { described } from '../http/route.js';
-import { visibleTournament } from '../tournaments/access.js';
-import { sendCsv } from './csv.js';
-import { sendDownload } from './download.js';
 import { reportFacts } from './facts.js';
 import { REPORT_LABELS } from './labels.js';
 import { layOutReport, reportCsvRows } from './layout.js';

@@ -1,5 +1,5 @@
-import { refreshEntries } from '../history/refresh.js';
 import { insertMany } from '../storage/queries.js';
+import { touchAll } from '../storage/touched.js';
 
 // Each comes after the tables that it refers to.
 const TABLES = [
@@ -39,7 +39,7 @@ export function createBatch(store) {
       store.write(async (tx) => {
         const entryIds = pending.get('entries').map(({ id }) => id);
         for (const [table, rows] of pending) await insertMany(tx, table, rows.splice(0));
-        await refreshEntries(tx, entryIds);
+        touchAll(tx, 'entry', entryIds);
       }),
   };
 }

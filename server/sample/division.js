@@ -1,9 +1,9 @@
+import { addFixture, addPlayedGame } from './games.js';
 import { describeSource, resolveBracket } from '@ultimate-tracker/rules/bracket';
 import { proposePlaces } from '@ultimate-tracker/rules/placings';
 import { roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
 import { planBracket, seedsFromPools } from '@ultimate-tracker/rules/seeding';
 import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
-import { addFixture, addPlayedGame } from './games.js';
 
 const TEAMS_PER_POOL = 4;
 

@@ -1,6 +1,6 @@
-import { foldName } from '@ultimate-tracker/rules/names';
 import { recruitPlayers } from './careers.js';
 import { nthName, REGIONS } from './regions.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 const DIVISION_TYPES = ['mixed', 'women', 'open'];
 

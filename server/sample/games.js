@@ -1,7 +1,7 @@
-import { SPIRIT_CATEGORIES, MAX_SPIRIT_MARK, spiritTotal } from '@ultimate-tracker/rules/spirit';
 import { later } from '../accounts/secrets.js';
 import { rowsOfGame, rowsOfResult } from '../scoring/bulk.js';
 import { playGame } from './play.js';
+import { SPIRIT_CATEGORIES, MAX_SPIRIT_MARK, spiritTotal } from '@ultimate-tracker/rules/spirit';
 
 const GAME_MS = 80 * 60_000;
 const COMMENT_CHANCE = 0.08;

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { mustFind } from '../access/rights.js';
 import { createLogMemory } from '../scoring/log.js';
 import { uploadEvents } from '../scoring/upload.js';
-import { mustFind } from '../tournaments/access.js';
 import { scheduleGame } from '../tournaments/games.js';
 import { assignScorekeepers } from '../tournaments/scorekeepers.js';
 import { playGame } from './play.js';

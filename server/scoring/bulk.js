@@ -1,11 +1,11 @@
-import { replay } from '@ultimate-tracker/rules/replay';
 import { asCorrection } from './corrections.js';
 import { eventRow } from './log.js';
 import { derivedColumns, lineRows } from './projection.js';
+import { replay } from '@ultimate-tracker/rules/replay';
 
 /**
  * The rows of a new game whose whole log is known, for `insertMany` into `games`, `events` and `game_lines`.
- * `game` holds its own columns and `divisionType`; `log` is in order and trusted. Follow with `refreshEntries`.
+ * `game` holds its own columns and `divisionType`; `log` is in order and trusted. Touch its entries too.
  */
 export function rowsOfGame({ divisionType, ...game }, log, now) {
   const state = replay(log, { pointCap: 15, halfAt: 8, ...game, divisionType });

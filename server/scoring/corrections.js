@@ -1,13 +1,13 @@
-import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
-import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
 import { randomUUID } from 'node:crypto';
+import { organizedGame } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, notFound } from '../http/errors.js';
-import { organizedGame } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
 import { appendEvents } from './append.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { refusedEventsOf } from './refusedEvents.js';
 import { extended, judgingContext, openSheet } from './sheet.js';
+import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
+import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
 
 const refuse = (code) => conflict(code, REFUSAL_MESSAGES[code]);
 

@@ -1,9 +1,12 @@
-import { completeEvent } from '@ultimate-tracker/rules/events';
-import { compareEvents } from '@ultimate-tracker/rules/order';
 import { LRUCache } from 'lru-cache';
 import { prepared } from '../storage/queries.js';
+import { completeEvent } from '@ultimate-tracker/rules/events';
+import { compareEvents } from '@ultimate-tracker/rules/order';
 
 const MAX_REMEMBERED_EVENTS = 60_000;
+
+/** Tells every server process that event logs changed in place, so that it drops its copies. */
+export const LOGS_REWRITTEN = 'logs-rewritten';
 
 const findBodies = prepared((db, $) => db.selectFrom('events').select('body').where('gameId', '=', $.gameId));
 

@@ -1,5 +1,5 @@
-import { playerLines } from '@ultimate-tracker/rules/stats';
 import { insertMany, prepared, preparedVariants } from '../storage/queries.js';
+import { playerLines } from '@ultimate-tracker/rules/stats';
 
 /** The columns of `games` that follow from a replay. `finalAt` stays at the first moment it was final. */
 export function derivedColumns(state, total, { finalAt = null, now }) {
@@ -31,7 +31,7 @@ export function lineRows(gameId, state) {
   );
 }
 
-const LINE_FIGURES = ['live', 'played', 'goals', 'assists', 'blocks', 'assistsTo'];
+export const LINE_FIGURES = ['live', 'played', 'goals', 'assists', 'blocks', 'assistsTo'];
 const lineKey = ({ teamId, playerId }) => `${teamId} ${playerId}`;
 const slotsFor = ($, columns) => Object.fromEntries(columns.map((column) => [column, $[column]]));
 const isLine = ($) => (row) => row.and(slotsFor($, ['gameId', 'teamId', 'playerId']));

@@ -1,7 +1,7 @@
+import { touch } from '../storage/touched.js';
+import { eventOfRow, eventRow } from './log.js';
 import { MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { compareEvents } from '@ultimate-tracker/rules/order';
-import { announceChange } from '../live/messages.js';
-import { eventOfRow, eventRow } from './log.js';
 
 /** Holds a scorekeeper's refused events for the organizer. Returns false when the game has no room for more. */
 export async function keepRefused(tx, actor, game, refused) {
@@ -16,7 +16,7 @@ export async function keepRefused(tx, actor, game, refused) {
     .values(refused.map(({ event, code }) => ({ ...eventRow({ ...event, authorId: actor.userId }), code })))
     .onConflict((clash) => clash.doNothing())
     .execute();
-  announceChange(tx, game.tournamentId);
+  touch(tx, 'tournament', game.tournamentId);
   return true;
 }
 

@@ -1,15 +1,14 @@
+import { z } from 'zod';
+import { organizedGame, visibleGame } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
+import { described } from '../http/route.js';
+import { adoptRefused, correctGame } from './corrections.js';
+import { createLogMemory, LOGS_REWRITTEN } from './log.js';
+import { dismissRefused, refusedEventsOf } from './refusedEvents.js';
+import { uploadEvents } from './upload.js';
 import { correctionReason, correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
 import { MAX_BATCH, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { id } from '@ultimate-tracker/rules/fields';
-import { z } from 'zod';
-import { described } from '../http/route.js';
-import { LOGS_REWRITTEN } from '../privacy/mentions.js';
-import { organizedGame, visibleGame } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { adoptRefused, correctGame } from './corrections.js';
-import { createLogMemory } from './log.js';
-import { dismissRefused, refusedEventsOf } from './refusedEvents.js';
-import { uploadEvents } from './upload.js';
 
 // Each event is checked alone, so that a malformed one does not sink its batch.
 const anyEvent = z.unknown().meta(z.toJSONSchema(playEvent, { io: 'input' }));

@@ -1,7 +1,7 @@
-import { compareEvents } from '@ultimate-tracker/rules/order';
-import { replay } from '@ultimate-tracker/rules/replay';
 import { prepared } from '../storage/queries.js';
 import { lineRows } from './projection.js';
+import { compareEvents } from '@ultimate-tracker/rules/order';
+import { replay } from '@ultimate-tracker/rules/replay';
 
 const findGenders = prepared((db, $) =>
   db
@@ -16,7 +16,7 @@ const findGenders = prepared((db, $) =>
 const derivedByLog = new WeakMap();
 
 /** A game with this log: `{game, log, state, lines}`. */
-function sheetOf(game, log) {
+export function sheetOf(game, log) {
   const terms = [game.teamAId, game.teamBId, game.divisionType, game.pointCap, game.halfAt].join();
   if (derivedByLog.get(log)?.terms !== terms) {
     const state = replay(log, game);

@@ -1,14 +1,14 @@
-import { playEvent } from '@ultimate-tracker/rules/eventInputs';
-import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
-import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
-import { compareEvents } from '@ultimate-tracker/rules/order';
+import { findGame, visibleGame } from '../access/rights.js';
 import { forbidden } from '../http/errors.js';
 import { preparedRow } from '../storage/queries.js';
-import { findGame, visibleGame } from '../tournaments/access.js';
 import { appendEvents } from './append.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { keepRefused } from './refusedEvents.js';
 import { extended, judgingContext, openSheet } from './sheet.js';
+import { playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
+import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
+import { compareEvents } from '@ultimate-tracker/rules/order';
 
 const findAssignment = preparedRow((db, $) =>
   db

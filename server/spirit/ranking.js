@@ -1,7 +1,7 @@
-import { averageSpirit, rankSpirit, SPIRIT_CATEGORIES, takesSpirit } from '@ultimate-tracker/rules/spirit';
 import { entriesOf } from '../competition/divisions.js';
 import { sortByName } from '../competition/tables.js';
 import { prepared } from '../storage/queries.js';
+import { averageSpirit, rankSpirit, SPIRIT_CATEGORIES, takesSpirit } from '@ultimate-tracker/rules/spirit';
 
 const findSheets = prepared((db, $) =>
   db

@@ -1,8 +1,8 @@
-import { spiritSheetSchema } from '@ultimate-tracker/rules/spirit';
 import { perDivision } from '../competition/divisions.js';
 import { described } from '../http/route.js';
 import { spiritRankingOf } from './ranking.js';
 import { spiritOfGame, submitSheet } from './sheets.js';
+import { spiritSheetSchema } from '@ultimate-tracker/rules/spirit';
 
 export default async function spiritRoutes(app) {
   app.get('/games/:id/spirit', described('A game’s spirit sheets'), ({ actor, params }) =>

@@ -1,13 +1,12 @@
-import { opponentOf } from '@ultimate-tracker/rules/play';
-import { SPIRIT_CATEGORIES, spiritTotal, spiritWindow } from '@ultimate-tracker/rules/spirit';
-import { refreshEntries } from '../history/refresh.js';
+import { isOrganizer, visibleGame } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, Refusal } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { prepared } from '../storage/queries.js';
-import { isOrganizer, visibleGame } from '../tournaments/access.js';
-import { recordChange } from '../tournaments/audit.js';
-import { entryIdsWhere } from '../tournaments/entries.js';
 import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
+import { touchEntries } from '../tournaments/touches.js';
+import { opponentOf } from '@ultimate-tracker/rules/play';
+import { SPIRIT_CATEGORIES, spiritTotal, spiritWindow } from '@ultimate-tracker/rules/spirit';
 
 /** The rosters on which a user is a captain, under any of their merged profiles. */
 export const selectCaptaincies = (db, userId) =>
@@ -101,7 +100,7 @@ export async function submitSheet(tx, actor, gameId, input) {
     .onConflict((clash) => clash.columns(['gameId', 'fromTeamId']).doUpdateSet(columns))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await refreshEntries(tx, await entryIdsWhere(tx, { divisionId: game.divisionId, teamId: sheet.toTeamId }));
+  await touchEntries(tx, { divisionId: game.divisionId, teamId: sheet.toTeamId });
   const details = { fromTeamId, total: sheet.total };
   await recordChange(tx, actor, {
     action: 'spirit.submit',

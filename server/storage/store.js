@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { createHub } from '../live/hub.js';
+import { createHub } from './hub.js';
 import { migrate } from './migrate.js';
+import { startNoting } from './touched.js';
 
 const outboxes = new WeakMap();
 
@@ -24,9 +25,10 @@ async function openEngine({ databaseUrl, dataDir }, hub) {
  * Opens PostgreSQL, SQLite in `dataDir`, or with neither a database in memory, and brings it up to date.
  *
  * Read through `db`. Change things only in `write(async (tx) => …)`, which resolves once they are durable.
- * Writers take turns, so inside it use `tx` alone, and wait for nothing else.
+ * Writers take turns, so inside it use `tx` alone, and wait for nothing else. A write notes what it changed
+ * with `touch`, and the `derivers` then run in order. To reply with derived data, return a function that reads it.
  */
-export async function openStore(location = {}) {
+export async function openStore(location = {}, derivers = []) {
   const hub = createHub();
   const { db, transact, close } = await openEngine(location, hub);
   try {
@@ -38,9 +40,12 @@ export async function openStore(location = {}) {
 
   function write(work) {
     const outbox = [];
-    return transact((tx) => {
+    return transact(async (tx) => {
       outboxes.set(tx, outbox);
-      return work(tx);
+      startNoting(tx);
+      const reply = await work(tx);
+      for (const derive of derivers) await derive(tx);
+      return typeof reply === 'function' ? reply() : reply;
     }, outbox);
   }
   return { db, write, hub, close };

@@ -1,9 +1,8 @@
-import { email, id } from '@ultimate-tracker/rules/fields';
-import * as records from '@ultimate-tracker/rules/records';
 import { z } from 'zod';
+import { organizedGame, organizedTournament } from '../access/rights.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
+import { recordRoutes } from '../http/recordRoutes.js';
 import { described } from '../http/route.js';
-import { organizedGame, organizedTournament } from './access.js';
 import { createDivision, deleteDivision, updateDivision } from './divisions.js';
 import { createEntry, deleteEntry, updateEntry } from './entries.js';
 import { createGame, deleteGame, updateGame } from './games.js';
@@ -14,24 +13,8 @@ import { rosterSuggestions } from './rosterSuggestions.js';
 import { scorekeepersOf } from './scorekeepers.js';
 import { createTeam, deleteTeam, teamsKnownTo, updateTeam } from './teams.js';
 import { createTournament, deleteTournament, updateTournament } from './tournaments.js';
-
-/** POST, PATCH and DELETE for one kind of record. Each handler runs in a transaction and checks its own rights. */
-export function recordRoutes(app, path, noun, [input, change], [create, update, remove]) {
-  app.post(`/admin/${path}`, described(`Create ${noun}`, { body: input }), ({ actor, body }) =>
-    app.write((tx) => create(tx, actor, body)),
-  );
-  app.patch(`/admin/${path}/:id`, described(`Change ${noun}`, { body: change }), ({ actor, params, body }) =>
-    app.write((tx) => update(tx, actor, params.id, body)),
-  );
-  app.delete(
-    `/admin/${path}/:id`,
-    described(`Delete ${noun} that nothing refers to`),
-    async ({ actor, params }) => {
-      await app.write((tx) => remove(tx, actor, params.id));
-      return { deleted: true };
-    },
-  );
-}
+import { email, id } from '@ultimate-tracker/rules/fields';
+import * as records from '@ultimate-tracker/rules/records';
 
 const RECORDS = [
   [

@@ -1,11 +1,10 @@
-import { refreshDivision } from '../competition/afterResult.js';
-import { refreshEntries } from '../history/refresh.js';
+import { organizedRow, organizedTournament } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { organizedRow, organizedTournament } from './access.js';
-import { differences, recordChange } from './audit.js';
-import { entryIdsWhere } from './entries.js';
+import { touch } from '../storage/touched.js';
+import { touchEntries } from './touches.js';
 
 const DEFAULT_POINT_CAP = 15;
 const halfOf = (pointCap) => Math.ceil(pointCap / 2);
@@ -42,8 +41,8 @@ export async function updateDivision(tx, actor, id, changes) {
     .where('divisionId', '=', id)
     .where('status', '=', 'scheduled')
     .execute();
-  await refreshDivision(tx, id);
-  await refreshEntries(tx, await entryIdsWhere(tx, { divisionId: id }));
+  touch(tx, 'division', id);
+  await touchEntries(tx, { divisionId: id });
   await recordChange(tx, actor, {
     action: 'division.update',
     subjectId: id,

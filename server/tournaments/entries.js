@@ -1,25 +1,10 @@
-import { refreshDivision } from '../competition/afterResult.js';
-import { refreshEntries } from '../history/refresh.js';
+import { mustFindSurvivor, organizedRow, teamIdsBehind } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { conflict, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { mustFindSurvivor, organizedRow, teamIdsBehind } from './access.js';
-import { differences, recordChange } from './audit.js';
-
-/** The ids of the entries that match, such as `{divisionId}` or `{tournamentId, teamId}`. */
-export async function entryIdsWhere(db, match) {
-  const rows = await db
-    .selectFrom('entries')
-    .select('id')
-    .where((row) => row.and(match))
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
-export const entryIdsOfGame = async (db, { divisionId, teamAId, teamBId }) => [
-  ...(await entryIdsWhere(db, { divisionId, teamId: teamAId })),
-  ...(await entryIdsWhere(db, { divisionId, teamId: teamBId })),
-];
+import { touch } from '../storage/touched.js';
+import { touchEntries } from './touches.js';
 
 /** Enters a team in a division under its name, logo and club of today, unless it is there already. */
 export async function enterTeam(tx, division, teamId) {
@@ -45,7 +30,8 @@ export async function enterTeam(tx, division, teamId) {
     logoUrl,
     clubId,
   });
-  await refreshEntries(tx, [entry.id]);
+  touch(tx, 'entry', entry.id);
+  touch(tx, 'division', division.id);
   return entry;
 }
 
@@ -65,7 +51,8 @@ export async function createEntry(tx, actor, { divisionId, teamId }) {
 export async function updateEntry(tx, actor, id, changes) {
   const before = await organizedRow(tx, actor, 'entries', id);
   const entry = await updateRow(tx, 'entries', id, changes);
-  await refreshEntries(tx, [id]);
+  touch(tx, 'entry', id);
+  touch(tx, 'division', entry.divisionId);
   const details = differences(before, entry);
   await recordChange(tx, actor, {
     action: 'entry.update',
@@ -107,9 +94,8 @@ export async function deleteEntry(tx, actor, id) {
     .execute();
   await tx.deleteFrom('entries').where('id', '=', id).execute();
   const ofTeam = { tournamentId: tournament.id, teamId };
-  const remainingIds = await entryIdsWhere(tx, ofTeam);
-  if (remainingIds.length === 0) await withdrawRoster(tx, ofTeam);
-  await refreshDivision(tx, divisionId);
-  await refreshEntries(tx, [id, ...remainingIds]);
+  if ((await touchEntries(tx, ofTeam)) === 0) await withdrawRoster(tx, ofTeam);
+  touch(tx, 'division', divisionId);
+  touch(tx, 'entry', id);
   await recordChange(tx, actor, { action: 'entry.delete', subjectId: id, tournament, details: { name } });
 }

@@ -1,7 +1,7 @@
+import { isOrganizer, organizedBy } from '../access/rights.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { preparedRow } from '../storage/queries.js';
-import { isOrganizer, organizedBy } from './access.js';
 import { selectGameCards, toGameCard } from './gameCards.js';
 import { rosterOf } from './rosters.js';
 import { scorekeeperIdsOf } from './scorekeepers.js';

@@ -1,14 +1,15 @@
-import { afterGameEdit, refreshDivision } from '../competition/afterResult.js';
-import { refreshEntries } from '../history/refresh.js';
+import { mustFind, organizedRow } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { conflict, invalidInput } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow } from './access.js';
-import { differences, recordChange } from './audit.js';
-import { enterTeam, entryIdsOfGame } from './entries.js';
+import { touch } from '../storage/touched.js';
+import { enterTeam } from './entries.js';
 import { gameDetail } from './gameReads.js';
 import { poolTeamIds } from './pools.js';
 import { assignScorekeepers } from './scorekeepers.js';
+import { pinRecastSides } from './slotSources.js';
+import { touchEntriesOfGame } from './touches.js';
 import { venueTime } from './venueTime.js';
 
 /** Checks a game's teams and pool, and enters the teams in its division. */
@@ -47,9 +48,9 @@ export async function scheduleGame(tx, actor, division, input) {
 export async function createGame(tx, actor, input) {
   const division = await organizedRow(tx, actor, 'divisions', input.divisionId);
   const { id } = await scheduleGame(tx, actor, division, input);
-  await refreshDivision(tx, division.id);
+  touch(tx, 'division', division.id);
   await recordChange(tx, actor, { action: 'game.create', subjectId: id, tournament: division.tournament });
-  return gameDetail(tx, actor, id);
+  return () => gameDetail(tx, actor, id);
 }
 
 export async function updateGame(tx, actor, id, input) {
@@ -76,21 +77,22 @@ export async function updateGame(tx, actor, id, input) {
     ...(startTime !== undefined && venueTime(startTime, tournament.timeZone)),
   });
   await assignScorekeepers(tx, id, input, actor.now);
-  await afterGameEdit(tx, before, game);
-  if (game.outcome) await refreshEntries(tx, await entryIdsOfGame(tx, game));
+  await pinRecastSides(tx, before, game);
+  touch(tx, 'division', game.divisionId);
+  if (game.outcome) await touchEntriesOfGame(tx, game);
   await recordChange(tx, actor, {
     action: 'game.update',
     subjectId: id,
     tournament,
     details: differences(before, game),
   });
-  return gameDetail(tx, actor, id);
+  return () => gameDetail(tx, actor, id);
 }
 
 export async function deleteGame(tx, actor, id) {
   const { tournament, divisionId, total } = await organizedRow(tx, actor, 'games', id);
   if (total > 0) throw conflict('game_started', 'This game has events, so it stays. Cancel it instead.');
   await tx.deleteFrom('games').where('id', '=', id).execute();
-  await refreshDivision(tx, divisionId);
+  touch(tx, 'division', divisionId);
   await recordChange(tx, actor, { action: 'game.delete', subjectId: id, tournament });
 }

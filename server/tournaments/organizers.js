@@ -1,11 +1,11 @@
-import { codeRequest } from '@ultimate-tracker/rules/records';
+import { organizedTournament } from '../access/rights.js';
 import { ensureUser } from '../accounts/users.js';
+import { recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
 import { described } from '../http/route.js';
-import { announceAccessChange } from '../live/messages.js';
 import { prepared } from '../storage/queries.js';
-import { organizedTournament } from './access.js';
-import { recordChange } from './audit.js';
+import { touch } from '../storage/touched.js';
+import { codeRequest } from '@ultimate-tracker/rules/records';
 
 const findOrganizers = prepared((db, $) =>
   db
@@ -57,7 +57,7 @@ export default async function organizerRoutes(app) {
       if (remaining.organizers.length === 0 && !tournament.organizationId) {
         throw conflict('last_organizer', 'Add another organizer first.');
       }
-      announceAccessChange(tx, tournament.id);
+      touch(tx, 'access', tournament.id);
       await recordChange(tx, actor, { action: 'organizer.delete', subjectId: params.userId, tournament });
       return remaining;
     }),

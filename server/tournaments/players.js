@@ -1,11 +1,11 @@
-import { foldName, initialsOf } from '@ultimate-tracker/rules/names';
+import { canEditPlayer, mustFind, mustFindSurvivor } from '../access/rights.js';
 import { claimPlayer } from '../accounts/users.js';
+import { differences, recordChange } from '../audit/record.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { canEditPlayer, mustFind, mustFindSurvivor } from './access.js';
-import { differences, recordChange } from './audit.js';
 import { deleteIdentity } from './teams.js';
+import { foldName, initialsOf } from '@ultimate-tracker/rules/names';
 
 /** A player's name columns. The public ones hold nothing but initials while the name is hidden. */
 export function playerNames(fullName, hidden = false) {

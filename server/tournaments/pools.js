@@ -1,10 +1,11 @@
-import { refreshDivision, refuseIfSeeded } from '../competition/afterResult.js';
+import { mustFind, organizedRow } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow } from './access.js';
-import { differences, recordChange } from './audit.js';
+import { touch } from '../storage/touched.js';
 import { enterTeam } from './entries.js';
+import { refuseIfSeeded } from './slotSources.js';
 
 /** A pool with its `division` and `tournament`, for an organizer alone. */
 export async function organizedPool(db, actor, id) {
@@ -51,7 +52,7 @@ export async function createPool(tx, actor, { divisionId, name, teamIds }) {
   const division = await organizedRow(tx, actor, 'divisions', divisionId);
   const pool = await insertRow(tx, 'pools', { id: newId(), divisionId, name });
   await setPoolTeams(tx, division, pool.id, teamIds);
-  await refreshDivision(tx, divisionId);
+  touch(tx, 'division', divisionId);
   const { tournament } = division;
   await recordChange(tx, actor, { action: 'pool.create', subjectId: pool.id, tournament, details: { name } });
   return { ...pool, teamIds: await poolTeamIds(tx, pool.id) };
@@ -61,7 +62,7 @@ export async function updatePool(tx, actor, id, { name, teamIds }) {
   const before = await organizedPool(tx, actor, id);
   const pool = await updateRow(tx, 'pools', id, { name });
   if (teamIds) await setPoolTeams(tx, before.division, id, teamIds);
-  await refreshDivision(tx, pool.divisionId);
+  touch(tx, 'division', pool.divisionId);
   const details = differences(before, pool);
   await recordChange(tx, actor, {
     action: 'pool.update',
@@ -76,6 +77,6 @@ export async function deletePool(tx, actor, id) {
   const { tournament, divisionId, name } = await organizedPool(tx, actor, id);
   await refuseIfSeeded(tx, { id, divisionId });
   await tx.deleteFrom('pools').where('id', '=', id).execute();
-  await refreshDivision(tx, divisionId);
+  touch(tx, 'division', divisionId);
   await recordChange(tx, actor, { action: 'pool.delete', subjectId: id, tournament, details: { name } });
 }

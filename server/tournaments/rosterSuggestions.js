@@ -1,7 +1,7 @@
-import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
-import { sharing } from '../history/sql.js';
-import { mustFindSurvivor, organizedBy, teamIdsBehind } from './access.js';
+import { mustFindSurvivor, organizedBy, teamIdsBehind } from '../access/rights.js';
+import { sharing } from '../storage/sql.js';
 import { rosterOf } from './rosters.js';
+import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
 
 const CLUB_ROSTERS_REMEMBERED = 40;
 

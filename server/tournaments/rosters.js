@@ -1,14 +1,11 @@
-import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
-import { standingEvents } from '@ultimate-tracker/rules/replay';
-import { refreshEntries } from '../history/refresh.js';
+import { mustFind, organizedRow, organizedTournament } from '../access/rights.js';
+import { recordChange } from '../audit/record.js';
 import { conflict, inUse } from '../http/errors.js';
-import { loadLog } from '../scoring/log.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, prepared, toFlag, updateRow } from '../storage/queries.js';
-import { mustFind, organizedRow, organizedTournament } from './access.js';
-import { recordChange } from './audit.js';
-import { entryIdsWhere } from './entries.js';
 import { createPlayer } from './players.js';
+import { touchEntries } from './touches.js';
+import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
 
 // A merged player goes by the surviving profile's name, so that hiding or erasing it reaches every sheet.
 const findRoster = prepared((db, $) =>
@@ -41,7 +38,7 @@ const rosterEntryView = ({ id, tournamentId, teamId, playerId, number, captain }
 });
 
 async function afterRosterChange(tx, actor, verb, tournament, teamId, playerIds) {
-  await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: tournament.id, teamId }));
+  await touchEntries(tx, { tournamentId: tournament.id, teamId });
   await recordChange(tx, actor, {
     action: `roster.${verb}`,
     subjectId: teamId,
@@ -87,19 +84,14 @@ export async function updateRosterEntry(tx, actor, id, { number, captain }) {
   return rosterEntryView(entry);
 }
 
-async function appearsOnScoresheet(tx, { tournamentId, teamId, playerId }) {
-  const games = await tx
+const appearsOnScoresheet = (tx, { tournamentId, teamId, playerId }) =>
+  tx
     .selectFrom('games')
-    .select('id')
-    .where('tournamentId', '=', tournamentId)
-    .where((row) => row.or({ teamAId: teamId, teamBId: teamId }))
-    .execute();
-  const names = ({ playerIds, scorerId, assistId }) => [...playerIds, scorerId, assistId].includes(playerId);
-  for (const game of games) {
-    if (standingEvents(await loadLog(tx, game.id)).some(names)) return true;
-  }
-  return false;
-}
+    .innerJoin('game_lines', 'game_lines.gameId', 'games.id')
+    .select('games.id')
+    .where((row) => row.and({ tournamentId, teamId, playerId }))
+    .limit(1)
+    .executeTakeFirst();
 
 export async function deleteRosterEntry(tx, actor, id) {
   const entry = await organizedRow(tx, actor, 'roster_entries', id);

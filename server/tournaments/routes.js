@@ -1,13 +1,13 @@
-import { country, id } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
+import { visibleTournament } from '../access/rights.js';
 import { pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
-import { visibleTournament } from './access.js';
 import adminRoutes from './adminRoutes.js';
 import { assignedGames, gameDetail } from './gameReads.js';
 import organizerRoutes from './organizers.js';
 import { rosterOf } from './rosters.js';
 import { listTournaments, scheduleOf, tournamentDetail } from './tournamentReads.js';
+import { country, id } from '@ultimate-tracker/rules/fields';
 
 const listQuery = pageQuery.extend({
   country: country.optional(),

@@ -1,6 +1,6 @@
+import { mustFind } from '../access/rights.js';
 import { ensureUser } from '../accounts/users.js';
 import { prepared } from '../storage/queries.js';
-import { mustFind } from './access.js';
 
 const findScorekeepers = prepared((db, $) =>
   db

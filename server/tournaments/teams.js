@@ -1,19 +1,18 @@
-import { foldName } from '@ultimate-tracker/rules/names';
-import { refreshEntries } from '../history/refresh.js';
-import { forbidden, inUse } from '../http/errors.js';
-import { announceChange } from '../live/messages.js';
-import { newId } from '../storage/ids.js';
-import { insertRow, updateRow } from '../storage/queries.js';
 import {
   administeredOrganization,
   canEditTeam,
   mustFindSurvivor,
   organizedRow,
   teamIdsBehind,
-} from './access.js';
-import { differences, recordChange } from './audit.js';
+} from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
+import { forbidden, inUse } from '../http/errors.js';
+import { newId } from '../storage/ids.js';
+import { insertRow, updateRow } from '../storage/queries.js';
 import { createEntry } from './entries.js';
+import { touchEntriesAndTournaments } from './touches.js';
 import { earliestToday } from './venueTime.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 const TOURNAMENTS_REMEMBERED = 50;
 
@@ -105,8 +104,7 @@ export async function updateTeam(tx, actor, id, changes) {
     ...(details.clubId && !before.clubId ? await giveFirstClubThePast(tx, team) : []),
     ...(await carryIntoOpenEntries(tx, team, details, actor.now)),
   ];
-  await refreshEntries(tx, [...new Set(entries.map((entry) => entry.id))]);
-  for (const { tournamentId } of entries) announceChange(tx, tournamentId);
+  touchEntriesAndTournaments(tx, entries);
   await recordTeamChange(tx, actor, 'update', team, details);
   return team;
 }

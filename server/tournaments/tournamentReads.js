@@ -1,6 +1,6 @@
+import { isOrganizer, organizedBy, visibleTournament } from '../access/rights.js';
 import { pageWindow, toPage } from '../http/paging.js';
 import { prepared, preparedRow, preparedVariants } from '../storage/queries.js';
-import { isOrganizer, organizedBy, visibleTournament } from './access.js';
 import { selectGameCards, toGameCard } from './gameCards.js';
 import { organizerIdsOf } from './organizers.js';
 import { earliestToday } from './venueTime.js';

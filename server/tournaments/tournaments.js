@@ -1,16 +1,14 @@
-import { foldName } from '@ultimate-tracker/rules/names';
-import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
-import { refreshDivision } from '../competition/afterResult.js';
-import { refreshEntries } from '../history/refresh.js';
+import { administeredOrganization, organizedTournament } from '../access/rights.js';
+import { differences, recordChange } from '../audit/record.js';
 import { invalidInput } from '../http/errors.js';
-import { announceAccessChange } from '../live/messages.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
-import { administeredOrganization, organizedTournament } from './access.js';
-import { differences, recordChange } from './audit.js';
-import { entryIdsWhere } from './entries.js';
+import { touch } from '../storage/touched.js';
 import { addOrganizer, organizerIdsOf } from './organizers.js';
+import { touchEntries } from './touches.js';
 import { venueTime } from './venueTime.js';
+import { foldName } from '@ultimate-tracker/rules/names';
+import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
 
 /** The id of an organization's series of this name, which is made on first use. */
 async function ensureSeries(tx, organizationId, name) {
@@ -75,13 +73,13 @@ async function moveGamesToZone(tx, { id, timeZone }) {
   for (const game of games) await updateRow(tx, 'games', game.id, venueTime(game.startTime, timeZone));
 }
 
-async function refreshDivisions(tx, tournamentId) {
+async function touchDivisions(tx, tournamentId) {
   const divisions = await tx
     .selectFrom('divisions')
     .select('id')
     .where('tournamentId', '=', tournamentId)
     .execute();
-  for (const { id } of divisions) await refreshDivision(tx, id);
+  for (const { id } of divisions) touch(tx, 'division', id);
 }
 
 /** A season that was never named follows the start date. */
@@ -103,9 +101,9 @@ export async function updateTournament(tx, actor, id, input) {
   const details = differences(before, tournament);
   if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
   if (details.timeZone) await moveGamesToZone(tx, tournament);
-  if (details.status) await refreshDivisions(tx, id);
-  if (details.status || details.organizationId) announceAccessChange(tx, id);
-  await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: id }));
+  if (details.status) await touchDivisions(tx, id);
+  if (details.status || details.organizationId) touch(tx, 'access', id);
+  await touchEntries(tx, { tournamentId: id });
   const organizationId = tournament.organizationId ?? before.organizationId;
   await recordChange(tx, actor, {
     action: 'tournament.update',

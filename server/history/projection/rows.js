@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { preparedVariants } from '../../storage/queries.js';
-import { listIn } from '../sql.js';
+import { listIn } from '../../storage/sql.js';
 import { PROJECTIONS } from './tables.js';
 
 // A few fixed sizes keep the compiled statements few.

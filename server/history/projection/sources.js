@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { prepared } from '../../storage/queries.js';
+import { isPublished, listIn, sharing } from '../../storage/sql.js';
 import { groupBy } from '../figures.js';
-import { isPublished, listIn, sharing } from '../sql.js';
 
 const ofEntries = (db, $) => db.selectFrom('entries').where('entries.id', 'in', listIn(db, $.ids));
 

@@ -1,6 +1,6 @@
 import { prepared } from '../../storage/queries.js';
+import { listIn } from '../../storage/sql.js';
 import { groupBy } from '../figures.js';
-import { listIn } from '../sql.js';
 import { compareRows, storedRows } from './rows.js';
 import { WINNING_RUNS } from './tables.js';
 

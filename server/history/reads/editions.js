@@ -1,5 +1,5 @@
 import { prepared, preparedRow, preparedVariants } from '../../storage/queries.js';
-import { isPublished, listIn, onPodium } from '../sql.js';
+import { isPublished, listIn, onPodium } from '../../storage/sql.js';
 import { readPage, windowed } from './paging.js';
 
 const EDITION = [

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { prepared } from '../../storage/queries.js';
+import { aboveZero, listIn } from '../../storage/sql.js';
 import { yearOf } from '../figures.js';
 import { scopeOf } from '../projection/scopes.js';
-import { aboveZero, listIn } from '../sql.js';
 import { asFigures, fromResults, fromTotals, liveLinesOfTeam, sumBy } from './playerFigures.js';
 import { rankedTable } from './ranking.js';
 

@@ -1,16 +1,16 @@
-import { divisionType } from '@ultimate-tracker/rules/fields';
 import { sql } from 'kysely';
+import { isOrganizationAdmin } from '../../access/rights.js';
 import { notFound } from '../../http/errors.js';
 import { findFederation, isActive } from '../../organizations/affiliations.js';
 import { ORGANIZATION_COLUMNS } from '../../organizations/organizations.js';
 import { prepared, preparedRow } from '../../storage/queries.js';
-import { isOrganizationAdmin } from '../../tournaments/access.js';
+import { isPublished, onPodium } from '../../storage/sql.js';
 import { MEDALS, sumOf } from '../figures.js';
 import { scopeOf } from '../projection/scopes.js';
-import { isPublished, onPodium } from '../sql.js';
 import { findSeries, listSeasons } from './editions.js';
 import { FINISH, latestFirst } from './finishes.js';
 import { readPage, windowed } from './paging.js';
+import { divisionType } from '@ultimate-tracker/rules/fields';
 
 const counted = (query) => query.select((row) => row.fn.countAll().as('count'));
 const medalCounts = MEDALS.map((medal, index) =>

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { canEditPlayer } from '../../access/rights.js';
 import { prepared, preparedVariants } from '../../storage/queries.js';
-import { canEditPlayer } from '../../tournaments/access.js';
+import { aliasesOf, columnsOf, isPublished, listIn } from '../../storage/sql.js';
 import {
   addKnown,
   compareText,
@@ -11,7 +12,6 @@ import {
   sumOf,
   yearOf,
 } from '../figures.js';
-import { aliasesOf, columnsOf, isPublished, listIn } from '../sql.js';
 import { countTournaments, FINISH, latestFirst } from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { addUpFigures, asFigures, liveLinesOfPlayer } from './playerFigures.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { aliasesOf, columnsOf, sumsOf } from '../../storage/sql.js';
 import { addKnown, PLAYER_STATS, SCORING_STATS } from '../figures.js';
-import { aliasesOf, columnsOf, sumsOf } from '../sql.js';
 
 // Each builder here selects `playerId`, `tournaments`, `imported` and the four stats, so that they can be unioned.
 const SUMMED = ['tournaments', 'imported', ...PLAYER_STATS];

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { prepared, preparedVariants } from '../../storage/queries.js';
+import { aliasesOf, columnsOf, listIn } from '../../storage/sql.js';
 import { compareText, SCORING_STATS } from '../figures.js';
-import { aliasesOf, columnsOf, listIn } from '../sql.js';
 import { pageOf, readPage, windowed } from './paging.js';
 import { liveLinesOfPlayer } from './playerFigures.js';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { prepared } from '../../storage/queries.js';
+import { aboveZero, columnsOf, hasMedals } from '../../storage/sql.js';
 import { scopeOf } from '../projection/scopes.js';
-import { aboveZero, columnsOf, hasMedals } from '../sql.js';
 
 const WHERE_IT_HAPPENED = columnsOf('team_results', ['tournamentId', 'tournamentName', 'startDate']);
 

@@ -1,7 +1,7 @@
+import { visibleTournament } from '../../access/rights.js';
 import { notFound } from '../../http/errors.js';
 import { ORGANIZATION_COLUMNS } from '../../organizations/organizations.js';
 import { preparedRow } from '../../storage/queries.js';
-import { visibleTournament } from '../../tournaments/access.js';
 
 const opener = (noun, find) => async (db, id) => {
   const subject = await find(db, { id });

@@ -1,12 +1,12 @@
-import { foldName } from '@ultimate-tracker/rules/names';
+import { canEditTeam } from '../../access/rights.js';
 import { prepared, preparedRow } from '../../storage/queries.js';
-import { canEditTeam } from '../../tournaments/access.js';
+import { sumsOf } from '../../storage/sql.js';
 import { compareText, groupBy, MATCH_RECORD, pick, SCORING_STATS, yearOf } from '../figures.js';
-import { sumsOf } from '../sql.js';
 import { FINISH, latestFirst, summarizeResults } from './finishes.js';
 import { figuresOfTeam } from './leaders.js';
 import { readPage, windowed } from './paging.js';
 import { findOrganization } from './subjects.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 const MAX_CHARTED_PLACINGS = 200;
 const CHARTED = [

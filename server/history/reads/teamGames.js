@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { preparedVariants } from '../../storage/queries.js';
+import { aliasesOf, sumsOf } from '../../storage/sql.js';
 import { selectGameCards, toGameCard } from '../../tournaments/gameCards.js';
 import { MATCH_RECORD } from '../figures.js';
-import { aliasesOf, sumsOf } from '../sql.js';
 import { latestFirst } from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { openTeam } from './subjects.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { hasMedals } from '../../storage/sql.js';
 import { MATCH_RECORD, MEDALS } from '../figures.js';
 import { scopeOf } from '../projection/scopes.js';
-import { hasMedals } from '../sql.js';
 import { rankedTable } from './ranking.js';
 
 function teamTable(measures, narrow) {

@@ -1,8 +1,8 @@
 import { notFound } from '../../http/errors.js';
 import { prepared } from '../../storage/queries.js';
+import { aliasesOf } from '../../storage/sql.js';
 import { selectGameCards, toGameCard } from '../../tournaments/gameCards.js';
 import { groupBy } from '../figures.js';
-import { aliasesOf } from '../sql.js';
 import { addUpFigures, asFigures, fromResults, liveLinesOfTeam } from './playerFigures.js';
 import { ENTRY_SUMMARY, resultsOfTeam } from './team.js';
 

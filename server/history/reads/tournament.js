@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { preparedVariants } from '../../storage/queries.js';
+import { columnsOf, sumsOf } from '../../storage/sql.js';
 import { MATCH_RECORD, SCORING_STATS } from '../figures.js';
-import { columnsOf, sumsOf } from '../sql.js';
 import { playerTable } from './leaders.js';
 import { readPage, windowed } from './paging.js';
 import { asFigures, fromResults, linesWithEntries, liveGames, liveLines, sumBy } from './playerFigures.js';

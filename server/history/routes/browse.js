@@ -1,4 +1,3 @@
-import { organizationKind } from '@ultimate-tracker/rules/organizations';
 import { z } from 'zod';
 import { described } from '../../http/route.js';
 import { letterFilter as letter } from '../reads/alphabet.js';
@@ -6,6 +5,7 @@ import { listOrganizations, listPlayers, listTeams } from '../reads/directory.js
 import { editionLines, listEditions, listSeasons } from '../reads/editions.js';
 import { anyCountry as country, anyId, EDITION_COLUMNS, season } from './filters.js';
 import { tablesOf } from './tableRoute.js';
+import { organizationKind } from '@ultimate-tracker/rules/organizations';
 
 export default async function browseRoutes(app) {
   const table = tablesOf(app, '');

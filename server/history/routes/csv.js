@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sendCsv } from '../../reports/csv.js';
+import { sendCsv } from '../../http/csv.js';
 
 export const CSV_LANGUAGES = ['en', 'es'];
 const ROWS_A_TURN = 1000;

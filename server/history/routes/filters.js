@@ -1,6 +1,6 @@
-import { country, divisionType, id, label } from '@ultimate-tracker/rules/fields';
 import { z } from 'zod';
 import { PLAYER_STATS } from '../figures.js';
+import { country, divisionType, id, label } from '@ultimate-tracker/rules/fields';
 
 export const anyId = id.optional();
 export const anyCountry = country.optional();

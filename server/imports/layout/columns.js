@@ -1,5 +1,3 @@
-import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { readMoment } from '../values/dates.js';
 import { keysOf } from '../values/names.js';
 import { readCount, readDecimal, readPlace } from '../values/numbers.js';
@@ -14,6 +12,8 @@ import {
   namesTheWinner,
   VAGUE_HEADER_KEYS,
 } from './vocabulary.js';
+import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const HEIGHT_KEYS = keysOf('height, ht');
 

@@ -1,8 +1,8 @@
-import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
 import { isEmptyRow } from '../read/cells.js';
 import { findColumns } from './columns.js';
 import { findKind, missingFields } from './kinds.js';
 import { countKnownHeaders, HEADER_SEARCH_ROWS } from './vocabulary.js';
+import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
 
 const SAMPLE_ROWS = 600;
 const HEADERS_TRIED = 4;

@@ -1,8 +1,8 @@
-import { SHEET_KINDS } from '@ultimate-tracker/rules/imports';
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { readPlace } from '../values/numbers.js';
 import { findColumns } from './columns.js';
 import { isBareName, namesATeam, namesTheWinner } from './vocabulary.js';
+import { SHEET_KINDS } from '@ultimate-tracker/rules/imports';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const PERSON = [['player'], ['lastName']];
 

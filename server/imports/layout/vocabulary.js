@@ -1,4 +1,5 @@
-import { keysOf, nameKey } from '../values/names.js';
+import { keysOf } from '../values/names.js';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 export const HEADER_SEARCH_ROWS = 40;
 

@@ -1,8 +1,8 @@
-import { divisionType } from '@ultimate-tracker/rules/fields';
 import { newId } from '../../storage/ids.js';
 import { divisionTypeOf } from '../values/words.js';
-import { wordsOf } from '../values/names.js';
 import { ensure, groupBy } from './collections.js';
+import { divisionType } from '@ultimate-tracker/rules/fields';
+import { wordsOf } from '@ultimate-tracker/rules/names';
 
 const TYPE_NAMES = { open: 'Open', women: 'Women', mixed: 'Mixed' };
 const TYPE_CHOICES = divisionType.options.map((value) => ({ value }));

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { newId } from '../../storage/ids.js';
-import { nameKey, memoized } from '../values/names.js';
+import { memoized } from '../values/names.js';
 import { ensure } from './collections.js';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 export const keyColumnsOf = (table) => (table === 'pool_teams' ? ['poolId', 'teamId'] : ['id']);
 

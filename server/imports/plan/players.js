@@ -1,8 +1,8 @@
+import { SimilarNames } from '../../curation/similarNames.js';
 import { newId } from '../../storage/ids.js';
 import { playerNames } from '../../tournaments/players.js';
-import { nameKey } from '../values/names.js';
 import { addTo, ensure } from './collections.js';
-import { SimilarNames } from './similarNames.js';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 const MOST_SUGGESTED = 4;
 const MOST_NAMESAKES_COMPARED = 200;

@@ -1,9 +1,9 @@
 import { addKnown } from '../../history/figures.js';
 import { newId } from '../../storage/ids.js';
-import { nameKey } from '../values/names.js';
 import { ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
 import { NO_TEAM } from './players.js';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 const NO_TOTALS = { importedGoals: null, importedAssists: null, importedBlocks: null, importedGames: null };
 

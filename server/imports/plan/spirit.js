@@ -1,10 +1,10 @@
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { newId } from '../../storage/ids.js';
 import { startOfDay } from '../values/dates.js';
 import { addTo, ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
 import { fillEntry } from './placings.js';
 import { Meetings, pairKey, slotOf } from './slots.js';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const NO_MARKS = Object.fromEntries(SPIRIT_CATEGORIES.map((category) => [category, null]));
 

@@ -1,9 +1,9 @@
-import { nameKey } from '../values/names.js';
 import { addTo, byId, idsOf } from './collections.js';
 import { openDivision } from './divisions.js';
 import { NO_TEAM } from './players.js';
 import { awardKey, rosterOf } from './rosters.js';
 import { slotOf } from './slots.js';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 const KEYS_AT_ONCE = 400;
 

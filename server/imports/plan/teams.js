@@ -1,8 +1,8 @@
-import { divisionType } from '@ultimate-tracker/rules/fields';
-import { foldName } from '@ultimate-tracker/rules/names';
+import { isMisspelling, SimilarNames } from '../../curation/similarNames.js';
 import { newId } from '../../storage/ids.js';
 import { ensure } from './collections.js';
-import { isMisspelling, SimilarNames } from './similarNames.js';
+import { divisionType } from '@ultimate-tracker/rules/fields';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 const asChoice = ({ ref, name, isNew }) => ({ value: ref, name, isNew });
 

@@ -1,8 +1,7 @@
-import { foldName } from '@ultimate-tracker/rules/names';
 import { newId } from '../../storage/ids.js';
 import { daysBetween, withoutYear, yearInName } from '../values/dates.js';
-import { nameKey } from '../values/names.js';
 import { groupBy } from './collections.js';
+import { nameKey, foldName } from '@ultimate-tracker/rules/names';
 
 const LONGEST_WINTER_BREAK_DAYS = 60;
 const LONGEST_SEASON_DAYS = 300;

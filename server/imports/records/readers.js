@@ -1,5 +1,3 @@
-import { email } from '@ultimate-tracker/rules/fields';
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { namesTheWinner } from '../layout/vocabulary.js';
 import { Skip } from '../skips.js';
 import { countryCodeOf } from '../values/countries.js';
@@ -8,6 +6,8 @@ import { readCount, readDecimal, readPlace } from '../values/numbers.js';
 import { readSide, resultOf, splitScore } from '../values/results.js';
 import { genderOf, isNotPlayed, isTotal, isYes, MEDAL_ORDER, medalOf, verdictOf } from '../values/words.js';
 import { checkedName } from './row.js';
+import { email } from '@ultimate-tracker/rules/fields';
+import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const MAX_CATEGORY = 4;
 const MAX_SPIRIT = 20;

@@ -1,5 +1,5 @@
-import { foldName } from '@ultimate-tracker/rules/names';
 import { LANGUAGES, memoized } from './names.js';
+import { foldName } from '@ultimate-tracker/rules/names';
 
 const LEAP_YEAR = 2000;
 const FIRST_YEAR = 1950;

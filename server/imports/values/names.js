@@ -1,19 +1,6 @@
-import { foldName } from '@ultimate-tracker/rules/names';
+import { nameKey } from '@ultimate-tracker/rules/names';
 
 export const LANGUAGES = ['en', 'es', 'de', 'fr'];
-
-const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe' };
-
-/** The words of a name, without case, accents or punctuation. */
-export const wordsOf = (text) =>
-  foldName(text)
-    .replace(/[øłđıæœ]/g, (letter) => PLAIN_LETTERS[letter])
-    .replace(/['’`.]/g, '')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter(Boolean);
-
-/** Equal for two spellings that differ only in case, accents, spacing or punctuation. */
-export const nameKey = (text) => wordsOf(text).join('') || foldName(text);
 
 /** A list of words or phrases, written with commas, as keys. */
 export const keysOf = (list) => list.split(',').map(nameKey);

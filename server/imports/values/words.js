@@ -1,4 +1,5 @@
-import { keysOf, nameKey, wordsOf } from './names.js';
+import { keysOf } from './names.js';
+import { nameKey, wordsOf } from '@ultimate-tracker/rules/names';
 
 const lookup = (listsByValue) =>
   new Map(Object.entries(listsByValue).flatMap(([value, list]) => keysOf(list).map((key) => [key, value])));

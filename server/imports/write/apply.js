@@ -1,8 +1,6 @@
 import { claimPlayer } from '../../accounts/users.js';
-import { refreshDivision, settleDivision } from '../../competition/afterResult.js';
-import { refreshEntries } from '../../history/refresh.js';
-import { announceChange } from '../../live/messages.js';
 import { insertMany, prepared, preparedVariants } from '../../storage/queries.js';
+import { touch, touchAll } from '../../storage/touched.js';
 
 const STEPS_AT_ONCE = 60;
 
@@ -72,13 +70,13 @@ export const ACTIONS = {
   publish: (tx, { tournamentIds }) =>
     tx.updateTable('tournaments').set({ status: 'finished' }).where('id', 'in', tournamentIds).execute(),
 
-  propose: (tx, { divisionId }) => settleDivision(tx, divisionId),
+  propose: (tx, { divisionId }) => touch(tx, 'division', divisionId),
 
-  refresh: (tx, { entryIds }) => refreshEntries(tx, entryIds),
+  refresh: (tx, { entryIds }) => touchAll(tx, 'entry', entryIds),
 
-  async settle(tx, { tournamentId, divisionId }) {
-    await refreshDivision(tx, divisionId);
-    announceChange(tx, tournamentId);
+  settle(tx, { tournamentId, divisionId }) {
+    touch(tx, 'division', divisionId);
+    touch(tx, 'tournament', tournamentId);
   },
 };
 

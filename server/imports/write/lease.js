@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import { hostname } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { conflict } from '../../http/errors.js';
 import { newId } from '../../storage/ids.js';
 import { preparedRow } from '../../storage/queries.js';

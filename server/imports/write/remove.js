@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { refreshEntries } from '../../history/refresh.js';
-import { entryIdsWhere } from '../../tournaments/entries.js';
+import { touchEntries } from '../../tournaments/touches.js';
 
 /** True when a row of `table` has these columns equal to the named ones of the row being removed. */
 function usedBy(table, links, andAlso = sql`true`) {
@@ -76,7 +75,7 @@ const mustStay = (table) => sql`(${sql.join(REASONS_TO_KEEP[table] ?? [sql`false
 async function leaveSeries(tx, seriesIds) {
   const leaving = tx.updateTable('tournaments').set({ seriesId: null }).where('seriesId', 'in', seriesIds);
   for (const { id } of await leaving.returning('id').execute()) {
-    await refreshEntries(tx, await entryIdsWhere(tx, { tournamentId: id }));
+    await touchEntries(tx, { tournamentId: id });
   }
 }
 

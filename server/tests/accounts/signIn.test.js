@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
-import { text } from 'node:stream/consumers';
 import { realSignIn } from '../../accounts/mailer.js';
 import { apiClient } from '../support/api.js';
 import { startTestServer } from '../support/testServer.js';

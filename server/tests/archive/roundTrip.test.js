@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { KINDS } from '../../archive/format.js';
-import { rebuildHistory } from '../../history/rebuild/rebuild.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { crawl, parsePages, viewpoints } from '../support/crawl.js';
 import { scratchDatabase, scratchFolder } from '../support/database.js';
 import { scheduleGame, setUpDivision } from '../support/fixtures.js';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { PROJECTIONS } from '../../history/projection/tables.js';
-import { rebuildHistory } from '../../history/rebuild/rebuild.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { recorder } from '../support/fixtures.js';
 import {
   correctGame,

@@ -1,8 +1,8 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 import writeExcelFile from 'write-excel-file/node';
 import { MAX_ROWS, MAX_UNPACKED_BYTES } from '../../imports/limits.js';
 import { readFile } from '../../imports/records/readFile.js';

@@ -1,7 +1,7 @@
+import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
-import { rebuildHistory } from '../../history/rebuild/rebuild.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { csv, openArchive, snapshot } from './support.js';
 
 const cup = (date) => ({ tournament: 'Harbour Open', date });

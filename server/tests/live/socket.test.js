@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
-import { gameChannel } from '../../live/hub.js';
+import { gameChannel } from '../../live/channels.js';
 import { gameInHand } from '../support/scoring.js';
 import { follow } from '../support/socket.js';
 import { startTestServer } from '../support/testServer.js';

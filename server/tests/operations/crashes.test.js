@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openStore } from '../../storage/store.js';
+import { openDatabase } from '../../database.js';
 import { apiClient } from '../support/api.js';
 import { scratchDatabase } from '../support/database.js';
 import { gameInHand, idsOf } from '../support/scoring.js';
@@ -55,7 +55,7 @@ async function rowsOf(db, organizationId) {
 test(`${CRASHES} kills during uploads and imports lose no acknowledged event and leave no half import`, async (t) => {
   const database = await scratchDatabase();
   let server = await spawnServer(database);
-  const store = await openStore(database);
+  const store = await openDatabase(database);
   t.after(() => Promise.all([server.stop(), store.close()]).then(database.remove));
   const { token, user } = await server.signIn('organizer@example.org');
   const organizer = () => ({ ...apiClient(server.url, token), user });

@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import { scratchFolder } from '../support/database.js';
 import { gameInHand } from '../support/scoring.js';
 import { startTestServer } from '../support/testServer.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
-import { rebuildHistory } from '../../history/rebuild/rebuild.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { databaseFileIn, openStore } from '../../storage/store.js';
 import { scratchFolder } from '../support/database.js';
 import { recorder } from '../support/fixtures.js';

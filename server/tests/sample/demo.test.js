@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { refreshDivision } from '../../competition/afterResult.js';
-import { rebuildHistory } from '../../history/rebuild/rebuild.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { startDemo } from '../../sample/demo.js';
 import { DEMO_EMAILS } from '../../sample/demoPlan.js';
+import { touch } from '../../storage/touched.js';
 import { recorder } from '../support/fixtures.js';
 import { eventually } from '../support/serverProcess.js';
 import { startTestServer } from '../support/testServer.js';
@@ -78,7 +78,7 @@ test('its brackets, places and totals are those that the server works out', asyn
   const stored = [await rowsOf('games'), await rowsOf('entries')];
   const divisions = await rowsOf('divisions');
   await server.store.write(async (tx) => {
-    for (const { id } of divisions) await refreshDivision(tx, id);
+    for (const { id } of divisions) touch(tx, 'division', id);
   });
   assert.deepEqual([await rowsOf('games'), await rowsOf('entries')], stored);
   assert.deepEqual((await rebuildHistory(server.store, { repair: false })).examples, []);

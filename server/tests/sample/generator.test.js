@@ -1,14 +1,14 @@
-import { playEvent } from '@ultimate-tracker/rules/eventInputs';
-import { refusalOf } from '@ultimate-tracker/rules/judge';
-import { replay } from '@ultimate-tracker/rules/replay';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openDatabase } from '../../database.js';
 import { fillLargeArchive } from '../../sample/largeArchive.js';
 import { playGame } from '../../sample/play.js';
 import { createRandom } from '../../sample/random.js';
-import { openStore } from '../../storage/store.js';
 import { recorder } from '../support/fixtures.js';
+import { playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { refusalOf } from '@ultimate-tracker/rules/judge';
+import { replay } from '@ultimate-tracker/rules/replay';
 
 const teamOf = (id, strength) => ({
   id,
@@ -51,7 +51,7 @@ test('any generated game is one that the server would accept, and it ends with a
 
 test('the same plan gives the same archive, with 48 games a tournament', async () => {
   async function generateGames() {
-    const store = await openStore();
+    const store = await openDatabase();
     await fillLargeArchive(store, { seasons: 1, tournamentsPerSeason: 5, clubCount: 40 });
     return store.db.selectFrom('games').selectAll().orderBy('id').execute().finally(store.close);
   }

@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { randomCode } from '../../accounts/secrets.js';
+import { openDatabase } from '../../database.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { buildServer } from '../../server.js';
-import { openStore } from '../../storage/store.js';
 import { apiClient, signInThrough } from './api.js';
 import { scratchDatabase } from './database.js';
 
@@ -11,7 +13,7 @@ import { scratchDatabase } from './database.js';
  */
 export async function startTestServer({ database, sendCode, port = 0 } = {}) {
   const location = database ?? (await scratchDatabase());
-  const store = await openStore(location);
+  const store = await openDatabase(location);
   const codes = new Map();
   let clockOffset = 0;
   const app = await buildServer({
@@ -35,8 +37,10 @@ export async function startTestServer({ database, sendCode, port = 0 } = {}) {
       const closed = app.close();
       app.server.closeAllConnections();
       await closed;
+      const { examples } = await rebuildHistory(store);
       await store.close();
       if (!database) await location.remove();
+      assert.deepEqual(examples, [], 'a write forgot to touch what it changed');
     },
   };
 }

@@ -1,7 +1,7 @@
-import { withStore } from '../cli/withStore.js';
+import { withStore } from './withStore.js';
 
 async function rebuild({ check }) {
-  const { rebuildHistory } = await import('./rebuild/rebuild.js');
+  const { rebuildHistory } = await import('../rebuild/rebuild.js');
   const { differences, examples } = await withStore((store) => rebuildHistory(store, { repair: !check }));
   if (examples.length === 0) return console.log('Every total matches the records.');
 

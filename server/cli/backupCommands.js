@@ -12,7 +12,7 @@ export default function addBackupCommands(program) {
     .description('copy the SQLite database to a new file; safe while games are being scored')
     .argument('<file>', 'where to write the backup')
     .action(async (file) => {
-      const { backUp } = await import('./backup.js');
+      const { backUp } = await import('../storage/backup.js');
       backUp(embeddedDataDir(), file);
       console.log(`Backed up to ${file}`);
     });
@@ -22,7 +22,7 @@ export default function addBackupCommands(program) {
     .description('replace the SQLite database with a backup, keeping the old one; stop the server first')
     .argument('<file>', 'a file written by the backup command')
     .action(async (file) => {
-      const { restore } = await import('./backup.js');
+      const { restore } = await import('../storage/backup.js');
       const kept = await restore(embeddedDataDir(), file);
       console.log(`Restored ${file}.${kept ? ` The database it replaced is ${kept}` : ''}`);
     });

@@ -1,5 +1,5 @@
 // Loaded on use, so that the other commands start without the spreadsheet libraries.
-const run = (name) => async (argument, flags) => (await import('./commandLine.js'))[name](argument, flags);
+const run = (name) => async (argument, flags) => (await import('./importActions.js'))[name](argument, flags);
 
 export default function addImportCommands(program) {
   program

@@ -1,13 +1,13 @@
-import { email } from '@ultimate-tracker/rules/fields';
 import { open, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { findOrganization } from '../cli/findOrganization.js';
-import { withStore } from '../cli/withStore.js';
+import { isOrganizationAdmin } from '../access/rights.js';
+import { exportArchive } from '../archive/exportArchive.js';
+import { importArchive } from '../archive/importArchive.js';
+import { moveToPostgres } from '../archive/moveToPostgres.js';
 import { readSettings } from '../settings.js';
-import { isOrganizationAdmin } from '../tournaments/access.js';
-import { exportArchive } from './exportArchive.js';
-import { importArchive } from './importArchive.js';
-import { moveToPostgres } from './moveToPostgres.js';
+import { findOrganization } from './findOrganization.js';
+import { withStore } from './withStore.js';
+import { email } from '@ultimate-tracker/rules/fields';
 
 const FILE_PROBLEMS = { EEXIST: 'exists already. Choose another name', ENOENT: 'cannot be found' };
 

@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { bearerToken, userIdOfToken } from '../accounts/sessions.js';
-import { rateLimited, unauthorized } from './errors.js';
+import { rateLimited, unauthorized } from '../http/errors.js';
 
 // A whole venue shares one address, so its limit sits far above one account's.
 const REQUESTS_PER_MINUTE = { account: 60_000, address: 600_000 };

@@ -1,8 +1,8 @@
 import { prepared, preparedVariants } from '../../storage/queries.js';
-import { compareRows, storedRows } from '../projection/rows.js';
-import { LEADER_TOTALS, SQUAD_TOTALS, TEAM_RESULTS, TEAM_TOTALS } from '../projection/tables.js';
-import { addToTally, createTally } from '../projection/totals.js';
-import { listIn } from '../sql.js';
+import { listIn } from '../../storage/sql.js';
+import { compareRows, storedRows } from './rows.js';
+import { LEADER_TOTALS, SQUAD_TOTALS, TEAM_RESULTS, TEAM_TOTALS } from './tables.js';
+import { addToTally, createTally } from './totals.js';
 
 const KEYS_A_READ = 5000;
 

@@ -1,4 +1,5 @@
 import { inChunks } from '../storage/queries.js';
+import { touched } from '../storage/touched.js';
 import { compareRollups } from './projection/rollups.js';
 import { saveDifference } from './projection/rows.js';
 import { addToTally, applyTally, createTally } from './projection/totals.js';
@@ -23,10 +24,10 @@ async function refreshBatch(tx, entryIds) {
 }
 
 /**
- * The one way that history totals move. It works out these entries' rollups again from the records, then
+ * The one way that history totals move. It works out the touched entries' rollups again from the records, then
  * adds what changed to each wider total, so its cost does not grow with the archive.
- * An id may be that of a deleted entry.
  */
-export async function refreshEntries(tx, entryIds) {
-  for (const batch of inChunks([...new Set(entryIds)], ENTRIES_IN_MEMORY)) await refreshBatch(tx, batch);
+export async function deriveTotals(tx) {
+  const entryIds = [...touched(tx, 'entry').keys()];
+  for (const batch of inChunks(entryIds, ENTRIES_IN_MEMORY)) await refreshBatch(tx, batch);
 }

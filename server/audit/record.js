@@ -1,5 +1,5 @@
-import { announceChange } from '../live/messages.js';
 import { newId } from '../storage/ids.js';
+import { touch } from '../storage/touched.js';
 
 /**
  * Notes who changed what. `action` is `<subject type>.<verb>`, such as `team.update`.
@@ -24,7 +24,7 @@ export async function recordChange(
       details: JSON.stringify(details),
     })
     .execute();
-  if (tournament) announceChange(tx, tournament.id);
+  if (tournament) touch(tx, 'tournament', tournament.id);
 }
 
 /** `{field: {from, to}}` for each field that differs between two versions of a row. */

@@ -1,14 +1,14 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { findOrganization } from '../cli/findOrganization.js';
-import { withStore } from '../cli/withStore.js';
-import { mustFind } from '../tournaments/access.js';
-import { MAX_FILE_BYTES } from './limits.js';
-import { fileTooLarge } from './refusals.js';
-import { describeCounts, describeReport } from './reportText.js';
-import { runImport } from './runImport.js';
-import { recoverAbandoned, undoImport } from './undo.js';
-import { fileNameOf, parseOptions } from './upload.js';
+import { mustFind } from '../access/rights.js';
+import { MAX_FILE_BYTES } from '../imports/limits.js';
+import { fileTooLarge } from '../imports/refusals.js';
+import { describeCounts, describeReport } from '../imports/reportText.js';
+import { runImport } from '../imports/runImport.js';
+import { recoverAbandoned, undoImport } from '../imports/undo.js';
+import { fileNameOf, parseOptions } from '../imports/upload.js';
+import { findOrganization } from './findOrganization.js';
+import { withStore } from './withStore.js';
 
 // A server on the same SQLite file retries for the lock at intervals, so it needs longer gaps to get it.
 const PAUSE_MS = 25;

@@ -2,11 +2,6 @@ import { EventEmitter } from 'node:events';
 
 const GAP = Symbol('gap');
 
-export const gameChannel = (gameId) => `game:${gameId}`;
-export const tournamentChannel = (tournamentId) => `tournament:${tournamentId}`;
-/** Signals that who may see a tournament has changed. */
-export const accessChannel = (tournamentId) => `access:${tournamentId}`;
-
 /** Hands committed messages to this process's listeners, encoded once however many there are. */
 export function createHub() {
   const gaps = new EventEmitter();

@@ -1,6 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { wordsOf } from '../values/names.js';
-import { addTo } from './collections.js';
+import { wordsOf } from '@ultimate-tracker/rules/names';
 
 const MOST_COMPARED = 150;
 const MOST_SUGGESTED = 3;
@@ -41,7 +40,10 @@ export class SimilarNames {
   add(name, item) {
     const { shelves, letters, spaced } = describe(name);
     const known = { letters, spaced, item };
-    for (const shelf of shelves) addTo(this.#shelves, shelf, known);
+    for (const shelf of shelves) {
+      if (!this.#shelves.has(shelf)) this.#shelves.set(shelf, []);
+      this.#shelves.get(shelf).push(known);
+    }
   }
 
   like(name) {

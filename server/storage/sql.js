@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isPostgres } from '../storage/queries.js';
+import { isPostgres } from './queries.js';
 
 /** The right side of an `in`, from one parameter that holds a JSON list, so the query compiles only once. */
 export const listIn = (db, json) =>

@@ -1,12 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inChunks } from '../../storage/queries.js';
-import { pick } from '../figures.js';
-import { compareRollups } from '../projection/rollups.js';
-import { saveDifference } from '../projection/rows.js';
-import { ROLLUPS } from '../projection/tables.js';
-import { compareRunsOfTeams } from '../projection/winningRuns.js';
-import { checkGame } from './games.js';
-import { compareTotals, scopesById, SUBJECTS } from './totals.js';
+import { divisionChanges } from '../competition/derive.js';
+import { pick } from '../history/figures.js';
+import { compareTotals, scopesById, SUBJECTS } from '../history/projection/recount.js';
+import { compareRollups } from '../history/projection/rollups.js';
+import { saveDifference } from '../history/projection/rows.js';
+import { ROLLUPS } from '../history/projection/tables.js';
+import { compareRunsOfTeams } from '../history/projection/winningRuns.js';
+import { inChunks } from '../storage/queries.js';
+import { touch } from '../storage/touched.js';
+import { compareGame } from './games.js';
 
 const IDS_A_TRANSACTION = 50;
 const PAUSE_MS = 2;
@@ -14,6 +16,15 @@ const MAX_EXAMPLES = 10;
 
 const valuesIn = async (db, table, column) =>
   (await db.selectFrom(table).select(column).distinct().orderBy(column).execute()).map((row) => row[column]);
+
+const differs = ({ changed, removed }) => changed.length + removed.length > 0;
+
+const compareDivision = async (db, id) =>
+  Object.entries(await divisionChanges(db, id)).map(([name, changed]) => ({
+    table: { name, key: ['id'] },
+    changed,
+    removed: [],
+  }));
 
 /**
  * Derives each layer again from the one beneath it: games from events, rollups from games, totals from
@@ -43,10 +54,18 @@ export async function rebuildHistory({ db, write }, { repair = false } = {}) {
       }
     });
 
-  await inTurns(await valuesIn(db, 'games', 'id'), async (tx, ids) => {
-    const remaining = await tx.selectFrom('games').select('id').where('id', 'in', ids).execute();
-    for (const { id } of remaining) (await checkGame(tx, id, repair)).forEach(note);
-  });
+  /** What a deriver owns is put right by touching it. */
+  const checkRecords = async (table, kind, compare) =>
+    inTurns(await valuesIn(db, table, 'id'), async (tx, ids) => {
+      for (const { id } of await tx.selectFrom(table).select('id').where('id', 'in', ids).execute()) {
+        const differences = (await compare(tx, id)).filter(differs);
+        differences.forEach(note);
+        if (repair && differences.length > 0) touch(tx, kind, id);
+      }
+    });
+
+  await checkRecords('games', 'game', compareGame);
+  await checkRecords('divisions', 'division', compareDivision);
 
   // Ids come from the projections too, to find rows that outlived their records.
   const entryIds = await Promise.all([

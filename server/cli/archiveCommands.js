@@ -2,7 +2,7 @@
 const run =
   (name) =>
   async (...input) =>
-    (await import('./commandLine.js'))[name](...input);
+    (await import('./archiveActions.js'))[name](...input);
 
 export default function addArchiveCommands(program) {
   program
