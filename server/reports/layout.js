@@ -1,4 +1,4 @@
-import { REPORT_LABELS } from './labels.js';
+import { translatorFor } from '../http/translate.js';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 // A column is a row's key and its share of the page's width.
@@ -39,55 +39,55 @@ const COLUMNS = {
     number('sheets'),
     ...numbers([...SPIRIT_CATEGORIES, 'average'], 1.1, 2),
   ],
-  awards: [text('title', 3), text('medal', 1), text('playerName', 3), text('teamName', 3)],
+  awards: [text('award', 3), text('medal', 1), text('playerName', 3), text('teamName', 3)],
 };
 
-function stageOf({ poolName, slot, label }, labels) {
+function stageOf({ poolName, slot, label }, t) {
   if (!slot) return poolName ?? label;
-  if (slot.place > 1) return labels.forPlace(slot.place);
+  if (slot.place > 1) return t('forPlace', { place: slot.place });
   return (
-    { 2: labels.final, 3: labels.semiFinal, 5: labels.quarterFinal }[slot.loserPlace] ??
-    labels.round(slot.round)
+    { 2: t('final'), 3: t('semiFinal'), 5: t('quarterFinal') }[slot.loserPlace] ??
+    t('round', { number: slot.round })
   );
 }
 
-function noteOn(game, labels) {
-  if (game.cancelled) return labels.cancelled;
-  if (game.needsReview) return labels.needsReview;
-  if (game.outcome === null) return labels[game.status];
+function noteOn(game, t) {
+  if (game.cancelled) return t('cancelled');
+  if (game.needsReview) return t('needsReview');
+  if (game.outcome === null) return t(game.status);
   const [winner, loser] =
     game.winnerId === game.teamAId ? [game.teamA, game.teamB] : [game.teamB, game.teamA];
   if (game.outcome === 'forfeit')
-    return game.winnerId ? labels.forfeitedBy(loser.name) : labels.doubleForfeit;
-  return game.outcome === 'unscored' ? labels.wonBy(winner.name) : null;
+    return game.winnerId ? t('forfeitedBy', { team: loser.name }) : t('doubleForfeit');
+  return game.outcome === 'unscored' ? t('wonBy', { team: winner.name }) : null;
 }
 
-function resultRow(game, labels) {
+function resultRow(game, t) {
   const scored = game.outcome === 'played';
   return {
     when: [game.day, game.time].filter(Boolean).join(' '),
     field: game.field,
-    stage: stageOf(game, labels),
-    teamA: game.teamA?.name ?? labels.toBeDecided,
+    stage: stageOf(game, t),
+    teamA: game.teamA?.name ?? t('toBeDecided'),
     scoreA: scored ? game.scoreA : null,
     scoreB: scored ? game.scoreB : null,
-    teamB: game.teamB?.name ?? labels.toBeDecided,
-    note: noteOn(game, labels),
+    teamB: game.teamB?.name ?? t('toBeDecided'),
+    note: noteOn(game, t),
   };
 }
 
-function divisionTables(division, labels) {
+function divisionTables(division, t) {
   const withTiebreak = (row) => ({
     ...row,
-    tiebreak: row.shared ? labels.sharedRank : labels.tiebreaks[row.decidedBy],
+    tiebreak: row.shared ? t('sharedRank') : row.decidedBy && t(`tiebreaks.${row.decidedBy}`),
   });
   return [
     ['placings', division.placings.filter(({ place }) => place !== null)],
     ...division.pools.map((pool) => ['standings', pool.rows.map(withTiebreak), pool.name]),
-    ['results', division.games.map((game) => resultRow(game, labels))],
+    ['results', division.games.map((game) => resultRow(game, t))],
     ['spiritRanking', division.spirit.some(({ sheets }) => sheets > 0) ? division.spirit : []],
     ['teamStats', division.teams.filter(({ played }) => played > 0)],
-    ['playerStats', division.players.map((row) => ({ ...row, note: row.imported ? labels.imported : null }))],
+    ['playerStats', division.players.map((row) => ({ ...row, note: row.imported ? t('imported') : null }))],
   ].map(([kind, rows, poolName]) => ({ kind, rows, prefix: [division.name, poolName] }));
 }
 
@@ -98,12 +98,12 @@ function cellOf(row, { key, numeric, decimals }) {
 
 /** Turns a tournament's facts into titled tables in one language. The PDF and the CSV both print these. */
 export function layOutReport({ tournament, divisions, awards }, language) {
-  const labels = REPORT_LABELS[language];
+  const t = (key, values) => translatorFor(language)(`report.${key}`, values);
   const tables = [
-    ...divisions.flatMap((division) => divisionTables(division, labels)),
+    ...divisions.flatMap((division) => divisionTables(division, t)),
     {
       kind: 'awards',
-      rows: awards.map((award) => ({ ...award, medal: labels.medals[award.medal] })),
+      rows: awards.map((award) => ({ ...award, award: award.title, medal: t(`medals.${award.medal}`) })),
       prefix: [],
     },
   ].filter(({ rows }) => rows.length > 0);
@@ -115,13 +115,13 @@ export function layOutReport({ tournament, divisions, awards }, language) {
     language,
     title: tournament.name,
     notes: [
-      [labels.report, dates, country, tournament.timeZone].filter(Boolean).join(' · '),
-      ...(undecided ? [labels.provisional] : []),
-      ...(tables.length === 0 ? [labels.empty] : []),
+      [t('title'), dates, country, tournament.timeZone].filter(Boolean).join(' · '),
+      ...(undecided ? [t('provisional')] : []),
+      ...(tables.length === 0 ? [t('empty')] : []),
     ],
     tables: tables.map(({ kind, rows, prefix }) => ({
-      title: [...prefix, labels[kind]].filter(Boolean).join(' · '),
-      columns: COLUMNS[kind].map((column) => ({ ...column, label: labels[column.key] })),
+      title: [...prefix, t(kind)].filter(Boolean).join(' · '),
+      columns: COLUMNS[kind].map((column) => ({ ...column, label: t(column.key) })),
       rows: rows.map((row) => COLUMNS[kind].map((column) => cellOf(row, column))),
     })),
   };

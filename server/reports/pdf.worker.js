@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { REPORT_LABELS } from './labels.js';
+import { translatorFor } from '../http/translate.js';
 
 const notoSans = (weight) =>
   createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
@@ -84,7 +84,10 @@ function drawFooters(doc, { title, language }) {
     // A fixed height keeps text in the margin from starting a new page.
     const line = { width: contentWidth(doc), height: FOOTER_HEIGHT, ellipsis: true };
     doc.fillColor(COLOR.muted).text(title, MARGIN, y, { ...line, width: line.width * 0.8 });
-    doc.text(REPORT_LABELS[language].page(index + 1, count), MARGIN, y, { ...line, align: 'right' });
+    doc.text(translatorFor(language)('report.page', { number: index + 1, total: count }), MARGIN, y, {
+      ...line,
+      align: 'right',
+    });
   }
 }
 

@@ -3,13 +3,13 @@ import { visibleTournament } from '../access/rights.js';
 import { sendCsv } from '../http/csv.js';
 import { sendDownload } from '../http/download.js';
 import { described } from '../http/route.js';
+import { LANGUAGES } from '../http/translate.js';
 import { reportFacts } from './facts.js';
-import { REPORT_LABELS } from './labels.js';
 import { layOutReport, reportCsvRows } from './layout.js';
 import { createPrinter } from './printer.js';
 
 const REPORTS_PER_MINUTE = 300;
-const querystring = z.object({ lang: z.enum(Object.keys(REPORT_LABELS)).default('en') });
+const querystring = z.object({ lang: z.enum(LANGUAGES).default('en') });
 const reportRoute = (summary) =>
   described(summary, { querystring }, { config: { rateLimit: { max: REPORTS_PER_MINUTE } } });
 
