@@ -1,13 +1,8 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { translatorFor } from '../http/translate.js';
+import { BOLD, drawText, heightOf, mainFont, REGULAR } from './typesetting.js';
 
-const notoSans = (weight) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
-
-const REGULAR = notoSans('400Regular');
-const BOLD = notoSans('700Bold');
 const COLOR = { ink: '#1f2529', muted: '#56616a', accent: '#0b6a9e', header: '#e1eff7', stripe: '#f5f7f8' };
 const MARGIN = 40;
 const FOOTER_HEIGHT = 16;
@@ -35,30 +30,33 @@ function placeColumns(doc, { columns }, language) {
   });
 }
 
-function rowHeight(doc, columns, texts, font) {
-  doc.font(font).fontSize(CELL.fontSize);
-  const heights = texts.map((text, index) => doc.heightOfString(text, columns[index].options));
+function rowHeight(doc, columns, texts, weight) {
+  doc.fontSize(CELL.fontSize);
+  const heights = texts.map((text, index) => heightOf(doc, text, weight, columns[index].options));
   return Math.max(...heights) + 2 * CELL.padY;
 }
 
-function drawRow(doc, columns, texts, { font, fill }) {
+function drawRow(doc, columns, texts, { weight, fill }) {
   const top = doc.y;
-  const height = rowHeight(doc, columns, texts, font);
+  const height = rowHeight(doc, columns, texts, weight);
   if (fill) doc.rect(MARGIN, top, contentWidth(doc), height).fill(fill);
   doc.fillColor(COLOR.ink);
-  texts.forEach((text, index) => doc.text(text, columns[index].x, top + CELL.padY, columns[index].options));
+  texts.forEach((text, index) =>
+    drawText(doc, text, weight, { x: columns[index].x, y: top + CELL.padY, ...columns[index].options }),
+  );
   doc.y = top + height;
 }
 
 function drawTable(doc, table, language) {
   const columns = placeColumns(doc, table, language);
   const drawHeading = () => {
-    doc.font(BOLD).fontSize(11).fillColor(COLOR.accent).text(table.title, MARGIN, doc.y).moveDown(0.25);
+    drawText(doc.fontSize(11).fillColor(COLOR.accent), table.title, BOLD, { x: MARGIN });
+    doc.moveDown(0.25);
     drawRow(
       doc,
       columns,
       columns.map(({ label }) => label),
-      { font: BOLD, fill: COLOR.header },
+      { weight: BOLD, fill: COLOR.header },
     );
   };
 
@@ -71,20 +69,20 @@ function drawTable(doc, table, language) {
       doc.addPage();
       drawHeading();
     }
-    drawRow(doc, columns, texts, { font: REGULAR, fill: rowIndex % 2 === 1 && COLOR.stripe });
+    drawRow(doc, columns, texts, { weight: REGULAR, fill: rowIndex % 2 === 1 && COLOR.stripe });
   });
 }
 
 function drawFooters(doc, { title, language }) {
   const { count } = doc.bufferedPageRange();
-  doc.font(REGULAR).fontSize(CELL.fontSize);
+  doc.fontSize(CELL.fontSize);
   for (let index = 0; index < count; index += 1) {
     doc.switchToPage(index);
     const y = doc.page.height - MARGIN;
     // A fixed height keeps text in the margin from starting a new page.
-    const line = { width: contentWidth(doc), height: FOOTER_HEIGHT, ellipsis: true };
-    doc.fillColor(COLOR.muted).text(title, MARGIN, y, { ...line, width: line.width * 0.8 });
-    doc.text(translatorFor(language)('report.page', { number: index + 1, total: count }), MARGIN, y, {
+    const line = { x: MARGIN, y, width: contentWidth(doc), height: FOOTER_HEIGHT, ellipsis: true };
+    drawText(doc.fillColor(COLOR.muted), title, REGULAR, { ...line, width: line.width * 0.8 });
+    drawText(doc, translatorFor(language)('report.page', { number: index + 1, total: count }), REGULAR, {
       ...line,
       align: 'right',
     });
@@ -96,13 +94,13 @@ export default function drawReport(report) {
   const doc = new PDFDocument({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + FOOTER_HEIGHT },
-    font: REGULAR,
+    font: mainFont(REGULAR),
     lang: report.language,
     info: { Title: report.title },
     bufferPages: true,
   });
-  doc.font(BOLD).fontSize(20).fillColor(COLOR.ink).text(report.title);
-  doc.font(REGULAR).fontSize(10).fillColor(COLOR.muted).text(report.notes.join('\n'));
+  drawText(doc.fontSize(20).fillColor(COLOR.ink), report.title, BOLD);
+  drawText(doc.fontSize(10).fillColor(COLOR.muted), report.notes.join('\n'), REGULAR);
   for (const table of report.tables) drawTable(doc, table, report.language);
   drawFooters(doc, report);
   doc.end();
