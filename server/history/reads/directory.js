@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { nameIndex } from '../../http/nameIndex.js';
 import { preparedVariants } from '../../storage/queries.js';
 import { scopeOf } from '../projection/scopes.js';
-import { alphabetical, readAlphabetical } from './alphabet.js';
 import { latestFirst } from './finishes.js';
 
 const MAX_SORTED_ON_REQUEST = 1000;
@@ -9,19 +9,15 @@ const MAX_SORTED_ON_REQUEST = 1000;
 const matching = ($, filters) => (query) =>
   filters.reduce((narrowed, column) => narrowed.where(column, '=', $[column]), query);
 
-const findOrganizations = preparedVariants((db, $, filters) =>
-  alphabetical(db, $, db.selectFrom('organizations').selectAll().$call(matching($, filters))).select([
-    'id',
-    'kind',
-    'name',
-    'country',
-    'logoUrl',
-  ]),
+const organizationIndex = nameIndex(
+  'organizations',
+  (db, $, filters) => db.selectFrom('organizations').selectAll().$call(matching($, filters)),
+  (page) => page.select(['id', 'kind', 'name', 'country', 'logoUrl']),
 );
 
 export function listOrganizations(db, query) {
   const filters = ['country', 'kind'].filter((column) => query[column]);
-  return readAlphabetical('organizations', findOrganizations(filters), db, query);
+  return organizationIndex(db, query, filters);
 }
 
 const TEAMS = { table: 'teams', id: 'teamId', results: 'team_results', totals: 'team_totals' };
@@ -47,41 +43,38 @@ function withHistory(db, $, { table, id, results, totals }, reach) {
   return rows.where((row) => row.exists(entries.select(id).whereRef(id, '=', `${table}.id`)));
 }
 
-const findTeams = preparedVariants((db, $, { reach, filters }) => {
-  const teams = withHistory(db, $, TEAMS, reach)
-    .select(['logoUrl', 'country', 'gender'])
-    .$call(matching($, filters));
-  return alphabetical(db, $, teams).select([
-    'id as teamId',
-    'name',
-    'logoUrl',
-    'country',
-    'gender as division',
-  ]);
-});
+const teamIndex = nameIndex(
+  'teams',
+  (db, $, { reach, filters }) =>
+    withHistory(db, $, TEAMS, reach).select(['logoUrl', 'country', 'gender']).$call(matching($, filters)),
+  (page) => page.select(['id as teamId', 'name', 'logoUrl', 'country', 'gender as division']),
+);
 
 export async function listTeams(db, query) {
   const { reach, scope } = await reachOf(db, TEAMS, query.organizationId);
-  const find = findTeams({ reach, filters: query.country ? ['country'] : [] });
-  return readAlphabetical('teams', find, db, { ...query, scope });
+  return teamIndex(db, { ...query, scope }, { reach, filters: query.country ? ['country'] : [] });
 }
 
 /** An erased profile sorts under its id, and has no name to be found by. */
 export const isNotErased = sql`players."sortName" != '~' || players.id`;
 
-const findPlayers = preparedVariants((db, $, reach) => {
-  const latestEntry = db
-    .selectFrom('player_results')
-    .select('entryId')
-    .whereRef('playerId', '=', 'page.id')
-    .$call(latestFirst('player_results'))
-    .limit(1);
-  return alphabetical(db, $, withHistory(db, $, PLAYERS, reach).where(isNotErased))
-    .leftJoin('team_results', (join) => join.on('team_results.entryId', '=', latestEntry))
-    .select(['page.id as playerId', 'page.name', 'team_results.name as teamName', 'season']);
-});
+const playerIndex = nameIndex(
+  'players',
+  (db, $, reach) => withHistory(db, $, PLAYERS, reach).where(isNotErased),
+  (page, db) => {
+    const latestEntry = db
+      .selectFrom('player_results')
+      .select('entryId')
+      .whereRef('playerId', '=', 'page.id')
+      .$call(latestFirst('player_results'))
+      .limit(1);
+    return page
+      .leftJoin('team_results', (join) => join.on('team_results.entryId', '=', latestEntry))
+      .select(['page.id as playerId', 'page.name', 'team_results.name as teamName', 'season']);
+  },
+);
 
 export async function listPlayers(db, query) {
   const { reach, scope } = await reachOf(db, PLAYERS, query.organizationId);
-  return readAlphabetical('players', findPlayers(reach), db, { ...query, scope });
+  return playerIndex(db, { ...query, scope }, reach);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { indexFilters } from '../../http/nameIndex.js';
 import { described } from '../../http/route.js';
-import { letterFilter as letter } from '../reads/alphabet.js';
 import { listOrganizations, listPlayers, listTeams } from '../reads/directory.js';
 import { editionLines, listEditions, listSeasons } from '../reads/editions.js';
 import { anyCountry as country, anyId, EDITION_COLUMNS, season } from './filters.js';
@@ -12,15 +12,15 @@ export default async function browseRoutes(app) {
   const listing = (list) => (db, subject, query) => list(db, query, query);
 
   table('/organizations', 'Organizations from A to Z', {
-    filters: { country, letter, kind: organizationKind.optional() },
+    filters: { country, ...indexFilters, kind: organizationKind.optional() },
     read: listing(listOrganizations),
   });
   table('/teams', 'Teams from A to Z', {
-    filters: { country, letter, organizationId: anyId },
+    filters: { country, ...indexFilters, organizationId: anyId },
     read: listing(listTeams),
   });
   table('/players', 'Players from A to Z', {
-    filters: { letter, organizationId: anyId },
+    filters: { ...indexFilters, organizationId: anyId },
     read: listing(listPlayers),
   });
   tablesOf(app, '/history')('/tournaments', 'Tournaments with their podiums, latest season first', {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
 import { curated } from '../../services/curate.api';
-import { LetterIndex } from '../History/browse/indexes';
+import { LinkedNameIndex } from '../../components/NameIndex';
 import { LinkRow } from '../History/parts/links';
 import { adminScreen } from './parts/Editable';
 import { playerRow } from './parts/PickSheet';
@@ -10,7 +10,7 @@ function Players({ organization, header }) {
   const { t } = useTranslation();
   return (
     <Page {...header}>
-      <LetterIndex
+      <LinkedNameIndex
         sourceFor={(filters) => curated.players(organization.id, filters)}
         empty={{
           icon: 'account-outline',

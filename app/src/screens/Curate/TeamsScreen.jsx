@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Page } from '../../components';
 import { FormSheet, useSchemaForm } from '../../components/form';
 import { createTeam, curated } from '../../services/curate.api';
-import { LetterIndex } from '../History/browse/indexes';
+import { LinkedNameIndex } from '../../components/NameIndex';
 import { LinkRow } from '../History/parts/links';
 import { adminScreen } from './parts/Editable';
 import { IdentityFields } from './parts/IdentityFields';
@@ -37,7 +37,7 @@ function Teams({ organization, header }) {
   );
   return (
     <Page {...header} footer={footer}>
-      <LetterIndex
+      <LinkedNameIndex
         sourceFor={(filters) => curated.teams(organization.id, filters)}
         empty={{
           icon: 'shield-outline',

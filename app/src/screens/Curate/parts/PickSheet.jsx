@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Pills, Sheet, TeamLogo } from '../../../components';
 import { dotted } from '../../../helpers/figures.helper';
-import { LetterIndex } from '../../History/browse/indexes';
+import { NameIndex } from '../../../components/NameIndex';
 import { Monogram } from '../../History/parts/badges';
 import { useDivisionName } from '../../History/parts/links';
 
@@ -27,7 +27,11 @@ const idOf = (row) => row.id ?? row.playerId ?? row.teamId;
 export function PickSheet({ lists, describe, except, firstLetter, onPick, ...sheet }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(0);
-  const letterChoice = useState(firstLetter);
+  const [place, setPlace] = useState({ letter: firstLetter });
+  function showList(index) {
+    setShown(index);
+    setPlace({ letter: place.letter });
+  }
   function pick(row) {
     sheet.onClose();
     onPick({ ...row, id: idOf(row) });
@@ -39,12 +43,13 @@ export function PickSheet({ lists, describe, except, firstLetter, onPick, ...she
           label={sheet.title}
           options={lists.map(({ label }, value) => ({ value, label }))}
           value={shown}
-          onChange={setShown}
+          onChange={showList}
         />
       )}
-      <LetterIndex
+      <NameIndex
         sourceFor={lists[shown].sourceFor}
-        letterChoice={letterChoice}
+        place={place}
+        onPlace={setPlace}
         empty={{ compact: true, icon: 'format-list-bulleted', title: t('curate.nothingToPick') }}
         renderRow={(row) =>
           idOf(row) !== except && (

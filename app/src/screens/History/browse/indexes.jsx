@@ -1,40 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../../components';
+import { LinkedNameIndex } from '../../../components/NameIndex';
 import { dotted } from '../../../helpers/figures.helper';
 import { useCountries } from '../../../hooks/useCountries';
-import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
 import { directory } from '../../../services/history.api';
 import { Monogram } from '../parts/badges';
-import { LetterPills } from '../parts/filters';
 import { LinkRow, TeamRow, useDivisionName } from '../parts/links';
-import { Listing } from '../parts/Listing';
 
-/** An A–Z list. `sourceFor({letter})` reads it, and `empty` is what shows when it has nothing at all. */
-export function LetterIndex({ sourceFor, empty, renderRow, letterChoice }) {
-  const { t } = useTranslation();
-  const linkedChoice = useLinkedChoice('letter');
-  const [letter, setLetter] = letterChoice ?? linkedChoice;
-  const nothingUnderLetter = {
-    icon: 'alphabetical-variant',
-    title: t('history.browse.noneUnderLetter'),
-    action: { label: t('history.browse.showAll'), onPress: () => setLetter(undefined) },
-  };
-  return (
-    <>
-      <LetterPills value={letter} onChange={setLetter} />
-      <Listing source={sourceFor({ letter })} empty={letter ? nothingUnderLetter : empty}>
-        {(rows) => <RowGroup>{rows.map(renderRow)}</RowGroup>}
-      </Listing>
-    </>
-  );
-}
+export const LetterIndex = LinkedNameIndex;
 
 export function TeamIndex({ country, organizationId }) {
   const { t } = useTranslation();
   const { nameOf } = useCountries();
   const divisionName = useDivisionName();
   return (
-    <LetterIndex
+    <LinkedNameIndex
       sourceFor={(filters) => directory.teams({ ...filters, country, organizationId })}
       empty={{
         icon: 'shield-outline',
@@ -55,7 +34,7 @@ export function TeamIndex({ country, organizationId }) {
 export function PlayerIndex({ organizationId }) {
   const { t } = useTranslation();
   return (
-    <LetterIndex
+    <LinkedNameIndex
       sourceFor={(filters) => directory.players({ ...filters, organizationId })}
       empty={{
         icon: 'account-outline',
