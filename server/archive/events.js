@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { prepared } from '../storage/queries.js';
-import { correctionReason, correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { name, ordinal } from './values.js';
+import { correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
 import { MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
 import { id } from '@ultimate-tracker/rules/fields';
 import { compareEvents } from '@ultimate-tracker/rules/order';
 
-const orderFields = playEvent.options[0].pick({ id: true, seq: true, deviceId: true, createdAt: true }).shape;
-const correctionFields = { reason: correctionReason.optional(), correctedBy: id.optional() };
+const orderFields = {
+  ...playEvent.options[0].pick({ id: true, deviceId: true, createdAt: true }).shape,
+  seq: ordinal,
+};
+const correctionFields = { reason: name.optional(), correctedBy: id.optional() };
 
 const archivedEvent = z.discriminatedUnion(
   'type',

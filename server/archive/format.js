@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { archivedEvents } from './events.js';
+import { count, day, flag, instant, name, ordinal, text } from './values.js';
 import * as field from '@ultimate-tracker/rules/fields';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
@@ -7,13 +8,7 @@ export const FORMAT = 'ultimate-tracker-archive';
 export const VERSION = 1;
 
 const { id } = field;
-const text = field.label(500);
-const name = text.min(1);
-const count = z.int().min(0).max(1_000_000);
-const instant = z.iso.datetime();
-const flag = z.boolean();
 const logoUrl = field.logoUrl.nullable();
-const ordinal = count.min(1);
 const source = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('pool'), poolId: id, rank: ordinal }),
   z.object({ kind: z.enum(['winner', 'loser']), round: ordinal, position: ordinal }),
@@ -76,8 +71,8 @@ const RECORDS = {
       id,
       name,
       country: field.country,
-      startDate: field.dayOrYear,
-      endDate: field.dayOrYear,
+      startDate: day,
+      endDate: day,
       status: z.enum(['draft', 'live', 'finished']),
       timeZone: field.timeZone,
       season: name,
@@ -122,7 +117,7 @@ const RECORDS = {
       ...each(['id', 'tournamentId', 'divisionId'], id),
       ...each(['poolId', 'teamAId', 'teamBId'], id.nullable()),
       ...each(['stage', 'label', 'sourceA', 'sourceB', 'field'], text.nullable()),
-      ...unknownOr({ startTime: instant, day: field.dayOrYear, time: z.iso.time(), finalAt: instant }),
+      ...unknownOr({ startTime: instant, day: day, time: z.iso.time(), finalAt: instant }),
       pointCap: field.pointCount,
       halfAt: field.pointCount,
       events: archivedEvents,
@@ -134,10 +129,7 @@ const RECORDS = {
       ...each(['id', 'gameId', 'fromTeamId', 'toTeamId'], id),
       ...each(SPIRIT_CATEGORIES, count.max(MAX_SPIRIT_MARK).nullable()),
       total: count,
-      comment: z
-        .string()
-        .max(20_000)
-        .regex(/^[^\0]*$/),
+      comment: text,
       byCaptain: flag,
       submittedAt: instant,
     },
