@@ -27,7 +27,7 @@ const tablesOf = (source) =>
     .prepare("select name from sqlite_schema where type = 'table' order by rowid")
     .pluck()
     .all()
-    .filter((name) => !/^(sqlite|kysely)_/.test(name));
+    .filter((name) => !/^(sqlite_|kysely_|revisions$)/.test(name));
 
 async function copyTable(source, tx, table) {
   let count = 0;

@@ -36,10 +36,14 @@ function runsOf(text, weight) {
     .map((run) => ({ run, font: fontOf(run)(weight) }));
 }
 
+/** The files of the fonts that a text needs. */
+export const fontsFor = (text, weight) => [
+  ...new Set([mainFont(weight), ...runsOf(text, weight).map(({ font }) => font)]),
+];
+
 /** At most the height that `drawText` takes. */
 export function heightOf(doc, text, weight, options) {
-  const fonts = new Set([mainFont(weight), ...runsOf(text, weight).map(({ font }) => font)]);
-  return Math.max(...[...fonts].map((font) => doc.font(font).heightOfString(text, options)));
+  return Math.max(...fontsFor(text, weight).map((font) => doc.font(font).heightOfString(text, options)));
 }
 
 /** Draws text at the document's size and colour, each script in a font that has its letters. */
