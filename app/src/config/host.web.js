@@ -1,19 +1,15 @@
 import { i18next } from './i18n';
+import { keepAppOffline } from './web/serviceWorker';
+import { watchFirstView } from './web/takeOver';
 
-// Long enough for the first screen to have the network to itself.
-const INSTALL_AFTER_MS = 3000;
+export { holdUpgrade } from './web/serviceWorker';
+export { takeOverPage } from './web/takeOver';
 
 /** Tells the browser the page's language, and has it keep the app for use with no network. */
 export function prepareHost() {
   const declareLanguage = () => document.documentElement.setAttribute('lang', i18next.language);
   declareLanguage();
   i18next.on('languageChanged', declareLanguage);
-
-  // Browsers offer service workers only over HTTPS and on localhost.
-  if (__DEV__ || !navigator.serviceWorker) return;
-  const install = () =>
-    navigator.serviceWorker
-      .register('/sw.js')
-      .catch(() => window.addEventListener('online', install, { once: true }));
-  setTimeout(install, INSTALL_AFTER_MS);
+  watchFirstView();
+  if (!__DEV__) keepAppOffline();
 }

@@ -5,6 +5,8 @@ import { AccountGate } from '../components/AccountGate';
 import { CrashGuard } from '../components/CrashGuard';
 import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
+import { holdUpgrade, takeOverPage } from '../config/host';
+import { loadEveryLabel } from '../config/i18n';
 import { MAIN_TABS } from '../constants/tabs.constants';
 import { useSession } from '../context/Session.context';
 
@@ -14,7 +16,7 @@ function onDemand(load) {
   return function OnDemand({ fallback, ...props }) {
     const [{ Screen, error }, setOutcome] = useState({ Screen: Loaded });
     useEffect(() => {
-      if (Screen) return;
+      if (Screen) return takeOverPage();
       load().then(
         (module) => {
           Loaded = module.default;
@@ -28,9 +30,11 @@ function onDemand(load) {
   };
 }
 
+const withEveryLabel = (load) => async () => (await Promise.all([load(), loadEveryLabel()]))[0];
+
 /** Loads a screen's code when it is first shown: a fan who opens one game downloads no other screen. */
-export function lazyScreen({ name, load, needsAccount }) {
-  const Content = onDemand(load);
+export function lazyScreen({ name, load, needsAccount, readOnly }) {
+  const Content = onDemand(readOnly ? load : withEveryLabel(load));
   const tab = MAIN_TABS[name];
 
   return function LazyScreen(props) {
@@ -42,6 +46,9 @@ export function lazyScreen({ name, load, needsAccount }) {
     const [openedBy, setOpenedBy] = useState();
     const viewer = needsAccount ? user?.id : 'anyone';
     if (isFocused && allowed && openedBy !== viewer) setOpenedBy(viewer);
+
+    // An upgrade reloads the page, which waits for the console and every form to close.
+    useEffect(() => (readOnly || tab ? undefined : holdUpgrade()), []);
 
     const frame = (children) => (
       <Page title={tab ? t(tab.label) : ''} tab={Boolean(tab)}>

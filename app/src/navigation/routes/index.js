@@ -1,5 +1,6 @@
 import accountRoutes from './account.routes';
 import curateRoutes from './curate.routes';
+import embedRoutes from './embed.routes';
 import gameRoutes from './game.routes';
 import historyRoutes from './history.routes';
 import homeRoutes from './home.routes';
@@ -10,16 +11,15 @@ import shareRoutes from './share.routes';
 import spiritRoutes from './spirit.routes';
 import tournamentRoutes from './tournament.routes';
 
+const fanRoutes = [...homeRoutes, ...gameRoutes, ...tournamentRoutes, ...historyRoutes, ...embedRoutes];
+
 export const routes = [
-  ...homeRoutes,
+  ...fanRoutes.map((route) => ({ ...route, readOnly: true })),
   ...accountRoutes,
   ...shareRoutes,
   ...scoringRoutes,
-  ...gameRoutes,
-  ...tournamentRoutes,
   ...manageRoutes,
   ...spiritRoutes,
-  ...historyRoutes,
   ...curateRoutes,
   ...importRoutes,
 ];

@@ -1,0 +1,2 @@
+export { default as EmbedOrganizationScreen } from './EmbedOrganizationScreen';
+export { default as EmbedTournamentScreen } from './EmbedTournamentScreen';

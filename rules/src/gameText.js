@@ -1,0 +1,26 @@
+/** The tag that a game carries in a list; a game still to be played has none. */
+export function gameState({ status, cancelled, needsReview, outcome }) {
+  if (cancelled) return { tone: 'neutral', label: 'enums.gameStatus.cancelled' };
+  if (needsReview) return { tone: 'warning', label: 'enums.gameStatus.needsReview' };
+  if (outcome === 'forfeit') return { tone: 'neutral', label: 'enums.gameStatus.forfeit' };
+  if (status === 'live') return { tone: 'live', label: 'enums.gameStatus.live' };
+  if (status === 'final') return { tone: 'neutral', label: 'enums.gameStatus.final' };
+  return null;
+}
+
+export function scoreText(game, side, t) {
+  if (game.status === 'scheduled' || game.cancelled) return '';
+  if (game.outcome !== 'forfeit') return String(game[`score${side}`] ?? '–');
+  return t(game.winnerId === game[`team${side}Id`] ? 'gameCard.won' : 'gameCard.lost');
+}
+
+/** "3" reads as "Field 3"; a field with a real name keeps it. */
+export const describeField = (field, t) =>
+  /^\w{1,2}$/.test(field ?? '') ? t('gameCard.field', { field }) : field;
+
+/** Where a team not yet known will come from, such as "Winner R1-2" or "Pool A #1". */
+export function describeSource(source, t) {
+  const [, kind, slot] = /^(Winner|Loser) (.+)$/.exec(source ?? '') ?? [];
+  if (kind) return t(kind === 'Winner' ? 'gameCard.winnerOf' : 'gameCard.loserOf', { slot });
+  return source ?? t('gameCard.undecided');
+}
