@@ -1,6 +1,7 @@
 import { deriveDivisions } from './competition/derive.js';
 import { deriveTotals } from './history/derive.js';
 import { announceTouched } from './live/announce.js';
+import { confinePlay } from './live/scopes.js';
 import { deriveGames } from './scoring/derive.js';
 
 /**
@@ -13,4 +14,4 @@ import { deriveGames } from './scoring/derive.js';
  * tournament  Something that its followers see changed.
  * access      Who may see a tournament changed.
  */
-export const DERIVERS = [deriveGames, deriveDivisions, deriveTotals, announceTouched];
+export const DERIVERS = [deriveGames, deriveDivisions, deriveTotals, confinePlay, announceTouched];

@@ -12,9 +12,11 @@ import exploreRoutes from './explore/routes.js';
 import historyRoutes from './history/routes.js';
 import { notFound, replyWithError } from './http/errors.js';
 import { documentRoutes } from './http/openapi.js';
+import { serveReads } from './http/reads.js';
 import { checkPathIds, described } from './http/route.js';
 import importRoutes from './imports/routes.js';
 import liveRoutes from './live/routes.js';
+import { scopeOfRoute } from './live/scopes.js';
 import mediaRoutes from './media/routes.js';
 import organizationRoutes from './organizations/routes.js';
 import webAppRoutes from './pages/webApp.js';
@@ -45,10 +47,17 @@ const SUBJECTS = [
 ];
 
 /**
- * Puts the server together from its parts, which routes reach as `app.db`, `app.write`, `app.hub` and
- * `app.clock`. `signIn` is `{newCode, sendCode}`. Closing the server leaves the store open.
+ * Puts the server together from its parts, which routes reach as `app.clock` and under the store's own
+ * names, such as `app.db` and `app.write`. `signIn` is `{newCode, sendCode}`. Closing the server leaves the store open.
  */
-export async function buildServer({ store, signIn, clock = () => new Date(), trustProxy = false, logger }) {
+export async function buildServer({
+  store,
+  signIn,
+  clock = () => new Date(),
+  trustProxy = false,
+  logger,
+  webBuild,
+}) {
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
     trustProxy,
@@ -56,6 +65,10 @@ export async function buildServer({ store, signIn, clock = () => new Date(), tru
     frameworkErrors: replyWithError,
   });
   app.decorate('db', store.db).decorate('write', store.write).decorate('hub', store.hub);
+  app
+    .decorate('urgentDb', store.urgentDb)
+    .decorate('read', store.read)
+    .decorate('revisions', store.revisions);
   app.decorate('clock', clock).decorate('signIn', signIn);
 
   app.setValidatorCompiler(validatorCompiler);
@@ -78,9 +91,10 @@ export async function buildServer({ store, signIn, clock = () => new Date(), tru
   await documentRoutes(app, needsAccount);
 
   app.get('/health', described('Answers once the server and its database are ready'), async () => {
-    await sql`select 1`.execute(app.db);
+    await sql`select 1`.execute(app.urgentDb);
     return { ok: true };
   });
-  for (const routes of SUBJECTS) app.register(routes);
+  serveReads(app, { needsAccount, scopeOfRoute });
+  for (const routes of SUBJECTS) app.register(routes, { webBuild });
   return app;
 }

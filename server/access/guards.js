@@ -1,9 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
+import { IncomingMessage } from 'node:http';
 import { bearerToken, userIdOfToken } from '../accounts/sessions.js';
 import { rateLimited, unauthorized } from '../http/errors.js';
 
 // A whole venue shares one address, so its limit sits far above one account's.
-const REQUESTS_PER_MINUTE = { account: 60_000, address: 600_000 };
+const REQUESTS_PER_MINUTE = { account: 60_000, address: 120_000 };
 const READ_METHODS = new Set(['GET', 'HEAD', 'OPTIONS']);
 const PRIVATE_PATH = /^\/(admin|me)(\/|$)/;
 
@@ -17,13 +18,16 @@ export async function guardRequests(app) {
   app.addHook('onRequest', async (request) => {
     const now = app.clock().toISOString();
     const token = bearerToken(request);
-    request.actor = { userId: token ? await userIdOfToken(app.db, token, now) : null, now };
+    const db = READ_METHODS.has(request.method) ? app.db : app.urgentDb;
+    request.actor = { userId: token ? await userIdOfToken(db, token, now) : null, now };
     if (request.actor.userId || request.is404) return;
     if (needsAccount(request.routeOptions)) throw unauthorized();
   });
 
   await app.register(rateLimit, {
     timeWindow: 60_000,
+    // A page that reads the API from inside the server has been counted already.
+    allowList: (request) => !(request.raw instanceof IncomingMessage),
     keyGenerator: (request) => request.actor.userId ?? request.ip,
     max: (request) => REQUESTS_PER_MINUTE[request.actor.userId ? 'account' : 'address'],
     addHeadersOnExceeding: {

@@ -16,6 +16,8 @@ export const inUse = (message = 'Other records refer to this, so it cannot be re
   conflict('in_use', message);
 export const rateLimited = (retryAfter) =>
   new Refusal(429, 'rate_limited', `Too many requests. Try again in ${retryAfter} s.`, { retryAfter });
+export const overloaded = (retryAfter) =>
+  new Refusal(503, 'overloaded', `The server is busy. Try again in ${retryAfter} s.`, { retryAfter });
 
 /** `fields` maps each field's path to what is wrong with it. */
 export function invalidInput(fields) {
@@ -38,6 +40,7 @@ function asRefusal(error) {
       .map(({ instancePath, message }) => [instancePath.slice(1).replaceAll('/', '.'), message]);
     return invalidInput(Object.fromEntries(problems));
   }
+  if (error.code === 'SQLITE_BUSY') return overloaded(2);
   if (FOREIGN_KEY_CODES.has(error.code)) return inUse();
   if (isUniqueViolation(error)) return conflict('already_exists', 'This already exists.');
   if (error.statusCode >= 400 && error.statusCode < 500) {

@@ -30,12 +30,16 @@ export default async function mediaRoutes(app) {
     },
   );
 
-  app.get('/media/:id', described('A logo', { params }), async (request, reply) => {
-    const media = await findMedia(app.db, request.params);
-    if (!media) throw notFound('image');
-    return reply
-      .type(media.type)
-      .header('cache-control', 'public, max-age=31536000, immutable')
-      .send(media.bytes);
-  });
+  app.get(
+    '/media/:id',
+    described('A logo', { params }, { config: { shared: false } }),
+    async (request, reply) => {
+      const media = await findMedia(app.db, request.params);
+      if (!media) throw notFound('image');
+      return reply
+        .type(media.type)
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(media.bytes);
+    },
+  );
 }

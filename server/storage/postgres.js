@@ -2,6 +2,8 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 const RELISTEN_MS = 1000;
+// The one writer, the watch on revisions and a look-up of who is uploading never wait for readers.
+const CONNECTIONS = { reading: 7, urgent: 3 };
 const NUMERIC_TYPES = new Set([pg.types.builtins.INT8, pg.types.builtins.NUMERIC]);
 
 // Counts and sums arrive as numbers, as they do from SQLite.
@@ -38,18 +40,26 @@ async function relayNotifications(config, channelName, hub) {
   };
 }
 
-export async function openPostgres(connectionString, hub) {
-  const config = { connectionString, types, connectionTimeoutMillis: 5000 };
-  const stopRelay = await relayNotifications(config, 'ultimate_tracker', hub);
+function connect(config, log) {
   const pool = new pg.Pool(config);
   pool.on('error', ignoreDrop);
   pool.on('connect', (client) => client.on('error', ignoreDrop));
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool }), log });
+}
+
+export async function openPostgres(connectionString, { hub, log }) {
+  const config = { connectionString, types, connectionTimeoutMillis: 5000 };
+  const stopRelay = await relayNotifications(config, 'ultimate_tracker', hub);
+  const db = connect({ ...config, max: CONNECTIONS.reading }, log);
+  const urgentDb = connect({ ...config, max: CONNECTIONS.urgent }, log);
 
   return {
     db,
+    urgentDb,
+    read: (work) =>
+      db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     transact: (work, outbox) =>
-      db.transaction().execute(async (tx) => {
+      urgentDb.transaction().execute(async (tx) => {
         // One writer at a time, as in SQLite, so the same read-then-write code is right on both.
         await sql`select pg_advisory_xact_lock(hashtext('ultimate_tracker'))`.execute(tx);
         const result = await work(tx);
@@ -63,7 +73,7 @@ export async function openPostgres(connectionString, hub) {
       }),
     async close() {
       await stopRelay();
-      await db.destroy();
+      await Promise.all([db.destroy(), urgentDb.destroy()]);
     },
   };
 }

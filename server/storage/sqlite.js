@@ -1,11 +1,32 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const LOCK_PATIENCE_MS = 30_000;
+const LOCK_RETRY_MS = 1;
 
 /** Takes the write lock up front, so that a command beside the server waits its turn instead of failing. */
 class WriterDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  async beginTransaction(connection, { accessMode }) {
+    const run = (statement) => connection.executeQuery(CompiledQuery.raw(statement));
+    if (accessMode === 'read only') return run('begin');
+    if (accessMode !== 'read write') return run('begin immediate');
+    // SQLite's own wait for a lock would stop the whole process, so `whenUnlocked` does the waiting.
+    await run('pragma busy_timeout = 0');
+    await run('begin immediate').finally(() => run(`pragma busy_timeout = ${LOCK_PATIENCE_MS}`));
+  }
+}
+
+async function whenUnlocked(db, work) {
+  const deadline = performance.now() + LOCK_PATIENCE_MS;
+  for (; ; await sleep(LOCK_RETRY_MS)) {
+    try {
+      return await db.transaction().setAccessMode('read write').execute(work);
+    } catch (error) {
+      // Only `begin` can find the lock taken, so no work is ever done twice.
+      if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > deadline) throw error;
+    }
   }
 }
 
@@ -45,29 +66,45 @@ function withStatementCache(database) {
   };
 }
 
-export function openSqlite(file, hub) {
-  const database = new Database(file);
+function queriesOn(database, log) {
+  database.pragma('cache_size = -32000');
+  // Inserts of many rows would otherwise spill their statement journals to files.
+  database.pragma('temp_store = MEMORY');
+  const config = { database: withStatementCache(database) };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriterDriver(config),
+    createAdapter: () => new AtomicSchemaAdapter(),
+  });
+  return new Kysely({ dialect, log });
+}
+
+export function openSqlite(file, { hub, log }) {
+  const database = new Database(file, { timeout: LOCK_PATIENCE_MS });
   database.pragma('journal_mode = WAL');
   // A WAL database reopens at NORMAL, which can lose acknowledged commits in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   // Erased names must not linger in free pages.
   database.pragma('secure_delete = ON');
-  database.pragma('cache_size = -32000');
-  // Inserts of many rows would otherwise spill their statement journals to files.
-  database.pragma('temp_store = MEMORY');
+  const db = queriesOn(database, log);
 
-  const config = { database: withStatementCache(database) };
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriterDriver(config),
-    createAdapter: () => new AtomicSchemaAdapter(),
-  });
-  const db = new Kysely({ dialect });
+  /** A database in memory has no second connection, so it is copied while no write is under way. */
+  const sourceOfSnapshot = () =>
+    database.memory ? db.connection().execute(async () => database.serialize()) : file;
 
   return {
     db,
+    urgentDb: db,
+    async read(work) {
+      const snapshot = queriesOn(new Database(await sourceOfSnapshot(), { readonly: true }));
+      try {
+        return await snapshot.transaction().setAccessMode('read only').execute(work);
+      } finally {
+        await snapshot.destroy();
+      }
+    },
     async transact(work, outbox) {
-      const result = await db.transaction().execute(work);
+      const result = await whenUnlocked(db, work);
       for (const { channel, messages } of outbox) hub.deliver(channel, messages);
       return result;
     },

@@ -1,16 +1,17 @@
 const notesByTransaction = new WeakMap();
 const NOTHING = new Map();
 
-export const startNoting = (tx) => notesByTransaction.set(tx, new Map());
+/** `changes` is `{stated, derived}`: what the write's own statements changed, and what the derivers' did. */
+export const startNoting = (tx, changes) => notesByTransaction.set(tx, { kinds: new Map(), changes });
 
 /**
  * Notes that a write changed a record, so that the derivers bring what follows from it up to date before
  * the commit. `derivers.js` lists the kinds. A `detail` is kept for them beside the id.
  */
 export function touch(tx, kind, id, detail) {
-  const notes = notesByTransaction.get(tx);
-  if (!notes.has(kind)) notes.set(kind, new Map());
-  const ofKind = notes.get(kind);
+  const { kinds } = notesByTransaction.get(tx);
+  if (!kinds.has(kind)) kinds.set(kind, new Map());
+  const ofKind = kinds.get(kind);
   if (!ofKind.has(id)) ofKind.set(id, []);
   if (detail !== undefined) ofKind.get(id).push(detail);
 }
@@ -20,4 +21,9 @@ export function touchAll(tx, kind, ids) {
 }
 
 /** Each touched id of this kind, with its details in the order that they were noted. */
-export const touched = (tx, kind) => notesByTransaction.get(tx).get(kind) ?? NOTHING;
+export const touched = (tx, kind) => notesByTransaction.get(tx).kinds.get(kind) ?? NOTHING;
+
+export const touchedKinds = (tx) => [...notesByTransaction.get(tx).kinds.keys()];
+
+/** The tables and columns that have been written so far, as `{stated, derived}` sets of `changesBy`. */
+export const writtenBy = (tx) => notesByTransaction.get(tx).changes;

@@ -86,10 +86,11 @@ export const viewpoints = (ids) => [
   },
 ];
 
-/** Every row of every table, as `{table: [row as JSON]}` in a fixed order. */
+/** Every row of every table but the cache's stamps, as `{table: [row as JSON]}` in a fixed order. */
 export async function dumpTables(db) {
   const dump = {};
   for (const { name } of await db.introspection.getTables()) {
+    if (name === 'revisions') continue;
     dump[name] = (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
   }
   return dump;

@@ -1,1 +1,5 @@
-export async function upgradeRevisions() {}
+import { createTable, TEXT } from '../tables.js';
+
+export async function upgradeRevisions(db) {
+  await createTable(db, 'revisions', { scope: TEXT, stamp: TEXT }, { key: ['scope'] });
+}

@@ -1,0 +1,37 @@
+import { overloaded } from './errors.js';
+
+const RETRY_AFTER_S = 3;
+// A few who waited out one long write are not an overload.
+const NEVER_REFUSED = 50;
+
+/**
+ * A queue for work that can wait. It lets `perTurn` through on each turn of the event loop, so an upload, which
+ * joins no queue, waits for one turn at most. With `rests`, a backlog gets only half of the time.
+ * `enter()` resolves when it is the caller's turn, and refuses with 503 once the wait has passed `patienceMs`.
+ */
+export function createLane({ perTurn, patienceMs = Infinity, rests = false }) {
+  let [waiting, next] = [[], []];
+  let isOpen = false;
+
+  function first() {
+    if (next.length === 0) [waiting, next] = [[], waiting.reverse()];
+    return next.at(-1);
+  }
+
+  function admit() {
+    const start = performance.now();
+    for (let count = 0; count < perTurn && first(); count++) next.pop().resolve();
+    isOpen = Boolean(first());
+    if (!isOpen) return;
+    setImmediate(rests ? () => setTimeout(admit, performance.now() - start) : admit);
+  }
+
+  return function enter() {
+    const since = performance.now();
+    const isLong = waiting.length + next.length > NEVER_REFUSED;
+    if (isLong && since - first().since > patienceMs) return Promise.reject(overloaded(RETRY_AFTER_S));
+    if (!isOpen) setImmediate(admit);
+    isOpen = true;
+    return new Promise((resolve) => waiting.push({ resolve, since }));
+  };
+}

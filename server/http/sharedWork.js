@@ -1,0 +1,51 @@
+import { LRUCache } from 'lru-cache';
+
+// Besides its value, an entry costs its key and some objects.
+const OVERHEAD_BYTES = 1000;
+
+/**
+ * Gives `share(key, {revisionNow, compute})`, which resolves with `{revision, value}` as current as if it had
+ * been computed for this caller, though it is computed once per revision. Failures are shared but not kept.
+ *
+ * A computation waits for `turn()`, and all who ask meanwhile join it, so a key that lapses faster than it can
+ * be computed costs no more than the lane allows. `compute(previous)` gets the key's last value.
+ */
+export function createSharedWork({ turn, maxBytes, sizeOf }) {
+  const done = new LRUCache({
+    maxSize: maxBytes,
+    sizeCalculation: ({ value }, key) => sizeOf(value) + key.length + OVERHEAD_BYTES,
+  });
+  const queued = new Map();
+  const running = new Map();
+
+  async function computeAt(revision, key, compute) {
+    const result = { revision, value: await compute(done.peek(key)?.value) };
+    done.set(key, result);
+    return result;
+  }
+
+  function start(revision, key, compute) {
+    const id = `${revision} ${key}`;
+    running.set(
+      id,
+      computeAt(revision, key, compute).finally(() => running.delete(id)),
+    );
+    return running.get(id);
+  }
+
+  function existing(revision, key) {
+    const result = done.get(key);
+    return result?.revision === revision ? result : running.get(`${revision} ${key}`);
+  }
+
+  async function whenItsTurn(key, { revisionNow, compute }) {
+    await turn().finally(() => queued.delete(key));
+    const revision = await revisionNow();
+    return existing(revision, key) ?? start(revision, key, compute);
+  }
+
+  return async function share(key, work) {
+    const found = existing(await work.revisionNow(), key) ?? queued.get(key);
+    return found ?? queued.set(key, whenItsTurn(key, work)).get(key);
+  };
+}
