@@ -1,6 +1,8 @@
 import { forbidden, notFound } from '../http/errors.js';
 import { preparedRow } from '../storage/queries.js';
 
+export { canEditPlayer, canEditTeam } from './managers.js';
+
 const NOUNS = { roster_entries: 'roster entry', entries: 'entry' };
 
 /** The row with this id, or a 404. */
@@ -125,16 +127,8 @@ export async function organizedGame(db, actor, id) {
   return { ...game, tournament: await organizedTournament(db, actor, game.tournamentId) };
 }
 
-/** Entering a team gives no right over it: that stays with its owner, its club and its organization. */
-export const canEditTeam = async (db, actor, team) =>
-  Boolean(actor.userId) &&
-  (team.ownerId === actor.userId ||
-    (await isOrganizationAdmin(db, actor, team.clubId)) ||
-    isOrganizationAdmin(db, actor, team.organizationId));
-
-/** A claimed profile is the player's alone. Until then it is its registrar's, or its importing organization's. */
-export async function canEditPlayer(db, actor, player) {
-  if (!actor.userId) return false;
-  if (player.userId) return player.userId === actor.userId;
-  return player.registrarId === actor.userId || isOrganizationAdmin(db, actor, player.organizationId);
+/** Giving a team away, or choosing its club, is for its organization, else its club, else its creator. */
+export async function canGiveTeam(db, actor, { organizationId, clubId, ownerId }) {
+  const holderId = organizationId ?? clubId;
+  return holderId ? isOrganizationAdmin(db, actor, holderId) : ownerId === actor.userId;
 }

@@ -1,3 +1,4 @@
+import { isErased } from '../access/erased.js';
 import { administeredOrganization, mustFind, mustFindSurvivor } from '../access/rights.js';
 import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, notFound, Refusal } from '../http/errors.js';
@@ -12,8 +13,8 @@ const acrossOwners = () =>
 
 async function openRecord(db, table, id) {
   const record = await mustFindSurvivor(db, table, id);
-  // An erased profile sorts under its id, and must not be tied to a name again.
-  if (record.sortName === `~${record.id}`) throw notFound('player');
+  // An erased profile must not be tied to a name again.
+  if (isErased(record)) throw notFound('player');
   return record;
 }
 

@@ -3,7 +3,7 @@ import { publishPlaces } from '../competition/placings.js';
 import { conflict } from '../http/errors.js';
 import { updateRow } from '../storage/queries.js';
 import { createDivision } from '../tournaments/divisions.js';
-import { enterTeam } from '../tournaments/entries.js';
+import { enterTeam, entriesIn } from '../tournaments/entries.js';
 import { createTeam } from '../tournaments/teams.js';
 import { createTournament } from '../tournaments/tournaments.js';
 import { foldName } from '@ultimate-tracker/rules/names';
@@ -34,7 +34,10 @@ const findTeamNamed = (tx, organizationId, gender, name) =>
 async function teamIdFor(tx, actor, { organizationId, country }, division, { teamId, name }) {
   if (teamId) return (await mustFindSurvivor(tx, 'teams', teamId)).id;
   const known = await findTeamNamed(tx, organizationId, division.type, name);
-  return known?.canonicalId ?? (await createTeam(tx, actor, { name, country, divisionId: division.id })).id;
+  const entries = known ? await entriesIn(tx, division.tournamentId, known.canonicalId) : [];
+  // The same name in a second division of one tournament is another side.
+  if (known && entries.every(({ divisionId }) => divisionId === division.id)) return known.canonicalId;
+  return (await createTeam(tx, actor, { name, country, divisionId: division.id })).id;
 }
 
 async function enterDivision(tx, actor, tournament, { name, type, placings }) {
@@ -42,7 +45,7 @@ async function enterDivision(tx, actor, tournament, { name, type, placings }) {
   const places = [];
   for (const placing of placings) {
     const teamId = await teamIdFor(tx, actor, tournament, division, placing);
-    const entry = await enterTeam(tx, division, teamId);
+    const entry = await enterTeam(tx, division, teamId, actor);
     if (places.some((row) => row.teamId === teamId)) {
       throw conflict('team_listed_twice', `${entry.name} is listed twice in ${name}.`);
     }

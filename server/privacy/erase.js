@@ -1,11 +1,13 @@
+import { erasedColumns } from '../access/erased.js';
 import { mustFind, organizedBy } from '../access/rights.js';
 import { digest } from '../accounts/secrets.js';
 import { conflict } from '../http/errors.js';
 import { updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
+import { rememberNames } from '../tournaments/formerNames.js';
 import { touchEntriesAndTournaments } from '../tournaments/touches.js';
 import { earliestToday } from '../tournaments/venueTime.js';
-import { ERASED_NAME, eraseMentions } from './mentions.js';
+import { eraseMentions } from './mentions.js';
 
 /** The rows of `table` that nobody but this user looks after, going by `link.key`. An invitation is not enough. */
 const selectRunAlone = (tx, userId, table, link, key) =>
@@ -61,7 +63,7 @@ function profilesOf(tx, user) {
     .where((row) => row.or({ userId: user.id, email: user.email }));
   return tx
     .selectFrom('players')
-    .select(['id', 'fullName'])
+    .select(['id', 'fullName', 'email'])
     .where('canonicalId', 'in', own)
     .where((row) => row('userId', 'is', null).or('userId', '=', user.id))
     .execute();
@@ -84,17 +86,9 @@ const selectEntries = (tx, profiles) =>
 
 /** The profiles stay, with nobody's name on them, so that results and team totals stand. */
 async function eraseProfiles(tx, profiles, names) {
-  for (const { id } of profiles) {
-    await updateRow(tx, 'players', id, {
-      name: ERASED_NAME,
-      fullName: ERASED_NAME,
-      // Sorts last, and never looks like a duplicate of another erased profile.
-      sortName: `~${id}`,
-      hidden: 1,
-      email: null,
-      userId: null,
-      registrarId: null,
-    });
+  for (const profile of profiles) {
+    await rememberNames(tx, profile);
+    await updateRow(tx, 'players', profile.id, erasedColumns(profile.id));
   }
   const playedIn = selectEntries(tx, profiles)
     .innerJoin('games', 'games.divisionId', 'entries.divisionId')

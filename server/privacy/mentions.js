@@ -1,8 +1,7 @@
+import { ERASED_NAME } from '../access/erased.js';
 import { LOGS_REWRITTEN } from '../scoring/log.js';
 import { updateRow } from '../storage/queries.js';
 import { publish } from '../storage/store.js';
-
-export const ERASED_NAME = 'Anonymous';
 
 const asLiteral = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 

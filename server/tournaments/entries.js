@@ -1,43 +1,70 @@
-import { mustFindSurvivor, organizedRow, teamIdsBehind } from '../access/rights.js';
+import { canEditTeam, mustFind, mustFindSurvivor, organizedRow, teamIdsBehind } from '../access/rights.js';
 import { differences, recordChange } from '../audit/record.js';
 import { conflict, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
+import { giveToOrganization } from './owners.js';
 import { touchEntries } from './touches.js';
 
-/** Enters a team in a division under its name, logo and club of today, unless it is there already. */
-export async function enterTeam(tx, division, teamId) {
-  const team = await mustFindSurvivor(tx, 'teams', teamId);
-  const existing = await tx
+/** Whether the actor may write this team's history in this tournament without asking anyone. */
+const speaksForTeam = async (tx, actor, { organizationId }, team) =>
+  (organizationId !== null && [team.organizationId, team.clubId].includes(organizationId)) ||
+  canEditTeam(tx, actor, team);
+
+/** A team's entries in a tournament, under any of its ids. */
+export const entriesIn = (db, tournamentId, canonicalId) =>
+  db
     .selectFrom('entries')
     .selectAll()
-    .where('divisionId', '=', division.id)
-    .where('teamId', 'in', teamIdsBehind(tx, team.id))
-    .executeTakeFirst();
+    .where('tournamentId', '=', tournamentId)
+    .where('teamId', 'in', teamIdsBehind(db, canonicalId))
+    .execute();
+
+/**
+ * Enters a team in a division under its name, logo and club of today, unless it is there already.
+ * An outsider's entry plays like any other, but joins the team's history only once it is confirmed.
+ */
+export async function enterTeam(tx, division, teamId, actor = {}) {
+  const team = await mustFindSurvivor(tx, 'teams', teamId);
+  const entries = await entriesIn(tx, division.tournamentId, team.id);
+  const existing = entries.find(({ divisionId }) => divisionId === division.id);
   if (existing?.teamId === teamId) return existing;
   if (existing)
     throw conflict('already_exists', `This team is in the division already, as ${existing.name}.`);
+  // A roster belongs to a team in a tournament, so two sides under one team would share players and medals.
+  if (entries.length > 0) {
+    throw conflict(
+      'in_another_division',
+      `${team.name} is in another division of this tournament. Add its other side as a new team.`,
+    );
+  }
 
-  if (!team.gender) await updateRow(tx, 'teams', team.id, { gender: division.type });
+  const tournament = await mustFind(tx, 'tournaments', division.tournamentId);
+  const confirmed = await speaksForTeam(tx, actor, tournament, team);
+  if (confirmed && !team.gender) await updateRow(tx, 'teams', team.id, { gender: division.type });
   const { name, logoUrl, clubId } = team;
   const entry = await insertRow(tx, 'entries', {
     id: newId(),
-    tournamentId: division.tournamentId,
+    tournamentId: tournament.id,
     divisionId: division.id,
     teamId,
     name,
     logoUrl,
     clubId,
+    confirmed: Number(confirmed),
   });
+  if (team.ownerId === actor.userId) await giveToOrganization(tx, actor, tournament);
   touch(tx, 'entry', entry.id);
   touch(tx, 'division', division.id);
   return entry;
 }
 
+const entryView = ({ confirmed, declined, ...entry }) => ({ ...entry, confirmed: Boolean(confirmed) });
+
 export async function createEntry(tx, actor, { divisionId, teamId }) {
   const division = await organizedRow(tx, actor, 'divisions', divisionId);
-  const entry = await enterTeam(tx, division, teamId);
+  const entry = await enterTeam(tx, division, teamId, actor);
   const { tournament } = division;
   await recordChange(tx, actor, {
     action: 'entry.create',
@@ -45,12 +72,20 @@ export async function createEntry(tx, actor, { divisionId, teamId }) {
     tournament,
     details: { name: entry.name },
   });
-  return entry;
+  return entryView(entry);
+}
+
+/** A name or logo that the team's manager never agreed to has to be confirmed again. */
+async function needsConfirming(tx, actor, before, changes) {
+  const team = await mustFindSurvivor(tx, 'teams', before.teamId);
+  const isNew = ([field, value]) => value !== before[field] && value !== team[field];
+  return Object.entries(changes).some(isNew) && !(await speaksForTeam(tx, actor, before.tournament, team));
 }
 
 export async function updateEntry(tx, actor, id, changes) {
   const before = await organizedRow(tx, actor, 'entries', id);
-  const entry = await updateRow(tx, 'entries', id, changes);
+  const consent = (await needsConfirming(tx, actor, before, changes)) ? { confirmed: 0 } : {};
+  const entry = await updateRow(tx, 'entries', id, { ...changes, ...consent });
   touch(tx, 'entry', id);
   touch(tx, 'division', entry.divisionId);
   const details = differences(before, entry);
@@ -60,7 +95,7 @@ export async function updateEntry(tx, actor, id, changes) {
     tournament: before.tournament,
     details,
   });
-  return entry;
+  return entryView(entry);
 }
 
 /** A roster goes with its team's last entry, unless imported totals would go with it. */

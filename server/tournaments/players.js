@@ -4,8 +4,12 @@ import { differences, recordChange } from '../audit/record.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
+import { aliasesOf, sharing } from '../storage/sql.js';
+import { formerBearersOf, nameMark, rememberNames } from './formerNames.js';
+import { creatorFor } from './owners.js';
 import { deleteIdentity } from './teams.js';
-import { foldName, initialsOf } from '@ultimate-tracker/rules/names';
+import { touchEntriesAndTournaments } from './touches.js';
+import { foldName, initialsOf, nameKey } from '@ultimate-tracker/rules/names';
 
 /** A player's name columns. The public ones hold nothing but initials while the name is hidden. */
 export function playerNames(fullName, hidden = false) {
@@ -49,9 +53,47 @@ const recordPlayerChange = (tx, actor, verb, player, details) =>
     details,
   });
 
-/** An email that is already registered gives that player, so that one person keeps one career. */
-export async function createPlayer(tx, actor, { name, gender, email = null, hidden }) {
+/** The roster places of a surviving profile and of those merged into it. */
+export const listingsOf = (db, playerId) =>
+  db.selectFrom('roster_entries').where('playerId', 'in', aliasesOf(db, 'players', playerId));
+
+/** Call it when a profile's public face or owner changes. */
+export async function touchPlayer(tx, playerId) {
+  const entries = await listingsOf(tx, playerId)
+    .innerJoin('entries', sharing('entries', 'roster_entries', 'tournamentId', 'teamId'))
+    .select(['entries.id', 'entries.tournamentId'])
+    .execute();
+  touchEntriesAndTournaments(tx, entries);
+}
+
+// Someone who may not read a hidden name learns only whether the initials fit.
+async function goesBy(tx, actor, player, name) {
+  if (player.hidden && !(await canEditPlayer(tx, actor, player))) return player.name === initialsOf(name);
+  if (nameKey(player.fullName) === nameKey(name)) return true;
+  return (await formerBearersOf(tx, nameMark(name))).includes(player.id);
+}
+
+/** Two children with a parent's email would otherwise become one player. */
+async function refuseSharedEmail(tx, actor, known, { name, email }, tournament) {
+  const listed = await listingsOf(tx, known.id)
+    .select('id')
+    .where('tournamentId', '=', tournament.id)
+    .executeTakeFirst();
+  if (!listed || (await goesBy(tx, actor, await mustFind(tx, 'players', known.id), name))) return;
+  throw conflict(
+    'shared_email',
+    `${email} is already ${known.name}’s. An email belongs to one player, so add ${name} without it.`,
+    { email, name, holderName: known.name },
+  );
+}
+
+/**
+ * An email that is already registered gives that player, so that one person keeps one career.
+ * A player who is made for a `tournament` belongs to its organization.
+ */
+export async function createPlayer(tx, actor, { name, gender, email = null, hidden }, tournament) {
   const known = email && (await playerWithEmail(tx, email));
+  if (known && tournament) await refuseSharedEmail(tx, actor, known, { name, email }, tournament);
   if (known) return known;
 
   const id = newId();
@@ -61,7 +103,8 @@ export async function createPlayer(tx, actor, { name, gender, email = null, hidd
     ...playerNames(name, hidden),
     gender,
     email,
-    registrarId: actor.userId,
+    organizationId: tournament?.organizationId,
+    registrarId: await creatorFor(tx, actor, tournament?.organizationId),
   });
   if (email) await claimPlayer(tx, email);
   await recordPlayerChange(tx, actor, 'create', player);
@@ -77,8 +120,11 @@ export async function updatePlayer(tx, actor, id, { name, hidden, gender, email 
   }
   const names = playerNames(name ?? before.fullName, hidden ?? Boolean(before.hidden));
   const player = await updateRow(tx, 'players', before.id, { ...names, gender, email });
+  const changed = differences(before, player);
+  if (changed.name || changed.fullName) await rememberNames(tx, { ...before, email: null });
   if (email) await claimPlayer(tx, email);
-  await recordPlayerChange(tx, actor, 'update', player, { fields: Object.keys(differences(before, player)) });
+  await touchPlayer(tx, player.id);
+  await recordPlayerChange(tx, actor, 'update', player, { fields: Object.keys(changed) });
   return ownerView(player);
 }
 

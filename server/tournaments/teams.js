@@ -1,6 +1,9 @@
+import { managesTeam } from '../access/managers.js';
 import {
   administeredOrganization,
   canEditTeam,
+  canGiveTeam,
+  isOrganizationAdmin,
   mustFindSurvivor,
   organizedRow,
   teamIdsBehind,
@@ -10,6 +13,7 @@ import { forbidden, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
 import { createEntry } from './entries.js';
+import { creatorFor } from './owners.js';
 import { touchEntriesAndTournaments } from './touches.js';
 import { earliestToday } from './venueTime.js';
 import { foldName } from '@ultimate-tracker/rules/names';
@@ -39,14 +43,15 @@ export async function createTeam(tx, actor, { divisionId, ...input }) {
   const division = divisionId ? await organizedRow(tx, actor, 'divisions', divisionId) : null;
   if (input.clubId) await requireClubAdmin(tx, actor, input.clubId);
   const id = newId();
+  const organizationId = division?.tournament.organizationId;
   const team = await insertRow(tx, 'teams', {
     ...input,
     id,
     canonicalId: id,
     sortName: foldName(input.name),
     gender: division?.type,
-    ownerId: actor.userId,
-    organizationId: division?.tournament.organizationId,
+    ownerId: await creatorFor(tx, actor, input.clubId ?? organizationId),
+    organizationId,
   });
   await recordTeamChange(tx, actor, 'create', team, { name: team.name });
   if (division) await createEntry(tx, actor, { divisionId, teamId: id });
@@ -91,14 +96,29 @@ async function giveFirstClubThePast(tx, team) {
     .execute();
 }
 
+/** A team in a club has no personal owner. One that would be left with nobody stays with whoever took it out. */
+async function ownerAfterMove(tx, actor, before, clubId) {
+  if (!(await canGiveTeam(tx, actor, before)) && !(await isOrganizationAdmin(tx, actor, before.clubId))) {
+    throw forbidden('Only this team’s owner or its club can move it.');
+  }
+  if (clubId) await requireClubAdmin(tx, actor, clubId);
+  return { ownerId: clubId || before.organizationId ? null : actor.userId };
+}
+
 export async function updateTeam(tx, actor, id, changes) {
   const before = await editableTeam(tx, actor, id);
-  if (changes.clubId && changes.clubId !== before.clubId) await requireClubAdmin(tx, actor, changes.clubId);
+  const moves = changes.clubId !== undefined && changes.clubId !== before.clubId;
+  const owner = moves ? await ownerAfterMove(tx, actor, before, changes.clubId) : {};
+  return changeTeam(tx, actor, before, { ...changes, ...owner });
+}
+
+/** For a caller that has checked the actor's rights. */
+export async function changeTeam(tx, actor, before, changes) {
   const team = await updateRow(tx, 'teams', before.id, {
     ...changes,
     sortName: foldName(changes.name ?? before.name),
   });
-  const details = differences(before, team);
+  const { ownerId, ...details } = differences(before, team);
 
   const entries = [
     ...(details.clubId && !before.clubId ? await giveFirstClubThePast(tx, team) : []),
@@ -118,6 +138,7 @@ export async function deleteIdentity(tx, table, { id, canonicalId }) {
     .deleteFrom('merge_requests')
     .where((row) => row.or({ keepId: id, mergeId: id }))
     .execute();
+  await tx.deleteFrom('requests').where('subjectId', '=', id).execute();
 }
 
 export async function deleteTeam(tx, actor, id) {
@@ -128,10 +149,6 @@ export async function deleteTeam(tx, actor, id) {
 
 /** The teams that a user is likely to enter: their own, their organizations', and those they entered lately. */
 export function teamsKnownTo(db, userId) {
-  const organizations = db
-    .selectFrom('organization_admins')
-    .select('organizationId')
-    .where('userId', '=', userId);
   const latestRun = db
     .selectFrom('tournament_organizers')
     .select('tournamentId')
@@ -142,14 +159,7 @@ export function teamsKnownTo(db, userId) {
   return db
     .selectFrom('teams')
     .select(['id', 'name', 'country', 'logoUrl', 'gender', 'clubId'])
-    .where((row) =>
-      row.or([
-        row('ownerId', '=', userId),
-        row('organizationId', 'in', organizations),
-        row('clubId', 'in', organizations),
-        row('id', 'in', enteredBefore),
-      ]),
-    )
+    .where((row) => row.or([managesTeam(db, userId)(row), row('id', 'in', enteredBefore)]))
     .whereRef('id', '=', 'canonicalId')
     .orderBy('sortName')
     .orderBy('id');
