@@ -1,9 +1,31 @@
 import { preparedRow } from '../storage/queries.js';
 import { isNotErased } from './erased.js';
 
-/** A subquery: the ids of the organizations that a user is an admin of. */
-export const administeredBy = (db, userId) =>
-  db.selectFrom('organization_admins').select('organizationId').where('userId', '=', userId);
+const hasOwnAdmin = (row) =>
+  row.exists(
+    row
+      .selectFrom('organization_admins as own')
+      .innerJoin('users', 'users.id', 'own.userId')
+      .select('own.userId')
+      .whereRef('own.organizationId', '=', 'affiliations.memberId')
+      .where('users.verifiedAt', 'is not', null),
+  );
+
+/**
+ * A subquery: the ids of the organizations that a user is an admin of. A federation's admins also look after
+ * a member that has none of its own yet, such as a club that an import made.
+ */
+export function administeredBy(db, userId) {
+  const direct = db.selectFrom('organization_admins').select('organizationId').where('userId', '=', userId);
+  return direct.unionAll(
+    db
+      .selectFrom('affiliations')
+      .select('memberId as organizationId')
+      .where('federationId', 'in', direct)
+      .where((row) => row.and({ federationAgreed: 1, memberAgreed: 1 }))
+      .where((row) => row.not(hasOwnAdmin(row))),
+  );
+}
 
 const guestOrganizerIn = (db, userId) =>
   db

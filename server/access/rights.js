@@ -1,5 +1,6 @@
 import { forbidden, notFound } from '../http/errors.js';
 import { preparedRow } from '../storage/queries.js';
+import { administeredBy } from './managers.js';
 
 export { canEditPlayer, canEditTeam } from './managers.js';
 
@@ -24,10 +25,10 @@ export const teamIdsBehind = (db, canonicalId) =>
 
 const findAdmin = preparedRow((db, $) =>
   db
-    .selectFrom('organization_admins')
-    .select('userId')
+    .selectFrom(administeredBy(db, $.userId).as('mine'))
+    .select('organizationId')
     .where('organizationId', '=', $.organizationId)
-    .where('userId', '=', $.userId),
+    .limit(1),
 );
 
 export const isOrganizationAdmin = async (db, { userId }, organizationId) =>
@@ -62,10 +63,9 @@ export const organizedBy = (db, userId) =>
     .where('userId', '=', userId)
     .union(
       db
-        .selectFrom('organization_admins')
-        .innerJoin('tournaments as filed', 'filed.organizationId', 'organization_admins.organizationId')
+        .selectFrom('tournaments as filed')
         .select('filed.id as tournamentId')
-        .where('userId', '=', userId),
+        .where('filed.organizationId', 'in', administeredBy(db, userId)),
     );
 
 const findTournament = preparedRow((db, $) =>

@@ -10,7 +10,8 @@ const emailWindows = (email) => [
   { key: `quarter:${digest(email)}`, max: 5, length: 15 * MINUTE },
   { key: `day:${digest(email)}`, max: 20, length: 24 * 60 * MINUTE },
 ];
-const addressWindow = (address) => ({ key: `address:${digest(address)}`, max: 5000, length: 15 * MINUTE });
+// A 128-team venue behind one address has about 2,500 players, of whom a quarter may sign in at once.
+const addressWindow = (address) => ({ key: `address:${digest(address)}`, max: 600, length: 15 * MINUTE });
 
 async function countUse(tx, { key, max, length }, now) {
   const { uses, expiresAt } = await tx

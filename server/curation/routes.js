@@ -1,6 +1,6 @@
 import { administeredOrganization, organizedTournament } from '../access/rights.js';
-import { letterFilter } from '../history/reads/alphabet.js';
 import { tablesOf } from '../history/routes/tableRoute.js';
+import { indexFilters } from '../http/nameIndex.js';
 import { pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
 import { auditLines, auditTrailBy } from './auditTrail.js';
@@ -103,9 +103,11 @@ export default async function curationRoutes(app) {
   const organizationTable = tablesOf(app, ORGANIZATION, (db, id, actor) =>
     administeredOrganization(db, actor, id),
   );
-  const filters = { letter: letterFilter };
-  organizationTable('/teams', 'The teams that its admins may edit', { read: ownTeams, filters });
-  organizationTable('/players', 'Its players that I may edit', { read: ownPlayers, filters });
+  organizationTable('/teams', 'The teams that its admins may edit', {
+    read: ownTeams,
+    filters: indexFilters,
+  });
+  organizationTable('/players', 'Its players that I may edit', { read: ownPlayers, filters: indexFilters });
   organizationTable('/audit', 'Who changed what in an organization', auditTable('organizationId'));
   const tournamentTable = tablesOf(app, '/admin/tournaments/:id', (db, id, actor) =>
     organizedTournament(db, actor, id),
