@@ -4,7 +4,7 @@ import { Tappable } from './Tappable';
 
 /** `flush` leaves out the padding, for rows that run to the card's edges. */
 export function Card({ flush, style, ...props }) {
-  const Surface = props.onPress ? Tappable : Box;
+  const Surface = props.onPress || props.to ? Tappable : Box;
   return (
     <Surface
       bg="surface"

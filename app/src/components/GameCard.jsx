@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { describeField, describeSource, gameState, scoreText } from '../helpers/gameCard.helper';
 import { useDates } from '../hooks/useDates';
+import { useIsWide } from '../hooks/useLayout';
 import { Card } from './Card';
 import { Box, Text } from './primitives';
 import { Tag } from './Tag';
@@ -37,15 +37,21 @@ function TimeBlock({ game, timeZone, showDate }) {
   );
 }
 
-function Side({ game, side }) {
+function Side({ game, side, mirrored, ...box }) {
   const { t } = useTranslation();
   const team = game[`team${side}`];
   const lost = game.winnerId != null && game.winnerId !== game[`team${side}Id`];
   const color = !team || lost || game.cancelled ? 'muted' : 'ink';
   return (
-    <Box flexDirection="row" alignItems="center" gap="s">
+    <Box flexDirection={mirrored ? 'row-reverse' : 'row'} alignItems="center" gap="s" {...box}>
       <TeamLogo team={team} size={28} />
-      <Text flex={1} weight={color === 'ink' ? 'semibold' : 'regular'} color={color} numberOfLines={1}>
+      <Text
+        flex={1}
+        weight={color === 'ink' ? 'semibold' : 'regular'}
+        color={color}
+        textAlign={mirrored ? 'right' : 'left'}
+        numberOfLines={1}
+      >
         {team?.name ?? describeSource(game[`source${side}`], t)}
       </Text>
       <Text variant="heading" weight={lost ? 'regular' : 'bold'} color={color} tabular>
@@ -55,15 +61,50 @@ function Side({ game, side }) {
   );
 }
 
-export function GameCard({ game, timeZone = game.timeZone, showDate, caption, onPress, footer }) {
+function Caption({ game, caption, ...box }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const state = gameState(game);
   return (
-    <Card flush>
+    <Box flexDirection="row" alignItems="center" gap="s" {...box}>
+      <Text variant="caption" fontSize={12} flex={1} numberOfLines={1}>
+        {caption}
+      </Text>
+      {state && <Tag tone={state.tone} label={t(state.label)} />}
+    </Box>
+  );
+}
+
+const Stacked = ({ game, caption }) => (
+  <Box flex={1} gap="s" justifyContent="center">
+    {caption || gameState(game) ? <Caption game={game} caption={caption} /> : null}
+    <Side game={game} side="A" />
+    <Side game={game} side="B" />
+  </Box>
+);
+
+/** A line of a results page, with the scores meeting in the middle. */
+const Facing = ({ game, caption }) => (
+  <Box flex={1} flexDirection="row" alignItems="center" gap="s">
+    <Side game={game} side="A" flex={1} />
+    <Text aria-hidden color="muted">
+      –
+    </Text>
+    <Side game={game} side="B" flex={1} mirrored />
+    <Caption game={game} caption={caption} flex={1} pl="xl" />
+  </Box>
+);
+
+/** A link to the game, unless `onPress` does something else. */
+export function GameCard({ game, timeZone = game.timeZone, showDate, caption, onPress, footer }) {
+  const wide = useIsWide();
+  const Teams = wide ? Facing : Stacked;
+  const action = onPress ? { onPress } : { to: 'Game', params: { gameId: game.id } };
+  return (
+    <Card flush flexDirection={wide ? 'row' : 'column'}>
       <Tappable
         testID="game-card"
-        onPress={onPress ?? (() => navigation.navigate('Game', { gameId: game.id }))}
+        {...action}
+        flex={wide ? 1 : undefined}
         flexDirection="row"
         gap="m"
         px="l"
@@ -71,21 +112,10 @@ export function GameCard({ game, timeZone = game.timeZone, showDate, caption, on
         borderRadius="l"
       >
         <TimeBlock game={game} timeZone={timeZone} showDate={showDate} />
-        <Box flex={1} gap="s" justifyContent="center">
-          {caption || state ? (
-            <Box flexDirection="row" alignItems="center" gap="s">
-              <Text variant="caption" fontSize={12} flex={1} numberOfLines={1}>
-                {caption}
-              </Text>
-              {state && <Tag tone={state.tone} label={t(state.label)} />}
-            </Box>
-          ) : null}
-          <Side game={game} side="A" />
-          <Side game={game} side="B" />
-        </Box>
+        <Teams game={game} caption={caption} />
       </Tappable>
       {footer ? (
-        <Box px="l" pb="m" gap="s">
+        <Box px="l" gap="s" {...(wide ? { width: '32%', py: 'xs', justifyContent: 'center' } : { pb: 'm' })}>
           {footer}
         </Box>
       ) : null}

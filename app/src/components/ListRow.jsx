@@ -34,7 +34,8 @@ export function ListRow({
   chevron = true,
   ...props
 }) {
-  const Main = onPress ? Tappable : Box;
+  const opens = Boolean(onPress || props.to);
+  const Main = opens ? Tappable : Box;
   return (
     <Box flexDirection="row" alignItems="center">
       <Main
@@ -63,12 +64,12 @@ export function ListRow({
             textAlign="right"
             maxWidth="50%"
             numberOfLines={2}
-            mr={onPress ? 'none' : 'xs'}
+            mr={opens ? 'none' : 'xs'}
           >
             {value}
           </Text>
         )}
-        {onPress && chevron && !right && !destructive && (
+        {opens && chevron && !right && !destructive && (
           <Icon name="chevron-right" size={20} color="outline" />
         )}
       </Main>

@@ -5,6 +5,7 @@ import { useFeedback } from '../context/Feedback.context';
 import { LinkContext } from '../context/Link.context';
 import { shareLink } from '../helpers/links.helper';
 import { useGoBack } from '../hooks/useGoBack';
+import { useIsLaptop } from '../hooks/useLayout';
 import { sizes } from '../theme';
 import { IconAction } from './IconAction';
 import { Box, Text } from './primitives';
@@ -26,27 +27,29 @@ export function PageHeader({ title, subtitle, actions = [], accessory, shareable
   const shareAction = useShareAction();
   const buttons = [...actions, shareable && shareAction].filter(Boolean);
   // Equal sides keep the title centred, until a long one needs the room.
-  const sideWidth = Math.max(1, buttons.length) * sizes.target;
-  const textAlign = tab ? 'left' : 'center';
+  const isLaptop = useIsLaptop();
+  const sideWidth = Math.max(1, isLaptop ? 1 : buttons.length) * sizes.target;
+  const textAlign = tab || isLaptop ? 'left' : 'center';
+  const pushedTitle = isLaptop ? 'title' : 'subheading';
 
   return (
     <Box
       flexDirection="row"
       alignItems="center"
-      minHeight={tab ? 64 : sizes.header}
+      minHeight={tab || isLaptop ? 64 : sizes.header}
       pl={tab ? 'l' : 'xs'}
       pr={tab ? 'm' : 'xs'}
       gap="xs"
     >
       {!tab && (
-        <Box width={sideWidth} minWidth={sizes.target} flexShrink={100}>
+        <Box width={sideWidth} minWidth={sizes.target} flexShrink={100} dataSet={{ screenOnly: '' }}>
           <IconAction icon="chevron-left" size={30} label={t('common.back')} onPress={goBack} />
         </Box>
       )}
       <Box flexGrow={1} flexShrink={1} py="s">
         {title ? (
           <Text
-            variant={tab ? 'display' : 'subheading'}
+            variant={tab ? 'display' : pushedTitle}
             role="heading"
             aria-level={1}
             textAlign={textAlign}
@@ -61,7 +64,13 @@ export function PageHeader({ title, subtitle, actions = [], accessory, shareable
           </Text>
         ) : null}
       </Box>
-      <Box flexDirection="row" alignItems="center" justifyContent="flex-end" minWidth={sideWidth}>
+      <Box
+        flexDirection="row"
+        alignItems="center"
+        justifyContent="flex-end"
+        minWidth={sideWidth}
+        dataSet={{ screenOnly: '' }}
+      >
         {buttons.map((action) => (
           <IconAction key={action.label} size={22} {...action} />
         ))}

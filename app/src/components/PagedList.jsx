@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useIsLaptop } from '../hooks/useLayout';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { kitStyles } from '../styles/kit.styles';
 import { Button } from './Button';
@@ -39,6 +40,8 @@ const byId = (item, index) => item.id ?? index;
 
 export function PagedList({ query, renderItem, keyOf = byId, header, empty, grouped }) {
   const paddingBottom = useBottomClearance();
+  // What is not drawn cannot be printed, or found by the browser.
+  const drawsAll = useIsLaptop();
   const loaded = hasUsableData(query);
   const items = loaded ? query.items : [];
 
@@ -60,7 +63,7 @@ export function PagedList({ query, renderItem, keyOf = byId, header, empty, grou
       data={items}
       renderItem={renderCell}
       keyExtractor={(item, index) => String(keyOf(item, index))}
-      initialNumToRender={16}
+      initialNumToRender={drawsAll ? Math.max(items.length, 16) : 16}
       onEndReached={loadMore}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"

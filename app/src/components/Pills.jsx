@@ -1,4 +1,5 @@
 import { touch } from '../helpers/touch.helper';
+import { useIsLaptop } from '../hooks/useLayout';
 import { kitStyles } from '../styles/kit.styles';
 import { sizes } from '../theme';
 import { Box, Text } from './primitives';
@@ -40,6 +41,22 @@ export function Pill({ label, selected, onPress, role = 'radio' }) {
 }
 
 export function Pills({ options, value, onChange, label }) {
+  const pills = options.map((option) => (
+    <Pill
+      key={String(option.value)}
+      label={option.label}
+      selected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  // A mouse's wheel does not turn sideways.
+  if (useIsLaptop()) {
+    return (
+      <Box role="radiogroup" aria-label={label} flexDirection="row" flexWrap="wrap" columnGap="s">
+        {pills}
+      </Box>
+    );
+  }
   return (
     <SideScroller
       role="radiogroup"
@@ -47,14 +64,7 @@ export function Pills({ options, value, onChange, label }) {
       selectedIndex={options.findIndex((option) => option.value === value)}
       contentContainerStyle={kitStyles.pills}
     >
-      {options.map((option) => (
-        <Pill
-          key={String(option.value)}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {pills}{' '}
     </SideScroller>
   );
 }

@@ -3,9 +3,10 @@ import { sizes } from '../theme';
 import { Box, Text } from './primitives';
 import { Tappable } from './Tappable';
 
-export function Section({ title, onSeeAll, action, children }) {
+/** `seeAll` is a link's `{to, params}`; `onSeeAll` does anything else. `action` is either, under its own `label`. */
+export function Section({ title, seeAll, onSeeAll, action, children }) {
   const { t } = useTranslation();
-  const link = onSeeAll ? { label: t('common.seeAll'), onPress: onSeeAll } : action;
+  const link = seeAll || onSeeAll ? { label: t('common.seeAll'), onPress: onSeeAll, ...seeAll } : action;
   return (
     <Box>
       <Box flexDirection="row" alignItems="center" minHeight={sizes.target} gap="m">
@@ -14,7 +15,10 @@ export function Section({ title, onSeeAll, action, children }) {
         </Text>
         {link && (
           <Tappable
+            to={link.to}
+            params={link.params}
             onPress={link.onPress}
+            dataSet={{ screenOnly: '' }}
             minHeight={sizes.target}
             minWidth={sizes.target}
             justifyContent="center"

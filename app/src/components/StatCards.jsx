@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsWide } from '../hooks/useLayout';
 import { Card } from './Card';
 import { Box, Text } from './primitives';
 
@@ -7,7 +8,8 @@ export function StatCards({ stats }) {
   const { language } = useTranslation().i18n;
   const shown = stats.map(({ value }) => value?.toLocaleString(language) ?? '–');
   const variant = shown.some((text) => text.length > 4) ? 'title' : 'display';
-  const flexBasis = stats.length === 4 ? '40%' : '28%';
+  const onPhone = stats.length === 4 ? '40%' : '28%';
+  const flexBasis = useIsWide() ? '14%' : onPhone;
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="m">
       {stats.map(({ label }, index) => (

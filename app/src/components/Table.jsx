@@ -1,77 +1,99 @@
 import { isValidElement } from 'react';
+import { useIsWide } from '../hooks/useLayout';
 import { sizes } from '../theme';
-import { Card } from './Card';
-import { Box, Text } from './primitives';
+import { Text } from './primitives';
+import { TableCell, TableFrame, TableRow } from './tableParts';
 import { Tappable } from './Tappable';
 
-const LINE = { flexDirection: 'row', alignItems: 'center', px: 'm', gap: 'xxs' };
+const USUAL_WIDTH = 40;
+// Past this many figures, a laptop too has room only for their short titles.
+const MOST_SPELLED_OUT = 8;
 
-const cellLayout = ({ grow, width = 40 }) => (grow ? { flex: 1, pl: 'xs' } : { width, alignItems: 'center' });
+/** On a laptop every column shows, with more room, and under its full name if all of those fit. */
+function fitted(columns, wide) {
+  if (!wide) return columns.filter(({ wideOnly }) => !wideOnly);
+  const spelledOut = columns.filter(({ grow }) => !grow).length <= MOST_SPELLED_OUT;
+  return columns.map((column) => {
+    const { title, label, width = USUAL_WIDTH } = column;
+    const isSpelled = spelledOut && label && !isValidElement(title) && title !== '#';
+    return { ...column, title: isSpelled ? label : title, width: Math.max(width, isSpelled ? 88 : 48) };
+  });
+}
 
-function Cell({ column, row, index, role }) {
-  const content = column.render ? column.render(row, index) : row[column.key];
+function Heading({ column: { title, label, grow, width = USUAL_WIDTH }, wide }) {
   return (
-    <Box role={role} {...cellLayout(column)}>
-      {isValidElement(content) ? (
-        content
+    <TableCell heading label={label} grow={grow} width={width}>
+      {isValidElement(title) ? (
+        title
       ) : (
         <Text
-          fontSize={14}
-          lineHeight={19}
-          tabular={!column.grow}
-          weight={column.strong || column.grow ? 'semibold' : 'regular'}
-          numberOfLines={column.grow ? 2 : 1}
+          variant="overline"
+          textAlign={grow ? 'left' : 'center'}
+          numberOfLines={wide ? undefined : 1}
           maxFontSizeMultiplier={1.3}
         >
-          {content ?? '–'}
+          {title}
         </Text>
       )}
-    </Box>
+    </TableCell>
+  );
+}
+
+function Cell({ column: { key, render, grow, strong, width = USUAL_WIDTH }, row, index, link }) {
+  const value = render ? render(row, index) : row[key];
+  const content = isValidElement(value) ? (
+    value
+  ) : (
+    <Text
+      fontSize={14}
+      lineHeight={19}
+      tabular={!grow}
+      weight={strong || grow ? 'semibold' : 'regular'}
+      numberOfLines={grow ? 2 : 1}
+      maxFontSizeMultiplier={1.3}
+    >
+      {value ?? '–'}
+    </Text>
+  );
+  return (
+    <TableCell grow={grow} width={width}>
+      {link ? (
+        <Tappable {...link} minHeight={sizes.target} justifyContent="center">
+          {content}
+        </Tappable>
+      ) : (
+        content
+      )}
+    </TableCell>
   );
 }
 
 const byId = (row, index) => row.id ?? index;
 
-export function Table({ columns, rows, keyOf = byId, onRowPress, label }) {
-  const Row = onRowPress ? Tappable : Box;
-  // Rows that open something are announced as buttons, which a table cannot hold.
-  const roles = onRowPress ? {} : { table: 'table', row: 'row', heading: 'columnheader', cell: 'cell' };
+/**
+ * A column is `{key, title, label?, width?, grow?, strong?, wideOnly?, render?}`, where `label` is its full name.
+ * `linkOf(row)` gives the `{to, params}` that the row's name, in the first column that grows, links to.
+ */
+export function Table({ columns: all, rows, keyOf = byId, linkOf, onRowPress, label }) {
+  const wide = useIsWide();
+  const columns = fitted(all, wide);
+  const nameColumn = columns.find(({ grow }) => grow);
+  const headings = columns.map((column) => <Heading key={column.key} column={column} wide={wide} />);
   return (
-    <Card flush role={roles.table} aria-label={roles.table && label}>
-      <Box role={roles.row} {...LINE} minHeight={36}>
-        {columns.map((column) => (
-          <Box
-            key={column.key}
-            role={roles.heading}
-            aria-label={roles.heading && column.label}
-            {...cellLayout(column)}
-          >
-            {isValidElement(column.title) ? (
-              column.title
-            ) : (
-              <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {column.title}
-              </Text>
-            )}
-          </Box>
-        ))}
-      </Box>
+    <TableFrame label={label} headings={headings}>
       {rows.map((row, index) => (
-        <Row
-          key={keyOf(row, index)}
-          role={roles.row}
-          onPress={onRowPress && (() => onRowPress(row))}
-          {...LINE}
-          minHeight={sizes.control}
-          py="xs"
-          borderTopWidth={1}
-          borderColor="line"
-        >
+        <TableRow key={keyOf(row, index)} onPress={onRowPress && (() => onRowPress(row))}>
           {columns.map((column) => (
-            <Cell key={column.key} column={column} row={row} index={index} role={roles.cell} />
+            <Cell
+              key={column.key}
+              column={column}
+              row={row}
+              index={index}
+              link={column === nameColumn && linkOf?.(row)}
+            />
           ))}
-        </Row>
+        </TableRow>
       ))}
-    </Card>
+    </TableFrame>
   );
 }

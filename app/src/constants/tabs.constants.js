@@ -1,3 +1,5 @@
+export const APP_NAME = 'Ultimate Tracker';
+
 /** The routes that sit in the tab bar, in order. */
 export const MAIN_TABS = {
   Home: { label: 'tabs.home', icon: 'home-variant-outline', activeIcon: 'home-variant' },

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform } from 'react-native';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
@@ -7,9 +6,9 @@ import { Box, Text } from '../components/primitives';
 import { Tappable } from '../components/Tappable';
 import { MAIN_TABS } from '../constants/tabs.constants';
 import { touch } from '../helpers/touch.helper';
-import { useSyncSummary } from '../hooks/useSyncSummary';
 import { kitStyles } from '../styles/kit.styles';
 import { shadows, sizes, spacing } from '../theme';
+import { useTabLabels } from './useTabLabels';
 
 function Highlight({ index, width }) {
   const [position] = useState(() => new Animated.Value(index));
@@ -26,15 +25,14 @@ function Highlight({ index, width }) {
   );
 }
 
-function TabButton({ name, selected, unsynced, onPress }) {
-  const { t } = useTranslation();
-  const { label, icon, activeIcon } = MAIN_TABS[name];
+function TabButton({ name, selected, label, spoken, unsynced, onPress }) {
+  const { icon, activeIcon } = MAIN_TABS[name];
   const color = selected ? 'sky' : 'onCharcoalMuted';
   return (
     <Tappable
       role="tab"
       aria-selected={selected}
-      label={unsynced ? `${t(label)}, ${t('tabs.unsynced', { count: unsynced })}` : t(label)}
+      label={spoken}
       onPress={onPress}
       flex={1}
       alignItems="center"
@@ -53,7 +51,7 @@ function TabButton({ name, selected, unsynced, onPress }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
-        {t(label)}
+        {label}
       </Text>
     </Tappable>
   );
@@ -61,7 +59,7 @@ function TabButton({ name, selected, unsynced, onPress }) {
 
 export function FloatingTabs({ state, navigation, insets }) {
   const [width, setWidth] = useState(0);
-  const { pending } = useSyncSummary();
+  const labelsOf = useTabLabels();
 
   function open({ key, name }) {
     touch.tap();
@@ -101,7 +99,7 @@ export function FloatingTabs({ state, navigation, insets }) {
               key={route.key}
               name={route.name}
               selected={index === state.index}
-              unsynced={route.name === 'MyGames' ? pending : 0}
+              {...labelsOf(route.name)}
               onPress={() => open(route)}
             />
           ))}

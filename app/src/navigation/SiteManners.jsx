@@ -1,0 +1,2 @@
+/** A phone has its own; see the web twin. */
+export const SiteManners = () => null;
