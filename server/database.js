@@ -6,7 +6,7 @@ import { openStore } from './storage/store.js';
 async function finishUpgrade(store) {
   const isRebuild = (row) => row('name', '=', 'rebuild');
   if (!(await store.db.selectFrom('chores').select('name').where(isRebuild).executeTakeFirst())) return;
-  await rebuildHistory(store, { repair: true });
+  await rebuildHistory(store, { repair: true, pauseMs: 0 });
   await store.write((tx) => tx.deleteFrom('chores').where(isRebuild).execute());
 }
 

@@ -1,6 +1,6 @@
+import { pick } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { divisionChanges } from '../competition/derive.js';
-import { pick } from '../history/figures.js';
 import { compareTotals, scopesById, SUBJECTS } from '../history/projection/recount.js';
 import { compareRollups } from '../history/projection/rollups.js';
 import { saveDifference } from '../history/projection/rows.js';
@@ -11,7 +11,8 @@ import { touch } from '../storage/touched.js';
 import { compareGame } from './games.js';
 
 const IDS_A_TRANSACTION = 50;
-const PAUSE_MS = 2;
+// A server on the same SQLite file retries for the lock at intervals, so it needs a gap to get it.
+const PAUSE_MS = 25;
 const MAX_EXAMPLES = 10;
 
 const valuesIn = async (db, table, column) =>
@@ -26,12 +27,53 @@ const compareDivision = async (db, id) =>
     removed: [],
   }));
 
+/** A layer whose rows are put right by touching their records, so that the derivers do it. */
+const derivedFrom = async (db, table, kind, compareOne) => ({
+  ids: await valuesIn(db, table, 'id'),
+  async compare(snapshot, ids) {
+    const differences = [];
+    for (const { id } of await snapshot.selectFrom(table).select('id').where('id', 'in', ids).execute()) {
+      for (const difference of await compareOne(snapshot, id)) differences.push({ ...difference, id });
+    }
+    return differences;
+  },
+  mend: (tx, { id }) => touch(tx, kind, id),
+});
+
+/** From the bottom up, each as the `ids` to go through and how to `compare` and `mend` them. */
+async function* layersOf(db) {
+  yield derivedFrom(db, 'games', 'game', compareGame);
+  yield derivedFrom(db, 'divisions', 'division', compareDivision);
+
+  // Ids come from the projections too, to find rows that outlived their records.
+  const entryIds = await Promise.all([
+    valuesIn(db, 'entries', 'id'),
+    ...ROLLUPS.map(({ name }) => valuesIn(db, name, 'entryId')),
+  ]);
+  yield {
+    ids: entryIds.flat(),
+    compare: async (snapshot, ids) => Object.values((await compareRollups(snapshot, ids)).differences),
+  };
+
+  for (const [records, subject] of Object.entries(SUBJECTS)) {
+    const storedScopes = await Promise.all(subject.tables.map((table) => scopesById(db, table)));
+    yield {
+      ids: [await valuesIn(db, records, 'id'), ...storedScopes.map((scopes) => [...scopes.keys()])].flat(),
+      compare: (snapshot, ids) => compareTotals(snapshot, subject, ids, storedScopes),
+    };
+  }
+
+  yield {
+    ids: [await valuesIn(db, 'teams', 'id'), await valuesIn(db, 'winning_runs', 'teamId')].flat(),
+    compare: async (snapshot, ids) => [await compareRunsOfTeams(snapshot, ids)],
+  };
+}
+
 /**
- * Derives each layer again from the one beneath it: games from events, rollups from games, totals from
- * rollups. Gives `{differences: {table: rows}, examples}`, and with `repair` also puts them right.
- * It works in short transactions, so a server can go on scoring beside it.
+ * Derives each layer again from the one beneath it. Gives `{differences: {table: rows}, examples}`, and with
+ * `repair` also puts them right. It compares in snapshots and writes only to mend, so a server can go on scoring.
  */
-export async function rebuildHistory({ db, write }, { repair = false } = {}) {
+export async function rebuildHistory({ db, read, write }, { repair = false, pauseMs = PAUSE_MS } = {}) {
   const report = { differences: {}, examples: [] };
   function note({ table, changed, removed }) {
     for (const row of [...changed, ...removed]) {
@@ -40,47 +82,18 @@ export async function rebuildHistory({ db, write }, { repair = false } = {}) {
         report.examples.push({ table: table.name, ...pick(row, table.key) });
     }
   }
-  async function inTurns(ids, work) {
+
+  for await (const { ids, compare, mend = saveDifference } of layersOf(db)) {
     for (const chunk of inChunks([...new Set(ids)], IDS_A_TRANSACTION)) {
-      await write((tx) => work(tx, chunk));
-      await sleep(PAUSE_MS);
+      const differencesIn = async (snapshot) => (await compare(snapshot, chunk)).filter(differs);
+      const differences = await read(differencesIn);
+      differences.forEach(note);
+      if (!repair || differences.length === 0) continue;
+      await write(async (tx) => {
+        for (const difference of await differencesIn(tx)) await mend(tx, difference);
+      });
+      await sleep(pauseMs);
     }
   }
-  const check = (ids, compare) =>
-    inTurns(ids, async (tx, chunk) => {
-      for (const difference of await compare(tx, chunk)) {
-        note(difference);
-        if (repair) await saveDifference(tx, difference);
-      }
-    });
-
-  /** What a deriver owns is put right by touching it. */
-  const checkRecords = async (table, kind, compare) =>
-    inTurns(await valuesIn(db, table, 'id'), async (tx, ids) => {
-      for (const { id } of await tx.selectFrom(table).select('id').where('id', 'in', ids).execute()) {
-        const differences = (await compare(tx, id)).filter(differs);
-        differences.forEach(note);
-        if (repair && differences.length > 0) touch(tx, kind, id);
-      }
-    });
-
-  await checkRecords('games', 'game', compareGame);
-  await checkRecords('divisions', 'division', compareDivision);
-
-  // Ids come from the projections too, to find rows that outlived their records.
-  const entryIds = await Promise.all([
-    valuesIn(db, 'entries', 'id'),
-    ...ROLLUPS.map(({ name }) => valuesIn(db, name, 'entryId')),
-  ]);
-  await check(entryIds.flat(), async (tx, ids) => Object.values((await compareRollups(tx, ids)).differences));
-
-  for (const [records, subject] of Object.entries(SUBJECTS)) {
-    const storedScopes = await Promise.all(subject.tables.map((table) => scopesById(db, table)));
-    const ids = [await valuesIn(db, records, 'id'), ...storedScopes.map((scopes) => [...scopes.keys()])];
-    await check(ids.flat(), (tx, chunk) => compareTotals(tx, subject, chunk, storedScopes));
-  }
-
-  const teamIds = [await valuesIn(db, 'teams', 'id'), await valuesIn(db, 'winning_runs', 'teamId')];
-  await check(teamIds.flat(), async (tx, ids) => [await compareRunsOfTeams(tx, ids)]);
   return report;
 }
