@@ -8,6 +8,7 @@ import { parseArgs } from 'node:util';
 import { generateSW } from 'workbox-build';
 import { writeCompressedCopies } from './web/compress.js';
 import { cutIcons, cutTypefaces } from './web/fonts.js';
+import { writeLook } from './web/look.js';
 
 const APP = fileURLToPath(new URL('../app', import.meta.url));
 const DIST = join(APP, 'dist');
@@ -60,6 +61,7 @@ console.log('Building the web app…');
 await cutIcons(join(APP, 'src'), CUT_ICONS_DIR);
 await exportBundles();
 await declareTypefaces();
+await writeLook(DRAFT);
 await writeServiceWorker();
 await writeCompressedCopies(DRAFT, { fast });
 await rm(DIST, { recursive: true, force: true });

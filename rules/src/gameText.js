@@ -1,3 +1,5 @@
+import { opponentOf } from './play.js';
+
 /** The tag that a game carries in a list; a game still to be played has none. */
 export function gameState({ status, cancelled, needsReview, outcome }) {
   if (cancelled) return { tone: 'neutral', label: 'enums.gameStatus.cancelled' };
@@ -23,4 +25,18 @@ export function describeSource(source, t) {
   const [, kind, slot] = /^(Winner|Loser) (.+)$/.exec(source ?? '') ?? [];
   if (kind) return t(kind === 'Winner' ? 'gameCard.winnerOf' : 'gameCard.loserOf', { slot });
   return source ?? t('gameCard.undecided');
+}
+
+/** How a game ended, or would if it ended now, in one line. */
+export function resultText(game, { cancelled, outcome, winnerId, scoreA, scoreB }, t) {
+  const nameOf = (teamId) => (teamId === game.teamAId ? game.teamA : game.teamB)?.name;
+  if (cancelled) return t('game.result.cancelled');
+  if (outcome === 'unscored') return t('game.result.unscored', { team: nameOf(winnerId) });
+  if (outcome === 'forfeit') {
+    if (!winnerId) return t('game.result.doubleForfeit');
+    return t('game.result.forfeit', { team: nameOf(winnerId), other: nameOf(opponentOf(game, winnerId)) });
+  }
+  const score = { high: Math.max(scoreA, scoreB), low: Math.min(scoreA, scoreB) };
+  if (scoreA === scoreB) return t('game.result.draw', score);
+  return t('game.result.win', { team: nameOf(scoreA > scoreB ? game.teamAId : game.teamBId), ...score });
 }

@@ -11,13 +11,14 @@ import { scratchDatabase } from './database.js';
  * `signIn(email)` gives an API client with its `token` and `user`; `fan` is one with neither.
  * `advanceClock(ms)` moves the server's clock.
  */
-export async function startTestServer({ database, sendCode, port = 0 } = {}) {
+export async function startTestServer({ database, sendCode, port = 0, webBuild } = {}) {
   const location = database ?? (await scratchDatabase());
   const store = await openDatabase(location);
   const codes = new Map();
   let clockOffset = 0;
   const app = await buildServer({
     store,
+    webBuild,
     clock: () => new Date(Date.now() + clockOffset),
     signIn: { newCode: randomCode, sendCode: sendCode ?? (({ email, code }) => codes.set(email, code)) },
   });
