@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from './fields.js';
+import { shirt } from './shirts.js';
 
 export const MAX_ROSTER = 200;
 const { id, name } = field;
@@ -77,7 +78,7 @@ export const playerInput = z.object({
 export const playerChange = playerInput.partial();
 
 export const rosterEntryChange = z.object({
-  number: z.int().min(0).max(999).nullish(),
+  number: shirt.nullish(),
   captain: z.boolean().optional(),
 });
 const knownRosterPlayer = rosterEntryChange.extend({ playerId: id });

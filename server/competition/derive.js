@@ -12,7 +12,7 @@ const findEndedWithPools = preparedRow((db, $) =>
     .innerJoin('tournaments', 'tournaments.id', 'divisions.tournamentId')
     .select('divisions.id')
     .where('divisions.id', '=', $.divisionId)
-    .where('tournaments.status', '=', 'finished')
+    .where((row) => row.or({ 'tournaments.status': 'finished', pastLastDay: 1 }))
     .where((row) =>
       row.not(
         row.exists(

@@ -15,6 +15,7 @@ const findEntries = prepared((db, $) =>
   db
     .selectFrom('entries')
     .select(['id as entryId', 'teamId', 'name', 'logoUrl', 'place', 'proposedPlace', 'publishedSpirit'])
+    .select('withdrawn')
     .where('divisionId', '=', $.divisionId)
     .orderBy('id'),
 );

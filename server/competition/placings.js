@@ -1,8 +1,9 @@
 import { organizedRow } from '../access/rights.js';
 import { recordChange } from '../audit/record.js';
-import { updateRow } from '../storage/queries.js';
+import { preparedRow, updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
 import { entriesOf, placeOutOfRange, teamNotInDivision } from './divisions.js';
+import { resolvedSlots } from './slots.js';
 import { sortByName } from './tables.js';
 import { sharedAmong } from '@ultimate-tracker/rules/ranking';
 
@@ -15,10 +16,26 @@ export async function placingsOf(db, divisionId) {
     ...entry,
     place: entry.place ?? entry.proposedPlace,
     published: entry.place !== null,
+    withdrawn: Boolean(entry.withdrawn),
   }));
   const isShared = sharedAmong(rows.map(({ place }) => place));
   for (const row of rows) row.shared = isShared(row.place);
   return sortByName(rows).sort((a, b) => (a.place ?? UNPLACED) - (b.place ?? UNPLACED));
+}
+
+const findAwaitedGame = preparedRow((db, $) =>
+  db
+    .selectFrom('games')
+    .select('id')
+    .where((row) => row.and({ divisionId: $.divisionId, cancelled: 0, walkover: 0 }))
+    .where('outcome', 'is', null)
+    .limit(1),
+);
+
+/** Whether a division's places may still change: a game awaits its result, or the bracket its organizer. */
+export async function isProvisional(db, divisionId) {
+  if (await findAwaitedGame(db, { divisionId })) return true;
+  return (await resolvedSlots(db, divisionId)).some(({ flagged }) => flagged);
 }
 
 export async function publishPlaces(tx, actor, divisionId, { places }) {

@@ -9,6 +9,7 @@ const CARD_COLUMNS = [
   'startTime',
   'day',
   'time',
+  'minutes',
   'status',
   'scoreA',
   'scoreB',
@@ -16,6 +17,7 @@ const CARD_COLUMNS = [
   'winnerId',
   'needsReview',
   'cancelled',
+  'walkover',
   'teamAId',
   'teamBId',
   'sourceA',
@@ -41,6 +43,7 @@ export const selectGameCards = (db) =>
 export function toGameCard({ nameA, nameB, logoA, logoB, ...card }) {
   card.needsReview = Boolean(card.needsReview);
   card.cancelled = Boolean(card.cancelled);
+  card.walkover = Boolean(card.walkover);
   card.teamA = card.teamAId && { id: card.teamAId, name: nameA, logoUrl: logoA };
   card.teamB = card.teamBId && { id: card.teamBId, name: nameB, logoUrl: logoB };
   return card;

@@ -13,10 +13,10 @@ import { touchEntriesOfGame } from './touches.js';
 import { venueTime } from './venueTime.js';
 
 /** Checks a game's teams and pool, and enters the teams in its division. */
-async function settleSides(tx, division, { teamAId, teamBId, poolId }) {
+async function settleSides(tx, actor, division, { teamAId, teamBId, poolId }) {
   if (teamAId && teamAId === teamBId) throw invalidInput({ teamBId: 'A team cannot play itself' });
   const teamIds = [teamAId, teamBId].filter(Boolean);
-  for (const teamId of teamIds) await enterTeam(tx, division, teamId);
+  for (const teamId of teamIds) await enterTeam(tx, division, teamId, actor);
   if (!poolId) return;
 
   const pool = await mustFind(tx, 'pools', poolId);
@@ -30,7 +30,7 @@ async function settleSides(tx, division, { teamAId, teamBId, poolId }) {
 /** Adds a game to a division that `organizedRow` gave. The caller notes it in the audit trail. */
 export async function scheduleGame(tx, actor, division, input) {
   const { scorekeeperIds, scorekeeperEmails, startTime, ...columns } = input;
-  await settleSides(tx, division, input);
+  await settleSides(tx, actor, division, input);
   const game = await insertRow(tx, 'games', {
     id: newId(),
     stage: input.poolId ? 'pool' : null,
@@ -69,7 +69,7 @@ export async function updateGame(tx, actor, id, input) {
   }
   if (before.stage === 'bracket' && wanted.poolId)
     throw invalidInput({ poolId: 'A bracket game has no pool' });
-  await settleSides(tx, await mustFind(tx, 'divisions', before.divisionId), wanted);
+  await settleSides(tx, actor, await mustFind(tx, 'divisions', before.divisionId), wanted);
 
   const game = await updateRow(tx, 'games', id, {
     ...columns,

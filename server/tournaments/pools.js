@@ -24,7 +24,7 @@ export async function poolTeamIds(db, poolId) {
   return rows.map(({ teamId }) => teamId);
 }
 
-async function setPoolTeams(tx, division, poolId, listedIds) {
+async function setPoolTeams(tx, actor, division, poolId, listedIds) {
   const teamIds = [...new Set(listedIds)];
   const games = await tx
     .selectFrom('games')
@@ -39,7 +39,7 @@ async function setPoolTeams(tx, division, poolId, listedIds) {
     await tx.deleteFrom('pool_teams').where('poolId', '=', poolId).where('teamId', '=', teamId).execute();
   }
   for (const [position, teamId] of teamIds.entries()) {
-    await enterTeam(tx, division, teamId);
+    await enterTeam(tx, division, teamId, actor);
     await tx
       .insertInto('pool_teams')
       .values({ poolId, teamId, position })
@@ -51,7 +51,7 @@ async function setPoolTeams(tx, division, poolId, listedIds) {
 export async function createPool(tx, actor, { divisionId, name, teamIds }) {
   const division = await organizedRow(tx, actor, 'divisions', divisionId);
   const pool = await insertRow(tx, 'pools', { id: newId(), divisionId, name });
-  await setPoolTeams(tx, division, pool.id, teamIds);
+  await setPoolTeams(tx, actor, division, pool.id, teamIds);
   touch(tx, 'division', divisionId);
   const { tournament } = division;
   await recordChange(tx, actor, { action: 'pool.create', subjectId: pool.id, tournament, details: { name } });
@@ -61,7 +61,7 @@ export async function createPool(tx, actor, { divisionId, name, teamIds }) {
 export async function updatePool(tx, actor, id, { name, teamIds }) {
   const before = await organizedPool(tx, actor, id);
   const pool = await updateRow(tx, 'pools', id, { name });
-  if (teamIds) await setPoolTeams(tx, before.division, id, teamIds);
+  if (teamIds) await setPoolTeams(tx, actor, before.division, id, teamIds);
   touch(tx, 'division', pool.divisionId);
   const details = differences(before, pool);
   await recordChange(tx, actor, {

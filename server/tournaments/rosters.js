@@ -3,9 +3,11 @@ import { recordChange } from '../audit/record.js';
 import { conflict, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, prepared, toFlag, updateRow } from '../storage/queries.js';
+import { giveToOrganization } from './owners.js';
 import { createPlayer } from './players.js';
 import { touchEntries } from './touches.js';
 import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
+import { fromStoredShirt, toStoredShirt } from '@ultimate-tracker/rules/shirts';
 
 // A merged player goes by the surviving profile's name, so that hiding or erasing it reaches every sheet.
 const findRoster = prepared((db, $) =>
@@ -24,7 +26,10 @@ const findRoster = prepared((db, $) =>
 
 export async function rosterOf(db, tournamentId, teamId) {
   const roster = await findRoster(db, { tournamentId, teamId });
-  for (const player of roster) player.captain = Boolean(player.captain);
+  for (const player of roster) {
+    player.number = fromStoredShirt(player.number);
+    player.captain = Boolean(player.captain);
+  }
   return roster;
 }
 
@@ -33,9 +38,11 @@ const rosterEntryView = ({ id, tournamentId, teamId, playerId, number, captain }
   tournamentId,
   teamId,
   playerId,
-  number,
+  number: fromStoredShirt(number),
   captain: Boolean(captain),
 });
+
+const listingColumns = ({ number, captain }) => ({ number: toStoredShirt(number), captain: toFlag(captain) });
 
 async function afterRosterChange(tx, actor, verb, tournament, teamId, playerIds) {
   await touchEntries(tx, { tournamentId: tournament.id, teamId });
@@ -56,9 +63,9 @@ export async function addToRoster(tx, actor, { tournamentId, teamId, players }) 
 
   const entries = [];
   for (const player of players) {
-    const playerId = player.playerId ?? (await createPlayer(tx, actor, player)).id;
+    const playerId = player.playerId ?? (await createPlayer(tx, actor, player, tournament)).id;
     const { canonicalId } = await mustFind(tx, 'players', playerId);
-    const listing = { number: player.number, captain: toFlag(player.captain) };
+    const listing = listingColumns(player);
     const entry = entryIdByPlayer.has(canonicalId)
       ? await updateRow(tx, 'roster_entries', entryIdByPlayer.get(canonicalId), listing)
       : await insertRow(tx, 'roster_entries', { id: newId(), tournamentId, teamId, playerId, ...listing });
@@ -68,6 +75,7 @@ export async function addToRoster(tx, actor, { tournamentId, teamId, players }) 
   if (entryIdByPlayer.size > MAX_ROSTER)
     throw conflict('roster_full', `A roster holds ${MAX_ROSTER} players at most.`);
 
+  await giveToOrganization(tx, actor, tournament);
   const playerIds = entries.map(({ playerId }) => playerId);
   await afterRosterChange(tx, actor, 'create', tournament, teamId, playerIds);
   return entries;
@@ -77,26 +85,27 @@ export async function createRosterEntry(tx, actor, { tournamentId, teamId, ...pl
   return (await addToRoster(tx, actor, { tournamentId, teamId, players: [player] }))[0];
 }
 
-export async function updateRosterEntry(tx, actor, id, { number, captain }) {
+export async function updateRosterEntry(tx, actor, id, changes) {
   const { tournament, teamId, playerId } = await organizedRow(tx, actor, 'roster_entries', id);
-  const entry = await updateRow(tx, 'roster_entries', id, { number, captain: toFlag(captain) });
+  const entry = await updateRow(tx, 'roster_entries', id, listingColumns(changes));
   await afterRosterChange(tx, actor, 'update', tournament, teamId, [playerId]);
   return rosterEntryView(entry);
 }
 
+// A game in play holds nobody on the roster: its goals count for the team, and her credit waits.
 const appearsOnScoresheet = (tx, { tournamentId, teamId, playerId }) =>
   tx
     .selectFrom('games')
     .innerJoin('game_lines', 'game_lines.gameId', 'games.id')
     .select('games.id')
-    .where((row) => row.and({ tournamentId, teamId, playerId }))
+    .where((row) => row.and({ tournamentId, teamId, playerId, status: 'final' }))
     .limit(1)
     .executeTakeFirst();
 
 export async function deleteRosterEntry(tx, actor, id) {
   const entry = await organizedRow(tx, actor, 'roster_entries', id);
   if (await appearsOnScoresheet(tx, entry))
-    throw inUse('This player is on a scoresheet, so they stay on the roster.');
+    throw inUse('This player is on the scoresheet of a finished game, so they stay on the roster.');
   await tx.deleteFrom('roster_entries').where('id', '=', id).execute();
   await afterRosterChange(tx, actor, 'delete', entry.tournament, entry.teamId, [entry.playerId]);
 }

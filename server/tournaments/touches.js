@@ -22,3 +22,12 @@ export function touchEntriesAndTournaments(tx, entries) {
     touch(tx, 'tournament', tournamentId);
   }
 }
+
+export async function touchDivisions(tx, tournamentId) {
+  const divisions = await tx
+    .selectFrom('divisions')
+    .select('id')
+    .where('tournamentId', '=', tournamentId)
+    .execute();
+  for (const { id } of divisions) touch(tx, 'division', id);
+}

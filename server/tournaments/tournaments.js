@@ -4,8 +4,10 @@ import { invalidInput } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
+import { isPastLastDay } from './lastDay.js';
 import { addOrganizer, organizerIdsOf } from './organizers.js';
-import { touchEntries } from './touches.js';
+import { giveToOrganization } from './owners.js';
+import { touchDivisions, touchEntries } from './touches.js';
 import { venueTime } from './venueTime.js';
 import { foldName } from '@ultimate-tracker/rules/names';
 import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
@@ -50,6 +52,7 @@ export async function createTournament(tx, actor, input) {
     endDate,
     status,
     timeZone,
+    pastLastDay: Number(isPastLastDay({ endDate, timeZone }, actor.now)),
     season: season || yearOf(startDate),
     ...(await filingOf(tx, actor, { organizationId: null, seriesId: null }, input)),
   });
@@ -73,15 +76,6 @@ async function moveGamesToZone(tx, { id, timeZone }) {
   for (const game of games) await updateRow(tx, 'games', game.id, venueTime(game.startTime, timeZone));
 }
 
-async function touchDivisions(tx, tournamentId) {
-  const divisions = await tx
-    .selectFrom('divisions')
-    .select('id')
-    .where('tournamentId', '=', tournamentId)
-    .execute();
-  for (const { id } of divisions) touch(tx, 'division', id);
-}
-
 /** A season that was never named follows the start date. */
 function seasonAfter(before, { season, startDate = before.startDate }) {
   const kept = season === undefined && before.season !== yearOf(before.startDate);
@@ -93,15 +87,17 @@ export async function updateTournament(tx, actor, id, input) {
   const { seriesName, ...changes } = input;
   const tournament = await updateRow(tx, 'tournaments', id, {
     ...changes,
+    pastLastDay: Number(isPastLastDay({ ...before, ...changes }, actor.now)),
     season: seasonAfter(before, input),
     ...(await filingOf(tx, actor, before, input)),
   });
   if (!datesInOrder(tournament)) throw invalidInput({ endDate: DATES_OUT_OF_ORDER });
 
-  const details = differences(before, tournament);
+  const { pastLastDay, ...details } = differences(before, tournament);
   if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
+  if (details.organizationId) await giveToOrganization(tx, actor, tournament);
   if (details.timeZone) await moveGamesToZone(tx, tournament);
-  if (details.status) await touchDivisions(tx, id);
+  if (details.status || pastLastDay) await touchDivisions(tx, id);
   if (details.status || details.organizationId) touch(tx, 'access', id);
   await touchEntries(tx, { tournamentId: id });
   const organizationId = tournament.organizationId ?? before.organizationId;

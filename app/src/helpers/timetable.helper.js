@@ -1,11 +1,11 @@
+import { isOverOn, openingGame } from '@ultimate-tracker/rules/tournamentDays';
 import { venueDate } from './calendar.helper';
 
 export const UNDATED = 'undated';
 
 const naturally = new Intl.Collator(undefined, { numeric: true }).compare;
 
-export const isOver = ({ status, endDate, timeZone }) =>
-  status === 'finished' || endDate < venueDate(Date.now(), timeZone).slice(0, endDate.length);
+export const isOver = (tournament) => isOverOn(tournament, venueDate(Date.now(), tournament.timeZone));
 
 const isLive = ({ status }) => status === 'live';
 
@@ -14,12 +14,7 @@ export const dayOf = (game) => game.day ?? UNDATED;
 /** The days of games that come in schedule order, where the undated are last. */
 export const daysOf = (games) => [...new Set(games.map(dayOf))];
 
-/** The day to open on: where play is live, else today or the next day with games, else the last. */
-export function openingDay(games, venueToday) {
-  const dated = games.filter((game) => game.day);
-  const game = games.find(isLive) ?? dated.find(({ day }) => day >= venueToday);
-  return dayOf(game ?? dated.at(-1) ?? {});
-}
+export const openingDay = (games, venueToday) => dayOf(openingGame(games, venueToday) ?? {});
 
 /**
  * Splits games by `field` or `time`, after a `live` group of those in play.

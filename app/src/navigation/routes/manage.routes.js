@@ -1,8 +1,6 @@
-import { screensIn } from '../screensIn';
+import { memberScreen } from '../screensIn';
 
-const screen = screensIn(() => import('../../screens/Manage'));
-
-const admin = (name, path) => ({ name, path, load: screen(name), needsAccount: true });
+const admin = (name, path) => ({ name, path, load: memberScreen(name), needsAccount: true });
 const within = (name, path) => admin(name, `tournaments/:tournamentId/manage${path}`);
 
 // A form takes the id of the record to change as a query parameter, and creates one without it.

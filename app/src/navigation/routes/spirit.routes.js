@@ -1,8 +1,10 @@
+import { memberScreen } from '../screensIn';
+
 export default [
   {
     name: 'SpiritForm',
     path: 'games/:gameId/spirit',
-    load: () => import('../../screens/Spirit/SpiritFormScreen'),
+    load: memberScreen('SpiritFormScreen'),
     needsAccount: true,
   },
 ];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Page, TopTabs } from '../../components';
 import { isOver } from '../../helpers/timetable.helper';
+import { useEmbedAction } from '../../hooks/useEmbedAction';
 import { useLiveTournament } from '../../hooks/useLiveTournament';
 import { useTournamentQuery } from '../../hooks/useTournamentQuery';
 import { BracketTab } from './BracketTab';
@@ -33,6 +34,7 @@ function tabNamesOf(tournament) {
 function TournamentTabs({ tournament, tab, onTabChange }) {
   const { t } = useTranslation();
   const { reload } = useLiveTournament(tournament.id);
+  const embed = useEmbedAction({ tournamentId: tournament.id });
   const names = tabNamesOf(tournament);
   const current = names.includes(tab) ? tab : names[0];
   const { Content, spansDivisions, scrollsItself } = TOURNAMENT_TABS[current];
@@ -43,6 +45,7 @@ function TournamentTabs({ tournament, tab, onTabChange }) {
     <Page
       title={tournament.name}
       shareable
+      actions={[embed]}
       contentKey={current}
       scroll={!scrollsItself}
       onRefresh={scrollsItself ? undefined : reload}
