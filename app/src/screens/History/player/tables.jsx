@@ -106,7 +106,7 @@ export function GameLog({ playerId, rows }) {
 export function SeasonsTable({ seasons }) {
   const { t } = useTranslation();
   const columns = useColumns();
-  const season = columns.name(t('history.columns.season'), (row) => marked(row.season, row));
+  const season = columns.name(t('history.columns.season.short'), (row) => marked(row.season, row));
   const stats = columns.stats.map((column) => ({ ...column, width: 42 }));
   return (
     <>

@@ -35,7 +35,7 @@ export function Finishes({ team, rows }) {
 export function SeasonsTable({ seasons }) {
   const { t } = useTranslation();
   const columns = useColumns();
-  const season = columns.name(t('history.columns.season'), (row) => row.season);
+  const season = columns.name(t('history.columns.season.short'), (row) => row.season);
   const best = columns.bestPlace((row) => row.bestPlace && <PlaceBadge place={row.bestPlace} size={36} />);
   return (
     <Table
