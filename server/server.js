@@ -85,7 +85,11 @@ export async function buildServer({
   });
 
   // Tokens travel in a header, never a cookie, so any origin may call.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-revision'],
+    maxAge: 86_400,
+  });
   await guardRequests(app);
   await app.register(multipart);
   await documentRoutes(app, needsAccount);

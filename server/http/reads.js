@@ -64,16 +64,19 @@ export function serveReads(app, { needsAccount, scopeOfRoute }) {
       const { protocol, host, url, headers, actor, params } = request;
       const key = [protocol, host, url, ...vary.map((name) => headers[name])].join('\n');
       const minute = actor.now.slice(0, TO_THE_MINUTE);
-      const { revision, value } = await share(key, {
-        revisionNow: async () => `${await app.revisions.of(scope(params))} ${minute}`,
-        compute: (previous) => answerForAnyone(this, handler, { request, vary, previous }),
-      });
+      const [revision, value] = await Promise.all([
+        app.revisions.of(),
+        share(key, {
+          revisionNow: async () => `${await app.revisions.of(scope(params))} ${minute}`,
+          compute: (previous) => answerForAnyone(this, handler, { request, vary, previous }),
+        }),
+      ]);
       const isOwn = value.isPersonal && actor.userId;
       if (!isOwn && value.refusal) throw value.refusal;
       await (isOwn ? turnToCompute() : turnToSend());
       const packed = isOwn ? await answer(this, handler, request, value.packed) : value.packed;
       reply.header('cache-control', isOwn ? 'private, no-cache' : 'no-cache');
-      reply.header('vary', varyHeader).header('x-revision', revision.split(' ')[0]);
+      reply.header('vary', varyHeader).header('x-revision', revision);
       return sendPacked(request, reply, packed);
     };
   }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 const OVERHEAD_BYTES = 1000;
 
 /**
- * Gives `share(key, {revisionNow, compute})`, which resolves with `{revision, value}` as current as if it had
+ * Gives `share(key, {revisionNow, compute})`, which resolves with a value as current as if it had
  * been computed for this caller, though it is computed once per revision. Failures are shared but not kept.
  *
  * A computation waits for `turn()`, and all who ask meanwhile join it, so a key that lapses faster than it can
@@ -19,9 +19,9 @@ export function createSharedWork({ turn, maxBytes, sizeOf }) {
   const running = new Map();
 
   async function computeAt(revision, key, compute) {
-    const result = { revision, value: await compute(done.peek(key)?.value) };
-    done.set(key, result);
-    return result;
+    const value = await compute(done.peek(key)?.value);
+    done.set(key, { revision, value });
+    return value;
   }
 
   function start(revision, key, compute) {
@@ -35,7 +35,7 @@ export function createSharedWork({ turn, maxBytes, sizeOf }) {
 
   function existing(revision, key) {
     const result = done.get(key);
-    return result?.revision === revision ? result : running.get(`${revision} ${key}`);
+    return result?.revision === revision ? result.value : running.get(`${revision} ${key}`);
   }
 
   async function whenItsTurn(key, { revisionNow, compute }) {

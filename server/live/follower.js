@@ -1,14 +1,10 @@
 import { z } from 'zod';
-import { visibleGame, visibleTournament } from '../access/rights.js';
-import { userIdOfToken } from '../accounts/sessions.js';
 import { Refusal } from '../http/errors.js';
-import { accessChannel, gameChannel, tournamentChannel } from './channels.js';
-import { changedMessage, stateMessage } from './messages.js';
+import { accessChannel, channelOf } from './channels.js';
 import { id } from '@ultimate-tracker/rules/fields';
 
 const MAX_SUBSCRIPTIONS = 50;
-const MAX_UNSENT_BYTES = 1024 * 1024;
-const AS_TEXT = { binary: false };
+const INTERNAL_ERROR = 1011;
 
 const verb = { type: z.enum(['sub', 'unsub']), token: z.string().max(200).nullish() };
 const request = z.union([
@@ -25,16 +21,13 @@ function parseRequest(data) {
   }
 }
 
-const channelOf = ({ gameId, tournamentId }) =>
-  gameId ? gameChannel(gameId) : tournamentChannel(tournamentId);
-
-/** One socket and what it follows. `stream` is the connection beneath it. */
+/** One socket and what it follows. `stage` is what all followers share: `{audiences, greet, log}`. */
 export class Follower {
   #subscriptions = new Map();
   #turn = Promise.resolve();
 
-  constructor(app, socket, stream) {
-    Object.assign(this, { app, socket, stream });
+  constructor(stage, outbox) {
+    Object.assign(this, { stage, outbox });
   }
 
   receive(data) {
@@ -55,34 +48,13 @@ export class Follower {
       if (error instanceof Refusal) {
         return this.#send({ type: 'error', error: { code: error.code, message: error.message } });
       }
-      this.app.log.error(error);
-      this.socket.close(1011);
+      this.stage.log.error(error);
+      this.outbox.socket.close(INTERNAL_ERROR);
     });
   }
 
-  #forward = (messages) => {
-    // One that stops reading is dropped before its backlog costs the others memory.
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) return this.socket.terminate();
-    // Corked, a goal and the state after it leave in one packet.
-    this.stream.cork();
-    for (const message of messages) this.socket.send(message, AS_TEXT);
-    this.stream.uncork();
-  };
-
   #send(message) {
-    this.#forward([JSON.stringify(message)]);
-  }
-
-  /** Refuses what this follower may not see, and otherwise gives its current state. */
-  async #look({ gameId, tournamentId, token }) {
-    const { db, clock } = this.app;
-    const actor = { userId: token ? await userIdOfToken(db, token, clock().toISOString()) : null };
-    if (!gameId) {
-      await visibleTournament(db, actor, tournamentId);
-      return { tournamentId, greeting: changedMessage(tournamentId) };
-    }
-    const game = await visibleGame(db, actor, gameId);
-    return { tournamentId: game.tournamentId, greeting: stateMessage(game) };
+    this.outbox.add({ messages: [JSON.stringify(message)] });
   }
 
   async #subscribe(message) {
@@ -93,23 +65,30 @@ export class Follower {
         `A socket follows at most ${MAX_SUBSCRIPTIONS} things.`,
       );
     }
-    const { tournamentId } = await this.#look(message);
+    const { audiences, greet } = this.stage;
+    const { tournamentId } = await greet(message);
     const channel = channelOf(message);
-    const checkAgain = () =>
-      this.#inTurn(() => this.#subscriptions.has(channel) && this.#greet(channel, message));
+    const checkAgain = () => {
+      const release = this.outbox.hold();
+      this.#inTurn(() => this.#greet(channel, message).finally(release));
+    };
     this.#subscriptions.set(channel, [
-      this.app.hub.subscribe(channel, this.#forward),
-      this.app.hub.subscribe(accessChannel(tournamentId), checkAgain),
+      audiences.join(channel, this.outbox.add),
+      audiences.join(accessChannel(tournamentId), checkAgain),
     ]);
     // Read after subscribing, so that nothing falls between the greeting and the first message.
-    await this.#greet(channel, message);
+    await this.#greet(channel, message).finally(this.outbox.hold());
   }
 
+  /** The outbox is held meanwhile, so that nothing reaches one who turns out not to be allowed. */
   async #greet(channel, message) {
+    if (!this.#subscriptions.has(channel)) return;
     try {
-      this.#send((await this.#look(message)).greeting);
+      const { greeting } = await this.stage.greet(message);
+      this.outbox.addFirst({ channel, messages: [this.stage.audiences.encode(channel, greeting)] });
     } catch (error) {
       this.#unsubscribe(channel);
+      this.outbox.discard(channel);
       throw error;
     }
   }

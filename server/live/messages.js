@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+
 export const stateMessage = ({ id, status, total, needsReview }) => ({
   type: 'state',
   gameId: id,
@@ -8,14 +10,13 @@ export const stateMessage = ({ id, status, total, needsReview }) => ({
 
 export const eventMessage = (event, { total }) => ({ type: 'event', event, total });
 
-export const scoreMessage = ({ id, tournamentId, status, scoreA, scoreB, needsReview }) => ({
+export const scoreMessage = (game) => ({
   type: 'game',
-  tournamentId,
-  gameId: id,
-  status,
-  scoreA,
-  scoreB,
-  needsReview: Boolean(needsReview),
+  gameId: game.id,
+  ...pick(game, ['tournamentId', 'status', 'scoreA', 'scoreB', 'outcome', 'winnerId']),
+  needsReview: Boolean(game.needsReview),
+  cancelled: Boolean(game.cancelled),
 });
 
-export const changedMessage = (tournamentId) => ({ type: 'changed', tournamentId });
+/** With no `parts`, anything may have changed. */
+export const changedMessage = (tournamentId, parts) => ({ type: 'changed', tournamentId, parts });

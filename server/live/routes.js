@@ -1,8 +1,13 @@
 import websocket from '@fastify/websocket';
+import { createLane } from '../http/lane.js';
 import { described } from '../http/route.js';
+import { createAudiences } from './audiences.js';
 import { Follower } from './follower.js';
+import { createGreeter } from './greetings.js';
+import { Outbox } from './outbox.js';
 
 const MAX_MESSAGE_BYTES = 1024;
+const SOCKETS_PER_TURN = 64;
 const HEARTBEAT_MS = 30_000;
 const MAX_MESSAGES_PER_HEARTBEAT = 600;
 const [POLICY_VIOLATION, SERVICE_RESTART] = [1008, 1012];
@@ -14,9 +19,11 @@ export default async function liveRoutes(app) {
     errorHandler: () => {},
   });
   const pulses = new Map();
+  const turn = createLane({ perTurn: SOCKETS_PER_TURN });
+  const stage = { audiences: createAudiences(app.hub), greet: createGreeter(app), log: app.log };
 
   app.get('/live', described('The live WebSocket', {}, { websocket: true }), (socket, request) => {
-    const follower = new Follower(app, socket, request.raw.socket);
+    const follower = new Follower(stage, new Outbox(socket, request.raw.socket, turn));
     const pulse = { answered: true, messages: 0 };
     pulses.set(socket, pulse);
     socket.on('pong', () => (pulse.answered = true));
@@ -32,7 +39,7 @@ export default async function liveRoutes(app) {
 
   const heartbeat = setInterval(() => {
     for (const [socket, pulse] of pulses) {
-      if (pulse.answered) socket.ping();
+      if (pulse.answered) turn().then(() => socket.ping());
       else socket.terminate();
       Object.assign(pulse, { answered: false, messages: 0 });
     }

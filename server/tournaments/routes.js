@@ -6,14 +6,17 @@ import adminRoutes from './adminRoutes.js';
 import { assignedGames, gameDetail } from './gameReads.js';
 import organizerRoutes from './organizers.js';
 import { rosterOf } from './rosters.js';
-import { listTournaments, scheduleOf, tournamentDetail } from './tournamentReads.js';
+import { calendarOf, listTournaments, scheduleOf, tournamentDetail, UNDATED } from './tournamentReads.js';
 import { country, id } from '@ultimate-tracker/rules/fields';
 
 const listQuery = pageQuery.extend({
   country: country.optional(),
   when: z.enum(['upcoming', 'past']).optional(),
 });
-const scheduleQuery = pageQuery.extend({ divisionId: id.optional(), day: z.iso.date().optional() });
+const scheduleQuery = pageQuery.extend({
+  divisionId: id.optional(),
+  day: z.iso.date().or(z.literal(UNDATED)).optional(),
+});
 
 export default async function tournamentRoutes(app) {
   const { db } = app;
@@ -41,6 +44,10 @@ export default async function tournamentRoutes(app) {
     '/tournaments/:id/games',
     described('The schedule, by venue day, time and field', { querystring: scheduleQuery }),
     ({ actor, params, query }) => scheduleOf(db, actor, params.id, query),
+  );
+
+  app.get('/tournaments/:id/calendar', described('The days that have games'), ({ actor, params }) =>
+    calendarOf(db, actor, params.id),
   );
 
   app.get('/tournaments/:id/teams/:teamId/roster', described('A roster'), async ({ actor, params }) => {

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { isOrganizer, organizedBy, visibleTournament } from '../access/rights.js';
 import { pageWindow, toPage } from '../http/paging.js';
 import { prepared, preparedRow, preparedVariants } from '../storage/queries.js';
@@ -47,7 +49,7 @@ const findDivisions = prepared((db, $) =>
 const findEntries = prepared((db, $) =>
   db
     .selectFrom('entries')
-    .select(['divisionId', 'id as entryId', 'teamId as id', 'name', 'logoUrl'])
+    .select(['divisionId', 'id as entryId', 'teamId as id', 'name', 'logoUrl', 'confirmed'])
     .select((row) =>
       row
         .selectFrom('roster_entries')
@@ -77,7 +79,9 @@ async function divisionsOf(db, id) {
   for (const division of await findDivisions(db, { id })) {
     divisions.set(division.id, { ...division, teams: [], pools: [] });
   }
-  for (const team of await findEntries(db, { id })) divisions.get(team.divisionId)?.teams.push(team);
+  for (const team of await findEntries(db, { id })) {
+    divisions.get(team.divisionId)?.teams.push({ ...team, confirmed: Boolean(team.confirmed) });
+  }
   for (const { teamId, ...pool } of await findPoolMembers(db, { id })) {
     const pools = divisions.get(pool.divisionId)?.pools ?? [];
     if (pools.at(-1)?.id !== pool.id) pools.push({ ...pool, teamIds: [] });
@@ -97,6 +101,8 @@ export async function tournamentDetail(db, actor, id) {
   };
 }
 
+export const UNDATED = 'undated';
+
 const inDivision = (byDivision, $) => (query) =>
   byDivision ? query.where('games.divisionId', '=', $.divisionId) : query;
 
@@ -111,11 +117,11 @@ const findDays = preparedVariants((db, $, { byDivision }) =>
     .orderBy('day'),
 );
 
-const findScheduled = preparedVariants((db, $, { byDivision, byDay }) =>
+const findScheduled = preparedVariants((db, $, { byDivision, byDay, undated }) =>
   selectGameCards(db)
     .where('games.tournamentId', '=', $.id)
     .$call(inDivision(byDivision, $))
-    .$if(byDay, (query) => query.where('day', '=', $.day))
+    .$if(byDay, (query) => (undated ? query.where('day', 'is', null) : query.where('day', '=', $.day)))
     .orderBy('day', (order) => order.nullsLast())
     .orderBy('time', (order) => order.nullsLast())
     .orderBy('field', (order) => order.nullsLast())
@@ -128,7 +134,33 @@ export async function scheduleOf(db, actor, id, { divisionId, day, ...page }) {
   const { timeZone } = await visibleTournament(db, actor, id);
   const byDivision = Boolean(divisionId);
   const values = { id, divisionId, day, ...pageWindow(page) };
-  const games = await findScheduled({ byDivision, byDay: Boolean(day) })(db, values);
+  const games = await findScheduled({ byDivision, byDay: Boolean(day), undated: day === UNDATED })(
+    db,
+    values,
+  );
   const days = await findDays({ byDivision })(db, values);
   return { ...toPage('games', games.map(toGameCard), page), days: days.map((row) => row.day), timeZone };
+}
+
+const findCalendar = prepared((db, $) =>
+  db
+    .selectFrom('games')
+    .select(['day', 'divisionId', sql`max(case when status = 'live' then 1 else 0 end)`.as('isLive')])
+    .where('tournamentId', '=', $.id)
+    .groupBy(['day', 'divisionId'])
+    .orderBy('day', (order) => order.nullsLast())
+    .orderBy('divisionId'),
+);
+
+/** The days that have games, so that a long league can be read a day at a time. The undated come last. */
+export async function calendarOf(db, actor, id) {
+  await visibleTournament(db, actor, id);
+  const days = groupBy(await findCalendar(db, { id }), ({ day }) => day ?? UNDATED);
+  return {
+    days: Object.entries(days).map(([day, divisions]) => ({
+      day,
+      divisionIds: divisions.map(({ divisionId }) => divisionId),
+      isLive: divisions.some(({ isLive }) => isLive),
+    })),
+  };
 }

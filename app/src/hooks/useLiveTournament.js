@@ -1,31 +1,42 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTournamentChannel } from './useTournamentChannel';
+import { useState } from 'react';
+import { withScore } from '../helpers/liveScore.helper';
+import { PARTS } from '../services/live/rereader';
+import { readAgain } from '../services/replyCache';
+import { PART_OF_READ } from '../services/tournamentReads';
+import { useTournamentChanges } from './useTournamentChanges';
 import { tournamentKey } from './useTournamentQuery';
 
-/** How each cached read takes a changed game, given a function that updates one game. */
-const GAME_HOLDERS = {
-  schedule: (games, update) => games.map(update),
-  dashboard: (dashboard, update) => ({ ...dashboard, games: dashboard.games.map(update) }),
-  bracket: (divisions, update) =>
-    divisions.map((division) => ({
-      ...division,
-      slots: division.slots.map((slot) => ({ ...slot, game: slot.game && update(slot.game) })),
-    })),
-};
+/** A read that belongs to no known part is taken to show whatever the dashboard does, which is everything. */
+function partOf({ queryKey: [, , read] }) {
+  const part = PART_OF_READ[read] ?? read;
+  return PARTS.includes(part) ? part : 'dashboard';
+}
 
-/** Keeps all that is cached about a tournament current. A goal is patched in, so it costs no schedule read. */
+/** Keeps what a screen shows of a tournament current. A score is patched in, and only changed parts are read. */
 export function useLiveTournament(tournamentId) {
   const client = useQueryClient();
-  const reload = (...parts) => client.invalidateQueries({ queryKey: tournamentKey(tournamentId, ...parts) });
+  const [scores] = useState(() => new Map());
+  const queryKey = tournamentKey(tournamentId);
 
-  function showScore({ gameId, status, scoreA, scoreB, needsReview }) {
-    const update = (game) => (game.id === gameId ? { ...game, status, scoreA, scoreB, needsReview } : game);
-    for (const [part, apply] of Object.entries(GAME_HOLDERS)) {
-      client.setQueryData(tournamentKey(tournamentId, part), (held) => held && apply(held, update));
-    }
-    reload('stats');
+  function patch({ queryKey: key, state: { data } }, gameId) {
+    const patched = withScore(data, scores.get(gameId));
+    if (patched !== data) client.setQueryData(key, patched);
   }
 
-  useTournamentChannel(tournamentId, (message) => (message.type === 'game' ? showScore(message) : reload()));
-  return { reload: () => reload() };
+  function showScore(message) {
+    scores.set(message.gameId, message);
+    for (const query of client.getQueryCache().findAll({ queryKey })) {
+      patch(query, message.gameId);
+      // A reply that is on its way may be older than this score.
+      if (query.state.fetchStatus === 'fetching') {
+        Promise.allSettled([query.promise]).then(() => patch(query, message.gameId));
+      }
+    }
+  }
+
+  const reread = (parts) =>
+    readAgain(client, { queryKey, predicate: (query) => parts.includes(partOf(query)) });
+  useTournamentChanges(tournamentId, PARTS, reread, showScore);
+  return { reload: () => client.invalidateQueries({ queryKey }) };
 }

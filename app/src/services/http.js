@@ -1,6 +1,8 @@
 import axios from 'axios';
 import i18next from 'i18next';
 import { SERVER_ORIGIN } from '../config/server';
+import { answerFromPage } from './carried';
+import { createRevisionWatch } from './live/revisionWatch';
 
 const REPLY_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
@@ -30,6 +32,8 @@ export const socketUrl = (path) => serverUrl(path).replace(/^http/, 'ws');
 
 export const http = axios.create({ baseURL: SERVER_ORIGIN, timeout: REPLY_TIMEOUT_MS });
 
+// Interceptors run last first, so this one sees the headers.
+http.interceptors.request.use(answerFromPage);
 http.interceptors.request.use((request) => {
   request.headers.set({ ...authHeaders(), 'Accept-Language': i18next.language });
   return request;
@@ -55,7 +59,18 @@ function explainFailure({ response }) {
 
 http.interceptors.response.use(refuseCaptivePortal, explainFailure);
 
-export const getJson = async (url, params) => (await http.get(url, { params })).data;
+export const revisionWatch = createRevisionWatch();
+
+export async function getJson(url, params) {
+  try {
+    const { data, headers } = await http.get(url, { params });
+    revisionWatch.note(headers?.['x-revision']);
+    return data;
+  } catch (error) {
+    revisionWatch.note(undefined);
+    throw error;
+  }
+}
 
 export const getFile = async (url, responseType) =>
   (await http.get(url, { responseType, timeout: TRANSFER_TIMEOUT_MS })).data;

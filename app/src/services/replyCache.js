@@ -9,7 +9,20 @@ import { serializeWithin } from '../helpers/cacheBudget.helper';
 const BUDGET_CHARACTERS = 600_000;
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
 
-const mayPassOnRetry = ({ status }) => status === 0 || status >= 500;
+const RETRIES = { failed: 2, toldToWait: 5 };
+
+const waitAskedBy = (error) => error.body?.error?.retryAfter;
+
+function isWorthRetrying(failures, error) {
+  if (waitAskedBy(error)) return failures < RETRIES.toldToWait;
+  return failures < RETRIES.failed && (error.status === 0 || error.status >= 500);
+}
+
+/** Phones that were all told to wait must not all come back together. */
+function retryDelay(failures, error) {
+  const asked = waitAskedBy(error);
+  return 1000 * (asked ? asked * (1 + Math.random()) : 2 ** failures);
+}
 
 export const createReplyCache = () =>
   new QueryClient({
@@ -17,7 +30,8 @@ export const createReplyCache = () =>
       queries: {
         gcTime: KEEP_MS,
         networkMode: 'offlineFirst',
-        retry: (failures, error) => failures < 2 && mayPassOnRetry(error),
+        retry: isWorthRetrying,
+        retryDelay,
       },
       // A save with no signal fails at once, so that its form can say so.
       mutations: { networkMode: 'always' },
@@ -38,6 +52,13 @@ export const persistOptions = {
     shouldDehydrateMutation: () => false,
   },
 };
+
+/** Reads again what matches and is on screen. A read that is under way may be out of date, so it ends first. */
+export async function readAgain(queryClient, filters) {
+  const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  await Promise.allSettled(underWay.map(({ promise }) => promise));
+  await queryClient.invalidateQueries(filters);
+}
 
 /** Even public routes show an organizer their drafts, so nothing read by one user is kept for the next. */
 export function forgetReplies(queryClient) {

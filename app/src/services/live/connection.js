@@ -13,6 +13,13 @@ export function onComeback(action) {
   return () => stops.forEach((stop) => stop());
 }
 
-export const liveSocket = createLiveSocket({ openSocket: () => new WebSocket(socketUrl('/live')), timers });
+// A restart drops a whole crowd in the same instant.
+const RECONNECT_SPREAD_MS = 2000;
+
+export const liveSocket = createLiveSocket({
+  openSocket: () => new WebSocket(socketUrl('/live')),
+  timers,
+  extraDelay: () => Math.random() * RECONNECT_SPREAD_MS,
+});
 
 onComeback(liveSocket.wake);

@@ -14,7 +14,7 @@ const isSameTopic = (a, b) => a.gameId === b.gameId && a.tournamentId === b.tour
  * One socket for every game and tournament on screen, open only while someone listens.
  * Besides the server's messages, listeners get `{type: 'connected'}` and `{type: 'disconnected'}`.
  */
-export function createLiveSocket({ openSocket, timers }) {
+export function createLiveSocket({ openSocket, timers, extraDelay = () => 0 }) {
   const subscriptions = new Set();
   let socket = null;
   let connected = false;
@@ -45,7 +45,7 @@ export function createLiveSocket({ openSocket, timers }) {
   function drop() {
     close();
     attempts += 1;
-    after(backoffDelay(attempts), connect);
+    after(backoffDelay(attempts) + extraDelay(), connect);
     for (const { listener } of subscriptions) listener({ type: 'disconnected' });
   }
 

@@ -1,27 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { HISTORY_KEY, useSourceRows } from '../../../hooks/useSourceQuery';
-import { useTournamentChannel } from '../../../hooks/useTournamentChannel';
+import { useTournamentChanges } from '../../../hooks/useTournamentChanges';
+import { readAgain } from '../../../services/replyCache';
 
 // A league can run for most of a year, and the latest entries may be for tournaments yet to start.
 const RUNS_AT_MOST_MS = 366 * 24 * 60 * 60 * 1000;
 const MOST_FOLLOWED = 5;
+const SHOWN_IN_HISTORY = ['stats', 'rosters', 'placings', 'awards', 'spirit'];
 
 /** Refreshes the tables under `path` whenever a score or a result of the tournament changes. */
 export function FollowTournament({ tournamentId, path }) {
   const queryClient = useQueryClient();
-  const greeted = useRef(false);
-  useTournamentChannel(useIsFocused() ? tournamentId : null, () => {
-    // The channel's first message only confirms the subscription.
-    if (greeted.current) {
-      queryClient.invalidateQueries({
-        queryKey: HISTORY_KEY,
-        predicate: ({ meta }) => meta.path.startsWith(path),
-      });
-    }
-    greeted.current = true;
-  });
+  // A reply that was restored from the device has its key and nothing else.
+  const isUnderPath = ({ queryKey }) =>
+    queryKey.some((part) => typeof part === 'string' && part.startsWith(path));
+  useTournamentChanges(tournamentId, SHOWN_IN_HISTORY, () =>
+    readAgain(queryClient, { queryKey: HISTORY_KEY, predicate: isUnderPath }),
+  );
   return null;
 }
 
