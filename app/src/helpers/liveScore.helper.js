@@ -6,8 +6,7 @@ const SCORE_FIELDS = ['status', 'scoreA', 'scoreB', 'needsReview', 'outcome', 'w
 /** A reply of any shape with a `game` message applied wherever it shows that game. The rest keeps its identity. */
 export function withScore(data, message) {
   if (typeof data !== 'object' || data === null) return data;
-  if ('scoreA' in data)
-    return data.id === message.gameId ? { ...data, ...pick(message, SCORE_FIELDS) } : data;
+  if (data.id === message.gameId) return { ...data, ...pick(message, SCORE_FIELDS) };
   const apply = (value) => withScore(value, message);
   const next = Array.isArray(data) ? data.map(apply) : mapValues(data, apply);
   return Object.keys(data).some((key) => next[key] !== data[key]) ? next : data;

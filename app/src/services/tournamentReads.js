@@ -30,6 +30,6 @@ export function tournamentReadsWith(getJson) {
     editions: (id) => getJson(`/tournaments/${id}/editions`),
     stats: (id, table, filters) => getJson(`/tournaments/${id}/${table}`, filters),
     roster: async (id, teamId) => (await getJson(`/tournaments/${id}/teams/${teamId}/roster`)).players,
-    dashboard: (id, filters) => getJson(`/admin/tournaments/${id}/dashboard`, filters),
+    dashboard: (id, offset) => getJson(`/admin/tournaments/${id}/dashboard`, { offset }),
   };
 }
