@@ -24,6 +24,7 @@ import privacyRoutes from './privacy/routes.js';
 import reportRoutes from './reports/routes.js';
 import scoringRoutes from './scoring/routes.js';
 import spiritRoutes from './spirit/routes.js';
+import { watchLastDays } from './tournaments/lastDay.js';
 import tournamentRoutes from './tournaments/routes.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
@@ -98,6 +99,7 @@ export async function buildServer({
     await sql`select 1`.execute(app.urgentDb);
     return { ok: true };
   });
+  watchLastDays(app);
   serveReads(app, { needsAccount, scopeOfRoute });
   for (const routes of SUBJECTS) app.register(routes, { webBuild });
   return app;

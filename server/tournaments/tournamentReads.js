@@ -49,7 +49,7 @@ const findDivisions = prepared((db, $) =>
 const findEntries = prepared((db, $) =>
   db
     .selectFrom('entries')
-    .select(['divisionId', 'id as entryId', 'teamId as id', 'name', 'logoUrl', 'confirmed'])
+    .select(['divisionId', 'id as entryId', 'teamId as id', 'name', 'logoUrl', 'confirmed', 'withdrawn'])
     .select((row) =>
       row
         .selectFrom('roster_entries')
@@ -80,7 +80,9 @@ async function divisionsOf(db, id) {
     divisions.set(division.id, { ...division, teams: [], pools: [] });
   }
   for (const team of await findEntries(db, { id })) {
-    divisions.get(team.divisionId)?.teams.push({ ...team, confirmed: Boolean(team.confirmed) });
+    divisions
+      .get(team.divisionId)
+      ?.teams.push({ ...team, confirmed: Boolean(team.confirmed), withdrawn: Boolean(team.withdrawn) });
   }
   for (const { teamId, ...pool } of await findPoolMembers(db, { id })) {
     const pools = divisions.get(pool.divisionId)?.pools ?? [];
