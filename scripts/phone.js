@@ -17,7 +17,8 @@ const children = [
   spawn(process.execPath, [expoCli, 'start', '--go', ...process.argv.slice(2)], {
     cwd: appFolder,
     stdio: 'inherit',
-    env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: PORT },
+    // One bundle: Expo Go would otherwise fetch each screen when it is first opened, signal or none.
+    env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: PORT, EXPO_NO_METRO_LAZY: '1' },
   }),
 ];
 

@@ -7,8 +7,8 @@ import { openDevice } from './device.js';
  * The real server and a browser, both closed after the test, which fails on any uncaught page error.
  * `device({ email })` is signed in; so is `device({ account })`, given what `server.signIn` returned.
  */
-export async function openStage(test) {
-  const [server, browser] = await Promise.all([startTestServer(), launchChromium()]);
+export async function openStage(test, serverOptions) {
+  const [server, browser] = await Promise.all([startTestServer(serverOptions), launchChromium()]);
   const pageErrors = [];
   test.after(async () => {
     await browser.close();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesTyped } from '../helpers/names.helper';
+import { useIsLaptop } from '../hooks/useLayout';
 import { Icon } from './Icon';
 import { Input } from './Input';
 import { ListRow, RowGroup } from './ListRow';
@@ -12,6 +13,7 @@ const FILTER_FROM = 12;
 function Options({ options, value, onChoose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const hasKeyboard = useIsLaptop();
   const matching = options.filter(({ label }) => matchesTyped(label, typed));
   return (
     <>
@@ -21,6 +23,8 @@ function Options({ options, value, onChoose }) {
           placeholder={t('form.filter')}
           value={typed}
           onChangeText={setTyped}
+          autoFocus={hasKeyboard}
+          onSubmitEditing={() => hasKeyboard && typed && matching.length > 0 && onChoose(matching[0].value)}
           autoCorrect={false}
         />
       )}

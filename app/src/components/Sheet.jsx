@@ -14,8 +14,11 @@ import { SheetHeader } from './SheetHeader';
 
 const TALL = ['90%'];
 
-/** `tall` keeps one height while its content changes; `locked` closes by its own button alone. */
-export function Sheet({ visible, onClose, title, tall, locked, children }) {
+/**
+ * `tall` keeps one height while its content changes; `locked` closes by its own button alone;
+ * `still` leaves drags on its content to that content.
+ */
+export function Sheet({ visible, onClose, title, tall, locked, still, children }) {
   const { colors, borderRadii, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   if (!useIsFocused() || !visible) return null;
@@ -25,6 +28,7 @@ export function Sheet({ visible, onClose, title, tall, locked, children }) {
         accessible={false}
         onClose={onClose}
         enablePanDownToClose={!locked}
+        enableContentPanningGesture={!still}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
         topInset={insets.top + spacing.l}

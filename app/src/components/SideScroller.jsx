@@ -1,6 +1,7 @@
 import { Children, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { kitStyles } from '../styles/kit.styles';
+import { SideScrollView } from './SideScrollView';
 
 const SLACK = 8;
 
@@ -35,7 +36,7 @@ export function SideScroller({ selectedIndex, itemStyle, onMore, children, ...pr
   };
 
   return (
-    <ScrollView
+    <SideScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -50,6 +51,6 @@ export function SideScroller({ selectedIndex, itemStyle, onMore, children, ...pr
           {child}
         </View>
       ))}
-    </ScrollView>
+    </SideScrollView>
   );
 }

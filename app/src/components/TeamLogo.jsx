@@ -1,15 +1,35 @@
 import { Image } from 'expo-image';
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { initialsOf, pickFor } from '../helpers/names.helper';
 import { serverUrl } from '../services/http';
+import { onComeback } from '../services/live/connection';
 import { kitStyles } from '../styles/kit.styles';
 import { crestColors } from '../theme';
 import { Icon } from './Icon';
 import { Box, Text } from './primitives';
 
+// A weak signal comes and goes with no word from the system.
+const RETRY_MS = 60_000;
+
+/** The address that would not load, which is forgotten when trying again may help. */
+function useFailedUrl() {
+  const [failedUrl, setFailedUrl] = useState();
+  useEffect(() => {
+    if (!failedUrl) return undefined;
+    const forget = () => setFailedUrl(undefined);
+    const timer = setTimeout(forget, RETRY_MS);
+    const stopWatching = onComeback(forget);
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [failedUrl]);
+  return [failedUrl, setFailedUrl];
+}
+
 /** Decorative, since the team's name is always beside it. A team not yet known gets an empty shield. */
 export const TeamLogo = memo(function TeamLogo({ team, size = 32 }) {
-  const [failedUrl, setFailedUrl] = useState();
+  const [failedUrl, setFailedUrl] = useFailedUrl();
   const frame = { 'aria-hidden': true, width: size, height: size, borderRadius: 'pill', overflow: 'hidden' };
   const centred = { ...frame, alignItems: 'center', justifyContent: 'center' };
 

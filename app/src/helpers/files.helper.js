@@ -1,3 +1,4 @@
+import { deburr } from 'es-toolkit/string/deburr';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
@@ -6,7 +7,7 @@ import { getFile } from '../services/http';
 
 async function download(path, filename) {
   const bytes = new Uint8Array(await getFile(path, 'arraybuffer'));
-  const file = new File(Paths.cache, filename.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+  const file = new File(Paths.cache, filename.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '-'));
   file.create({ overwrite: true });
   file.write(bytes);
   return file.uri;
@@ -18,18 +19,18 @@ export async function saveFromServer(path, filename) {
 }
 
 export async function printFromServer(path, filename) {
-  await printAsync({ uri: await download(path, filename) });
+  // iOS titles the job with the file's address, in which any other letter is percent-encoded.
+  const uri = await download(path, deburr(filename).replace(/[^\w.]+/g, '-'));
+  await printAsync({ uri }).catch((error) => {
+    // Which is how iOS says that the user closed the dialog.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
 }
 
-/** A picker's asset, in the form that `postForm` uploads. */
-export const toUpload = (asset) => ({
-  uri: asset.uri,
-  name: asset.name ?? asset.fileName ?? 'upload',
-  size: asset.size ?? asset.fileSize,
-  type: asset.mimeType ?? 'application/octet-stream',
-});
-
+/** The chosen file, in the form that `postForm` uploads, or null. */
 export async function pickDocument(type = '*/*') {
   const { assets } = await getDocumentAsync({ type });
-  return assets ? toUpload(assets[0]) : null;
+  if (!assets) return null;
+  const [{ uri, name, size, mimeType }] = assets;
+  return { uri, name, size, type: mimeType ?? 'application/octet-stream' };
 }

@@ -23,9 +23,7 @@ export async function printFromServer(path, filename) {
   if (!window.open(temporaryUrl(blob))) saveBlob(blob, filename);
 }
 
-export const toUpload = (asset) => asset.file;
-
 export async function pickDocument(type = '*/*') {
   const { assets } = await getDocumentAsync({ type, base64: false });
-  return assets ? toUpload(assets[0]) : null;
+  return assets?.[0].file ?? null;
 }

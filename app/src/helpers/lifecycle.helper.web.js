@@ -6,3 +6,8 @@ export function askBeforeClosing() {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** Asks the browser not to clear this site's storage, and the unsent events in it, when it runs short of room. */
+export function askToKeepStorage() {
+  navigator.storage?.persist().catch(() => {});
+}

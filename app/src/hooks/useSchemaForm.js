@@ -4,6 +4,7 @@ import { useFeedback } from '../context/Feedback.context';
 import { describeFailure } from '../helpers/failure.helper';
 import { touch } from '../helpers/touch.helper';
 import { describeIssue, describeMessage, settleBlanks } from '../helpers/validation.helper';
+import { useLateValues } from './useLateValues';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 
@@ -46,6 +47,7 @@ export function useSchemaForm({
       return validate(schema, prepare(raw), shownFields.current);
     },
   });
+  const { allArrived, ...late } = useLateValues(form);
   const stage = useRef('editing');
   useLeaveGuard(guard && form.formState.isDirty, () => stage.current === 'saved');
 
@@ -76,6 +78,7 @@ export function useSchemaForm({
     // An earlier "Saved" would cover this form's error.
     dismiss();
     try {
+      if (!(await allArrived())) return;
       await form.handleSubmit(send, (errors) => {
         touch.warning();
         // React Hook Form drops a resolver's form-wide error.
@@ -86,5 +89,5 @@ export function useSchemaForm({
     }
   }
 
-  return { ...form, submit };
+  return { ...form, ...late, submit };
 }

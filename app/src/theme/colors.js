@@ -94,11 +94,11 @@ export const storyColors = {
   },
   headline: {
     backdrop: ['#C2410C', '#5B1E6B'],
-    panel: 'transparent',
+    // The photo shows through, dimmed enough for the lettering even where it is pure white.
+    panel: '#080B0FAD',
     ink: '#FFFFFF',
     muted: '#FFFFFF',
     accent: '#FFE2B8',
-    shadow: 'rgba(0, 0, 0, 0.45)',
   },
   rule: 'rgba(128, 138, 150, 0.35)',
   fieldLines: 'rgba(255, 255, 255, 0.16)',

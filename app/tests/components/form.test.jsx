@@ -1,5 +1,7 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { tournamentInput } from '@ultimate-tracker/rules/records';
+import { Keyboard, Platform } from 'react-native';
 import { i18next } from '../../src/config/i18n';
 import { CountryField, DateField, FormPage, TextField, useSchemaForm } from '../../src/components/form';
 import { ApiError } from '../../src/services/http';
@@ -24,6 +26,17 @@ function TournamentForm({ values, ...options }) {
 
 const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const typeName = (text) => fireEventAsync.changeText(screen.getByLabelText('Name'), text);
+
+async function pickDate(date) {
+  if (Platform.OS === 'android') {
+    await typeName('Drawn again while the dialog is open');
+    await typeName(FILLED.name);
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+    return act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onChange({ type: 'set' }, date));
+  }
+  await fireEventAsync(screen.UNSAFE_getByType('DateTimePicker'), 'change', { type: 'set' }, date);
+  return press('Done');
+}
 
 afterEach(() => act(() => i18next.changeLanguage('en')));
 
@@ -69,17 +82,20 @@ test("takes a date from the phone's picker and a country from the sheet", async 
   const save = jest.fn(async () => ({}));
   await renderScreen(<TournamentForm save={save} />);
   await press(/^End/);
-  await fireEventAsync(
-    screen.UNSAFE_getByType('DateTimePicker'),
-    'change',
-    { type: 'set' },
-    new Date(2027, 5, 9, 23),
-  );
+  await pickDate(new Date(2027, 5, 9, 23));
   await press(/^Country/);
   await fireEventAsync.changeText(screen.getByPlaceholderText('Type to narrow the list'), 'aland');
   await fireEventAsync.press(screen.getByText('Åland Islands'));
   await press('Send');
   expect(save).toHaveBeenCalledWith({ ...FILLED, endDate: '2027-06-09', country: 'AX' });
+});
+
+test('puts the keyboard away before a sheet opens', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await renderScreen(<TournamentForm save={jest.fn()} />);
+  dismiss.mockClear();
+  await press(/^Country/);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('asks before a changed form is left', async () => {

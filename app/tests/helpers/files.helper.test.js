@@ -6,7 +6,7 @@ import { pickDocument, printFromServer, saveFromServer } from '../../src/helpers
 import { getFile } from '../../src/services/http';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -39,4 +39,12 @@ test('a picked document can be uploaded, and a cancelled pick gives null', async
   expect(await pickDocument()).toEqual({ uri: 'file:///a', name: 'a.csv', size: 9, type: 'text/csv' });
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await pickDocument()).toBeNull();
+});
+
+test('closing the print dialog is no failure, and the job has a readable name', async () => {
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await printFromServer('/report.pdf', 'Open Bogotá.pdf');
+  expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///cache/Open-Bogota.pdf' });
+  printAsync.mockRejectedValueOnce(new Error('No printer'));
+  await expect(printFromServer('/report.pdf', 'report.pdf')).rejects.toThrow('No printer');
 });

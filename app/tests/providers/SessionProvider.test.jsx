@@ -84,3 +84,19 @@ test('signing out revokes the token and forgets what was read, but not pending e
   expect(await getItemAsync('session.token')).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['scoring:ana']);
 });
+
+test("Home's flag starts on the account's country, and stays where the user then puts it", async () => {
+  const { result } = await launch();
+  const colombian = { ...ANA, country: 'CO' };
+  await act(async () => result.current.signIn({ token: 'secret', user: colombian }));
+  expect(result.current.country).toBe('CO');
+  await act(async () => result.current.setPreferences({ country: null }));
+  await act(async () => result.current.setUser(colombian));
+  expect(result.current.country).toBeNull();
+});
+
+test('a new account gives its country after signing in, and the flag follows', async () => {
+  const { result } = await launchSignedIn();
+  await act(async () => result.current.setUser({ ...ANA, country: 'DE' }));
+  expect(result.current.country).toBe('DE');
+});

@@ -1,4 +1,4 @@
-import { crestColors, darkColors, lightColors } from '../../src/theme/colors';
+import { crestColors, darkColors, lightColors, storyColors } from '../../src/theme/colors';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -43,3 +43,23 @@ test.each([
   expect(crestColors.filter((crest) => contrast(colors.onCharcoal, crest) < 4.5)).toEqual([]);
   expect(contrast(colors.outline, colors.surface)).toBeGreaterThan(3);
 });
+
+/** A colour, which may end in an opacity, as it looks on top of a grey. */
+function laidOver(hex, grey) {
+  const [red, green, blue, opacity = 255] = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+  const mixed = [red, green, blue].map((channel) =>
+    Math.round((channel * opacity + grey * (255 - opacity)) / 255),
+  );
+  return mixed.map((channel) => channel.toString(16).padStart(2, '0')).join('');
+}
+
+test.each(['spotlight', 'scorecard', 'headline'])(
+  'the %s sticker reads on a white photo and a black one',
+  (template) => {
+    const { panel, ink, muted, accent } = storyColors[template];
+    const ratios = [0, 255].flatMap((grey) =>
+      [ink, muted, accent].map((text) => contrast(text, laidOver(panel, grey))),
+    );
+    expect(Math.min(...ratios)).toBeGreaterThan(4.5);
+  },
+);

@@ -25,7 +25,7 @@ export function SubmitButton({ form, label, ...button }) {
           {failure.message}
         </Callout>
       )}
-      <Button loading={isSubmitting} onPress={form.submit} {...button}>
+      <Button loading={isSubmitting || form.isWaiting} onPress={form.submit} {...button}>
         {label ?? t('common.save')}
       </Button>
     </Box>

@@ -1,8 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../helpers/failure.helper';
-import { toUpload } from '../../helpers/files.helper';
+import { toLogoUpload } from '../../helpers/logoUpload.helper';
 import { pickPhoto } from '../../helpers/photos.helper';
-import { useSave } from '../../hooks/useSave';
 import { uploadLogo } from '../../services/media.api';
 import { Button } from '../Button';
 import { FieldFrame } from '../FieldFrame';
@@ -11,29 +10,24 @@ import { Box } from '../primitives';
 import { TeamLogo } from '../TeamLogo';
 import { useField } from './useField';
 
-async function chooseAndUpload() {
-  const photo = await pickPhoto();
-  return photo && uploadLogo(toUpload(photo));
-}
-
 export function LogoField({ form, name, label, hint }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(form, name);
-  const upload = useSave(chooseAndUpload, {
-    invalidates: [],
-    quiet: true,
-    onSuccess: (logoUrl) => logoUrl && onChange(logoUrl),
-  });
+  const [isUploading, setUploading] = useState(false);
+
+  async function choose() {
+    const photo = await pickPhoto().catch(() => form.setError(name, { message: t('form.galleryFailed') }));
+    if (!photo) return;
+    setUploading(true);
+    await form.fillLater(name, toLogoUpload(photo).then(uploadLogo));
+    setUploading(false);
+  }
+
   return (
-    <FieldFrame label={label} hint={hint} error={upload.error ? describeFailure(upload.error) : error}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Box flexDirection="row" alignItems="center" gap="m">
         <TeamLogo team={{ logoUrl: value }} size={56} />
-        <Button
-          kind="secondary"
-          icon="image-outline"
-          loading={upload.isPending}
-          onPress={() => upload.mutate()}
-        >
+        <Button kind="secondary" icon="image-outline" loading={isUploading} onPress={choose}>
           {t(value ? 'form.changeImage' : 'form.chooseImage')}
         </Button>
         {value ? (

@@ -1,10 +1,13 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { today } from '../../helpers/calendar.helper';
 import { useDates } from '../../hooks/useDates';
+import { Button } from '../Button';
+import { Box } from '../primitives';
+import { Sheet } from '../Sheet';
 import { PickerButton } from './PickerButton';
 
 const MODES = {
@@ -12,24 +15,45 @@ const MODES = {
   time: { format: 'HH:mm', icon: 'clock-outline', parse: (time) => dayjs(`${today()}T${time}`) },
 };
 
-/** The phone's own picker: a dialog on Android, a wheel under the field on iOS. */
+/** Wheels need the screen's whole width, and a field may have half. The sheet stands still under their drags. */
+function WheelSheet({ mode, label, start, onPick, onClose }) {
+  const { t, i18n } = useTranslation();
+  const [turned, setTurned] = useState(start);
+  function finish() {
+    onPick(turned);
+    onClose();
+  }
+  return (
+    <Sheet visible still title={label} onClose={onClose}>
+      <Box alignItems="center">
+        <DateTimePicker
+          mode={mode}
+          display="spinner"
+          locale={i18n.language}
+          value={turned}
+          onChange={(_, moment) => setTurned(moment)}
+        />
+      </Box>
+      <Button onPress={finish}>{t('common.done')}</Button>
+    </Sheet>
+  );
+}
+
+/** The phone's own picker: a dialog on Android, wheels in a sheet on iOS. */
 export function MomentInput({ mode, label, value, onChange, invalid }) {
-  const { language } = useTranslation().i18n;
   const dates = useDates();
-  const [open, setOpen] = useState(false);
+  const [showsWheels, setShowsWheels] = useState(false);
   const { format, icon, parse } = MODES[mode];
-  const isWheel = Platform.OS === 'ios';
+  const start = (value ? parse(value) : dayjs()).toDate();
+  const pick = (moment) => onChange(dayjs(moment).format(format));
 
-  function toggle() {
-    // A wheel reports only changes, so what it opens on has to be the value already.
-    if (isWheel && !value) onChange(dayjs().format(format));
-    setOpen(!open);
-  }
-
-  function pick({ type }, picked) {
-    setOpen(isWheel);
-    if (type === 'set') onChange(dayjs(picked).format(format));
-  }
+  // Opened by a call, since the component opens the dialog afresh on every render.
+  const openDialog = () =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      onChange: ({ type }, moment) => type === 'set' && pick(moment),
+    });
 
   return (
     <>
@@ -38,15 +62,15 @@ export function MomentInput({ mode, label, value, onChange, invalid }) {
         text={mode === 'date' ? dates.date(value) : dates.clock(value)}
         icon={icon}
         invalid={invalid}
-        onPress={toggle}
+        onPress={Platform.OS === 'android' ? openDialog : () => setShowsWheels(true)}
       />
-      {open && (
-        <DateTimePicker
+      {showsWheels && (
+        <WheelSheet
           mode={mode}
-          display={isWheel ? 'spinner' : 'default'}
-          locale={language}
-          value={(value ? parse(value) : dayjs()).toDate()}
-          onChange={pick}
+          label={label}
+          start={start}
+          onPick={pick}
+          onClose={() => setShowsWheels(false)}
         />
       )}
     </>

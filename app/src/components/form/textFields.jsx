@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { FieldFrame } from '../FieldFrame';
 import { Input } from '../Input';
 import { MomentInput } from './MomentInput';
@@ -5,6 +6,8 @@ import { useField } from './useField';
 
 export function TextField({ form, name, parse = (text) => text, ...props }) {
   const { value, onChange, onBlur, ref, error } = useField(form, name);
+  // In a browser, Enter sends a form. On a phone that key puts the keyboard away.
+  const sendsOnEnter = Platform.OS === 'web' && !props.multiline;
   return (
     <Input
       ref={ref}
@@ -12,6 +15,7 @@ export function TextField({ form, name, parse = (text) => text, ...props }) {
       onChangeText={(text) => onChange(parse(text))}
       onBlur={onBlur}
       error={error}
+      {...(sendsOnEnter && { onSubmitEditing: form.submit, blurOnSubmit: false })}
       {...props}
     />
   );

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { GameCard, ListRow, Medal, RowGroup, Section, TeamLogo } from '../../components';
 
 function Honour({ highlight }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { kind, tournamentId, tournamentName } = highlight;
   const isAward = kind === 'award';
   const honour = isAward ? highlight.title : t('home.champions', { division: highlight.divisionName });
@@ -13,7 +11,8 @@ function Honour({ highlight }) {
       left={isAward ? <Medal medal={highlight.medal} size={36} /> : <TeamLogo team={highlight} size={36} />}
       title={isAward ? highlight.playerName : highlight.name}
       subtitle={`${honour} · ${tournamentName}`}
-      onPress={() => navigation.navigate('Tournament', { tournamentId })}
+      to="Tournament"
+      params={{ tournamentId }}
     />
   );
 }

@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Button, EmptyView, Loadable, Page, Section } from '../../components';
+import { Columns } from '../../components/Columns';
+import { TournamentCard } from '../../components/TournamentCard';
 import { useSession } from '../../context/Session.context';
 import { useHomeFeedQuery } from '../../hooks/useExploreQuery';
 import { CountryButton } from './CountryButton';
 import { Highlights } from './Highlights';
 import { LiveGames } from './LiveGames';
 import { NoticesButton } from './NoticesButton';
-import { TournamentCard } from './TournamentCard';
 
 const TOURNAMENTS_SHOWN = 4;
 
-function Tournaments({ title, tournaments, onSeeAll }) {
+function Tournaments({ title, tournaments, when }) {
   if (tournaments.length === 0) return null;
   return (
-    <Section title={title} onSeeAll={onSeeAll}>
-      {tournaments.slice(0, TOURNAMENTS_SHOWN).map((tournament) => (
-        <TournamentCard key={tournament.id} tournament={tournament} />
-      ))}
+    <Section title={title} seeAll={{ to: 'Tournaments', params: { when } }}>
+      <Columns gap="m">
+        {tournaments.slice(0, TOURNAMENTS_SHOWN).map((tournament) => (
+          <TournamentCard key={tournament.id} tournament={tournament} />
+        ))}
+      </Columns>
     </Section>
   );
 }
@@ -29,7 +32,6 @@ function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
     icon: 'plus',
     onPress: () => navigation.navigate('NewTournament'),
   };
-  const seeAll = (when) => () => navigation.navigate('Tournaments', { when });
 
   if (live.length + upcoming.length + recent.length === 0) {
     return (
@@ -51,13 +53,9 @@ function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
   return (
     <>
       <LiveGames games={live} />
-      <Tournaments
-        title={t('home.upcomingTournaments')}
-        tournaments={upcoming}
-        onSeeAll={seeAll('upcoming')}
-      />
+      <Tournaments title={t('home.upcomingTournaments')} tournaments={upcoming} when="upcoming" />
       <Highlights highlights={highlights} />
-      <Tournaments title={t('home.recent')} tournaments={recent} onSeeAll={seeAll('past')} />
+      <Tournaments title={t('home.recent')} tournaments={recent} when="past" />
       <Button kind="secondary" icon={create.icon} onPress={create.onPress}>
         {create.label}
       </Button>

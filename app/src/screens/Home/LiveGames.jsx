@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Section, Tag, TeamLogo, Text } from '../../components';
+import { Columns } from '../../components/Columns';
 import { describeField, gameState } from '../../helpers/gameCard.helper';
+import { useIsWide } from '../../hooks/useLayout';
 import { kitStyles } from '../../styles/kit.styles';
 
 function LiveSide({ team, score }) {
@@ -21,16 +22,9 @@ function LiveSide({ team, score }) {
 
 function LiveCard({ game, width }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { tone, label } = gameState(game);
   return (
-    <Card
-      testID="live-card"
-      bg="charcoal"
-      width={width}
-      gap="m"
-      onPress={() => navigation.navigate('Game', { gameId: game.id })}
-    >
+    <Card testID="live-card" bg="charcoal" width={width} gap="m" to="Game" params={{ gameId: game.id }}>
       <Box flexDirection="row" alignItems="center" gap="s">
         <Tag tone={tone} label={t(label)} />
         <Text variant="caption" color="onCharcoalMuted" flex={1} textAlign="right" numberOfLines={1}>
@@ -48,14 +42,19 @@ function LiveCard({ game, width }) {
   );
 }
 
-/** One row however many games are on, with the next card peeking in. */
+/** On a phone, one row however many games are on, with the next card peeking in. */
 export function LiveGames({ games }) {
   const { t } = useTranslation();
+  const wide = useIsWide();
   if (games.length === 0) return null;
   return (
     <Section title={t('home.live')}>
-      {games.length === 1 ? (
-        <LiveCard game={games[0]} />
+      {wide || games.length === 1 ? (
+        <Columns count={3} gap="m">
+          {games.map((game) => (
+            <LiveCard key={game.id} game={game} />
+          ))}
+        </Columns>
       ) : (
         <ScrollView horizontal style={kitStyles.cardRail} contentContainerStyle={kitStyles.cardRailContent}>
           {games.map((game) => (

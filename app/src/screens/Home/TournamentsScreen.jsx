@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Box, EmptyView, Page, PagedList, TopTabs } from '../../components';
+import { TournamentCard } from '../../components/TournamentCard';
 import { useSession } from '../../context/Session.context';
 import { useTournamentListQuery } from '../../hooks/useExploreQuery';
 import { CountryButton } from './CountryButton';
-import { TournamentCard } from './TournamentCard';
 
 export default function TournamentsScreen({ route, navigation }) {
   const { t } = useTranslation();

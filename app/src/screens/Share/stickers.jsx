@@ -1,8 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Box, Text } from '../../components';
+import { APP_NAME } from '../../constants/tabs.constants';
 import { storyColors } from '../../theme';
-
-const APP_NAME = 'Ultimate Tracker';
 
 /** `unit` is the size of one design point on screen, and `palette` the template's colours. */
 const CanvasContext = createContext(null);
@@ -10,11 +9,6 @@ const CanvasContext = createContext(null);
 function Line({ size, tone = 'ink', caps, children, ...props }) {
   const { unit, palette } = useContext(CanvasContext);
   if (children == null || children === '') return null;
-  const shadow = palette.shadow && {
-    textShadowColor: palette.shadow,
-    textShadowOffset: { width: 0, height: unit },
-    textShadowRadius: 3 * unit,
-  };
   return (
     <Text
       weight="semibold"
@@ -22,7 +16,7 @@ function Line({ size, tone = 'ink', caps, children, ...props }) {
       lineHeight={size * unit * 1.22}
       textTransform={caps ? 'uppercase' : 'none'}
       allowFontScaling={false}
-      style={[{ color: palette[tone] }, shadow]}
+      style={{ color: palette[tone] }}
       {...props}
     >
       {children}

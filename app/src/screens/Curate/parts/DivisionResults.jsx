@@ -13,12 +13,17 @@ import { PickSheet, useTeamRow } from './PickSheet';
 
 const PLACE_WIDTH = 64;
 
-function PlacingRow({ form, path, row, onPick }) {
+function PlacingRow({ form, path, row, onNext, onPick }) {
   const { t } = useTranslation();
   return (
     <Box flexDirection="row" alignItems="flex-start" gap="s">
       <Box width={PLACE_WIDTH}>
-        <NumberField form={form} name={`${path}.place`} aria-label={t('curate.past.placeOf', { row })} />
+        <NumberField
+          form={form}
+          name={`${path}.place`}
+          aria-label={t('curate.past.placeOf', { row })}
+          onSubmitEditing={() => form.setFocus(`${path}.name`)}
+        />
       </Box>
       <Box flex={1}>
         <TextField
@@ -26,6 +31,9 @@ function PlacingRow({ form, path, row, onPick }) {
           name={`${path}.name`}
           aria-label={t('curate.past.teamOf', { row })}
           autoCapitalize="words"
+          enterKeyHint="next"
+          blurOnSubmit={false}
+          onSubmitEditing={onNext}
         />
       </Box>
       <IconAction
@@ -45,6 +53,17 @@ export function DivisionResults({ form, path, organization, onRemove }) {
   const teamRow = useTeamRow();
   const { fields, append } = useFieldArray({ control: form.control, name: `${path}.placings` });
   const [pickingFor, setPickingFor] = useState(null);
+
+  function addPlace() {
+    const placings = form.getValues(`${path}.placings`);
+    append(blankPlacing(nextPlace(placings)), { focusName: `${path}.placings.${placings.length}.name` });
+  }
+
+  /** Enter goes down the list, making it longer as needed, so that results are typed as a list is. */
+  function moveOn(index) {
+    if (index + 1 < fields.length) form.setFocus(`${path}.placings.${index + 1}.name`);
+    else if (form.getValues(`${path}.placings.${index}.name`).trim()) addPlace();
+  }
 
   function fillIn({ id, name }) {
     form.setValue(`${pickingFor}.picked`, { teamId: id, name });
@@ -81,19 +100,13 @@ export function DivisionResults({ form, path, organization, onRemove }) {
             form={form}
             path={`${path}.placings.${index}`}
             row={index + 1}
+            onNext={() => moveOn(index)}
             onPick={() => setPickingFor(`${path}.placings.${index}`)}
           />
         ))}
       </Box>
       <Choices>
-        <Button
-          kind="quiet"
-          compact
-          icon="plus"
-          onPress={() =>
-            append(blankPlacing(nextPlace(form.getValues(`${path}.placings`))), { shouldFocus: false })
-          }
-        >
+        <Button kind="quiet" compact icon="plus" onPress={addPlace}>
           {t('curate.past.addPlace')}
         </Button>
         {onRemove && (

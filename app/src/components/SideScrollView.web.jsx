@@ -1,0 +1,1 @@
+export { ScrollView as SideScrollView } from 'react-native';
