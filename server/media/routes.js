@@ -11,12 +11,16 @@ const params = z.object({ id: z.string().regex(/^[\w.-]{1,90}$/) });
 const findMedia = preparedRow((db, $) => db.selectFrom('media').selectAll().where('id', '=', $.id));
 
 async function uploadedBytes(request) {
+  let part, bytes;
   try {
-    const file = await request.file({ limits: FORM_LIMITS });
-    return await file.toBuffer();
-  } catch (error) {
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? fileTooLarge() : notAnImage();
+    part = await request.file({ limits: FORM_LIMITS, throwFileSizeLimit: false });
+    bytes = await part.toBuffer();
+  } catch {
+    throw notAnImage();
   }
+  // The library's own error for this is missed when a packet ends exactly at the limit.
+  if (part.file.truncated) throw fileTooLarge();
+  return bytes;
 }
 
 export default async function mediaRoutes(app) {

@@ -34,6 +34,43 @@ test('a tournament’s followers hear of scores and of edits', async () => {
   assert.equal((await dashboard.seen(({ type }) => type === 'changed')).tournamentId, tournament.id);
 });
 
+test('a result names the tables, and an edit only what it can have changed', async () => {
+  const { tournament, game, teamA, record, goals, upload } = await gameInHand(organizer);
+  const fan = await follow(server.url, { tournamentId: tournament.id });
+  const { headers } = await server.fan.send('GET', `/tournaments/${tournament.id}`);
+  assert.deepEqual([fan.messages[0].revision, fan.messages[0].parts], [headers.get('x-revision'), undefined]);
+  async function partsAfter(write) {
+    fan.messages.length = 0;
+    await write();
+    return (await fan.seen(({ type }) => type === 'changed')).parts.join(' ');
+  }
+  assert.equal(
+    await partsAfter(() => upload([...goals(teamA, 1), record('end')])),
+    'bracket dashboard placings spirit standings stats',
+  );
+  assert.deepEqual([fan.messages[0].outcome, fan.messages[0].winnerId], ['played', teamA.id]);
+  assert.match(
+    await partsAfter(() => organizer.patch(`/admin/games/${game.id}`, { field: '2' })),
+    /schedule/,
+  );
+  const newcomer = {
+    tournamentId: tournament.id,
+    teamId: teamA.id,
+    players: [{ name: 'Zoe', gender: 'woman' }],
+  };
+  const parts = await partsAfter(() => organizer.post('/admin/rosters', newcomer));
+  assert.deepEqual([parts.includes('rosters'), parts.includes('schedule')], [true, false]);
+});
+
+test('the larger the crowd, the longer it is told to spread its reads', async () => {
+  const { tournament, teamA, goals, upload } = await gameInHand(organizer);
+  const fans = [];
+  while (fans.length < 40) fans.push(await follow(server.url, { tournamentId: tournament.id }));
+  await upload(goals(teamA, 1));
+  assert.equal(fans[0].messages[0].spreadMs, 0);
+  assert.equal((await fans[0].seen(({ type }) => type === 'game')).spreadMs, 30);
+});
+
 test('when a tournament becomes a draft, only its organizers go on hearing it', async () => {
   const { tournament, game, teamA, goals, upload } = await gameInHand(organizer);
   const fan = await follow(server.url, { gameId: game.id });

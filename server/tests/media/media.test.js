@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { serverWithOrganizer } from '../competition/support.js';
 
@@ -56,9 +58,33 @@ test('what is not a whole image is refused, whatever it is called', async () => 
 });
 
 test('too many bytes or too many pixels are refused', async () => {
-  await assert.rejects(upload(Buffer.alloc(10 * 1024 * 1024 + 1)), { status: 413, code: 'file_too_large' });
+  for (const bytes of [10 * 1024 * 1024 + 1, 13_000_000, 40_000_000]) {
+    await assert.rejects(upload(randomBytes(bytes)), { status: 413, code: 'file_too_large' });
+  }
   const vast = await picture(8100, 8000).png({ compressionLevel: 1 }).toBuffer();
   await assert.rejects(upload(vast), { status: 413, code: 'file_too_large' });
+});
+
+test('an oversized logo is 413 wherever its packets happen to end', async () => {
+  const limit = 10 * 1024 * 1024;
+  const head = '--x\r\ncontent-disposition: form-data; name="file"; filename="logo.png"\r\n\r\n';
+  for (const firstPacket of [limit - 1, limit, limit + 1]) {
+    async function* packets() {
+      yield Buffer.concat([Buffer.from(head), Buffer.alloc(firstPacket, 1)]);
+      await sleep(50);
+      yield Buffer.concat([Buffer.alloc(13_000_000 - firstPacket, 1), Buffer.from('\r\n--x--\r\n')]);
+    }
+    const { status } = await fetch(`${organizer.url}/media`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${organizer.token}`,
+        'content-type': 'multipart/form-data; boundary=x',
+      },
+      body: packets(),
+      duplex: 'half',
+    });
+    assert.equal(status, 413, `after ${firstPacket} bytes`);
+  }
 });
 
 test('uploading needs an account, and an unknown logo is not found', async () => {
