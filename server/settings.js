@@ -35,6 +35,23 @@ const environment = z.object({
     .refine(isAddressList, 'must be IP addresses or ranges, separated by commas')
     .optional()
     .describe('Addresses of proxies whose X-Forwarded-For is believed, by commas'),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must look like ABCDE12345.org.example.app')
+    .optional()
+    .describe('Team and bundle id of your iOS app, so that links open in it'),
+  ANDROID_PACKAGE: z
+    .string()
+    .optional()
+    .describe('Package name of your Android app, so that links open in it'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .regex(
+      /^((^|,\s*)([0-9a-f]{2}:){31}[0-9a-f]{2})+$/i,
+      'must be SHA-256 fingerprints such as 14:6D:…, separated by commas',
+    )
+    .optional()
+    .describe('Fingerprints of that app’s signing certificates, by commas'),
 });
 
 export const SETTINGS_HELP = Object.entries(environment.shape).map(([name, { description }]) => ({
@@ -56,5 +73,10 @@ export function readSettings(variables = process.env) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,
+    phoneApp: {
+      iosAppId: data.IOS_APP_ID,
+      androidPackage: data.ANDROID_PACKAGE,
+      androidCertificates: data.ANDROID_CERT_SHA256,
+    },
   };
 }

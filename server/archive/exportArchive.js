@@ -9,12 +9,16 @@ const EVENTS_PER_STEP = 300;
 
 const line = (value) => `${JSON.stringify(value)}\n`;
 
-async function* writeGames(db, writer, games) {
+/** A reason is what marks a correction, so one that is not ours to read is replaced and not dropped. */
+const withReasonWithheld = ({ correctedBy, ...event }) =>
+  event.reason ? { ...event, reason: 'Corrected' } : event;
+
+async function* writeGames(db, writer, games, { own }) {
   let step = [];
   let weight = 0;
   for (const game of games) {
     const events = await eventsToArchive(db, game.id);
-    step.push({ ...game, events });
+    step.push({ ...game, events: own ? events : events.map(withReasonWithheld) });
     weight += events.length + 1;
     if (weight < EVENTS_PER_STEP) continue;
     yield* writer.write('game', step);
@@ -38,7 +42,7 @@ async function* writeTournament(db, writer, tournament, { own }) {
   // These two name games, so they are read first: every game that they name is then in the list.
   const slots = await rowsOf(within('bracket_slots', 'divisionId', inTournament('divisions')));
   const sheets = await rowsOf(within('spirit_scores', 'gameId', inTournament('games')));
-  yield* writeGames(db, writer, await rowsOf(inTournament('games')));
+  yield* writeGames(db, writer, await rowsOf(inTournament('games')), { own });
   yield* writer.write('bracketSlot', slots);
   yield* writer.write('spiritSheet', own ? sheets : sheets.map((sheet) => ({ ...sheet, comment: '' })));
   // Likewise these are read after the games, so that every team and player in a game is listed.

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { archivedEvents } from './events.js';
 import { count, day, flag, instant, name, ordinal, text } from './values.js';
 import * as field from '@ultimate-tracker/rules/fields';
+import { DOUBLE_ZERO, fromStoredShirt, toStoredShirt } from '@ultimate-tracker/rules/shirts';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 export const FORMAT = 'ultimate-tracker-archive';
-export const VERSION = 1;
+export const VERSION = 2;
 
 const { id } = field;
 const logoUrl = field.logoUrl.nullable();
@@ -15,6 +16,9 @@ const source = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('team'), teamId: id }),
   z.object({ kind: z.literal('bye') }),
 ]);
+const carried = z.object({ clubId: id.nullish(), teamId: id.nullish(), entryIds: z.array(id) }).nullable();
+const settledTie = z.object({ rank: ordinal, teamIds: z.array(id) }).nullable();
+const shirtNumber = z.union([count, z.literal(DOUBLE_ZERO)]).nullable();
 
 const each = (names, schema) => Object.fromEntries(names.map((column) => [column, schema]));
 const unknownOr = (fields) =>
@@ -63,6 +67,8 @@ const RECORDS = {
       mergedId: id,
       organizationId: id.nullable(),
       at: instant,
+      ...unknownOr({ batchId: id }),
+      carried,
     },
   },
   tournament: {
@@ -76,6 +82,7 @@ const RECORDS = {
       status: z.enum(['draft', 'live', 'finished']),
       timeZone: field.timeZone,
       season: name,
+      pastLastDay: flag,
       ...unknownOr({ organizationId: id, seriesId: id }),
     },
   },
@@ -97,6 +104,7 @@ const RECORDS = {
       ...each(['id', 'tournamentId', 'divisionId', 'teamId'], id),
       name,
       logoUrl,
+      ...each(['confirmed', 'declined', 'withdrawn'], flag),
       ...unknownOr({ clubId: id, place: ordinal, publishedSpirit: z.number() }),
     },
   },
@@ -107,6 +115,8 @@ const RECORDS = {
       poolId: id,
       teamId: id,
       position: count,
+      withdrawn: flag,
+      settledTie,
       ...each(['publishedRank', 'publishedGames', 'publishedWins', 'publishedLosses'], count.nullable()),
       ...each(['publishedPointsFor', 'publishedPointsAgainst'], count.nullable()),
     },
@@ -117,7 +127,7 @@ const RECORDS = {
       ...each(['id', 'tournamentId', 'divisionId'], id),
       ...each(['poolId', 'teamAId', 'teamBId'], id.nullable()),
       ...each(['stage', 'label', 'sourceA', 'sourceB', 'field'], text.nullable()),
-      ...unknownOr({ startTime: instant, day: day, time: z.iso.time(), finalAt: instant }),
+      ...unknownOr({ startTime: instant, day: day, time: z.iso.time(), finalAt: instant, minutes: count }),
       pointCap: field.pointCount,
       halfAt: field.pointCount,
       events: archivedEvents,
@@ -151,7 +161,8 @@ const RECORDS = {
       ...each(['id', 'tournamentId', 'teamId', 'playerId'], id),
       captain: flag,
       disowned: flag,
-      ...unknownOr({ number: count, divisionId: id }),
+      number: shirtNumber,
+      divisionId: id.nullable(),
       ...each(['importedGoals', 'importedAssists', 'importedBlocks', 'importedGames'], count.nullable()),
     },
   },
@@ -165,10 +176,21 @@ const RECORDS = {
   },
 };
 
+/** What a record of version 1 means by the fields that it lacks. */
+export const UNSAID_IN_VERSION_1 = {
+  merge: { batchId: null, carried: null },
+  tournament: { pastLastDay: false },
+  entry: { confirmed: true, declined: false, withdrawn: false },
+  poolTeam: { withdrawn: false, settledTie: null },
+  game: { minutes: null },
+};
+
 /** How a field differs from its column. */
 function codecOf(column, schema) {
   if (schema === flag) return { read: Boolean, write: Number };
-  if (schema === source) return { read: JSON.parse, write: JSON.stringify };
+  if ([source, carried, settledTie].includes(schema))
+    return { read: JSON.parse, write: (value) => value && JSON.stringify(value) };
+  if (schema === shirtNumber) return { read: fromStoredShirt, write: toStoredShirt };
   if (column === 'bytes')
     return { read: (bytes) => bytes.toString('base64'), write: (data) => Buffer.from(data, 'base64') };
   return { read: (value) => value, write: (value) => value };

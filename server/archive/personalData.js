@@ -1,4 +1,5 @@
 import { accountOf } from '../accounts/users.js';
+import { fromStoredShirt } from '@ultimate-tracker/rules/shirts';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 /** The user's own profile and those merged with it. */
@@ -57,6 +58,7 @@ function accountQueries(db, userId) {
     spiritSheets: mine('spirit_scores', 'authorId')
       .select(['gameId', 'fromTeamId', 'toTeamId', ...SPIRIT_CATEGORIES, 'comment', 'submittedAt'])
       .orderBy('submittedAt'),
+    requests: mine('requests').select(['kind', 'subjectId', 'note']).orderBy('id'),
     administers: roles('organization_admins', 'organizations', 'organizationId'),
     organizes: roles('tournament_organizers', 'tournaments', 'tournamentId'),
     scorekeeping: mine('game_scorekeepers').select(['gameId', 'active', 'assignedAt']).orderBy('assignedAt'),
@@ -65,7 +67,8 @@ function accountQueries(db, userId) {
 
 const FLAGS = ['hidden', 'captain', 'disowned', 'played', 'active'];
 
-function withBooleans(row) {
+function asShown(row) {
+  if ('number' in row) row.number = fromStoredShirt(row.number);
   for (const flag of FLAGS) if (flag in row) row[flag] = Boolean(row[flag]);
   return row;
 }
@@ -82,7 +85,7 @@ export async function personalData(db, { userId, now }) {
     ...careerQueries(db, userId),
     ...accountQueries(db, userId),
   })) {
-    data[key] = (await query.execute()).map(withBooleans);
+    data[key] = (await query.execute()).map(asShown);
   }
   return data;
 }

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import split from 'split2';
-import { FORMAT, KINDS, VERSION } from './format.js';
+import { FORMAT, KINDS, UNSAID_IN_VERSION_1, VERSION } from './format.js';
 import { REFERENCED_KINDS, referencesOf } from './references.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -46,9 +46,9 @@ async function* readLines(stream, limits) {
 
 function checkHeader(header) {
   if (header?.format !== FORMAT) throw new ArchiveError(NOT_AN_ARCHIVE);
-  if (header.version !== VERSION) {
+  if (![1, VERSION].includes(header.version)) {
     throw new ArchiveError(
-      `This program reads archives of version ${VERSION}, and this is another. Upgrade ultimate-tracker.`,
+      `This program reads archives up to version ${VERSION}, and this is another. Upgrade ultimate-tracker.`,
     );
   }
 }
@@ -67,11 +67,13 @@ function misfit(kind, record, seen) {
   return null;
 }
 
-function parseRecord({ number, value }, seen) {
+function parseRecord({ number, value }, { version }, seen) {
   const refuse = (problem) => new ArchiveError(`Line ${number}: ${problem}.`);
   const [kind, ...others] = Object.keys(value ?? {});
   if (!KINDS.has(kind) || others.length > 0) throw refuse('not a known kind of record');
-  const { data: record, error } = KINDS.get(kind).schema.safeParse(value[kind]);
+  const { data: record, error } = KINDS.get(kind).schema.safeParse(
+    version === 1 ? { ...UNSAID_IN_VERSION_1[kind], ...value[kind] } : value[kind],
+  );
   if (error) throw refuse(`${[kind, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`);
   const problem = misfit(kind, record, seen);
   if (problem) throw refuse(problem);
@@ -98,7 +100,7 @@ export async function readArchive(stream, take, limits = LIMITS) {
       if (line.value.end.records !== line.number - 2) throw new ArchiveError(CUT_SHORT);
       ended = true;
     } else {
-      const { kind, record } = parseRecord(line, seen);
+      const { kind, record } = parseRecord(line, header, seen);
       await take(kind, record);
     }
   }

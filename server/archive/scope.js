@@ -28,7 +28,7 @@ export async function ownedIds(db, table, column, organizationId) {
 
 /** The tournaments filed under an organization, and the others in which its teams played. */
 export async function tournamentIdsOf(db, organizationId, teamIds) {
-  const entered = db.selectFrom('entries').select('tournamentId as id').distinct();
+  const entered = db.selectFrom('entries').select('tournamentId as id').distinct().where('confirmed', '=', 1);
   const familyOf = (ids) =>
     db
       .selectFrom('teams as own')

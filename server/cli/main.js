@@ -7,7 +7,7 @@ import addBackupCommands from './backupCommands.js';
 import addImportCommands from './importCommands.js';
 import addHistoryCommands from './rebuildCommand.js';
 
-const settingLines = SETTINGS_HELP.map(({ name, description }) => `  ${name.padEnd(14)}${description}`);
+const settingLines = SETTINGS_HELP.map(({ name, description }) => `  ${name.padEnd(21)}${description}`);
 const program = new Command('ultimate-tracker')
   .description('Scores ultimate frisbee games, shows them live and keeps their history.')
   .version(version)

@@ -1,4 +1,4 @@
-import { isNotErased } from '../history/reads/directory.js';
+import { isNotErased } from '../access/erased.js';
 import { nameIndex } from '../http/nameIndex.js';
 
 const teamIndex = nameIndex(

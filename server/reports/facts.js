@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { awardsOf } from '../competition/awards.js';
 import { gamesOf } from '../competition/dashboard.js';
 import { divisionsOf } from '../competition/divisions.js';
-import { placingsOf } from '../competition/placings.js';
+import { isProvisional, placingsOf } from '../competition/placings.js';
 import { resolvedSlots } from '../competition/slots.js';
 import { divisionTables } from '../competition/tables.js';
 import { tournamentLeaders, tournamentTeamStats } from '../history/reads/tournament.js';
@@ -11,16 +11,15 @@ import { computeStandings } from '@ultimate-tracker/rules/standings';
 
 const EVERY_ROW = { offset: 0, limit: 100_000 };
 
-/** Adds each game's pool name or bracket slot, and whether its result is still `awaited`. */
+/** Adds each game's pool name or bracket slot. */
 function placeGames(games, pools, slots) {
   const poolNames = new Map(pools.map(({ id, name }) => [id, name]));
   const slotByGame = new Map(slots.map((slot) => [slot.gameId, slot]));
-  return games.map((game) => {
-    const slot = slotByGame.get(game.id);
-    const walkover = game.status === 'scheduled' && (slot?.sideA.bye || slot?.sideB.bye);
-    const awaited = game.outcome === null && !game.cancelled && !walkover;
-    return { ...game, slot, poolName: poolNames.get(game.poolId), awaited };
-  });
+  return games.map((game) => ({
+    ...game,
+    slot: slotByGame.get(game.id),
+    poolName: poolNames.get(game.poolId),
+  }));
 }
 
 /** The record comes from the games, since the history keeps none for a draft. */
@@ -42,6 +41,7 @@ async function divisionFacts(db, tournament, { id, name }, allGames) {
   return {
     name,
     pools,
+    provisional: await isProvisional(db, id),
     games: placeGames(games, pools, await resolvedSlots(db, id)),
     placings: await placingsOf(db, id),
     spirit: await spiritRankingOf(db, id),

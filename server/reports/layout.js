@@ -54,6 +54,7 @@ function stageOf({ poolName, slot, label }, t) {
 function noteOn(game, t) {
   if (game.cancelled) return t('cancelled');
   if (game.needsReview) return t('needsReview');
+  if (game.slot?.flagged) return t('flagged');
   if (game.outcome === null) return t(game.status);
   const [winner, loser] =
     game.winnerId === game.teamAId ? [game.teamA, game.teamB] : [game.teamB, game.teamA];
@@ -107,7 +108,7 @@ export function layOutReport({ tournament, divisions, awards }, language) {
       prefix: [],
     },
   ].filter(({ rows }) => rows.length > 0);
-  const undecided = divisions.some(({ games }) => games.some((game) => game.awaited));
+  const undecided = divisions.some(({ provisional }) => provisional);
   const dates = [...new Set([tournament.startDate, tournament.endDate])].join(' – ');
   const country = new Intl.DisplayNames(language, { type: 'region' }).of(tournament.country);
 

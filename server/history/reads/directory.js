@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { isNotErased } from '../../access/erased.js';
 import { nameIndex } from '../../http/nameIndex.js';
 import { preparedVariants } from '../../storage/queries.js';
 import { scopeOf } from '../projection/scopes.js';
@@ -54,9 +54,6 @@ export async function listTeams(db, query) {
   const { reach, scope } = await reachOf(db, TEAMS, query.organizationId);
   return teamIndex(db, { ...query, scope }, { reach, filters: query.country ? ['country'] : [] });
 }
-
-/** An erased profile sorts under its id, and has no name to be found by. */
-export const isNotErased = sql`players."sortName" != '~' || players.id`;
 
 const playerIndex = nameIndex(
   'players',

@@ -42,7 +42,7 @@ test('every column of an archived table is in the format, or is known to be priv
   const leftOut = new Set([
     ...['ownerId', 'userId', 'registrarId', 'authorId', 'fullName', 'sortName', 'type', 'proposedPlace'],
     ...['status', 'scoreA', 'scoreB', 'outcome', 'winnerId', 'needsReview', 'cancelled'],
-    ...['possession', 'ratio', 'lastSeq', 'total'],
+    ...['possession', 'ratio', 'lastSeq', 'total', 'walkover', 'leagueRank'],
   ]);
   const tables = await server.store.db.introspection.getTables();
   for (const { table, schema } of KINDS.values()) {
@@ -67,6 +67,10 @@ test('an archive holds only the emails and comments that its admin can read, and
   await owner.post(`/admin/organizations/${ids.clubId}/admins`, { email: 'club@example.org' });
   const clubArchive = await download(await server.signIn('club@example.org'), ids.clubId);
   assert.equal(recordsOf(clubArchive, 'tournament').length, 2);
+  const reasonsIn = (file) =>
+    recordsOf(file, 'game').flatMap(({ events }) => events.flatMap(({ reason }) => reason ?? []));
+  assert.ok(reasonsIn(archive).some((reason) => reason !== 'Corrected'));
+  assert.deepEqual([...new Set(reasonsIn(clubArchive))], ['Corrected']);
   assert.doesNotMatch(JSON.stringify(linesOf(clubArchive)), new RegExp(`@|${SECRETS.comment}`));
 });
 

@@ -1,3 +1,0 @@
-import { indexFilters } from '../../http/nameIndex.js';
-
-export const letterFilter = indexFilters.letter;
