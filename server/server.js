@@ -19,6 +19,7 @@ import liveRoutes from './live/routes.js';
 import { scopeOfRoute } from './live/scopes.js';
 import mediaRoutes from './media/routes.js';
 import organizationRoutes from './organizations/routes.js';
+import appLinkRoutes from './pages/appLinks.js';
 import webAppRoutes from './pages/webApp.js';
 import privacyRoutes from './privacy/routes.js';
 import reportRoutes from './reports/routes.js';
@@ -58,6 +59,7 @@ export async function buildServer({
   trustProxy = false,
   logger,
   webBuild,
+  phoneApp = {},
 }) {
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
@@ -102,5 +104,6 @@ export async function buildServer({
   watchLastDays(app);
   serveReads(app, { needsAccount, scopeOfRoute });
   for (const routes of SUBJECTS) app.register(routes, { webBuild });
+  app.register(appLinkRoutes, phoneApp);
   return app;
 }

@@ -16,7 +16,12 @@ const LISTEN_PROBLEMS = {
 };
 
 async function listen({ store, signIn, settings, beforeClose }) {
-  const app = await buildServer({ store, signIn, trustProxy: settings.trustProxy });
+  const app = await buildServer({
+    store,
+    signIn,
+    trustProxy: settings.trustProxy,
+    phoneApp: settings.phoneApp,
+  });
   async function close() {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await beforeClose?.();

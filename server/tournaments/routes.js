@@ -6,8 +6,9 @@ import adminRoutes from './adminRoutes.js';
 import { assignedGames, gameDetail } from './gameReads.js';
 import organizerRoutes from './organizers.js';
 import { rosterOf } from './rosters.js';
-import { calendarOf, listTournaments, scheduleOf, tournamentDetail, UNDATED } from './tournamentReads.js';
+import { calendarOf, listTournaments, scheduleOf, tournamentDetail } from './tournamentReads.js';
 import { country, id } from '@ultimate-tracker/rules/fields';
+import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
 
 const listQuery = pageQuery.extend({
   country: country.optional(),

@@ -6,6 +6,7 @@ import { prepared, preparedRow, preparedVariants } from '../storage/queries.js';
 import { selectGameCards, toGameCard } from './gameCards.js';
 import { organizerIdsOf } from './organizers.js';
 import { earliestToday } from './venueTime.js';
+import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
 
 const findTournaments = preparedVariants((db, $, { byCountry, when, mine }) => {
   const direction = when === 'upcoming' ? 'asc' : 'desc';
@@ -102,8 +103,6 @@ export async function tournamentDetail(db, actor, id) {
     divisions: await divisionsOf(db, id),
   };
 }
-
-export const UNDATED = 'undated';
 
 const inDivision = (byDivision, $) => (query) =>
   byDivision ? query.where('games.divisionId', '=', $.divisionId) : query;

@@ -3,15 +3,9 @@ import { useState } from 'react';
 import { withScore } from '../helpers/liveScore.helper';
 import { PARTS } from '../services/live/rereader';
 import { readAgain } from '../services/replyCache';
-import { PART_OF_READ } from '../services/tournamentReads';
+import { partOfRead } from '../services/tournamentReads';
 import { useTournamentChanges } from './useTournamentChanges';
 import { tournamentKey } from './useTournamentQuery';
-
-/** A read that belongs to no known part is taken to show whatever the dashboard does, which is everything. */
-function partOf({ queryKey: [, , read] }) {
-  const part = PART_OF_READ[read] ?? read;
-  return PARTS.includes(part) ? part : 'dashboard';
-}
 
 /** Keeps what a screen shows of a tournament current. A score is patched in, and only changed parts are read. */
 export function useLiveTournament(tournamentId) {
@@ -36,7 +30,10 @@ export function useLiveTournament(tournamentId) {
   }
 
   const reread = (parts) =>
-    readAgain(client, { queryKey, predicate: (query) => parts.includes(partOf(query)) });
+    readAgain(client, {
+      queryKey,
+      predicate: ({ queryKey: [, , read] }) => parts.includes(partOfRead(read)),
+    });
   useTournamentChanges(tournamentId, PARTS, reread, showScore);
   return { reload: () => client.invalidateQueries({ queryKey }) };
 }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { venueDate } from '../helpers/calendar.helper';
-import { daysAtHand, openingDayOf } from '../helpers/scheduleDays.helper';
+import { daysAtHand, openingDayOf } from '@ultimate-tracker/rules/scheduleDays';
 import { tournamentRead, useTournamentQuery } from './useTournamentQuery';
 
 const AT_HAND_FOR_MS = 15 * 60 * 1000;

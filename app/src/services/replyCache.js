@@ -4,25 +4,11 @@ import { QueryClient } from '@tanstack/react-query';
 import manifest from '../../app.json';
 import { STORED } from '../constants/storage.constants';
 import { serializeWithin } from '../helpers/cacheBudget.helper';
+import { isWorthRetrying, retryDelay } from './readRetries';
 
 // Android allows 2 MB a row and 6 MB in all; the rest belongs to events waiting to sync.
 const BUDGET_CHARACTERS = 600_000;
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
-
-const RETRIES = { failed: 2, toldToWait: 5 };
-
-const waitAskedBy = (error) => error.body?.error?.retryAfter;
-
-function isWorthRetrying(failures, error) {
-  if (waitAskedBy(error)) return failures < RETRIES.toldToWait;
-  return failures < RETRIES.failed && (error.status === 0 || error.status >= 500);
-}
-
-/** Phones that were all told to wait must not all come back together. */
-function retryDelay(failures, error) {
-  const asked = waitAskedBy(error);
-  return 1000 * (asked ? asked * (1 + Math.random()) : 2 ** failures);
-}
 
 export const createReplyCache = () =>
   new QueryClient({

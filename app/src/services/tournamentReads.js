@@ -1,3 +1,5 @@
+import { PARTS } from './live/rereader.js';
+
 const LARGEST_PAGE = 200;
 
 /** A whole list, for those that are grouped or filtered on the device. */
@@ -12,7 +14,10 @@ export const everyPageWith = (getJson) => async (url, field, filters) => {
 };
 
 /** The reads whose name is not that of the part that the socket calls them by. */
-export const PART_OF_READ = { calendar: 'schedule', roster: 'rosters', editions: 'detail' };
+const PART_OF_READ = { calendar: 'schedule', roster: 'rosters', editions: 'detail' };
+
+/** A read of no known part counts as the dashboard, which every change names. */
+export const partOfRead = (read) => PART_OF_READ[read] ?? (PARTS.includes(read) ? read : 'dashboard');
 
 /** All that the app reads of a tournament, through `getJson(url, params)`. */
 export function tournamentReadsWith(getJson) {

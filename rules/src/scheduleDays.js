@@ -1,4 +1,4 @@
-const UNDATED = 'undated';
+export const UNDATED = 'undated';
 const LONGEST_WEEKEND_DAYS = 4;
 
 /** The day of a calendar to open on: where play is live, else today or the next with games, else the last. */
