@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 const MOST_SECTIONS = 24;
 const SHORTEST_GUIDE = 2;
 
@@ -23,7 +25,10 @@ export function sectionsOf(names, pageSize) {
     sections.push({
       from: guideWord(names[start], names[start - 1]),
       to: end < names.length ? guideWord(names[end], names[end - 1]) : null,
-      last: guideWord(names[end - 1], names[end]),
+      last: maxBy(
+        [names[end], names[start]].map((other) => guideWord(names[end - 1], other)),
+        (word) => word.length,
+      ),
     });
   }
   return sections.length > 1 ? sections : [];

@@ -55,7 +55,7 @@ export function NameIndex({ sourceFor, empty, renderRow, place, onPlace }) {
   };
   return (
     <Box gap="m">
-      {(letter || query.hasNextPage) && <Trail place={place} onPlace={onPlace} />}
+      {Boolean(letter || query.firstPage?.nextOffset) && <Trail place={place} onPlace={onPlace} />}
       {sections.length > 0 && (
         <Keys aria-label={t('history.filters.aToZ')}>
           {sections.map((section) => (
