@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { country, dayOrYear, divisionType, id, label, name } from './fields.js';
-import { DATES_OUT_OF_ORDER, datesInOrder } from './records.js';
+import { codeAnswer, DATES_OUT_OF_ORDER, datesInOrder } from './records.js';
 
 export const MAX_PLACE = 512;
 
@@ -9,6 +9,30 @@ export const identityKind = z.enum(['player', 'team']);
 export const mergeInput = z.object({ kind: identityKind, keepId: id, mergeId: id });
 
 export const duplicateDismissal = z.object({ kind: identityKind, ids: z.array(id).length(2) });
+
+export const mergeBatchInput = z.object({ kind: identityKind, expected: z.int().min(1) });
+
+export const splitInput = z.object({ playerId: id, tournamentIds: z.array(id).min(1).max(200) });
+
+const note = label(300).nullish();
+
+export const claimInput = z.object({ playerId: id, note });
+
+export const handoverInput = z.object({ kind: z.enum(['team', 'tournament']), id, organizationId: id, note });
+
+export const inboxBox = z.enum(['waiting', 'sent', 'declined']);
+
+export const inboxAnswer = z.object({
+  kind: z.enum(['claim', 'merge', 'team', 'tournament', 'affiliation', 'entry']),
+  id: label(129),
+  accept: z.boolean(),
+});
+
+/** `email` and `code` are the other address's, and `keep` says which of the two the account goes on with. */
+export const joinInput = codeAnswer.extend({
+  ownCode: codeAnswer.shape.code,
+  keep: z.enum(['other', 'own']).default('other'),
+});
 
 export const entryOwnership = z.object({ disowned: z.boolean() });
 

@@ -25,8 +25,11 @@ async function countUse(tx, { key, max, length }, now) {
   if (uses > max) throw rateLimited(Math.ceil((Date.parse(expiresAt) - Date.parse(now)) / 1000));
 }
 
+// A code for joining accounts is kept apart, so it signs nobody in and serves only whoever asked for it.
+const keyOf = ({ email, joinerId }) => digest(joinerId ? `${joinerId} ${email}` : email);
+
 /** Makes `code` the only one that works for this email. */
-export async function storeCode(tx, { email, code, address, now }) {
+export async function storeCode(tx, { email, joinerId, code, address, now }) {
   await tx.deleteFrom('rate_windows').where('expiresAt', '<=', now).execute();
   await tx.deleteFrom('sign_in_codes').where('expiresAt', '<=', now).execute();
   for (const window of [...emailWindows(email), addressWindow(address)]) await countUse(tx, window, now);
@@ -38,17 +41,17 @@ export async function storeCode(tx, { email, code, address, now }) {
   };
   await tx
     .insertInto('sign_in_codes')
-    .values({ emailHash: digest(email), ...fresh })
+    .values({ emailHash: keyOf({ email, joinerId }), ...fresh })
     .onConflict((clash) => clash.column('emailHash').doUpdateSet(fresh))
     .execute();
 }
 
 /** Uses up an attempt. A refusal is returned, not thrown, so that the attempt is committed. */
-export async function spendCode(tx, { email, code, now }) {
+export async function tryCode(tx, { email, joinerId, code, now }) {
   const stored = await tx
     .updateTable('sign_in_codes')
     .set((row) => ({ attempts: row('attempts', '+', 1) }))
-    .where('emailHash', '=', digest(email))
+    .where('emailHash', '=', keyOf({ email, joinerId }))
     .where('expiresAt', '>', now)
     .returningAll()
     .executeTakeFirst();
@@ -61,8 +64,12 @@ export async function spendCode(tx, { email, code, now }) {
       attemptsLeft: MAX_ATTEMPTS - stored.attempts,
     });
   }
-  await tx.deleteFrom('sign_in_codes').where('emailHash', '=', stored.emailHash).execute();
+  return null;
+}
+
+/** Ends a code that has done its work. */
+export async function spendCode(tx, { email, joinerId }) {
+  await tx.deleteFrom('sign_in_codes').where('emailHash', '=', keyOf({ email, joinerId })).execute();
   const provenKeys = emailWindows(email).map(({ key }) => key);
   await tx.deleteFrom('rate_windows').where('key', 'in', provenKeys).execute();
-  return null;
 }

@@ -1,23 +1,40 @@
+import { withTimeout } from 'es-toolkit';
+import { translatorFor } from '../http/translate.js';
 import { randomCode } from './secrets.js';
 
-const MAIL_TEXT = {
-  en: (code) => ({
-    subject: `${code} is your Ultimate Tracker code`,
-    text: `Your sign-in code is ${code}. It works once, for ten minutes.\n\nIf you did not ask for it, ignore this message.\n`,
-  }),
-  es: (code) => ({
-    subject: `${code} es tu código de Ultimate Tracker`,
-    text: `Tu código de acceso es ${code}. Sirve una vez, durante diez minutos.\n\nSi no lo pediste, ignora este mensaje.\n`,
-  }),
-};
+const PATIENCE_MS = 8000;
 
 const printCode = async ({ email, code }) => console.log(`Sign-in code for ${email}: ${code}`);
 
 async function mailCodes(smtpUrl, from) {
   const { createTransport } = await import('nodemailer');
-  const transport = createTransport(smtpUrl, { from });
-  return ({ email, code, language }) =>
-    transport.sendMail({ to: { address: email }, ...(MAIL_TEXT[language] ?? MAIL_TEXT.en)(code) });
+  const requireTLS = Boolean(new URL(smtpUrl).password);
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      requireTLS,
+      dnsTimeout: PATIENCE_MS,
+      connectionTimeout: PATIENCE_MS,
+      greetingTimeout: PATIENCE_MS,
+      socketTimeout: PATIENCE_MS,
+    },
+    { from },
+  );
+  return async ({ email, code, language, purpose }) => {
+    const t = translatorFor(language);
+    const mail = {
+      to: { address: email },
+      subject: t('mail.subject', { code }),
+      text: t(`mail.${purpose}`, { code }),
+    };
+    try {
+      // The transport's own limits are for each step, and a slow server has many steps.
+      await withTimeout(() => transport.sendMail(mail), PATIENCE_MS);
+    } catch (error) {
+      if (!requireTLS || error.code !== 'ETLS') throw error;
+      throw new Error(`The mail server gave no TLS, so its password was not sent. ${error.message}`);
+    }
+  };
 }
 
 /** Random codes, sent by mail, or printed when there is no mail server. */

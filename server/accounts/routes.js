@@ -1,7 +1,8 @@
 import { Refusal } from '../http/errors.js';
 import { described } from '../http/route.js';
 import { updateRow } from '../storage/queries.js';
-import { spendCode, storeCode } from './codes.js';
+import { spendCode, tryCode } from './codes.js';
+import { sendCodes } from './sendCodes.js';
 import { bearerToken, endSession, startSession } from './sessions.js';
 import { accountOf, claimPlayer, ensureUser } from './users.js';
 import { accountChange, codeAnswer, codeRequest } from '@ultimate-tracker/rules/records';
@@ -9,6 +10,7 @@ import { accountChange, codeAnswer, codeRequest } from '@ultimate-tracker/rules/
 const open = { config: { open: true } };
 
 async function signInAs(tx, email, now) {
+  await spendCode(tx, { email });
   const user = await ensureUser(tx, email);
   await updateRow(tx, 'users', user.id, { verifiedAt: user.verifiedAt ?? now });
   await claimPlayer(tx, email);
@@ -16,18 +18,9 @@ async function signInAs(tx, email, now) {
 }
 
 export default async function accountRoutes(app) {
-  app.post('/auth/code', described('Send a sign-in code', { body: codeRequest }, open), async (request) => {
-    const { email } = request.body;
-    const code = app.signIn.newCode();
-    await app.write((tx) => storeCode(tx, { email, code, address: request.ip, now: request.actor.now }));
-    try {
-      await app.signIn.sendCode({ email, code, language: request.headers['accept-language']?.slice(0, 2) });
-    } catch (error) {
-      request.log.error(`Could not send a sign-in code: ${error.message}`);
-      throw new Refusal(502, 'mail_failed', 'The code could not be sent. Try again.');
-    }
-    return { sent: true };
-  });
+  app.post('/auth/code', described('Send a sign-in code', { body: codeRequest }, open), (request) =>
+    sendCodes(app, request, [request.body.email]),
+  );
 
   app.post(
     '/auth/verify',
@@ -35,8 +28,7 @@ export default async function accountRoutes(app) {
     async (request) => {
       const { now } = request.actor;
       const outcome = await app.write(
-        async (tx) =>
-          (await spendCode(tx, { ...request.body, now })) ?? signInAs(tx, request.body.email, now),
+        async (tx) => (await tryCode(tx, { ...request.body, now })) ?? signInAs(tx, request.body.email, now),
       );
       if (outcome instanceof Refusal) throw outcome;
       return outcome;

@@ -1,75 +1,60 @@
-import { sql } from 'kysely';
+import { isPlainObject } from 'es-toolkit';
 import { readPage, windowed } from '../history/reads/paging.js';
 import { preparedVariants } from '../storage/queries.js';
+import { namesById } from './auditNames.js';
 
-const NAMED_TABLES = ['teams', 'organizations', 'series', 'divisions', 'pools', 'entries'];
-
-// Ids are unique across tables, so the subject is whichever row has its id.
-const subjectIn = (db, table) =>
-  db.selectFrom(`${table} as subject`).whereRef('subject.id', '=', 'audit.subjectId');
-
-const sideOfGame = (side) => (join) =>
-  join
-    .onRef(`${side}.divisionId`, '=', 'subject.divisionId')
-    .onRef(`${side}.teamId`, '=', `subject.${side}Id`);
-
-/** Someone with no display name goes by email, but only to those who run the same thing. */
-function nameOfUser(db, idColumn) {
-  const holds = (table, column) =>
-    db
-      .selectFrom(table)
-      .select('userId')
-      .whereRef(`${table}.${column}`, '=', `audit.${column}`)
-      .whereRef(`${table}.userId`, '=', 'users.id');
-  const isColleague = sql`exists ${holds('organization_admins', 'organizationId')} or exists ${holds('tournament_organizers', 'tournamentId')}`;
-  return db
-    .selectFrom('users')
-    .select(sql`coalesce("displayName", case when ${isColleague} then email end)`.as('name'))
-    .whereRef('users.id', '=', idColumn);
-}
-
-const subjectName = (db) =>
-  db.fn.coalesce(
-    ...[...NAMED_TABLES, 'tournaments'].map((table) => subjectIn(db, table).select('subject.name')),
-    subjectIn(db, 'players').innerJoin('players', 'players.id', 'subject.canonicalId').select('players.name'),
-    subjectIn(db, 'games')
-      .innerJoin('entries as teamA', sideOfGame('teamA'))
-      .innerJoin('entries as teamB', sideOfGame('teamB'))
-      .select(sql`"teamA".name || ' – ' || "teamB".name`.as('name')),
-    nameOfUser(db, 'audit.subjectId'),
-  );
+const ID_FIELD = /Id(s?)$/;
 
 const findChanges = preparedVariants((db, $, owner) =>
   db
     .selectFrom('audit')
-    .leftJoin('tournaments', 'tournaments.id', 'audit.tournamentId')
-    .select([
-      'audit.id',
-      'at',
-      'action',
-      'subjectType',
-      'subjectId',
-      'details',
-      'audit.userId',
-      'audit.tournamentId',
-    ])
-    .select(['tournaments.name as tournamentName', subjectName(db).as('subjectName')])
-    .select(nameOfUser(db, 'audit.userId').as('userName'))
-    .where(`audit.${owner}`, '=', $.id)
+    .select(['id', 'at', 'action', 'subjectType', 'subjectId', 'details', 'userId', 'tournamentId'])
+    .where(owner, '=', $.id)
     .orderBy('at', 'desc')
-    .orderBy('audit.id', 'desc')
+    .orderBy('id', 'desc')
     .$call(windowed($)),
 );
+
+const idFieldsOf = (details) => Object.entries(details).filter(([field]) => ID_FIELD.test(field));
+const idsIn = (value) => (isPlainObject(value) ? [value.from, value.to] : [value]).flat();
+
+/** Beside each `somethingId` or `somethingIds` goes `somethingName` or `somethingNames`, in the same shape. */
+function withNames(details, nameOf) {
+  const named = (value) => {
+    if (Array.isArray(value)) return value.map(nameOf);
+    return isPlainObject(value) ? { from: named(value.from), to: named(value.to) } : nameOf(value);
+  };
+  const names = idFieldsOf(details).map(([field, value]) => [
+    field.replace(ID_FIELD, 'Name$1'),
+    named(value),
+  ]);
+  return { ...Object.fromEntries(names), ...details };
+}
 
 /** Reads the trail of an organization or a tournament, latest first, under today's names. */
 export const auditTrailBy =
   (owner) =>
   async (db, { id }, page) => {
     const { rows, nextOffset } = await readPage('rows', findChanges(owner), db, { id }, page);
-    const changes = rows.map(({ userId, userName, details, ...change }) => ({
+    for (const row of rows) row.details = JSON.parse(row.details);
+    const ids = rows.flatMap(({ userId, subjectId, tournamentId, details }) => [
+      ...[userId, subjectId, tournamentId],
+      ...idFieldsOf(details).flatMap(([, value]) => idsIn(value)),
+    ]);
+    const names = await namesById(db, id, ids);
+    const nameOf = (named) => names.get(named) ?? null;
+    const changes = rows.map(({ userId, details, ...change }) => ({
       ...change,
-      user: userName ? { id: userId, name: userName } : null,
-      details: JSON.parse(details),
+      subjectName:
+        nameOf(change.subjectId) ??
+        details.name?.to ??
+        details.name ??
+        details.title ??
+        details.fileName ??
+        null,
+      tournamentName: nameOf(change.tournamentId),
+      user: nameOf(userId) ? { id: userId, name: nameOf(userId) } : null,
+      details: withNames(details, nameOf),
     }));
     return { changes, nextOffset };
   };

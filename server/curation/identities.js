@@ -1,14 +1,14 @@
-import { canEditPlayer, canEditTeam } from '../access/rights.js';
-import { MATCH_RECORD, MEDALS, pick, PLAYER_STATS, yearOf } from '../history/figures.js';
+import { pick } from 'es-toolkit';
+import { canEditPlayer, canEditTeam, managesPlayer, managesTeam } from '../access/managers.js';
 import { countTournaments, summarizeResults } from '../history/reads/finishes.js';
 import { careerOf, teamsIn } from '../history/reads/player.js';
 import { addUpFigures } from '../history/reads/playerFigures.js';
 import { teamResults } from '../history/reads/team.js';
 import { conflict } from '../http/errors.js';
 import { aliasesOf, sharing } from '../storage/sql.js';
-
-const listingsOf = (db, playerId) =>
-  db.selectFrom('roster_entries').where('playerId', 'in', aliasesOf(db, 'players', playerId));
+import { hideName, listingsOf } from '../tournaments/players.js';
+import { shareClub, takeClubBack } from './clubOfMerge.js';
+import { MATCH_RECORD, MEDALS, PLAYER_STATS, yearOf } from '@ultimate-tracker/rules/figures';
 
 const entriesOfTeam = (db, teamId) =>
   db.selectFrom('entries').where('teamId', 'in', aliasesOf(db, 'teams', teamId));
@@ -35,20 +35,25 @@ async function shareAGame(db, a, b) {
   return Boolean(game);
 }
 
-async function shareADivision(db, a, b) {
-  const [ofA, ofB] = [a, b].map(({ id }) => entriesOfTeam(db, id).select('divisionId'));
+async function shareATournament(db, a, b) {
+  const [ofA, ofB] = [a, b].map(({ id }) => entriesOfTeam(db, id).select('tournamentId'));
   return Boolean(await ofA.intersect(ofB).executeTakeFirst());
 }
+
+export const refuseSameGame = async (db, a, b) =>
+  (await shareAGame(db, a, b))
+    ? conflict('same_game', 'They appear in the same game, so they are two people.')
+    : null;
 
 const PLAYER = {
   table: 'players',
   canEdit: canEditPlayer,
+  manages: managesPlayer,
   // An email is how a person claims a profile, and a hidden name must stay hidden, so those are kept.
   precedence: ({ email, hidden }) => (email ? 2 : hidden),
   async obstacle(db, keep, merge) {
-    if (await shareAGame(db, keep, merge)) {
-      return conflict('same_game', 'They appear in the same game, so they are two people.');
-    }
+    const sameGame = await refuseSameGame(db, keep, merge);
+    if (sameGame) return sameGame;
     if (keep.email && merge.email) return conflict('two_emails', 'Each has an email. Take one off first.');
     if (merge.hidden && !keep.hidden) {
       return conflict('hidden_name', 'One name is hidden and the other is not. Hide both or neither first.');
@@ -57,6 +62,8 @@ const PLAYER = {
   },
   entries: (db, id) =>
     listingsOf(db, id).innerJoin('entries', sharing('entries', 'roster_entries', 'tournamentId', 'teamId')),
+  // A name that was hidden while they were one stays hidden on both.
+  onUnmerge: (tx, survivor, { mergedId }) => survivor.hidden && hideName(tx, mergedId),
   results: careerOf,
   totals: (career) => pick(addUpFigures(career), PLAYER_STATS),
   marks: async (db, player, career) => ({ teams: (await teamsIn(db, career)).map(({ name }) => name) }),
@@ -65,11 +72,14 @@ const PLAYER = {
 const TEAM = {
   table: 'teams',
   canEdit: canEditTeam,
+  manages: managesTeam,
   precedence: () => 0,
   obstacle: async (db, keep, merge) =>
-    (await shareADivision(db, keep, merge))
-      ? conflict('same_division', 'They played in the same division, so they are two teams.')
+    (await shareATournament(db, keep, merge))
+      ? conflict('same_division', 'They played in the same tournament, so they are two teams.')
       : null,
+  onMerge: shareClub,
+  onUnmerge: takeClubBack,
   entries: entriesOfTeam,
   results: teamResults,
   totals: (results) => pick(summarizeResults(results), [...MEDALS, ...MATCH_RECORD]),
@@ -79,7 +89,7 @@ const TEAM = {
 /** What differs between merging players and merging teams. */
 export const IDENTITIES = { player: PLAYER, team: TEAM };
 
-function summarize(kind, results) {
+export function summarize(kind, results) {
   const years = results.map(({ startDate }) => yearOf(startDate)).sort((a, b) => a - b);
   return {
     tournaments: countTournaments(results),

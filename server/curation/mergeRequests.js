@@ -1,17 +1,17 @@
+import { sql } from 'kysely';
 import { mustFind, mustFindSurvivor } from '../access/rights.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { newId } from '../storage/ids.js';
 import { insertRow } from '../storage/queries.js';
 import { comparePair, IDENTITIES } from './identities.js';
+import { refuseTooManyOpen } from './inbox/openRequests.js';
 import { applyMerge, planMerge } from './merges.js';
-
-const MAX_OPEN_REQUESTS = 200;
 
 const removeRequest = (tx, id) => tx.deleteFrom('merge_requests').where('id', '=', id).execute();
 const askedOf = ({ keepId, mergeId, offeredId }) => (offeredId === keepId ? mergeId : keepId);
 
-async function requestView(db, actor, { id, kind, keepId, mergeId, userId }) {
+export async function requestView(db, actor, { id, kind, keepId, mergeId, userId }) {
   const records = await Promise.all(
     [keepId, mergeId].map((side) => mustFindSurvivor(db, IDENTITIES[kind].table, side)),
   );
@@ -24,14 +24,7 @@ export async function requestMerge(tx, actor, input) {
   const { kind, keep, merge, owned, obstacle } = await planMerge(tx, actor, input);
   if (owned.length === 0) throw forbidden('Only whoever looks after one of the two can ask for a merge.');
   if (obstacle) throw obstacle;
-  const open = await tx
-    .selectFrom('merge_requests')
-    .select('id')
-    .where('userId', '=', actor.userId)
-    .execute();
-  if (open.length >= MAX_OPEN_REQUESTS) {
-    throw conflict('too_many_requests_open', `At most ${MAX_OPEN_REQUESTS} merge requests can wait at once.`);
-  }
+  await refuseTooManyOpen(tx, actor, 'merge_requests');
   const request = { id: newId(), kind, keepId: keep.id, mergeId: merge.id, offeredId: owned[0].id };
   return requestView(tx, actor, await insertRow(tx, 'merge_requests', { ...request, userId: actor.userId }));
 }
@@ -62,40 +55,28 @@ export async function dropRequest(tx, actor, id) {
   await removeRequest(tx, id);
 }
 
+/** The merge requests that wait for a user's answer. */
+export function selectMergesAskedOf(db, userId) {
+  const asked = sql`case when "offeredId" = "keepId" then "mergeId" else "keepId" end`;
+  const managesAsked = ({ table, manages }) =>
+    db
+      .selectFrom(`${table} as named`)
+      .innerJoin(table, `${table}.id`, 'named.canonicalId')
+      .select('named.id')
+      .where('named.id', '=', asked)
+      .where(manages(db, userId));
+  return db
+    .selectFrom('merge_requests')
+    .where((row) => row.or(Object.values(IDENTITIES).map((kind) => row.exists(managesAsked(kind)))));
+}
+
 /** Those that I made, and those that wait for my answer. */
 export async function requestsOf(db, actor, page) {
-  const { userId } = actor;
-  const organizations = db
-    .selectFrom('organization_admins')
-    .select('organizationId')
-    .where('userId', '=', userId);
-  const asked = (row) =>
-    row
-      .case()
-      .when('offeredId', '=', row.ref('keepId'))
-      .then(row.ref('mergeId'))
-      .else(row.ref('keepId'))
-      .end();
-  const isMine = (row, table, mine) =>
-    row.exists(db.selectFrom(table).select(`${table}.id`).where(`${table}.id`, '=', asked(row)).where(mine));
-  const myTeam = (team) =>
-    team.or([
-      team('ownerId', '=', userId),
-      team('clubId', 'in', organizations),
-      team('organizationId', 'in', organizations),
-    ]);
-  const myPlayer = (player) =>
-    player('players.userId', '=', userId).or(
-      player('players.userId', 'is', null).and(
-        player('registrarId', '=', userId).or('organizationId', 'in', organizations),
-      ),
-    );
+  const incoming = selectMergesAskedOf(db, actor.userId).select('id');
   const query = db
     .selectFrom('merge_requests')
     .selectAll()
-    .where((row) =>
-      row.or([row('userId', '=', userId), isMine(row, 'teams', myTeam), isMine(row, 'players', myPlayer)]),
-    )
+    .where((row) => row('userId', '=', actor.userId).or('id', 'in', incoming))
     .orderBy('id', 'desc');
   const { rows, nextOffset } = await fetchPage('rows', query, page);
   return { requests: await Promise.all(rows.map((row) => requestView(db, actor, row))), nextOffset };

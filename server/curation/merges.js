@@ -1,17 +1,17 @@
 import { isErased } from '../access/erased.js';
-import { administeredOrganization, mustFind, mustFindSurvivor } from '../access/rights.js';
+import { mustFind, mustFindSurvivor } from '../access/rights.js';
 import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, notFound, Refusal } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
 import { newId } from '../storage/ids.js';
 import { insertRow } from '../storage/queries.js';
+import { touch } from '../storage/touched.js';
 import { touchEntriesAndTournaments } from '../tournaments/touches.js';
 import { comparePair, IDENTITIES } from './identities.js';
 
 const acrossOwners = () =>
   new Refusal(403, 'merge_across_owners', 'Someone else looks after one of the two, and has to agree.');
 
-async function openRecord(db, table, id) {
+export async function openRecord(db, table, id) {
   const record = await mustFindSurvivor(db, table, id);
   // An erased profile must not be tied to a name again.
   if (isErased(record)) throw notFound('player');
@@ -60,6 +60,7 @@ export async function previewMerge(db, actor, input) {
 /** Points these records at `canonicalId`, then moves every total that they count in. */
 async function repoint(tx, kind, ids, canonicalId) {
   const { table, entries } = IDENTITIES[kind];
+  if (kind === 'team') touch(tx, 'team', canonicalId);
   await tx.updateTable(table).set({ canonicalId }).where('id', 'in', ids).execute();
   touchEntriesAndTournaments(
     tx,
@@ -90,7 +91,7 @@ const recordMerge = (tx, actor, verb, { kind, keptId, mergedId, organizationId }
     details: { mergedId },
   });
 
-async function mergeView(db, { id, kind, at, keptId, mergedId }) {
+export async function mergeView(db, { id, kind, at, keptId, mergedId }) {
   const { table } = IDENTITIES[kind];
   const [keep, merge] = [await mustFind(db, table, keptId), await mustFind(db, table, mergedId)];
   const survivor = await mustFindSurvivor(db, table, keptId);
@@ -99,17 +100,20 @@ async function mergeView(db, { id, kind, at, keptId, mergedId }) {
 }
 
 /** Carries out a plan whose owners have all agreed. No record is rewritten, so it can be undone. */
-export async function applyMerge(tx, actor, plan) {
+export async function applyMerge(tx, actor, plan, batch) {
   if (plan.obstacle) throw plan.obstacle;
   const { kind, keep, merge } = plan;
   const aliases = tx.selectFrom(IDENTITIES[kind].table).select('id').where('canonicalId', '=', merge.id);
+  const carried = await IDENTITIES[kind].onMerge?.(tx, keep, merge);
   await repoint(tx, kind, aliases, keep.id);
   const edge = await insertRow(tx, 'merges', {
     id: newId(),
     kind,
     keptId: keep.id,
     mergedId: merge.id,
-    organizationId: await organizationOf(tx, plan),
+    organizationId: batch?.organizationId ?? (await organizationOf(tx, plan)),
+    batchId: batch?.id,
+    carried: carried && JSON.stringify(carried),
     at: actor.now,
   });
   await recordMerge(tx, actor, 'merge', edge);
@@ -133,40 +137,23 @@ async function branchOf(tx, id) {
 }
 
 /** Either record's owner may part them again. */
+export async function mayUnmerge(db, actor, { kind, keptId, mergedId }) {
+  const { table, canEdit } = IDENTITIES[kind];
+  return (
+    (await canEdit(db, actor, await mustFindSurvivor(db, table, keptId))) ||
+    canEdit(db, actor, { id: mergedId })
+  );
+}
+
 export async function unmerge(tx, actor, id) {
   const edge = await mustFind(tx, 'merges', id);
-  const { table, canEdit } = IDENTITIES[edge.kind];
-  const allowed =
-    (await canEdit(tx, actor, await mustFindSurvivor(tx, table, edge.keptId))) ||
-    (await canEdit(tx, actor, await mustFind(tx, table, edge.mergedId)));
-  if (!allowed) throw forbidden('Only whoever looks after one of the two can undo their merge.');
+  if (!(await mayUnmerge(tx, actor, edge))) {
+    throw forbidden('Only whoever looks after one of the two can undo their merge.');
+  }
+  const { table, onUnmerge } = IDENTITIES[edge.kind];
+  const survivor = await mustFindSurvivor(tx, table, edge.keptId);
   await tx.deleteFrom('merges').where('id', '=', id).execute();
   await repoint(tx, edge.kind, await branchOf(tx, edge.mergedId), edge.mergedId);
+  await onUnmerge(tx, survivor, edge);
   await recordMerge(tx, actor, 'unmerge', edge);
-}
-
-async function mergesOfSubject(db, actor, subjectId) {
-  const isTeam = await db.selectFrom('teams').select('id').where('id', '=', subjectId).executeTakeFirst();
-  const { table, canEdit } = IDENTITIES[isTeam ? 'team' : 'player'];
-  const survivor = await mustFindSurvivor(db, table, subjectId);
-  if (!(await canEdit(db, actor, survivor)))
-    throw forbidden('Only whoever looks after this record sees its merges.');
-  return (row) =>
-    row('keptId', 'in', db.selectFrom(table).select('id').where('canonicalId', '=', survivor.id));
-}
-
-/** The merges of one team or player, or else of an organization, latest first. */
-export async function listMerges(db, actor, { subjectId, organizationId, ...page }) {
-  if (!subjectId) await administeredOrganization(db, actor, organizationId);
-  const matches = subjectId
-    ? await mergesOfSubject(db, actor, subjectId)
-    : (row) => row.and({ organizationId });
-  const query = db
-    .selectFrom('merges')
-    .selectAll()
-    .where(matches)
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc');
-  const { rows, nextOffset } = await fetchPage('rows', query, page);
-  return { merges: await Promise.all(rows.map((row) => mergeView(db, row))), nextOffset };
 }

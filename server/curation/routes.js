@@ -5,18 +5,14 @@ import { pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
 import { auditLines, auditTrailBy } from './auditTrail.js';
 import { careerEntriesOf, setDisowned } from './careerEntries.js';
-import { dismissDuplicate, suggestDuplicates } from './duplicates.js';
+import { identityRoutes } from './identityRoutes.js';
+import { listMerges } from './mergeLists.js';
 import { acceptRequest, dropRequest, requestMerge, requestsOf } from './mergeRequests.js';
-import { listMerges, mergeRecords, previewMerge, unmerge } from './merges.js';
+import { mergeRecords, previewMerge, unmerge } from './merges.js';
 import { ownPlayers, ownTeams } from './ownRecords.js';
 import { enterPastTournament } from './pastTournaments.js';
-import {
-  duplicateDismissal,
-  entryOwnership,
-  identityKind,
-  mergeInput,
-  pastTournamentInput,
-} from '@ultimate-tracker/rules/curation';
+import { onBody, onRecord } from './writeHandlers.js';
+import { entryOwnership, mergeInput, pastTournamentInput } from '@ultimate-tracker/rules/curation';
 import { id } from '@ultimate-tracker/rules/fields';
 
 const ORGANIZATION = '/admin/organizations/:id';
@@ -24,10 +20,6 @@ const paged = { querystring: pageQuery };
 const mergesQuery = pageQuery
   .extend({ organizationId: id.optional(), subjectId: id.optional() })
   .refine((query) => query.organizationId || query.subjectId, 'Give organizationId or subjectId');
-const duplicatesQuery = pageQuery.extend({
-  kind: identityKind.default('player'),
-  limit: pageQuery.shape.limit.unwrap().default(10),
-});
 
 const auditTable = (owner) => ({
   read: auditTrailBy(owner),
@@ -37,14 +29,7 @@ const auditTable = (owner) => ({
 
 export default async function curationRoutes(app) {
   const { db } = app;
-  const onBody =
-    (change) =>
-    ({ actor, body }) =>
-      app.write((tx) => change(tx, actor, body));
-  const onRecord =
-    (change) =>
-    async ({ actor, params, body }) =>
-      (await app.write((tx) => change(tx, actor, params.id, body))) ?? { deleted: true };
+  identityRoutes(app);
 
   const pair = { body: mergeInput };
   app.post(
@@ -52,8 +37,8 @@ export default async function curationRoutes(app) {
     described('What a merge would give, or why it cannot be', pair),
     ({ actor, body }) => previewMerge(db, actor, body),
   );
-  app.post('/admin/merges', described('Merge two players or two teams', pair), onBody(mergeRecords));
-  app.delete('/admin/merges/:id', described('Undo a merge'), onRecord(unmerge));
+  app.post('/admin/merges', described('Merge two players or two teams', pair), onBody(app, mergeRecords));
+  app.delete('/admin/merges/:id', described('Undo a merge'), onRecord(app, unmerge));
   app.get(
     '/admin/merges',
     described('Merges that can be undone', { querystring: mergesQuery }),
@@ -63,13 +48,13 @@ export default async function curationRoutes(app) {
   app.post(
     '/admin/merge-requests',
     described('Ask another owner to agree to a merge', pair),
-    onBody(requestMerge),
+    onBody(app, requestMerge),
   );
-  app.post('/admin/merge-requests/:id/accept', described('Agree to a merge'), onRecord(acceptRequest));
+  app.post('/admin/merge-requests/:id/accept', described('Agree to a merge'), onRecord(app, acceptRequest));
   app.delete(
     '/admin/merge-requests/:id',
     described('Decline or withdraw a merge request'),
-    onRecord(dropRequest),
+    onRecord(app, dropRequest),
   );
   app.get('/me/merge-requests', described('Merge requests from me and to me', paged), ({ actor, query }) =>
     requestsOf(db, actor, query),
@@ -81,23 +66,13 @@ export default async function curationRoutes(app) {
   app.put(
     '/me/entries/:id',
     described('Take an entry off my career, or put it back', { body: entryOwnership }),
-    onRecord(setDisowned),
+    onRecord(app, setDisowned),
   );
 
-  app.get(
-    `${ORGANIZATION}/duplicates`,
-    described('Records that may be one', { querystring: duplicatesQuery }),
-    ({ actor, params, query }) => suggestDuplicates(db, actor, params.id, query),
-  );
-  app.post(
-    `${ORGANIZATION}/duplicates/dismiss`,
-    described('Mark two records as different', { body: duplicateDismissal }),
-    onRecord(dismissDuplicate),
-  );
   app.post(
     `${ORGANIZATION}/past-tournaments`,
     described('Enter an old tournament by its placings', { body: pastTournamentInput }),
-    onRecord(enterPastTournament),
+    onRecord(app, enterPastTournament),
   );
 
   const organizationTable = tablesOf(app, ORGANIZATION, (db, id, actor) =>

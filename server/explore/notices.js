@@ -1,4 +1,5 @@
 import { organizedBy } from '../access/rights.js';
+import { countWaiting } from '../curation/inbox/inbox.js';
 import { selectCaptaincies } from '../spirit/sheets.js';
 import { prepared } from '../storage/queries.js';
 import { selectGameCards } from '../tournaments/gameCards.js';
@@ -94,6 +95,12 @@ export async function noticesFor(db, { userId, now }) {
         : [];
     }),
     ...(await findAssignments(db, values)).map((game) => noticeOf('assignment', game.assignedAt, game)),
+    ...(await countWaiting(db, { userId })).map(({ kind, count, latestId }) => ({
+      id: `inbox:${kind}:${latestId}`,
+      kind: 'inbox',
+      requestKind: kind,
+      count,
+    })),
   ];
   return [...new Map(notices.map((notice) => [notice.id, notice])).values()];
 }

@@ -1,4 +1,5 @@
-import { administeredOrganization } from '../access/rights.js';
+import { administeredOrganization, isOrganizationAdmin } from '../access/rights.js';
+import { colleagueEmail, shownName } from '../accounts/people.js';
 import { ensureUser } from '../accounts/users.js';
 import { recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
@@ -11,9 +12,9 @@ export async function adminsOf(db, organizationId) {
   const users = await db
     .selectFrom('organization_admins')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['users.id', 'email', 'displayName', 'verifiedAt'])
+    .select(['users.id', colleagueEmail.as('email'), shownName.as('displayName'), 'verifiedAt'])
     .where('organizationId', '=', organizationId)
-    .orderBy('email')
+    .orderBy(colleagueEmail)
     .execute();
   return users.map(({ verifiedAt, ...user }) => ({ ...user, invited: !verifiedAt }));
 }
@@ -22,7 +23,7 @@ export async function adminsOf(db, organizationId) {
 export async function inviteAdmin(tx, actor, organizationId, email) {
   await administeredOrganization(tx, actor, organizationId);
   const user = await ensureUser(tx, email);
-  await addAdmin(tx, organizationId, user.id);
+  await addAdmin(tx, organizationId, user.id, email);
   const admins = await adminsOf(tx, organizationId);
   if (admins.length > MAX_ADMINS)
     throw conflict('too_many_admins', `An organization has ${MAX_ADMINS} admins at most.`);
@@ -30,14 +31,15 @@ export async function inviteAdmin(tx, actor, organizationId, email) {
   return admins;
 }
 
-async function closeDraftsToFormerAdmins(tx, organizationId) {
-  const drafts = await tx
-    .selectFrom('tournaments')
-    .select('id')
-    .where('organizationId', '=', organizationId)
-    .where('status', '=', 'draft')
+/** Someone who leaves also stops organizing the organization's tournaments, those that they created included. */
+async function closeTournamentsTo(tx, userId, organizationId) {
+  const filed = tx.selectFrom('tournaments').select('id').where('organizationId', '=', organizationId);
+  await tx
+    .deleteFrom('tournament_organizers')
+    .where('userId', '=', userId)
+    .where('tournamentId', 'in', filed)
     .execute();
-  for (const { id } of drafts) touch(tx, 'access', id);
+  for (const { id } of await filed.where('status', '=', 'draft').execute()) touch(tx, 'access', id);
 }
 
 export async function removeAdmin(tx, actor, organizationId, userId) {
@@ -51,9 +53,9 @@ export async function removeAdmin(tx, actor, organizationId, userId) {
   if (!removed) return admins;
 
   // An invitation may be to a mistyped address, so it cannot be all that is left.
-  if (admins.every(({ invited }) => invited))
+  if (admins.every(({ invited }) => invited) && !(await isOrganizationAdmin(tx, actor, organizationId)))
     throw conflict('last_admin', 'Another admin must sign in first.');
-  await closeDraftsToFormerAdmins(tx, organizationId);
+  await closeTournamentsTo(tx, userId, organizationId);
   await recordChange(tx, actor, { action: 'admin.delete', subjectId: userId, organizationId });
   return admins;
 }

@@ -4,6 +4,7 @@ import { recordChange } from '../audit/record.js';
 import { conflict, forbidden, notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { preparedRow } from '../storage/queries.js';
+import { adminsOf } from './admins.js';
 import { ORGANIZATION_COLUMNS, organizationView } from './organizations.js';
 
 export const isActive = sql`"federationAgreed" = 1 and "memberAgreed" = 1`;
@@ -23,7 +24,7 @@ function statusOf({ federationAgreed, memberAgreed }) {
   return memberAgreed ? 'active' : 'awaiting_member';
 }
 
-async function affiliationView(db, affiliation) {
+export async function affiliationView(db, affiliation) {
   const side = async (id) => organizationView(await mustFind(db, 'organizations', id));
   return {
     federation: await side(affiliation.federationId),
@@ -98,8 +99,11 @@ export async function endAffiliation(tx, actor, pair) {
   const ended = await tx
     .deleteFrom('affiliations')
     .where((row) => row.and(pair))
-    .returning('memberId')
+    .returningAll()
     .executeTakeFirst();
   if (!ended) throw notFound('affiliation');
+  if (statusOf(ended) === 'active' && (await adminsOf(tx, pair.memberId)).every(({ invited }) => invited)) {
+    throw conflict('last_admin', 'This member has no admin of its own. One must sign in first.');
+  }
   await recordOnBothSides(tx, actor, 'delete', pair);
 }

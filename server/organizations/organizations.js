@@ -1,4 +1,6 @@
+import { administeredBy } from '../access/managers.js';
 import { administeredOrganization, mustFind } from '../access/rights.js';
+import { addRole } from '../accounts/people.js';
 import { differences, recordChange } from '../audit/record.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
@@ -10,12 +12,8 @@ export const ORGANIZATION_COLUMNS = ['id', 'kind', 'name', 'country', 'logoUrl']
 
 export const organizationView = ({ sortName, ...organization }) => organization;
 
-export const addAdmin = (tx, organizationId, userId) =>
-  tx
-    .insertInto('organization_admins')
-    .values({ organizationId, userId })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+export const addAdmin = (tx, organizationId, userId, typedEmail) =>
+  addRole(tx, 'organization_admins', { organizationId, userId }, typedEmail);
 
 const recordOrganizationChange = (tx, actor, verb, id, details) =>
   recordChange(tx, actor, { action: `organization.${verb}`, subjectId: id, organizationId: id, details });
@@ -58,9 +56,20 @@ export async function renameSeries(tx, actor, id, { name }) {
 
 export const organizationsRunBy = (db, userId) =>
   db
-    .selectFrom('organization_admins')
-    .innerJoin('organizations', 'organizations.id', 'organizationId')
+    .selectFrom('organizations')
     .select(ORGANIZATION_COLUMNS)
-    .where('userId', '=', userId)
+    .where('id', 'in', administeredBy(db, userId))
+    // Its own come before the members that it only looks after.
+    .orderBy(
+      (row) =>
+        row.exists(
+          row
+            .selectFrom('organization_admins')
+            .select('userId')
+            .whereRef('organizationId', '=', 'organizations.id')
+            .where('userId', '=', userId),
+        ),
+      'desc',
+    )
     .orderBy('sortName')
     .orderBy('organizations.id');

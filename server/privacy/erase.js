@@ -1,11 +1,12 @@
 import { erasedColumns } from '../access/erased.js';
 import { mustFind, organizedBy } from '../access/rights.js';
-import { digest } from '../accounts/secrets.js';
+import { spendCode } from '../accounts/codes.js';
 import { conflict } from '../http/errors.js';
 import { updateRow } from '../storage/queries.js';
+import { listIn } from '../storage/sql.js';
 import { touch } from '../storage/touched.js';
-import { rememberNames } from '../tournaments/formerNames.js';
-import { touchEntriesAndTournaments } from '../tournaments/touches.js';
+import { emailMark, nameMark, rememberNames, selectFormerNames } from '../tournaments/formerNames.js';
+import { touchPlayer } from '../tournaments/players.js';
 import { earliestToday } from '../tournaments/venueTime.js';
 import { eraseMentions } from './mentions.js';
 
@@ -69,48 +70,49 @@ function profilesOf(tx, user) {
     .execute();
 }
 
-/** The entries of the teams that these profiles were rostered on. */
-const selectEntries = (tx, profiles) =>
-  tx
-    .selectFrom('roster_entries as listing')
-    .innerJoin('entries', (join) =>
-      join
-        .onRef('entries.tournamentId', '=', 'listing.tournamentId')
-        .onRef('entries.teamId', '=', 'listing.teamId'),
-    )
-    .where(
-      'playerId',
-      'in',
-      profiles.map(({ id }) => id),
-    );
+/** Every name and email that the person has gone by, as marks. */
+async function marksOf(tx, user, playerIds) {
+  const former = await selectFormerNames(tx)
+    .where('former_names.playerId', 'in', listIn(tx, JSON.stringify(playerIds)))
+    .execute();
+  const own = [emailMark(user.email), ...(user.displayName ? [nameMark(user.displayName)] : [])];
+  return new Set([...own, ...former.map(({ mark }) => mark)]);
+}
+
+/** The games where others may have written about the person: those of their tournaments, and those they scored. */
+function selectGamesAround(tx, user, playerIds) {
+  const playedIn = tx
+    .selectFrom('roster_entries')
+    .select('tournamentId')
+    .where('playerId', 'in', listIn(tx, JSON.stringify(playerIds)));
+  const organized = tx
+    .selectFrom('tournament_organizers')
+    .select('tournamentId')
+    .where('userId', '=', user.id);
+  return tx
+    .selectFrom('games')
+    .select('id')
+    .where('tournamentId', 'in', playedIn.union(organized))
+    .union(tx.selectFrom('game_scorekeepers').select('gameId as id').where('userId', '=', user.id));
+}
 
 /** The profiles stay, with nobody's name on them, so that results and team totals stand. */
-async function eraseProfiles(tx, profiles, names) {
+async function eraseProfiles(tx, profiles) {
   for (const profile of profiles) {
     await rememberNames(tx, profile);
     await updateRow(tx, 'players', profile.id, erasedColumns(profile.id));
+    await touchPlayer(tx, profile.id);
   }
-  const playedIn = selectEntries(tx, profiles)
-    .innerJoin('games', 'games.divisionId', 'entries.divisionId')
-    .select('games.id')
-    .where((row) => row('entries.teamId', 'in', [row.ref('teamAId'), row.ref('teamBId')]));
-  await eraseMentions(tx, playedIn, names);
-
-  const entries = await selectEntries(tx, profiles).select(['entries.id', 'entries.tournamentId']).execute();
-  touchEntriesAndTournaments(tx, entries);
 }
 
 export async function eraseAccount(tx, actor) {
   await requireHandOver(tx, actor);
   const user = await mustFind(tx, 'users', actor.userId);
   const profiles = await profilesOf(tx, user);
-  const names = [user.displayName, ...profiles.map(({ fullName }) => fullName)].filter(Boolean);
-  if (profiles.length > 0) await eraseProfiles(tx, profiles, names);
-  await eraseMentions(
-    tx,
-    tx.selectFrom('game_scorekeepers').select('gameId').where('userId', '=', user.id),
-    names,
-  );
+  await eraseProfiles(tx, profiles);
+  const playerIds = profiles.map(({ id }) => id);
+  const marks = await marksOf(tx, user, playerIds);
+  await eraseMentions(tx, selectGamesAround(tx, user, playerIds), { marks, playerIds });
   for (const { tournamentId } of await organizedBy(tx, user.id).execute()) touch(tx, 'access', tournamentId);
 
   await tx
@@ -118,7 +120,7 @@ export async function eraseAccount(tx, actor) {
     .set({ comment: '', authorId: null })
     .where('authorId', '=', user.id)
     .execute();
-  await tx.deleteFrom('sign_in_codes').where('emailHash', '=', digest(user.email)).execute();
+  await spendCode(tx, user);
   // Sessions, roles and assignments go with the row. The audit trail is left with an id that names nobody.
   await tx.deleteFrom('users').where('id', '=', user.id).execute();
 }

@@ -1,56 +1,31 @@
-import { ERASED_NAME } from '../access/erased.js';
-import { LOGS_REWRITTEN } from '../scoring/log.js';
+import { rewriteEvents } from '../curation/rewriteEvents.js';
 import { updateRow } from '../storage/queries.js';
-import { publish } from '../storage/store.js';
+import { withoutPerson } from './scrub.js';
+import { correctionReason } from '@ultimate-tracker/rules/eventInputs';
+import { spiritSheetSchema } from '@ultimate-tracker/rules/spirit';
 
-const asLiteral = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+const REASON_LIMIT = correctionReason.maxLength;
+const COMMENT_LIMIT = spiritSheetSchema.shape.comment.unwrap().unwrap().maxLength;
 
-/** Replaces any of these names wherever it stands as whole words, in any case. */
-function eraserOf(names) {
-  const anyName = names
-    .toSorted((a, b) => b.length - a.length)
-    .map(asLiteral)
-    .join('|');
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])(?:${anyName})(?![\\p{L}\\p{N}])`, 'giu');
-  return (text) => text.replace(pattern, ERASED_NAME);
-}
-
-async function eraseFromComments(tx, gameIds, erase) {
+async function eraseFromComments(tx, gameIds, marks) {
   const sheets = await tx
     .selectFrom('spirit_scores')
     .select(['id', 'comment'])
     .where('gameId', 'in', gameIds)
+    .where('comment', '!=', '')
     .execute();
-  for (const { id, comment } of sheets) {
-    if (erase(comment) !== comment) await updateRow(tx, 'spirit_scores', id, { comment: erase(comment) });
+  for (const sheet of sheets) {
+    const comment = withoutPerson(sheet.comment, marks, { limit: COMMENT_LIMIT });
+    if (comment !== sheet.comment) await updateRow(tx, 'spirit_scores', sheet.id, { comment });
   }
 }
 
-async function eraseFromReasons(tx, gameIds, erase) {
-  const corrections = await tx
-    .selectFrom('events')
-    .select(['gameId', 'id', 'body'])
-    .where('gameId', 'in', gameIds)
-    .where('body', 'like', '%"reason":%')
-    .execute();
-  for (const { gameId, id, body } of corrections) {
-    const event = JSON.parse(body);
-    const reason = event.reason && erase(event.reason);
-    if (reason === event.reason) continue;
-    await tx
-      .updateTable('events')
-      .set({ body: JSON.stringify({ ...event, reason }) })
-      .where('gameId', '=', gameId)
-      .where('id', '=', id)
-      .execute();
-    publish(tx, LOGS_REWRITTEN, null);
-  }
-}
-
-/** Takes a person's names out of what others wrote about these games. `gameIds` is a subquery. */
-export async function eraseMentions(tx, gameIds, names) {
-  if (names.length === 0) return;
-  const erase = eraserOf(names);
-  await eraseFromComments(tx, gameIds, erase);
-  await eraseFromReasons(tx, gameIds, erase);
+/** Takes a person out of what others wrote about these games. `gameIds` is a subquery. */
+export async function eraseMentions(tx, gameIds, { marks, playerIds }) {
+  await eraseFromComments(tx, gameIds, marks);
+  await rewriteEvents(tx, gameIds, '"reason":', (event) => {
+    if (!event.reason) return event;
+    const isAboutThem = playerIds.some((id) => JSON.stringify(event).includes(`"${id}"`));
+    return { ...event, reason: withoutPerson(event.reason, marks, { limit: REASON_LIMIT, isAboutThem }) };
+  });
 }

@@ -1,4 +1,5 @@
 import { organizedTournament } from '../access/rights.js';
+import { addRole, colleagueEmail, shownName } from '../accounts/people.js';
 import { ensureUser } from '../accounts/users.js';
 import { recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
@@ -11,20 +12,16 @@ const findOrganizers = prepared((db, $) =>
   db
     .selectFrom('tournament_organizers')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['users.id', 'email', 'displayName'])
+    .select(['users.id', colleagueEmail.as('email'), shownName.as('displayName')])
     .where('tournamentId', '=', $.tournamentId)
-    .orderBy('email'),
+    .orderBy('users.id'),
 );
 
 export const organizerIdsOf = async (db, tournamentId) =>
   (await findOrganizers(db, { tournamentId })).map(({ id }) => id);
 
-export const addOrganizer = (tx, tournamentId, userId) =>
-  tx
-    .insertInto('tournament_organizers')
-    .values({ tournamentId, userId })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+export const addOrganizer = (tx, tournamentId, userId, typedEmail) =>
+  addRole(tx, 'tournament_organizers', { tournamentId, userId }, typedEmail);
 
 export default async function organizerRoutes(app) {
   const url = '/admin/tournaments/:id/organizers';
@@ -39,7 +36,7 @@ export default async function organizerRoutes(app) {
     app.write(async (tx) => {
       const tournament = await organizedTournament(tx, actor, params.id);
       const user = await ensureUser(tx, body.email);
-      await addOrganizer(tx, tournament.id, user.id);
+      await addOrganizer(tx, tournament.id, user.id, body.email);
       await recordChange(tx, actor, { action: 'organizer.create', subjectId: user.id, tournament });
       return list(tx, tournament.id);
     }),

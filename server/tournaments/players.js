@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { canEditPlayer, mustFind, mustFindSurvivor } from '../access/rights.js';
 import { claimPlayer } from '../accounts/users.js';
 import { differences, recordChange } from '../audit/record.js';
@@ -66,6 +67,12 @@ export async function touchPlayer(tx, playerId) {
   touchEntriesAndTournaments(tx, entries);
 }
 
+export async function hideName(tx, id) {
+  const { fullName } = await mustFind(tx, 'players', id);
+  await updateRow(tx, 'players', id, playerNames(fullName, true));
+  await touchPlayer(tx, id);
+}
+
 // Someone who may not read a hidden name learns only whether the initials fit.
 async function goesBy(tx, actor, player, name) {
   if (player.hidden && !(await canEditPlayer(tx, actor, player))) return player.name === initialsOf(name);
@@ -111,6 +118,12 @@ export async function createPlayer(tx, actor, { name, gender, email = null, hidd
   return ownerView(player);
 }
 
+/** A person's details go into the audit trail by name of field alone. */
+const auditedChange = ({ hidden, fullName, gender, email }) => ({
+  fields: Object.keys(pickBy({ name: fullName, gender, email }, Boolean)),
+  hidden,
+});
+
 export async function updatePlayer(tx, actor, id, { name, hidden, gender, email }) {
   const before = await editablePlayer(tx, actor, id);
   if (email !== undefined && email !== before.email) {
@@ -124,7 +137,7 @@ export async function updatePlayer(tx, actor, id, { name, hidden, gender, email 
   if (changed.name || changed.fullName) await rememberNames(tx, { ...before, email: null });
   if (email) await claimPlayer(tx, email);
   await touchPlayer(tx, player.id);
-  await recordPlayerChange(tx, actor, 'update', player, { fields: Object.keys(changed) });
+  await recordPlayerChange(tx, actor, 'update', player, auditedChange(changed));
   return ownerView(player);
 }
 

@@ -12,6 +12,7 @@ const rosteredEntries = (db, { userId }) =>
     .innerJoin('tournaments', 'tournaments.id', 'entries.tournamentId')
     .select(['entries.tournamentId', 'entries.teamId', 'tournaments.name as tournamentName', 'startDate'])
     .where((row) => row('status', '!=', 'draft').or('tournaments.id', 'in', organizedBy(db, userId)))
+    .where((row) => row('confirmed', '=', 1).or('tournaments.id', 'in', organizedBy(db, userId)))
     .where((row) =>
       row.exists(
         row

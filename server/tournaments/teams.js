@@ -12,6 +12,7 @@ import { differences, recordChange } from '../audit/record.js';
 import { forbidden, inUse } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
+import { touch } from '../storage/touched.js';
 import { createEntry } from './entries.js';
 import { creatorFor } from './owners.js';
 import { touchEntriesAndTournaments } from './touches.js';
@@ -53,6 +54,7 @@ export async function createTeam(tx, actor, { divisionId, ...input }) {
     ownerId: await creatorFor(tx, actor, input.clubId ?? organizationId),
     organizationId,
   });
+  touch(tx, 'team', id);
   await recordTeamChange(tx, actor, 'create', team, { name: team.name });
   if (division) await createEntry(tx, actor, { divisionId, teamId: id });
   return team;
@@ -81,7 +83,7 @@ async function carryIntoOpenEntries(tx, team, details, now) {
 }
 
 /** A team's first club takes in its past as well; a later move leaves the past with the old club. */
-async function giveFirstClubThePast(tx, team) {
+export async function giveFirstClubThePast(tx, team) {
   const entries = await tx
     .selectFrom('entries')
     .select('clubId')
@@ -125,6 +127,7 @@ export async function changeTeam(tx, actor, before, changes) {
     ...(await carryIntoOpenEntries(tx, team, details, actor.now)),
   ];
   touchEntriesAndTournaments(tx, entries);
+  touch(tx, 'team', team.id);
   await recordTeamChange(tx, actor, 'update', team, details);
   return team;
 }
