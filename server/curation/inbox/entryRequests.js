@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { managesTeam } from '../../access/managers.js';
 import { mustFind, mustFindSurvivor } from '../../access/rights.js';
 import { shownNameOf } from '../../accounts/people.js';
@@ -6,7 +7,6 @@ import { updateRow } from '../../storage/queries.js';
 import { isPublished } from '../../storage/sql.js';
 import { organizerIdsOf } from '../../tournaments/organizers.js';
 import { touchEntriesAndTournaments } from '../../tournaments/touches.js';
-import { sql } from 'kysely';
 
 const unconfirmed = (declined) => (db, userId) =>
   db

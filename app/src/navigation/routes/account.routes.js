@@ -1,10 +1,12 @@
+import { memberScreen } from '../screensIn';
+
 const signedIn = (name, path, load) => ({ name, path: `account/${path}`, load, needsAccount: true });
 
 export default [
-  { name: 'Account', path: 'account', load: () => import('../../screens/Account/AccountScreen') },
-  { name: 'SignIn', path: 'sign-in', load: () => import('../../screens/SignIn/SignInScreen') },
-  signedIn('MyDetails', 'details', () => import('../../screens/Account/MyDetailsScreen')),
-  signedIn('MyTournaments', 'tournaments', () => import('../../screens/Account/MyTournamentsScreen')),
-  signedIn('MyOrganizations', 'organizations', () => import('../../screens/Account/MyOrganizationsScreen')),
-  signedIn('DeleteAccount', 'delete', () => import('../../screens/Account/DeleteAccountScreen')),
+  { name: 'Account', path: 'account', load: memberScreen('AccountScreen') },
+  { name: 'SignIn', path: 'sign-in', load: memberScreen('SignInScreen') },
+  signedIn('MyDetails', 'details', memberScreen('MyDetailsScreen')),
+  signedIn('MyTournaments', 'tournaments', memberScreen('MyTournamentsScreen')),
+  signedIn('MyOrganizations', 'organizations', memberScreen('MyOrganizationsScreen')),
+  signedIn('DeleteAccount', 'delete', memberScreen('DeleteAccountScreen')),
 ];

@@ -1,6 +1,4 @@
-import { screensIn } from '../screensIn';
-
-const screen = screensIn(() => import('../../screens/Curate'));
+import { memberScreen as screen } from '../screensIn';
 
 const ORGANIZATION = 'organizations/:organizationId/curate';
 
