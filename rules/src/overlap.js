@@ -1,66 +1,110 @@
-import { isCorrection } from './events.js';
+import { isAboutPlayer, isCorrection, isVoiding, MAX_DEVICES } from './events.js';
+import { collisionsIn, reachOf } from './reviews.js';
 
-/** For each device, the last `seq` that some standing review has already ruled on. */
-function reviewedThrough(standing) {
-  const lastSeqByDevice = new Map();
-  for (const event of standing) {
-    if (event.type !== 'review') continue;
-    for (const { deviceId, seq } of event.through) {
-      lastSeqByDevice.set(deviceId, Math.max(seq, lastSeqByDevice.get(deviceId) ?? 0));
-    }
-  }
-  return lastSeqByDevice;
-}
+/** Made on a phone, even if an organizer adopted it later. */
+const isRecorded = (event) => !isCorrection(event) || Boolean(event.seen);
 
-/** The numbers that two devices both used and that nobody has reviewed. */
-function contestedSeqs(recorded, reviewed) {
-  const isOpen = (event) => event.seq > (reviewed.get(event.deviceId) ?? 0);
-  const seqs = new Set();
-  for (let index = 1; index < recorded.length; index++) {
-    const [previous, event] = [recorded[index - 1], recorded[index]];
-    const collide = previous.seq === event.seq && previous.deviceId !== event.deviceId;
-    if (collide && (isOpen(previous) || isOpen(event))) seqs.add(event.seq);
-  }
-  return seqs;
-}
+/** For each device, the number of its last event in this log. */
+const lastSeqsIn = (log) =>
+  [...new Map(log.filter(isRecorded).map(({ deviceId, seq }) => [deviceId, seq]))]
+    .sort(([, a], [, b]) => a - b)
+    .slice(-MAX_DEVICES);
+
+/** The `seen` of a device's next event: how far it knows each other device's events. */
+export const seenBy = (deviceId, log) =>
+  Object.fromEntries(lastSeqsIn(log).filter(([other]) => other !== deviceId));
 
 /**
- * Finds where several devices recorded the same stretch of an ordered log, or returns null.
+ * Makes `saw(event, other)`: whether the device knew of `other` when it recorded `event`.
  *
- * A device numbers each event one past the last it knows, so two that cannot see each other use the same
- * `seq`. A device's branch is its unbroken run of numbers from there. The overlap is open while two
- * branches still hold standing events.
+ * An event without `seen` is judged by its number. Two devices that cannot see each other use the same
+ * `seq`, and each stays blind through its unbroken run of numbers from there.
  */
-export function findOverlap(log, standing) {
-  const recorded = log.filter((event) => !isCorrection(event));
-  const contested = contestedSeqs(recorded, reviewedThrough(standing));
-  if (contested.size === 0) return null;
-
-  const standingIds = new Set(standing.map((event) => event.id));
-  const branches = new Map();
-  for (const { id, seq, deviceId } of recorded) {
-    const branch = branches.get(deviceId) ?? { deviceId, lastSeq: -1, eventIds: [] };
-    if (!contested.has(seq) && seq > branch.lastSeq + 1) continue;
-    branch.lastSeq = seq;
-    if (standingIds.has(id)) branch.eventIds.push(id);
-    branches.set(deviceId, branch);
+function sightIn(recorded, isReviewed) {
+  const open = collisionsIn(recorded).filter((pair) => !pair.every(isReviewed));
+  const contested = new Set(open.map(([{ seq }]) => seq));
+  const runs = new Map();
+  const blindFrom = new Map();
+  for (const { id, type, seq, deviceId } of recorded) {
+    const run = runs.get(deviceId);
+    const from = run && seq <= run.lastSeq + 1 ? run.from : contested.has(seq) && seq;
+    if (from) blindFrom.set(id, from);
+    runs.set(deviceId, from && type !== 'review' ? { from, lastSeq: seq } : null);
   }
-
-  const rivals = [...branches.values()].filter((branch) => branch.eventIds.length > 0);
-  if (rivals.length < 2) return null;
-  return {
-    branches: rivals,
-    through: [...branches.values()].map(({ deviceId, lastSeq }) => ({ deviceId, seq: lastSeq })),
+  return function saw(event, other) {
+    if (event.deviceId === other.deviceId || !isRecorded(other)) return other.seq < event.seq;
+    if (event.seen) return other.seq <= event.seen[other.deviceId];
+    return other.seq < (blindFrom.get(event.id) ?? event.seq);
   };
 }
 
-/** The events that settle an overlap by keeping one device's branch, or every branch when none is named. */
-export function settleOverlap(overlap, log, keptDeviceId = null) {
-  const reviewIds = new Set(log.filter((event) => event.type === 'review').map((event) => event.id));
-  const undos = overlap.branches
-    .filter((branch) => keptDeviceId !== null && branch.deviceId !== keptDeviceId)
-    .flatMap((branch) => branch.eventIds)
-    .filter((eventId) => !reviewIds.has(eventId))
-    .map((targetEventId) => ({ type: 'undo', targetEventId }));
-  return [...undos, { type: 'review', through: overlap.through }];
+/** Makes `clash(a, b)`: whether two events, each made without knowing of the other, need a person's word. */
+function clashesIn(log, rivals, saw) {
+  const byId = new Map(log.map((event) => [event.id, event]));
+  const voidings = new Set(rivals.filter(isVoiding).map((undo) => `${undo.targetEventId} ${undo.deviceId}`));
+
+  function matters(event, other) {
+    // An event with `seen` clashes with the play that a review kept, so the review itself need not.
+    if (event.type === 'review') return other.type !== 'review' && !other.seen;
+    if (!isVoiding(event)) return true;
+    // Taking back what the other phone never had, or took back as well, is no disagreement.
+    const target = byId.get(event.targetEventId);
+    return Boolean(target) && saw(other, target) && !voidings.has(`${target.id} ${other.deviceId}`);
+  }
+  return (a, b) => matters(a, b) && matters(b, a);
+}
+
+function firstContestedSeq(rivals, conflict) {
+  const earlierByDevice = new Map();
+  let fromSeq = Infinity;
+  for (const event of rivals) {
+    for (const earlier of earlierByDevice.values()) {
+      if (!conflict.apart(event, earlier.at(-1))) continue;
+      const other = earlier.find((one) => one.seq >= fromSeq || conflict.between(event, one));
+      fromSeq = Math.min(fromSeq, other?.seq ?? Infinity);
+    }
+    if (!earlierByDevice.has(event.deviceId)) earlierByDevice.set(event.deviceId, []);
+    earlierByDevice.get(event.deviceId).push(event);
+  }
+  return fromSeq;
+}
+
+/**
+ * Finds where devices recorded without seeing each other and nobody has ruled on it, or returns null.
+ * `inForce` is the part of the ordered log that is neither voided nor dropped.
+ *
+ * The stretch to review runs from `fromSeq` to the end of the log. `heldIds` are its contested undos, which
+ * wait for the review. `saw(a, b)` and `apart(a, b)` tell how two of its events stand to each other.
+ */
+export function findOverlap(log, inForce, { reviews, rulings }) {
+  const firstDeviceId = log.find(isRecorded)?.deviceId;
+  if (log.every((event) => event.deviceId === firstDeviceId || !isRecorded(event))) return null;
+
+  const isReviewed = reachOf(reviews);
+  const saw = sightIn(log.filter(isRecorded), isReviewed);
+  const rivals = inForce.filter(
+    (event) => isRecorded(event) && event.type !== 'amend' && !isAboutPlayer(event),
+  );
+  const clash = clashesIn(log, rivals, saw);
+  const apart = (a, b) =>
+    a.deviceId !== b.deviceId && !(isReviewed(a) && isReviewed(b)) && !saw(a, b) && !saw(b, a);
+  const between = (a, b) => apart(a, b) && clash(a, b);
+
+  const contestedSeq = firstContestedSeq(rivals, { apart, between });
+  if (contestedSeq === Infinity) return null;
+
+  // A review states the whole outcome, so it takes in any earlier one that it touches.
+  const fromSeq = rulings.reduceRight(
+    (from, { covered, fromSeq: start }) =>
+      start < from && log.some((event) => event.seq >= from && covered.has(event.id)) ? start : from,
+    contestedSeq,
+  );
+  const held = rivals.filter((event) => isVoiding(event) && rivals.some((other) => between(event, other)));
+  return {
+    fromSeq,
+    through: lastSeqsIn(log).map(([deviceId, seq]) => ({ deviceId, seq })),
+    heldIds: held.map((event) => event.id),
+    saw,
+    apart,
+  };
 }

@@ -1,24 +1,9 @@
-import { isCorrection } from './events.js';
-import { findOverlap } from './overlap.js';
+import { isAboutPlayer, isCorrection } from './events.js';
 import { opponentOf, playThrough } from './play.js';
 import { ratioOfPoint } from './ratio.js';
+import { readLog } from './standing.js';
 
 const VERDICT_TYPES = new Set(['result', 'forfeit', 'cancel']);
-
-/** The events that count: those not undone, with each goal credited as last amended. */
-export function standingEvents(log) {
-  const voidedIds = new Set();
-  for (const event of log) if (event.type === 'undo') voidedIds.add(event.targetEventId);
-  const standing = log.filter((event) => event.type !== 'undo' && !voidedIds.has(event.id));
-
-  const amendments = new Map();
-  for (const event of standing) if (event.type === 'amend') amendments.set(event.targetEventId, event);
-  if (amendments.size === 0) return standing;
-  return standing.map((event) => {
-    const amendment = amendments.get(event.id);
-    return amendment ? { ...event, scorerId: amendment.scorerId, assistId: amendment.assistId } : event;
-  });
-}
 
 function resultOfScore({ scoreA, scoreB }, game) {
   const leaderId = scoreA > scoreB ? game.teamAId : game.teamBId;
@@ -35,46 +20,62 @@ function resultOfVerdict(verdict, game) {
   return verdict.scoreA == null ? scoreless('unscored', verdict.teamId) : resultOfScore(verdict, game);
 }
 
+/** A bracket game that was level at its `end` played on, so that `end` is spent once a phone adds a goal. */
+function hasEnded(standing, game) {
+  let ended = false;
+  let levelAtEnd = false;
+  let lead = 0;
+  for (const event of standing) {
+    if (event.type === 'end') [ended, levelAtEnd] = [true, lead === 0];
+    if (event.type !== 'goal') continue;
+    lead += event.teamId === game.teamAId ? 1 : -1;
+    if (levelAtEnd && game.stage === 'bracket' && !isCorrection(event)) ended = false;
+  }
+  return ended;
+}
+
 /**
- * Derives everything about a game from its ordered log.
- * `game` is `{teamAId, teamBId, divisionType, pointCap, halfAt}`.
+ * Derives everything about a game from its ordered log. `game` has at least the fields of `formatOf`.
  * `outcome` stays null until the game counts towards standings and history.
  */
 export function replay(log, game) {
-  const standing = standingEvents(log);
+  const { standing, inForce, overlap } = readLog(log);
   const play = playThrough(standing, game);
   const verdict = standing.findLast((event) => VERDICT_TYPES.has(event.type));
-  const overlap = findOverlap(log, standing);
   const needsReview = overlap !== null && !verdict;
 
   const topScore = Math.max(play.scoreA, play.scoreB);
   // Goals recorded twice must not end a game.
-  const capReached = topScore >= play.pointCap && !needsReview;
-  const ended = standing.some((event) => event.type === 'end');
-  const final = Boolean(verdict) || ended || capReached;
+  const atCap = topScore >= play.playTo && !needsReview;
+  const stopped = hasEnded(standing, game);
+  const level = game.stage === 'bracket' && play.scoreA === play.scoreB;
+  const undecided = (atCap || stopped) && level && !verdict && !needsReview;
+  const final = Boolean(verdict) || ((atCap || stopped) && !undecided);
   const result = verdict ? resultOfVerdict(verdict, game) : resultOfScore(play, game);
   const counts = final && !needsReview;
+  const started = standing.some((event) => !isAboutPlayer(event));
   const lastSeq = log.at(-1)?.seq ?? 0;
 
   return Object.assign(play, {
-    status: final ? 'final' : standing.length > 0 ? 'live' : 'scheduled',
+    teamIds: [game.teamAId, game.teamBId],
+    status: final ? 'final' : started ? 'live' : 'scheduled',
     scoreA: result.scoreA,
     scoreB: result.scoreB,
     outcome: counts ? result.outcome : null,
     winnerId: counts ? result.winnerId : null,
     cancelled: verdict?.type === 'cancel',
+    boxScore: standing.findLast((event) => event.type === 'boxScore') ?? null,
     pointNumber: play.points.length + 1,
     ratio: ratioOfPoint(play.firstRatio, play.points.length + 1),
     halfDue: !final && play.halfAfterPoint === null && topScore >= play.halfAt,
-    capReached,
-    ended,
+    capReached: atCap && !undecided,
+    undecided,
     closed: counts,
     needsReview,
     overlap,
     standing,
-    undoable: standing.findLast((event) => !isCorrection(event)) ?? null,
+    inForce,
     lastSeq,
-    // Skipping a number ends this device's branch, so play recorded during a review is not up for review.
-    nextSeq: lastSeq + (overlap?.through.some(({ seq }) => seq === lastSeq) ? 2 : 1),
+    nextSeq: lastSeq + 1,
   });
 }

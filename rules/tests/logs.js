@@ -22,3 +22,4 @@ export const followedBy = (log, steps, deviceId) => [
   ...log,
   ...recorded(steps, { deviceId, after: log.at(-1).seq }),
 ];
+export const idsOf = (events) => events.map(({ id }) => id);

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { compareEvents, mergeLogs } from '../src/order.js';
 import { replay } from '../src/replay.js';
 import { playerLines } from '../src/stats.js';
+import { undoable } from '../src/takeBack.js';
 import { followedBy, GAME, goals, pull, recorded } from './logs.js';
 
 const after = (steps, game = GAME) => replay(recorded(steps), game);
@@ -131,13 +132,13 @@ const step = fc.oneof(
 );
 const anyLog = fc.array(step, { maxLength: 80, size: 'max' }).map((steps) => recorded([pull(), ...steps]));
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 150 });
-const onField = ({ lastSeq, nextSeq, ...state }) => state;
+const onField = ({ lastSeq, nextSeq, inForce, ...state }) => state;
 
 test('each undo, even when sent twice, takes the game back by exactly one event', () => {
   holds(anyLog, fc.nat(10), (log, depth) => {
     let undone = log;
     for (let kept = log.length - 1; kept >= Math.max(0, log.length - depth); kept--) {
-      const undo = ['undo', { targetEventId: replay(undone, GAME).undoable.id }];
+      const undo = ['undo', { targetEventId: undoable(replay(undone, GAME))[0].id }];
       undone = followedBy(undone, [undo, undo]);
       assert.deepEqual(onField(replay(undone, GAME)), onField(replay(log.slice(0, kept), GAME)));
     }

@@ -1,4 +1,5 @@
 import { asCorrection } from './corrections.js';
+import { finalAtOf } from './finalAt.js';
 import { eventRow } from './log.js';
 import { derivedColumns, lineRows } from './projection.js';
 import { replay } from '@ultimate-tracker/rules/replay';
@@ -8,9 +9,9 @@ import { replay } from '@ultimate-tracker/rules/replay';
  * `game` holds its own columns and `divisionType`; `log` is in order and trusted. Touch its entries too.
  */
 export function rowsOfGame({ divisionType, ...game }, log, now) {
-  const state = replay(log, { pointCap: 15, halfAt: 8, ...game, divisionType });
+  const state = replay(log, { ...game, divisionType });
   return {
-    game: { ...game, ...derivedColumns(state, log.length, { finalAt: game.finalAt, now }) },
+    game: { ...game, ...derivedColumns(state, log.length, { now }), finalAt: finalAtOf(state, game, now) },
     events: log.map((event) => eventRow({ ...event, gameId: game.id })),
     lines: lineRows(game.id, state),
   };

@@ -6,7 +6,7 @@ import { appendEvents } from './append.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { refusedEventsOf } from './refusedEvents.js';
 import { extended, judgingContext, openSheet } from './sheet.js';
-import { completeEvent, MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
+import { completeEvent, MAX_EVENTS_PER_GAME, ORGANIZER } from '@ultimate-tracker/rules/events';
 import { lacksWinner, refusalOf } from '@ultimate-tracker/rules/judge';
 
 const refuse = (code) => conflict(code, REFUSAL_MESSAGES[code]);
@@ -18,10 +18,17 @@ export const asCorrection = (fields, { gameId, seq, reason, now }) =>
     id: fields.id ?? randomUUID(),
     gameId,
     seq,
-    deviceId: 'organizer',
+    deviceId: ORGANIZER,
     createdAt: now,
     reason,
   });
+
+/** A review says what happened, and a bracket game that it leaves level stays open. Nothing else may end one so. */
+function endsLevel(sheet, { state, events }) {
+  if (!lacksWinner(state, sheet.game)) return false;
+  const alreadyOpen = sheet.state.undecided || sheet.state.needsReview;
+  return !state.undecided || !alreadyOpen || events.some(({ type }) => type === 'end');
+}
 
 /** Appends all of the corrections or none. */
 async function applyCorrections(tx, actor, sheet, corrections) {
@@ -38,7 +45,7 @@ async function applyCorrections(tx, actor, sheet, corrections) {
     fresh.push(event);
   }
   const next = extended(sheet, fresh);
-  if (lacksWinner(next.state, game)) throw refuse('needs_winner');
+  if (endsLevel(sheet, next)) throw refuse('needs_winner');
 
   if (fresh.length > 0) {
     await appendEvents(tx, actor, sheet, next);
@@ -82,8 +89,8 @@ export async function adoptRefused(tx, logs, actor, gameId, { reason, eventIds, 
 
   const replacements = new Map(Object.entries(teamIds));
   const corrections = chosen
-    // A substitution means nothing without its players.
-    .filter((event) => !(event.type === 'sub' && replacements.has(event.teamId)))
+    // These mean nothing without their players.
+    .filter((event) => !(['sub', 'player'].includes(event.type) && replacements.has(event.teamId)))
     .map(({ code, ...event }) => ({ ...withCurrentTeam(event, replacements), reason }));
   return applyCorrections(tx, actor, sheet, corrections);
 }

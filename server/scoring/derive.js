@@ -2,8 +2,10 @@ import { findGame } from '../access/rights.js';
 import { prepared } from '../storage/queries.js';
 import { touch, touched } from '../storage/touched.js';
 import { touchEntriesOfGame } from '../tournaments/touches.js';
+import { finalAtOf } from './finalAt.js';
 import { loadLog } from './log.js';
 import { derivedColumns, saveDerivedColumns, saveLines } from './projection.js';
+import { publicEvent } from './publicLog.js';
 import { sheetOf } from './sheet.js';
 
 const SCOREBOARD_COLUMNS = new Set(['status', 'scoreA', 'scoreB', 'needsReview']);
@@ -20,7 +22,8 @@ export async function projectGame(db, id, appends = []) {
   };
   const next = append?.next ?? sheetOf(game, await loadLog(db, id));
   const now = appends.at(-1)?.now ?? new Date().toISOString();
-  const columns = derivedColumns(next.state, next.log.length, { finalAt: game.finalAt, now });
+  const columns = derivedColumns(next.state, next.log.length, { now });
+  columns.finalAt = finalAtOf(next.state, game, now);
   return { game, lines, wanted: { columns, lines: next.lines } };
 }
 
@@ -31,11 +34,12 @@ export async function deriveGames(tx) {
     await saveLines(tx, lines, wanted.lines);
 
     const game = { ...before, ...wanted.columns };
-    touch(tx, 'log', id, { game, events: appends.flatMap(({ next }) => next.events) });
+    touch(tx, 'log', id, { game, events: appends.flatMap(({ next }) => next.events.map(publicEvent)) });
     if (changed.some((column) => SCOREBOARD_COLUMNS.has(column))) touch(tx, 'score', id, game);
-    if (before.status === 'final' || game.status === 'final') {
+    const bearsOnResults = before.status === 'final' || game.status === 'final';
+    if (bearsOnResults || before.status !== game.status) await touchEntriesOfGame(tx, game);
+    if (bearsOnResults) {
       touch(tx, 'division', game.divisionId);
-      await touchEntriesOfGame(tx, game);
       touch(tx, 'tournament', game.tournamentId);
     }
   }

@@ -10,11 +10,11 @@ export const LOGS_REWRITTEN = 'logs-rewritten';
 
 const findBodies = prepared((db, $) => db.selectFrom('events').select('body').where('gameId', '=', $.gameId));
 
-const isBlank = (value) => value == null || value.length === 0;
+const isUnused = ([field, value]) => value == null || (field === 'playerIds' && value.length === 0);
 
 /** An event as the `events` table keeps it. Unused fields are left out, as there are millions of rows. */
 export function eventRow({ gameId, authorId = null, ...event }) {
-  const used = Object.entries(event).filter(([, value]) => !isBlank(value));
+  const used = Object.entries(event).filter((entry) => !isUnused(entry));
   return { gameId, id: event.id, authorId, body: JSON.stringify(Object.fromEntries(used)) };
 }
 

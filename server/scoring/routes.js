@@ -4,6 +4,7 @@ import { recordChange } from '../audit/record.js';
 import { described } from '../http/route.js';
 import { adoptRefused, correctGame } from './corrections.js';
 import { createLogMemory, LOGS_REWRITTEN } from './log.js';
+import { logFor } from './publicLog.js';
 import { dismissRefused, refusedEventsOf } from './refusedEvents.js';
 import { uploadEvents } from './upload.js';
 import { correctionReason, correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
@@ -44,7 +45,8 @@ export default async function scoringRoutes(app) {
     '/games/:id/events',
     described('A game’s events, in order', { querystring: logQuery }),
     async (request) => {
-      const log = await logs.read(app.db, await visibleGame(app.db, request.actor, request.params.id));
+      const game = await visibleGame(app.db, request.actor, request.params.id);
+      const log = await logFor(app.db, request.actor, game, await logs.read(app.db, game));
       return { events: log.filter(({ seq }) => seq > request.query.afterSeq), total: log.length };
     },
   );

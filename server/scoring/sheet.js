@@ -1,5 +1,6 @@
 import { prepared } from '../storage/queries.js';
 import { lineRows } from './projection.js';
+import { formatOf } from '@ultimate-tracker/rules/format';
 import { compareEvents } from '@ultimate-tracker/rules/order';
 import { replay } from '@ultimate-tracker/rules/replay';
 
@@ -12,12 +13,14 @@ const findGenders = prepared((db, $) =>
     .where('teamId', '=', $.teamId),
 );
 
+const NAMES_EITHER_TEAM = new Set(['amend', 'boxScore']);
+
 // What was derived from a remembered log lasts as long as the log, so a goal replays its game once.
 const derivedByLog = new WeakMap();
 
 /** A game with this log: `{game, log, state, lines}`. */
 export function sheetOf(game, log) {
-  const terms = [game.teamAId, game.teamBId, game.divisionType, game.pointCap, game.halfAt].join();
+  const terms = JSON.stringify(formatOf(game));
   if (derivedByLog.get(log)?.terms !== terms) {
     const state = replay(log, game);
     derivedByLog.set(log, { terms, state, lines: lineRows(game.id, state) });
@@ -38,11 +41,12 @@ export function extended({ game, log }, events) {
 export async function judgingContext(tx, { game, log }, events) {
   const rosters = new Map();
   for (const teamId of [game.teamAId, game.teamBId]) {
-    if (!teamId || !events.some((event) => event.teamId === teamId || event.type === 'amend')) continue;
+    if (!teamId || !events.some((event) => event.teamId === teamId || NAMES_EITHER_TEAM.has(event.type)))
+      continue;
     const players = await findGenders(tx, { tournamentId: game.tournamentId, teamId });
     rosters.set(teamId, new Map(players.map(({ playerId, gender }) => [playerId, gender])));
   }
   const known = new Map();
   for (const event of log) known.set(event.id, event);
-  return { game, rosters, known };
+  return { game, rosters, known, arriving: new Set(events.map(({ id }) => id)) };
 }

@@ -64,6 +64,8 @@ function judgeBatch(sheet, events, context, blanketRefusal) {
   const next = extended(sheet, fresh);
   if (!lacksWinner(next.state, sheet.game)) return { next, refused };
   const ends = fresh.filter((event) => event.type === 'end');
+  // An `end` that a review shows to be level is spent, and nobody's mistake.
+  if (ends.length === 0 || fresh.some((event) => event.type === 'review')) return { next, refused };
   return {
     next: extended(
       sheet,

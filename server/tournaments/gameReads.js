@@ -5,11 +5,19 @@ import { preparedRow } from '../storage/queries.js';
 import { selectGameCards, toGameCard } from './gameCards.js';
 import { rosterOf } from './rosters.js';
 import { scorekeeperIdsOf } from './scorekeepers.js';
+import { LIMITS } from '@ultimate-tracker/rules/format';
 
 const findDetail = preparedRow((db, $) =>
   selectGameCards(db)
     .innerJoin('tournaments', 'tournaments.id', 'games.tournamentId')
-    .select(['games.pointCap', 'games.halfAt', 'possession', 'ratio', 'lastSeq', 'total', 'finalAt'])
+    .select([
+      ...LIMITS.map((limit) => `games.${limit}`),
+      'possession',
+      'ratio',
+      'lastSeq',
+      'total',
+      'finalAt',
+    ])
     .select(['divisions.type as divisionType', 'tournaments.name as tournamentName', 'timeZone'])
     .select(['tournaments.status as tournamentStatus', 'tournaments.organizationId'])
     .where('games.id', '=', $.id),
@@ -40,6 +48,7 @@ export async function assignedGames(db, actor, page) {
     .select('games.id')
     .where('userId', '=', actor.userId)
     .where('active', '=', 1)
+    .where('games.walkover', '=', 0)
     .where((row) =>
       row.or([
         row('tournaments.status', '!=', 'draft'),

@@ -1,5 +1,6 @@
 /** The sync banner: a headline, and under it the one thing that most needs the scorekeeper, if any. */
-export function syncStatus({ pending, refused, unsaved, needsSignIn, behind, state }, { isOnline, t }) {
+export function syncStatus(view, { isOnline, t }) {
+  const { pending, refused, unsaved, needsSignIn, behind, sharesGame, state } = view;
   const count = pending > 0 ? t('scoring.sync.pending', { count: pending }) : t('scoring.sync.done');
   const calm = (icon, note) => ({ tone: 'neutral', icon, headline: count, note });
   // "All synced" would be false comfort above a problem.
@@ -15,5 +16,6 @@ export function syncStatus({ pending, refused, unsaved, needsSignIn, behind, sta
   if (state.needsReview) return problem('warning', 'call-split', t('enums.gameStatus.needsReview'));
   if (behind) return problem('warning', 'cloud-download-outline', t('scoring.sync.behind'));
   if (!isOnline) return calm('cloud-off-outline', t('scoring.sync.offline'));
+  if (sharesGame) return calm('cellphone-link', t('scoring.sync.otherPhone'));
   return calm(pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline');
 }

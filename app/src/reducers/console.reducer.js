@@ -9,7 +9,7 @@ export function consoleReducer(flow, action) {
     case 'begin':
       return { ...flow, task: action.task, panel: null };
     case 'finish':
-      return { ...flow, task: null };
+      return action.unless && flow.task?.kind === action.unless ? flow : { ...flow, task: null };
     case 'wave':
       return { ...flow, task: null, waved: [...flow.waved, ...action.prompts] };
     case 'show':

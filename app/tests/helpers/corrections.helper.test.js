@@ -1,5 +1,6 @@
+import { removalOf } from '@ultimate-tracker/rules/mends';
 import fc from 'fast-check';
-import { planCorrection, reopeningEvents, stateAfter, voiding } from '../../src/helpers/corrections.helper';
+import { planCorrection, reopeningEvents, stateAfter } from '../../src/helpers/corrections.helper';
 import { goalsBy, sheetAfter } from '../support/scoresheet';
 
 test('voiding any goal leaves a final game final, and a live game live', () => {
@@ -7,7 +8,7 @@ test('voiding any goal leaves a final game final, and a live game live', () => {
   fc.assert(
     fc.property(anyGoals, fc.boolean(), fc.nat(), (goals, ended, pick) => {
       const sheet = sheetAfter([...goalsBy(goals), ...(ended ? [{ type: 'end' }] : [])]);
-      const { after } = planCorrection(sheet, [voiding(sheet.log[pick % goals.length])]);
+      const { after } = planCorrection(sheet, [removalOf(sheet.log[pick % goals.length])]);
       expect(after.status).toBe(sheet.state.status);
       expect(after.scoreA + after.scoreB).toBe(goals.length - 1);
     }),
@@ -17,7 +18,7 @@ test('voiding any goal leaves a final game final, and a live game live', () => {
 
 test('voiding the winning goal reopens the game only when asked', () => {
   const sheet = sheetAfter(goalsBy('aaba'));
-  const events = [voiding(sheet.log.at(-1))];
+  const events = [removalOf(sheet.log.at(-1))];
   expect(planCorrection(sheet, events)).toMatchObject({ couldReopen: true, closing: [{ type: 'end' }] });
   expect(planCorrection(sheet, events, { reopen: true })).toMatchObject({
     closing: [],

@@ -1,7 +1,6 @@
-import { settleOverlap } from '@ultimate-tracker/rules/overlap';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openMatch, scoreGoals, undoLast } from './support/match.js';
+import { openMatch, proposedReview, scoreGoals, undoLast } from './support/match.js';
 
 async function secondPhone({ world, keeper, game }) {
   const phone = await world.addPhone(keeper);
@@ -29,8 +28,7 @@ test('two offline phones record the same three goals, and one choice leaves 3–
   await world.settle();
   assert.equal((await world.serverGame(game.id)).needsReview, true);
 
-  const { state, log, deviceId } = match.sheet.snapshot();
-  await match.sheet.record(settleOverlap(state.overlap, log, deviceId));
+  await match.sheet.record([proposedReview(match.sheet.snapshot())]);
   await world.settle();
   for (const view of [await world.serverGame(game.id), both[1].sheet.snapshot().state]) {
     assert.deepEqual([view.scoreA, view.scoreB, view.needsReview], [3, 0, false]);

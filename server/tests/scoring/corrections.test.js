@@ -23,7 +23,7 @@ test('an organizer corrects a final game, and the log says who and why', async (
     { type: 'amend', targetEventId: scored[1].id, scorerId: teamA.men[0] },
   );
   assert.equal(await standing(), 'final 2–1');
-  const { reason, correctedBy } = (await server.fan.get(`${path}/events`)).events.at(-1);
+  const { reason, correctedBy } = (await organizer.get(`${path}/events`)).events.at(-1);
   assert.deepEqual([reason, correctedBy], ['Checked on paper', organizer.user.id]);
 });
 

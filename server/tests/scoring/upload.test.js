@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
@@ -45,12 +46,12 @@ test('the same batch sent five times at once is stored once', async () => {
 });
 
 test('each bad event is rejected by id, and the rest of its batch is kept', async () => {
-  const { teamA, teamB, record, upload, standing } = await gameInHand(organizer);
+  const { teamA, record, upload, standing } = await gameInHand(organizer);
   const teamId = teamA.id;
   const goal = record('goal', { teamId });
   const line = record('line', { teamId, playerIds: [...teamA.women.slice(0, 4), ...teamA.men.slice(0, 3)] });
-  const timeout = record('timeout', { teamId });
-  const undo = record('undo', { targetEventId: timeout.id });
+  const block = record('block', { teamId });
+  const undo = record('undo', { targetEventId: block.id });
   const bad = [
     ['invalid_event', record('dance')],
     ['invalid_event', record('goal', { teamId, seq: 0 })],
@@ -58,7 +59,10 @@ test('each bad event is rejected by id, and the rest of its batch is kept', asyn
     ['invalid_event', record('goal', { teamId, gameId: 'another' })],
     ['invalid_event', record('result', { scoreA: 15, scoreB: 0 })],
     ['wrong_team', record('goal', { teamId: 'strangers' })],
-    ['not_on_roster', record('goal', { teamId, scorerId: teamB.men[0] })],
+    ['unknown_target', record('goal', { teamId, beforeEventId: randomUUID() })],
+    ['incomplete_amendment', record('amend', { targetEventId: block.id, playerIds: teamA.men })],
+    ['nameless_player', record('player', { teamId, playerId: 'late' })],
+    ['invalid_event', record('link', { teamId, listedId: 'late', playerId: teamA.men[0] })],
     ['repeated_player', record('goal', { teamId, scorerId: teamA.men[0], assistId: teamA.men[0] })],
     ['too_many_women', record('line', { teamId, playerIds: teamA.women.slice(0, 5) })],
     ['too_many_players', record('line', { teamId, playerIds: teamA.playerIds.slice(3, 11) })],
@@ -66,12 +70,12 @@ test('each bad event is rejected by id, and the rest of its batch is kept', asyn
     ['unknown_target', record('undo', { targetEventId: randomUUID() })],
     ['undo_of_undo', record('undo', { targetEventId: undo.id })],
   ];
-  const { status, body } = await upload([goal, line, timeout, undo, ...bad.map(([, event]) => event)]);
+  const { status, body } = await upload([goal, line, block, undo, ...bad.map(([, event]) => event)]);
   assert.equal(status, 409);
-  assert.deepEqual(body.accepted, idsOf([goal, line, timeout, undo]));
+  assert.deepEqual(body.accepted, idsOf([goal, line, block, undo]));
   assert.deepEqual(
     body.rejected.map(({ code, id }) => [code, id]),
-    bad.map(([code, { id }]) => [code, id]),
+    sortBy(bad, [([code]) => code !== 'invalid_event']).map(([code, { id }]) => [code, id]),
   );
   assert.equal(await standing(), 'live 1–0');
 });

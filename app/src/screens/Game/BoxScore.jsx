@@ -9,7 +9,7 @@ const bestFirst = (a, b) =>
   b.goals + b.assists - (a.goals + a.assists) || b.blocks - a.blocks || a.name.localeCompare(b.name);
 
 /** Each team's players with their figures, or before the first pull its roster. */
-export function BoxScore({ game, state, onOpenPlayer }) {
+export function BoxScore({ game, state }) {
   const { t } = useTranslation();
   const started = state.status !== 'scheduled';
   const lines = playerLines(state);
@@ -38,7 +38,7 @@ export function BoxScore({ game, state, onOpenPlayer }) {
             columns={columns}
             rows={rows}
             keyOf={(row) => row.playerId}
-            onRowPress={(row) => onOpenPlayer(row.playerId)}
+            linkOf={(row) => row.rosterEntryId && { to: 'Player', params: { playerId: row.playerId } }}
           />
         ) : (
           <Text color="muted">{t(started ? 'game.box.nobody' : 'game.box.noRoster')}</Text>

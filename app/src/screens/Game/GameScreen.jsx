@@ -5,8 +5,8 @@ import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs 
 import { useSession } from '../../context/Session.context';
 import { describeField } from '../../helpers/gameCard.helper';
 import { useDates } from '../../hooks/useDates';
+import { useGameAsKnown } from '../../hooks/useGameAsKnown';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLiveGame } from '../../hooks/useLiveGame';
 import { BoxScore } from './BoxScore';
 import { Corrections } from './Corrections';
 import { PointLog } from './PointLog';
@@ -15,21 +15,17 @@ import { TeamTotals } from './TeamTotals';
 
 const SpiritCard = lazy(() => import('../Spirit/SpiritCard'));
 
-function Scoresheet({ game, state, navigation }) {
+function Scoresheet({ game, state }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('points');
-  const boxScore = (
-    <BoxScore
-      game={game}
-      state={state}
-      onOpenPlayer={(playerId) => navigation.push('Player', { playerId })}
-    />
-  );
+  const boxScore = <BoxScore game={game} state={state} />;
 
   if (state.status === 'scheduled') return boxScore;
   if (state.cancelled || state.outcome === 'forfeit') return null;
   if (state.status === 'final' && state.points.length === 0) {
-    return (
+    return state.boxScore ? (
+      boxScore
+    ) : (
       <EmptyView
         compact
         icon="text-box-outline"
@@ -63,7 +59,7 @@ function useWhenAndWhere(game) {
     .join(' · ');
 }
 
-function GameBody({ game, log, state, isConnected, navigation }) {
+function GameBody({ game, log, state, pending, isConnected, navigation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const whenAndWhere = useWhenAndWhere(game);
@@ -72,10 +68,15 @@ function GameBody({ game, log, state, isConnected, navigation }) {
   const open = (screen) => () => navigation.navigate(screen, { gameId: game.id });
   return (
     <>
-      <ScoreHeader game={game} state={state} onOpenTeam={(teamId) => navigation.push('Team', { teamId })} />
+      <ScoreHeader game={game} state={state} />
       {isOnline && isConnected === false && !state.closed && (
         <Callout tone="warning" icon="sync">
           {t('game.reconnecting')}
+        </Callout>
+      )}
+      {pending > 0 && (
+        <Callout tone="warning" icon="cloud-upload-outline">
+          {t('game.onThisPhone', { count: pending })}
         </Callout>
       )}
       {state.needsReview && <Callout tone="warning">{t('game.reviewHelp')}</Callout>}
@@ -89,7 +90,8 @@ function GameBody({ game, log, state, isConnected, navigation }) {
           icon="trophy-outline"
           title={game.tournamentName}
           subtitle={whenAndWhere}
-          onPress={() => navigation.push('Tournament', { tournamentId: game.tournamentId })}
+          to="Tournament"
+          params={{ tournamentId: game.tournamentId }}
         />
         {played && (
           <ListRow
@@ -106,14 +108,14 @@ function GameBody({ game, log, state, isConnected, navigation }) {
           />
         )}
       </RowGroup>
-      {state.status === 'final' && (
+      {state.status === 'final' && !pending && (
         <Suspense>
           <SpiritCard
             game={{ ...game, status: state.status, outcome: state.outcome, cancelled: state.cancelled }}
           />
         </Suspense>
       )}
-      <Scoresheet game={game} state={state} navigation={navigation} />
+      <Scoresheet game={game} state={state} />
       <Corrections game={game} log={log} />
     </>
   );
@@ -122,7 +124,7 @@ function GameBody({ game, log, state, isConnected, navigation }) {
 /** A game while it is played, and its scoresheet ever after. */
 export default function GameScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { query, ...live } = useLiveGame(route.params.gameId);
+  const { query, ...live } = useGameAsKnown(route.params.gameId);
   const { game } = live;
   const title =
     game?.teamA && game.teamB ? `${game.teamA.name} ${t('game.versus')} ${game.teamB.name}` : t('game.title');

@@ -12,6 +12,7 @@ const EVENT_ICONS = {
   turnover: 'swap-horizontal',
   sub: 'account-switch-outline',
   timeout: 'timer-outline',
+  cap: 'timer-sand',
 };
 const SET_UP = new Set(['pullStart', 'line']);
 
@@ -75,7 +76,7 @@ function Point({ point, game, state, players, describe }) {
           </Box>
           <Box alignItems="flex-end">
             <Score point={point} teamAId={game.teamAId} />
-            {isBreak(state, point) && (
+            {isBreak(point) && (
               <Text variant="overline" color="accent">
                 {t('game.log.break')}
               </Text>

@@ -3,19 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Box, Icon, Tag, Tappable, TeamLogo, Text } from '../../components';
 import { describeSource, gameState, scoreText } from '../../helpers/gameCard.helper';
 import { resultText } from '../../helpers/result.helper';
-import { teamOf } from '../../helpers/sides.helper';
+import { teamOf, teamsOf } from '../../helpers/sides.helper';
 import { useDates } from '../../hooks/useDates';
 
-function Team({ team, source, hasDisc, onOpen }) {
+function Team({ team, source, hasDisc }) {
   const { t } = useTranslation();
   const Frame = team ? Tappable : Box;
   return (
-    <Frame
-      {...(team && { role: 'link', onPress: () => onOpen(team.id) })}
-      flex={1}
-      alignItems="center"
-      gap="xs"
-    >
+    <Frame {...(team && { to: 'Team', params: { teamId: team.id } })} flex={1} alignItems="center" gap="xs">
       <Box p="xxs" borderRadius="pill" borderWidth={3} borderColor={hasDisc ? 'sky' : 'transparent'}>
         <TeamLogo team={team} size={56} />
       </Box>
@@ -68,7 +63,8 @@ function Situation({ game, state }) {
     );
   }
   const point = state.status === 'live' && t('game.point', { number: state.pointNumber });
-  const rule = state.ratio ? t(`game.ratio.${state.ratio}`) : t('game.gameTo', { cap: state.pointCap });
+  const rules = [t('game.gameTo', { cap: state.playTo }), state.ratio && t(`game.ratio.${state.ratio}`)];
+  const timeouts = teamsOf(game).map(({ id, name }) => `${name} ${state.timeouts[id] ?? 0}`);
   return (
     <>
       {holder && (
@@ -80,8 +76,13 @@ function Situation({ game, state }) {
         </Box>
       )}
       <Text variant="caption" color="onCharcoalMuted" textAlign="center">
-        {[point, rule].filter(Boolean).join(' · ')}
+        {[point, ...rules].filter(Boolean).join(' · ')}
       </Text>
+      {Object.keys(state.timeouts).length > 0 && (
+        <Text variant="caption" color="onCharcoalMuted" textAlign="center">
+          {t('game.timeoutsUsed', { teams: timeouts.join(', ') })}
+        </Text>
+      )}
       {state.ratio && state.pointEvents.length > 0 && (
         <Text variant="caption" color="onCharcoalMuted">
           {t('game.nextRatio', { ratio: ratioOfPoint(state.firstRatio, state.pointNumber + 1) })}
@@ -92,7 +93,7 @@ function Situation({ game, state }) {
 }
 
 /** The top of a game's page. The score is the log's, which a socket keeps newer than the game record. */
-export function ScoreHeader({ game, state, onOpenTeam }) {
+export function ScoreHeader({ game, state }) {
   const { t } = useTranslation();
   const shown = { ...game, ...state };
   const { tone, label } = gameState(shown) ?? { label: 'enums.gameStatus.scheduled' };
@@ -101,7 +102,6 @@ export function ScoreHeader({ game, state, onOpenTeam }) {
       team={game[`team${letter}`]}
       source={game[`source${letter}`]}
       hasDisc={state.status === 'live' && state.possession === game[`team${letter}Id`]}
-      onOpen={onOpenTeam}
     />
   );
   return (

@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountGate, Loadable, Page, Skeleton } from '../../components';
 import { useScoreSync } from '../../context/ScoreSync.context';
 import { useSession } from '../../context/Session.context';
+import { askToKeepStorage } from '../../helpers/lifecycle.helper';
 import { useScoresheet } from '../../hooks/useScoresheet';
 import { useStayAwake } from '../../hooks/useStayAwake';
+import { useTournamentChanges } from '../../hooks/useTournamentChanges';
 import { Console } from './Console';
 
 function Waiting({ children }) {
@@ -16,6 +19,8 @@ function Waiting({ children }) {
 function OpenConsole({ sync, gameId }) {
   const { sheet, view } = useScoresheet(sync, gameId);
   const isFocused = useIsFocused();
+  useTournamentChanges(view.game?.tournamentId, ['rosters', 'schedule'], sheet.reload);
+  useEffect(askToKeepStorage, []);
   useStayAwake(isFocused && view.state?.status !== 'final');
 
   if (!view.game) {

@@ -1,29 +1,65 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { consoleStep } from '../../helpers/consoleStep.helper';
-import { rosterForKeys, teamOf, teamsOf } from '../../helpers/sides.helper';
-import { useEventText } from '../../hooks/useEventText';
-import { Key, KeyRow } from './Key';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
+import { PlayerQuestion } from '../../components/scoresheet/PlayerQuestion';
+import { PointEditor } from '../../components/scoresheet/PointEditor';
+import { ReviewPanel } from '../../components/scoresheet/ReviewPanel';
+import { consoleStep, reviewPrompt } from '../../helpers/consoleStep.helper';
+import { rosterForKeys, teamsOf } from '../../helpers/sides.helper';
 import { LineStep } from './LineStep';
-import { ClosedStep, EndStep, FinalStep, HalfStep, WinStep } from './MilestoneSteps';
+import { CapStep, ClosedStep, EndStep, FinalStep, HalfStep, TwiceStep, WinStep } from './MilestoneSteps';
 import { MoreStep } from './MoreStep';
-import { JoiningStep, PickStep } from './PickStep';
 import { PlayStep } from './PlayStep';
 import { PregameStep } from './PregameStep';
-import { ReviewPanel } from './ReviewPanel';
-import { Step } from './Step';
+import { JoiningStep, LeavingStep } from './SubstitutionSteps';
+import { MoreKey, UndoKeys } from './UndoKeys';
+
+// Below this height, a roster needs the room of Undo's own row.
+const ROOMY_HEIGHT = 660;
 
 function ReviewStep({ actions, ...view }) {
   const { t } = useTranslation();
-  const later = (
-    <Key tone="quiet" label={t('scoring.review.later')} onPress={() => actions.wave(['review'])} />
+  const later = view.state.status !== 'final' && (
+    <Key
+      tone="quiet"
+      label={t('scoring.review.later')}
+      onPress={() => actions.wave([reviewPrompt(view.state)])}
+    />
+  );
+  return <ReviewPanel {...view} otherKey={later} onSettle={actions.recordAnyway} />;
+}
+
+function PointsStep(props) {
+  const { t } = useTranslation();
+  const { game, state, actions } = props;
+  const listKeys = (
+    <KeyRow>
+      <UndoKeys {...props} />
+      <Key tone="chosen" label={t('scoring.mend.done')} onPress={actions.cancel} />
+    </KeyRow>
   );
   return (
-    <Step keys={view.state.status !== 'final' && later}>
-      <ReviewPanel {...view} onSettle={(events) => actions.record(...events)} />
-    </Step>
+    <PointEditor
+      game={game}
+      state={state}
+      addPlayer={actions.addPlayer}
+      onMend={actions.mend}
+      listKeys={listKeys}
+    />
   );
 }
+
+const QuestionStep = ({ game, step, actions }) => (
+  <PlayerQuestion
+    game={game}
+    question={step.question}
+    addPlayer={actions.addPlayer}
+    onAnswer={actions.follow}
+    onCancel={actions.cancel}
+  />
+);
 
 const STEPS = {
   teamsUnknown: ClosedStep,
@@ -32,13 +68,13 @@ const STEPS = {
   line: LineStep,
   play: PlayStep,
   assist: PlayStep,
-  scorer: PickStep,
-  thrower: PickStep,
-  blocker: PickStep,
-  callahan: PickStep,
-  leaving: PickStep,
+  question: QuestionStep,
+  leaving: LeavingStep,
   joining: JoiningStep,
   more: MoreStep,
+  cap: CapStep,
+  twice: TwiceStep,
+  points: PointsStep,
   half: HalfStep,
   review: ReviewStep,
   end: EndStep,
@@ -46,36 +82,6 @@ const STEPS = {
   final: FinalStep,
 };
 const STEPS_WITH_UNDO = new Set(['line', 'play', 'assist', 'more', 'half', 'win']);
-
-function UndoRow({ game, state, step, actions }) {
-  const { t } = useTranslation();
-  const describe = useEventText(game);
-  const choosing = step.kind === 'assist';
-  const open = step.kind === 'more';
-  const { undoable } = state;
-  const lineTeam = undoable?.type === 'line' && teamOf(game, undoable.teamId);
-  const last = lineTeam ? t('scoring.line.of', { team: lineTeam.name }) : undoable && describe(undoable);
-  return (
-    <KeyRow>
-      <Key
-        icon="undo-variant"
-        leading
-        label={t('common.undo')}
-        detail={choosing ? t('scoring.play.thisScorer') : last}
-        disabled={!choosing && !last}
-        grow={1}
-        onPress={choosing ? actions.cancel : actions.undo}
-      />
-      {step.kind !== 'win' && (
-        <Key
-          tone={open ? 'chosen' : 'plain'}
-          label={t(open ? 'common.close' : 'scoring.more.title')}
-          onPress={open ? actions.cancel : () => actions.begin({ kind: 'more' })}
-        />
-      )}
-    </KeyRow>
-  );
-}
 
 /** Each team by id, with its roster ready for keys and, when a line is set, the players `onField`. */
 function useTeams(game, { lines }) {
@@ -92,16 +98,32 @@ function useTeams(game, { lines }) {
 
 /** Everything under the scoreboard: the current step, and undo. */
 export const Keypad = memo(function Keypad({ view, flow, actions }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
   const step = consoleStep(view, flow);
   const CurrentStep = STEPS[step.kind];
   const props = { ...view, step, teams: useTeams(view.game, view.state), actions };
+  const inCorner = isShort && step.kind === 'line';
+  const usualKeys = (
+    <>
+      <UndoKeys {...props} iconOnly={inCorner} />
+      {step.kind !== 'win' && <MoreKey {...props} />}
+    </>
+  );
+  const putBackOnly = step.kind === 'pregame' && view.redoable.length > 0;
   return (
     <>
       <CurrentStep
         key={step.kind === 'line' ? `${view.state.pointNumber}:${step.teamId}` : null}
         {...props}
+        corner={inCorner && usualKeys}
       />
-      {STEPS_WITH_UNDO.has(step.kind) && <UndoRow {...props} />}
+      {STEPS_WITH_UNDO.has(step.kind) && !inCorner && <KeyRow>{usualKeys}</KeyRow>}
+      {putBackOnly && (
+        <KeyRow>
+          <UndoKeys {...props} />
+        </KeyRow>
+      )}
     </>
   );
 });

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Text } from '../../components';
 import { resultText } from '../../helpers/result.helper';
-import { Key, KeyRow } from './Key';
-import { Step } from './Step';
+import { useEventText } from '../../hooks/useEventText';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
+import { Step } from '../../components/scoresheet/Step';
+
+const TICK_MS = 500;
 
 function Milestone({ icon, title, message, children }) {
   return (
@@ -45,11 +49,64 @@ export function HalfStep({ state, teams, actions }) {
   );
 }
 
-export function WinStep({ game, state, actions }) {
+function useSecondsUntil(moment) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const interval = setInterval(() => setNow(Date.now()), TICK_MS);
+    return () => clearInterval(interval);
+  }, []);
+  return Math.max(0, Math.ceil((moment - now) / 1000));
+}
+
+export function WinStep({ game, state, heldUntil, actions }) {
   const { t } = useTranslation();
+  const seconds = useSecondsUntil(heldUntil);
+  const message = heldUntil ? t('scoring.end.held', { count: seconds }) : t('scoring.end.sending');
+  const nextCap = Math.max(state.scoreA, state.scoreB) + 1;
   return (
-    <Milestone icon="flag-checkered" title={resultText(game, state, t)} message={t('scoring.end.held')}>
-      <Key tone="attack" icon="check" label={t('scoring.end.confirm')} onPress={actions.confirmWin} />
+    <Milestone icon="flag-checkered" title={resultText(game, state, t)} message={message}>
+      <KeyRow>
+        <Key
+          label={t('scoring.cap.playTo', { cap: nextCap })}
+          grow={2}
+          onPress={() => actions.playTo(nextCap)}
+        />
+        <Key tone="attack" label={t('scoring.end.confirm')} grow={3} onPress={actions.confirmWin} />
+      </KeyRow>
+    </Milestone>
+  );
+}
+
+/** After a time cap, or for win by two. Only a score that nobody has reached is offered. */
+export function CapStep({ state, actions }) {
+  const { t } = useTranslation();
+  const top = Math.max(state.scoreA, state.scoreB);
+  const caps = new Set([top + 1, top + 2, top + 3, state.pointCap, state.playTo + 1]);
+  return (
+    <Step
+      title={t('scoring.cap.title')}
+      keys={<Key tone="quiet" label={t('common.cancel')} onPress={actions.cancel} />}
+    >
+      {[...caps]
+        .filter((cap) => cap > top && cap !== state.playTo)
+        .sort((a, b) => a - b)
+        .map((cap) => (
+          <Key key={cap} label={t('scoring.cap.playTo', { cap })} onPress={() => actions.playTo(cap)} />
+        ))}
+    </Step>
+  );
+}
+
+/** Another phone has just recorded what looks like the same play. */
+export function TwiceStep({ game, step, actions }) {
+  const { t } = useTranslation();
+  const describe = useEventText(game);
+  return (
+    <Milestone icon="cellphone-link" title={t('scoring.twice.title')} message={describe(step.other)}>
+      <KeyRow>
+        <Key label={t('scoring.twice.another')} grow={1} onPress={() => actions.recordAnyway(step.drafts)} />
+        <Key tone="attack" label={t('scoring.twice.same')} grow={1} onPress={actions.cancel} />
+      </KeyRow>
     </Milestone>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Box } from '../../components';
-import { Key, KeyRow } from './Key';
-import { Step } from './Step';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
+import { Step } from '../../components/scoresheet/Step';
 
 /** What happens less often, each under its own team's score. */
 export function MoreStep({ game, state, teams, actions }) {
@@ -9,12 +8,13 @@ export function MoreStep({ game, state, teams, actions }) {
 
   function teamRow(label, icon, onPress, needsRoster = false) {
     return (
-      <KeyRow>
+      <KeyRow fills>
         {[teams[game.teamAId], teams[game.teamBId]].map(({ id, name, roster }) => (
           <Key
             key={id}
             icon={icon}
             leading
+            dense
             label={label}
             detail={name}
             size="small"
@@ -30,17 +30,37 @@ export function MoreStep({ game, state, teams, actions }) {
 
   return (
     <Step>
-      <Box flexGrow={1} />
       {teamRow(t('scoring.more.timeout'), 'timer-outline', (teamId) =>
         actions.record({ type: 'timeout', teamId }),
       )}
       {teamRow(t('scoring.more.sub'), 'account-switch-outline', begin('leaving'), true)}
       {teamRow(t('scoring.more.line'), 'account-group-outline', begin('line'), true)}
-      {teamRow(t('game.callahan'), 'lightning-bolt-outline', begin('callahan'))}
-      <KeyRow>
+      {teamRow(t('game.callahan'), 'lightning-bolt-outline', actions.askCallahan)}
+      <KeyRow fills>
+        <Key
+          icon="timer-sand"
+          leading
+          dense
+          label={t('scoring.cap.open')}
+          size="small"
+          grow={1}
+          onPress={() => actions.begin({ kind: 'cap' })}
+        />
+        <Key
+          icon="account-plus-outline"
+          leading
+          dense
+          label={t('scoring.more.rosters')}
+          size="small"
+          grow={1}
+          onPress={() => actions.show('rosters')}
+        />
+      </KeyRow>
+      <KeyRow fills>
         <Key
           icon="circle-half-full"
           leading
+          dense
           label={t('scoring.half.start')}
           size="small"
           grow={1}
@@ -51,6 +71,7 @@ export function MoreStep({ game, state, teams, actions }) {
           tone="danger"
           icon="flag-checkered"
           leading
+          dense
           label={t('scoring.more.end')}
           size="small"
           grow={1}

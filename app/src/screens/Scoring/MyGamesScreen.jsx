@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,6 +18,10 @@ import { useScoreSync } from '../../context/ScoreSync.context';
 import { useSession } from '../../context/Session.context';
 import { useMyGamesQuery } from '../../hooks/useMyGamesQuery';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { useTournamentChanges } from '../../hooks/useTournamentChanges';
+
+// Unfinished games are listed first, so these are the tournaments that can still change.
+const MAX_WATCHED = 5;
 
 function AssignedGame({ game, navigation }) {
   const { t } = useTranslation();
@@ -48,6 +53,11 @@ function AssignedGame({ game, navigation }) {
   return <GameCard game={game} showDate caption={game.tournamentName} onPress={open} footer={footer} />;
 }
 
+function TournamentWatch({ tournamentId, onChange }) {
+  useTournamentChanges(tournamentId, ['schedule', 'rosters'], onChange);
+  return null;
+}
+
 function AssignedGames({ navigation }) {
   const { t } = useTranslation();
   const { user, isSignedIn } = useSession();
@@ -75,13 +85,19 @@ function AssignedGames({ navigation }) {
       action={{ label: t('scoring.checkAgain'), onPress: () => refetch() }}
     />
   );
+  const tournamentIds = uniq(query.items.map((game) => game.tournamentId)).slice(0, MAX_WATCHED);
   return (
-    <PagedList
-      query={query}
-      header={header}
-      empty={empty}
-      renderItem={(game) => <AssignedGame game={game} navigation={navigation} />}
-    />
+    <>
+      {tournamentIds.map((id) => (
+        <TournamentWatch key={id} tournamentId={id} onChange={() => refetch()} />
+      ))}
+      <PagedList
+        query={query}
+        header={header}
+        empty={empty}
+        renderItem={(game) => <AssignedGame game={game} navigation={navigation} />}
+      />
+    </>
   );
 }
 

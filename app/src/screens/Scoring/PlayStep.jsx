@@ -1,24 +1,20 @@
 import { opponentOf } from '@ultimate-tracker/rules/play';
 import { useTranslation } from 'react-i18next';
 import { Box, Text } from '../../components';
+import { NO_ASSIST } from '../../helpers/questions.helper';
 import { keyStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
-import { Key, KeyRow } from './Key';
-import { playerCell, PlayerGrid } from './PlayerGrid';
-import { Step } from './Step';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
+import { playerCell, PlayerGrid } from '../../components/scoresheet/PlayerGrid';
+import { Step } from '../../components/scoresheet/Step';
 
 const LAST_PLACE = 7;
 
-function Column({ title, hint, children }) {
+function Column({ title, children }) {
   return (
     <Box style={keyStyles.column}>
-      <Box alignItems="center">
-        <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {title}
-        </Text>
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {hint}
-        </Text>
-      </Box>
+      <Text variant="label" textAlign="center" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {title}
+      </Text>
       {children}
     </Box>
   );
@@ -48,13 +44,13 @@ function TeamColumn({ team, state, step, teams, actions }) {
       }),
     );
     return (
-      <Column title={t('scoring.play.assist')} hint={t('scoring.play.tapThrower')}>
+      <Column title={t('scoring.play.assist')}>
         <LineGrid
           cells={cells}
           corner={{
             tone: 'attack',
             spoken: t('scoring.play.assistBy', { player: t('game.unknownPlayer') }),
-            onPress: () => actions.goal(teamId, scorerId),
+            onPress: () => actions.goal(teamId, scorerId, null),
           }}
         />
       </Column>
@@ -79,13 +75,11 @@ function TeamColumn({ team, state, step, teams, actions }) {
   const attacking = state.possession === teamId;
   const [play, tone] = attacking ? ['goal', 'attack'] : ['block', 'plain'];
   const credit = (playerId) => (attacking ? actions.chooseScorer : actions.block)(teamId, playerId);
-  const title = t(attacking ? 'scoring.play.attack' : 'scoring.play.defence');
 
   if (!onField) {
-    const begin = (kind) => actions.begin({ kind, teamId });
-    const onPress = () => (roster.length > 0 ? begin(attacking ? 'scorer' : 'blocker') : credit(null));
+    const onPress = () => (attacking ? actions.askGoal : actions.askBlock)(teamId);
     return (
-      <Column title={title} hint={t('scoring.play.noLine')}>
+      <Column title={t(attacking ? 'scoring.play.attack' : 'scoring.play.defence')}>
         <Key
           tone={tone}
           label={t(`scoring.play.${play}`)}
@@ -99,7 +93,7 @@ function TeamColumn({ team, state, step, teams, actions }) {
             tone="quiet"
             label={t('scoring.play.setLine')}
             detail={team.name}
-            onPress={() => begin('line')}
+            onPress={() => actions.begin({ kind: 'line', teamId })}
           />
         )}
       </Column>
@@ -112,7 +106,7 @@ function TeamColumn({ team, state, step, teams, actions }) {
     onPress: () => credit(playerId),
   });
   return (
-    <Column title={title} hint={t(attacking ? 'scoring.play.tapScorer' : 'scoring.play.tapBlocker')}>
+    <Column title={t(attacking ? 'scoring.play.tapScorer' : 'scoring.play.tapBlocker')}>
       <LineGrid
         cells={onField.map((player) => playerCell(player, cellFor(player.name, player.playerId)))}
         corner={cellFor(t('game.unknownPlayer'), null)}
@@ -131,7 +125,7 @@ export function PlayStep(props) {
       <Key
         tone="chosen"
         label={t(step.offOwnBlock ? 'game.callahan' : 'scoring.play.noAssist')}
-        onPress={() => actions.goal(step.teamId, step.scorerId)}
+        onPress={() => actions.goal(step.teamId, step.scorerId, NO_ASSIST)}
       />
     ) : (
       <KeyRow>
@@ -147,18 +141,14 @@ export function PlayStep(props) {
           detail={defence.name}
           size="small"
           grow={2}
-          onPress={() =>
-            defence.roster.length > 0
-              ? actions.begin({ kind: 'scorer', teamId: defence.id })
-              : actions.goal(defence.id)
-          }
+          onPress={() => actions.askGoal(defence.id)}
         />
       </KeyRow>
     );
 
   return (
     <Step keys={keys}>
-      <Box flexGrow={1} flexDirection="row" gap="m">
+      <Box flexGrow={1} flexDirection="row" gap="s">
         <TeamColumn team={teams[game.teamAId]} {...props} />
         <TeamColumn team={teams[game.teamBId]} {...props} />
       </Box>

@@ -1,9 +1,10 @@
+import { limitsOf } from '@ultimate-tracker/rules/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Text } from '../../components';
 import { teamsOf } from '../../helpers/sides.helper';
-import { Key, KeyRow } from './Key';
-import { Step } from './Step';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
+import { Step } from '../../components/scoresheet/Step';
 
 const RATIOS = ['W4', 'M4'];
 
@@ -36,7 +37,6 @@ export function PregameStep({ game, actions }) {
   const [ratio, setRatio] = useState(null);
   const mixed = game.divisionType === 'mixed';
   const teams = teamsOf(game);
-  const { pointCap, halfAt } = game;
 
   const start = (
     <Key
@@ -44,7 +44,7 @@ export function PregameStep({ game, actions }) {
       icon="play"
       label={t('scoring.pregame.start')}
       disabled={!teamId || (mixed && !ratio)}
-      onPress={() => actions.record({ type: 'pullStart', teamId, ratio, pointCap, halfAt })}
+      onPress={() => actions.record({ type: 'pullStart', teamId, ratio, ...limitsOf(game) })}
     />
   );
   return (

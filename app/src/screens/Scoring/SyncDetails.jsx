@@ -4,7 +4,7 @@ import { Box, Callout, Text } from '../../components';
 import { useFeedback } from '../../context/Feedback.context';
 import { describeFailure } from '../../helpers/failure.helper';
 import { useEventText } from '../../hooks/useEventText';
-import { Key, KeyRow } from './Key';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
 
 function RejectedEvents({ view, sheet }) {
   const { t } = useTranslation();

@@ -1,33 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canMend } from '../../helpers/consoleStep.helper';
 import { syncStatus } from '../../helpers/syncStatus.helper';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Key, KeyRow } from './Key';
+import { Key, KeyRow } from '../../components/scoresheet/Key';
 
 const BANNER_TONES = { neutral: 'onBoard', warning: 'warning', danger: 'danger' };
 
-export const TopBar = memo(function TopBar({ view, onShow }) {
+export const TopBar = memo(function TopBar({ view, actions }) {
   const { t } = useTranslation();
   const { headline, tone, icon, note } = syncStatus(view, { isOnline: useIsOnline(), t });
+  const navigation = useNavigation();
+  const halfIsOnOffer = view.state.halfDue && canMend(view);
+  const openPoints = () =>
+    canMend(view) ? actions.begin({ kind: 'points' }) : navigation.popTo('Game', { gameId: view.gameId });
   return (
     <KeyRow>
       <Key tone="onBoard" icon="chevron-left" spoken={t('scoring.leave')} onPress={useGoBack()} />
       <Key
         tone={BANNER_TONES[tone]}
-        icon={icon}
+        dense
+        icon={halfIsOnOffer ? undefined : icon}
         label={headline}
         detail={note}
         grow={1}
         size="small"
-        onPress={() => onShow('sync')}
+        onPress={() => actions.show('sync')}
       />
-      <Key
-        tone="onBoard"
-        icon="format-list-numbered"
-        spoken={t('game.log.title')}
-        onPress={() => onShow('log')}
-      />
+      {halfIsOnOffer && (
+        <Key
+          tone="warning"
+          dense
+          size="small"
+          label={t('scoring.half.short')}
+          spoken={t('scoring.half.offer')}
+          onPress={() => actions.begin({ kind: 'half' })}
+        />
+      )}
+      <Key tone="onBoard" icon="playlist-edit" spoken={t('game.log.title')} onPress={openPoints} />
     </KeyRow>
   );
 });

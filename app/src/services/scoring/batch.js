@@ -1,4 +1,4 @@
-import { MAX_BATCH } from '@ultimate-tracker/rules/events';
+import { isVoiding, MAX_BATCH } from '@ultimate-tracker/rules/events';
 
 /**
  * The next upload from the ordered pending events. It stops before the held goal.
@@ -6,7 +6,7 @@ import { MAX_BATCH } from '@ultimate-tracker/rules/events';
  */
 export function nextBatch(pending, heldId) {
   const undoByTarget = new Map(
-    pending.filter((event) => event.type === 'undo').map((undo) => [undo.targetEventId, undo]),
+    pending.filter((event) => isVoiding(event)).map((undo) => [undo.targetEventId, undo]),
   );
   const chosen = new Set();
   for (const event of pending) {

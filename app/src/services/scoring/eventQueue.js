@@ -5,9 +5,9 @@ const HOLD_MS = 30_000;
 
 /**
  * One game's events that the server has not accepted: pending, or refused and waiting to be seen.
- * A winning goal is `unconfirmed`, and is held back for a while. The hold does not outlive a launch.
+ * The action that wins the game is `unconfirmed`, and is held back for a while. The hold does not outlive a launch.
  */
-export function createEventQueue({ saved, store, timers, onChange }) {
+export function createEventQueue({ saved, store, timers, now, onChange }) {
   const entries = new Map(saved.map((entry) => [entry.event.id, entry]));
   const unsavedIds = new Set();
   let leftInStorage = [];
@@ -32,7 +32,7 @@ export function createEventQueue({ saved, store, timers, onChange }) {
       release();
       onChange();
     }, HOLD_MS);
-    hold = { eventId: id, timer };
+    hold = { eventId: id, timer, until: now() + HOLD_MS };
   }
 
   /** An entry that cannot be written stays in memory, still uploads, and is tried again with the next. */
@@ -81,7 +81,8 @@ export function createEventQueue({ saved, store, timers, onChange }) {
     stop: release,
     has: (id) => entries.has(id),
     refused: () => inOrder().filter((entry) => entry.refusal),
-    isUnconfirmed: (id) => Boolean(entries.get(id)?.unconfirmed),
+    unconfirmed: () => inOrder().flatMap(({ event, unconfirmed }) => (unconfirmed ? event : [])),
+    heldUntil: () => hold?.until ?? null,
     unsavedCount: () => unsavedIds.size,
     // Nothing leaves the device before the device has had its chance to keep it.
     nextBatch: () => (writesUnderWay > 0 ? [] : nextBatch(pending(), hold?.eventId)),

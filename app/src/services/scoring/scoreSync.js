@@ -47,6 +47,11 @@ export async function startScoreSync({ userId, storage, dropOtherCaches, ...surr
   }
 
   async function prune(assignedIds) {
+    // A game that was moved to another scorekeeper, or closed, is no longer listed, so it is asked for by name.
+    for (const [id, sheet] of sheets) {
+      const { assigned, state } = sheet.snapshot();
+      if (assigned && state.status !== 'final' && !assignedIds.has(id)) sheet.reload();
+    }
     const past = [...sheets]
       .filter(([id, sheet]) => !assignedIds.has(id) && !openedIds.has(id) && !hasQueue(sheet.snapshot()))
       .sort(([, a], [, b]) => lastPlayed(b.snapshot()) - lastPlayed(a.snapshot()));

@@ -1,11 +1,12 @@
 import { isCorrection } from '@ultimate-tracker/rules/events';
 import { mergeLogs } from '@ultimate-tracker/rules/order';
-import { replay } from '@ultimate-tracker/rules/replay';
 import { followGame } from '../live/followGame.js';
 import { createLogMirror } from '../live/logMirror.js';
 import { createRetrier, isRefusal } from '../live/retrier.js';
 import { createEventQueue } from './eventQueue.js';
+import { createOtherPhones } from './otherPhones.js';
 import { createReplayer } from './replayer.js';
+import { stamp } from './stamp.js';
 import { isSignInNeeded, uploadBatch } from './upload.js';
 
 /** A scorekeeper may upload lost play again. A lost correction can only be shown. */
@@ -14,11 +15,12 @@ const entryForLost = (event) =>
 
 /** One game on a scorekeeper's device: the server's log as last seen, with this device's queue on top. */
 export function createScoresheet({ gameId, saved, savedEntries, device, onChange }) {
-  const { userId, deviceId, store, transport, live, timers, now, newId } = device;
-  const queue = createEventQueue({ saved: savedEntries, store, timers, onChange: queueChanged });
+  const { userId, deviceId, store, transport, live, timers, now } = device;
+  const queue = createEventQueue({ saved: savedEntries, store, timers, now, onChange: queueChanged });
+  const otherPhones = createOtherPhones({ deviceId, now });
   let game = saved?.game ?? null;
   let confirmed = (saved?.log ?? []).filter((event) => !queue.has(event.id));
-  const replayOnce = createReplayer();
+  const replayOnce = createReplayer(deviceId);
   let derived = null;
   let stopped = false;
 
@@ -39,6 +41,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
 
   function takeServerLog(log, { named, lost }) {
     if (stopped) return;
+    otherPhones.hear(named, confirmed);
     confirmed = log;
     queue.remove(named.map((event) => event.id));
     if (lost.length > 0) queue.put(lost.map(entryForLost));
@@ -68,10 +71,10 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
     setGame(fresh);
   }
 
-  /** An undo needs its target on the server, and the end of a game shuts out whatever the server has lost. */
+  /** A mend needs its target on the server, and the end of a game shuts out whatever the server has lost. */
   async function recheckLogIfItMatters() {
     const ends = snapshot().state?.status === 'final';
-    if (!ends && !queue.nextBatch().some((event) => event.type === 'undo')) return;
+    if (!ends && !queue.nextBatch().some((event) => event.targetEventId ?? event.beforeEventId)) return;
     try {
       await mirror.pullWhole();
     } catch (failure) {
@@ -104,13 +107,14 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
 
   function derive() {
     const pending = queue.pending();
-    const { log, state } = replayOnce(mergeLogs(confirmed, pending), game);
+    const play = replayOnce(mergeLogs(confirmed, pending), game);
+    const { log, state } = play;
     return {
       gameId,
       deviceId,
-      game,
-      log,
-      state,
+      ...play,
+      sharesGame: otherPhones.isActive(log),
+      heldUntil: queue.heldUntil(),
       // Not the server's `canScore`, which turns false when a token expires in mid-game.
       assigned: Boolean(game?.scorekeeperIds.includes(userId)),
       pending: pending.length,
@@ -120,7 +124,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
       needsSignIn: isSignInNeeded(uploads.status().failure),
       loadFailure: gameLoads.status().failure,
       behind: Boolean(game) && log.length < game.total,
-      awaitsConfirmation: Boolean(state?.capReached) && queue.isUnconfirmed(state.undoable?.id),
+      awaitsConfirmation: Boolean(state?.capReached) && queue.unconfirmed().length > 0,
     };
   }
 
@@ -129,27 +133,21 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
   /** Records what one tap means. It shows at once; the promise settles when the device has tried to keep it. */
   function record(drafts) {
     const { log, state } = snapshot();
-    const createdAt = new Date(now()).toISOString();
-    const events = drafts.map((draft, index) => ({
-      ...draft,
-      id: newId(),
-      gameId,
-      seq: state.nextSeq + index,
-      deviceId,
-      createdAt,
+    const events = stamp(drafts, { ...device, gameId, log, state });
+    const { capReached } = replayOnce(mergeLogs(log, events), game).state;
+    const wins = capReached && !state.capReached;
+    const entries = events.map((event, index) => ({
+      event,
+      ...(wins && index === 0 && { unconfirmed: true }),
     }));
-    const last = events.at(-1);
-    const wins = last.type === 'goal' && replay([...log, ...events], game).capReached;
-    return queue.put(
-      events.map((event) => (wins && event === last ? { event, unconfirmed: true } : { event })),
-    );
+    // An undo, a mend or a higher cap that keeps the game going leaves together with what was held.
+    return queue.put([...(capReached ? [] : released()), ...entries]);
   }
 
+  const released = () => queue.unconfirmed().map((event) => ({ event }));
+
   // The winning goal ends the game by itself, so confirming records nothing that could be refused.
-  function confirmWin() {
-    const { awaitsConfirmation, state } = snapshot();
-    return queue.put(awaitsConfirmation ? [{ event: state.undoable }] : []);
-  }
+  const confirmWin = () => queue.put(released());
 
   function resendRefused() {
     queue.put(queue.refused().map(({ event }) => entryForLost(event)));
@@ -195,6 +193,7 @@ export function createScoresheet({ gameId, saved, savedEntries, device, onChange
   return {
     snapshot,
     record,
+    justRecordedElsewhere: (draft) => otherPhones.justRecorded(draft, snapshot().state),
     confirmWin,
     resendRefused,
     discardRefused,

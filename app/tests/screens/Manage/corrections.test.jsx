@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { AddGoal } from '../../../src/screens/Manage/corrections/goalCorrections';
 import { RefusedEvents } from '../../../src/screens/Manage/corrections/RefusedEvents';
+import { SetEvents } from '../../../src/screens/Manage/corrections/verdictCorrections';
 import { ApiError } from '../../../src/services/http';
 import { manageApi } from '../../../src/services/manage.api';
 import { renderScreen } from '../../support/renderScreen';
@@ -22,8 +22,9 @@ beforeEach(() => jest.clearAllMocks());
 test('saving a goal again after a lost reply sends the same event, so it counts once', async () => {
   const onClose = jest.fn();
   manageApi.correct.mockRejectedValueOnce(new ApiError()).mockResolvedValueOnce({});
-  await renderScreen(<AddGoal sheet={sheetAfter(goalsBy('a'))} title="Add a goal" onClose={onClose} />);
-  await press('radio', 'Otters');
+  await renderScreen(
+    <SetEvents sheet={sheetAfter(goalsBy('a'))} events={goalsBy('b')} title="Mend" onClose={onClose} />,
+  );
   await saveWith('Missed');
   await screen.findByText(/could not be reached/);
   expect(onClose).not.toHaveBeenCalled();

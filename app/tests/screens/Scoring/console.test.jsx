@@ -16,6 +16,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('expo-haptics');
+jest.mock('../../../src/hooks/useTournamentChanges');
 
 const USER = { id: 'keeper' };
 const WOMEN = ['Ana', 'Bea', 'Cleo', 'Dana', 'Eva'];
@@ -66,7 +67,7 @@ async function openConsole(events = []) {
   });
   sync.storeAhead([GAME]);
   const sheet = sync.sheet(GAME.id);
-  if (events.length > 0) await sheet.record(events);
+  for (const event of events) await sheet.record([event]);
 
   const wrapper = ({ children }) => <ScoreSyncContext value={sync}>{children}</ScoreSyncContext>;
   await renderScreen(<ConsoleScreen />, { user: USER, params: { gameId: GAME.id }, wrapper });

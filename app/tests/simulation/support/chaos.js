@@ -1,7 +1,8 @@
-import { settleOverlap } from '@ultimate-tracker/rules/overlap';
+import { voidingsOf } from '@ultimate-tracker/rules/takeBack';
 import fc from 'fast-check';
 import { setImmediate as settleCallbacks } from 'node:timers/promises';
 import { setUpGame } from '../../../../server/tests/support/fixtures.js';
+import { proposedReview } from './match.js';
 import { openWorld } from './world.js';
 
 const STEPS = 250;
@@ -24,16 +25,13 @@ function createDice(seed) {
 }
 
 /** What a scorekeeper might tap next, given what their own phone shows. */
-function nextTap({ state, log }, teams, dice) {
+function nextTap({ state, log, undoable, redoable }, teams, dice) {
   const team = dice.pick(teams);
   const teamId = team.id;
-  if (state.needsReview && dice.below(3) === 0) {
-    return settleOverlap(state.overlap, log, dice.pick([null, ...state.overlap.branches])?.deviceId);
-  }
+  if (state.needsReview && dice.below(3) === 0) return [proposedReview({ log, state })];
   if (!state.possession) return [{ type: 'pullStart', teamId, ratio: 'W4' }];
-  if (state.undoable && dice.below(state.capReached ? 1 : 6) === 0) {
-    return [{ type: 'undo', targetEventId: state.undoable.id }];
-  }
+  if (undoable.length > 0 && dice.below(state.capReached ? 1 : 6) === 0) return voidingsOf(undoable);
+  if (redoable.length > 0 && dice.below(3) === 0) return voidingsOf(redoable);
   const goal = { type: 'goal', teamId, scorerId: dice.pick(team.women) };
   return dice.weighted([
     [30, [{ ...goal, assistId: dice.pick(team.men) }]],

@@ -1,3 +1,6 @@
+import { proposeReview } from '@ultimate-tracker/rules/proposal';
+import { reviewOf } from '@ultimate-tracker/rules/settle';
+import { voidingsOf } from '@ultimate-tracker/rules/takeBack';
 import { setUpGame } from '../../../../server/tests/support/fixtures.js';
 import { openWorld } from './world.js';
 
@@ -19,7 +22,8 @@ export async function scoreGoals(sheet, team, count) {
   for (let goal = 0; goal < count; goal++) await sheet.record([{ type: 'goal', teamId: team.id }]);
 }
 
-export const undoLast = (sheet) =>
-  sheet.record([{ type: 'undo', targetEventId: sheet.snapshot().state.undoable.id }]);
+export const undoLast = (sheet) => sheet.record(voidingsOf(sheet.snapshot().undoable));
+
+export const proposedReview = ({ log, state }) => reviewOf(log, state, proposeReview(log, state));
 
 export const uploadsMeet = (fate) => (request) => (request.method === 'POST' ? fate : 'deliver');

@@ -3,7 +3,8 @@ import { Callout } from '../../../components';
 import { FormSheet, SwitchField, TextField } from '../../../components/form';
 import { teamOf } from '../../../helpers/sides.helper';
 
-function describeOutcome(game, { status, cancelled, outcome, winnerId, scoreA, scoreB }, t) {
+function describeOutcome(game, { status, cancelled, needsReview, outcome, winnerId, scoreA, scoreB }, t) {
+  if (needsReview) return t('game.correct.afterReview');
   if (cancelled) return t('manage.correct.after.cancelled');
   if (outcome === 'forfeit' || outcome === 'unscored') {
     return winnerId
@@ -24,7 +25,7 @@ export function CorrectionSheet({ game, form, plan, reopens, children, ...sheet 
         form={form}
         name="reason"
         label={t('manage.correct.reason')}
-        hint={t('manage.correct.reasonHint')}
+        hint={t('game.correct.reasonHint')}
       />
       {plan?.couldReopen && !reopens && (
         <SwitchField

@@ -1,18 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { voidingsOf } from '@ultimate-tracker/rules/takeBack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GameCard, ListRow, Page, RowGroup } from '../../../components';
-import { closesGame, reopeningEvents, voiding } from '../../../helpers/corrections.helper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box, GameCard, ListRow, Page, RowGroup, Text, TopTabs } from '../../../components';
+import { PointEditor } from '../../../components/scoresheet/PointEditor';
+import { ReviewPanel } from '../../../components/scoresheet/ReviewPanel';
+import { closesGame, reopeningEvents } from '../../../helpers/corrections.helper';
+import { teamsOf, withAddedPlayers } from '../../../helpers/sides.helper';
+import { useEventText } from '../../../hooks/useEventText';
 import { useLiveGame } from '../../../hooks/useLiveGame';
 import { useManageQuery } from '../../../hooks/useManageQuery';
-import { useTournamentChannel } from '../../../hooks/useTournamentChannel';
-import { ReviewPanel } from '../../Scoring/ReviewPanel';
+import { useTournamentChanges } from '../../../hooks/useTournamentChanges';
+import { spacing } from '../../../theme';
 import { PageOnceLoaded } from '../../Tournament/PageOnceLoaded';
 import { useEditableOnly } from '../ForOrganizer';
-import { AddGoal, AmendGoal } from './goalCorrections';
+import { PastCorrections } from './PastCorrections';
 import { RefusedEvents } from './RefusedEvents';
-import { StandingEvents } from './StandingEvents';
 import { Forfeit, PaperResult, SetEvents } from './verdictCorrections';
+import { WaitingPlayers } from './WaitingPlayers';
 
 /** What can be done to the game as a whole, as it stands. */
 function gameActions(sheet) {
@@ -21,7 +26,6 @@ function gameActions(sheet) {
   const reopening = reopeningEvents(sheet);
   return [
     teamsKnown && { name: 'result', icon: 'file-document-edit-outline', Form: PaperResult },
-    teamsKnown && { name: 'goal', icon: 'plus-circle-outline', Form: AddGoal },
     state.status === 'live' && {
       name: 'end',
       icon: 'flag-checkered',
@@ -40,71 +44,91 @@ function gameActions(sheet) {
   ].filter(Boolean);
 }
 
-function CorrectionDesk({ sheet, onRefresh }) {
+/** The scorekeeper's own editor, or the review while one waits. */
+function Points({ sheet, onCorrect }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { game, state } = sheet;
-  const [chosen, setChosen] = useState(null);
-  const refused = useManageQuery('refusedEvents', game.id);
-  useTournamentChannel(game.tournamentId, ({ type }) => type === 'changed' && refused.refetch());
-
-  const { status, scoreA, scoreB, outcome, winnerId, cancelled, needsReview } = state;
-  const editGame = () =>
-    navigation.navigate('EditGame', { tournamentId: game.tournamentId, gameId: game.id });
-  const { Form, name, icon, ...details } = chosen ?? {};
-
+  const { bottom } = useSafeAreaInsets();
+  const { scoreA, scoreB, needsReview } = sheet.state;
+  const [teamA, teamB] = teamsOf(sheet.game).map((team) => team.name);
   return (
-    <Page
-      title={t('manage.correct.title')}
-      subtitle={game.tournamentName}
-      actions={[{ icon: 'calendar-edit', label: t('manage.game.edit'), onPress: editGame }]}
-      onRefresh={onRefresh}
-    >
+    <Box flex={1} px="l" gap="s" style={{ paddingBottom: bottom + spacing.s }}>
+      <Text variant="heading" textAlign="center">
+        {`${teamA} ${scoreA}–${scoreB} ${teamB}`}
+      </Text>
+      {needsReview ? (
+        <ReviewPanel
+          {...sheet}
+          onSettle={(events) => onCorrect(t('manage.correct.actions.review'), events)}
+        />
+      ) : (
+        <PointEditor {...sheet} onMend={(events) => onCorrect(t('game.correct.mend'), events)} />
+      )}
+    </Box>
+  );
+}
+
+function Result({ sheet, onChoose, onCorrect }) {
+  const { t } = useTranslation();
+  const { game, state } = sheet;
+  const refused = useManageQuery('refusedEvents', game.id);
+  useTournamentChanges(game.tournamentId, ['dashboard'], () => refused.refetch());
+  const { status, scoreA, scoreB, outcome, winnerId, cancelled, needsReview } = state;
+  return (
+    <>
       <GameCard
         game={{ ...game, status, scoreA, scoreB, outcome, winnerId, cancelled, needsReview }}
         showDate
         caption={game.divisionName}
       />
-      {needsReview && (
-        <ReviewPanel
-          {...sheet}
-          onSettle={(events) => setChosen({ name: 'review', Form: SetEvents, events })}
-        />
-      )}
       {refused.data?.length > 0 && <RefusedEvents sheet={sheet} events={refused.data} />}
+      <WaitingPlayers sheet={sheet} />
       <RowGroup>
-        {gameActions(sheet).map((action) => (
-          <ListRow
-            key={action.name}
-            icon={action.icon}
-            title={t(`manage.correct.actions.${action.name}`)}
-            onPress={() => setChosen(action)}
-          />
-        ))}
+        {gameActions(sheet).map(({ name, icon, ...action }) => {
+          const title = t(`manage.correct.actions.${name}`);
+          return (
+            <ListRow key={name} icon={icon} title={title} onPress={() => onChoose({ title, ...action })} />
+          );
+        })}
       </RowGroup>
-      {state.standing.length > 0 && (
-        <StandingEvents
-          sheet={sheet}
-          onAmend={(event) => setChosen({ name: 'amend', Form: AmendGoal, event })}
-          onVoid={(event, summary) =>
-            setChosen({
-              name: 'void',
-              Form: SetEvents,
-              summary,
-              events: [voiding(event)],
-              reopens: closesGame(event),
-            })
-          }
-        />
+      <PastCorrections
+        sheet={sheet}
+        onVoid={(event) => onCorrect(t('game.correct.takeBack'), voidingsOf([event]), closesGame(event))}
+      />
+    </>
+  );
+}
+
+function CorrectionDesk({ sheet, onRefresh }) {
+  const { t } = useTranslation();
+  const { game, log, state } = sheet;
+  const describe = useEventText(game, log);
+  const [tab, setTab] = useState(state.needsReview ? 'points' : 'result');
+  const [chosen, setChosen] = useState(null);
+  const { Form, ...details } = chosen ?? {};
+  const correct = (title, events, reopens) =>
+    setChosen({ Form: SetEvents, title, events, reopens, summary: events.map(describe).join('\n') });
+
+  const tabs = [
+    { value: 'result', label: t('game.correct.result') },
+    { value: 'points', label: t(state.needsReview ? 'enums.gameStatus.needsReview' : 'game.log.title') },
+  ];
+  const params = { tournamentId: game.tournamentId, gameId: game.id };
+  return (
+    <Page
+      title={t('manage.correct.title')}
+      subtitle={game.tournamentName}
+      actions={[{ icon: 'calendar-edit', label: t('manage.game.edit'), to: 'EditGame', params }]}
+      top={teamsOf(game).length === 2 && <TopTabs options={tabs} value={tab} onChange={setTab} />}
+      scroll={tab === 'result'}
+      narrow
+      onRefresh={onRefresh}
+    >
+      {tab === 'result' ? (
+        <Result sheet={sheet} onChoose={setChosen} onCorrect={correct} />
+      ) : (
+        <Points sheet={sheet} onCorrect={correct} />
       )}
-      {Form && (
-        <Form
-          sheet={sheet}
-          title={t(`manage.correct.actions.${name}`)}
-          {...details}
-          onClose={() => setChosen(null)}
-        />
-      )}
+      {Form && <Form sheet={sheet} {...details} onClose={() => setChosen(null)} />}
     </Page>
   );
 }
@@ -114,7 +138,14 @@ export default function GameCorrectionsScreen({ route }) {
   const { query, game, log, state } = useLiveGame(route.params.gameId);
   return (
     <PageOnceLoaded title={t('manage.correct.title')} queries={[useEditableOnly(query)]}>
-      {() => state && <CorrectionDesk sheet={{ game, log, state }} onRefresh={query.refetch} />}
+      {() =>
+        state && (
+          <CorrectionDesk
+            sheet={{ game: withAddedPlayers(game, state), log, state }}
+            onRefresh={query.refetch}
+          />
+        )
+      }
     </PageOnceLoaded>
   );
 }

@@ -1,21 +1,23 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { Icon } from '../../components';
 import { createDoubleTapFilter } from '../../helpers/doubleTap.helper';
 import { touch } from '../../helpers/touch.helper';
 import { KEY_TONES, keyStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
 import { useAppTheme } from '../../theme';
+import { Icon } from '../Icon';
 
 const isRepeat = createDoubleTapFilter();
 
 /** Every target on the console: big, felt, and deaf to the second half of a double tap. */
-function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }) {
+export function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }) {
   const key = useId();
   const { colors } = useAppTheme();
   const [fill, , edge] = KEY_TONES[tone];
 
   function press({ nativeEvent, timeStamp }) {
-    if (isRepeat({ key, x: nativeEvent.pageX, y: nativeEvent.pageY, at: timeStamp })) return;
+    // On a phone `timeStamp` is when the tap was handled, which a slow frame delays.
+    const { pageX: x, pageY: y, timestamp: at = timeStamp } = nativeEvent;
+    if (isRepeat({ key, x, y, at })) return;
     touch.tap();
     onPress();
   }
@@ -39,7 +41,7 @@ function KeyFrame({ tone, spoken, selected, disabled, style, onPress, children }
   );
 }
 
-function KeyText({ tone, style, lines = 1, children }) {
+export function KeyText({ tone, style, lines = 1, children }) {
   const color = useAppTheme().colors[KEY_TONES[tone][1]];
   return (
     <Text numberOfLines={lines} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[style, { color }]}>
@@ -48,7 +50,10 @@ function KeyText({ tone, style, lines = 1, children }) {
   );
 }
 
-/** `grow` is its share of a row, and `size` is 'small' or 'large'. With no `label` it is an icon alone, and needs `spoken`. */
+/**
+ * `grow` is its share of a row, and `size` is 'small' or 'large'. A `dense` key gives up height and padding
+ * where the screen is short. With no `label` it is an icon alone, and needs `spoken`.
+ */
 export function Key({
   tone: usualTone = 'plain',
   icon,
@@ -58,6 +63,7 @@ export function Key({
   grow,
   size,
   leading,
+  dense,
   ...frame
 }) {
   const tone = frame.disabled ? 'off' : usualTone;
@@ -66,7 +72,7 @@ export function Key({
     <KeyFrame
       tone={tone}
       spoken={spoken ?? (detail ? `${label}: ${detail}` : label)}
-      style={[keyStyles.wide, leading && keyStyles.leading, grow && { flex: grow }]}
+      style={[keyStyles.wide, leading && keyStyles.leading, dense && keyStyles.dense, grow && { flex: grow }]}
       {...frame}
     >
       {icon && <Icon name={icon} size={22} color={KEY_TONES[tone][1]} />}
@@ -86,10 +92,10 @@ export function Key({
   );
 }
 
-/** A shirt number over a name, as one cell of a grid. */
-export function ShirtKey({ tone = 'plain', shirt, name, ...frame }) {
+/** A shirt number over a name, as one cell of a grid. `onPress` gets its `id`. */
+export const ShirtKey = memo(function ShirtKey({ id, tone = 'plain', shirt, name, onPress, ...frame }) {
   return (
-    <KeyFrame tone={tone} style={keyStyles.share} {...frame}>
+    <KeyFrame tone={tone} style={keyStyles.share} onPress={() => onPress(id)} {...frame}>
       {shirt != null && (
         <KeyText tone={tone} style={keyStyles.shirt}>
           {shirt}
@@ -100,6 +106,9 @@ export function ShirtKey({ tone = 'plain', shirt, name, ...frame }) {
       </KeyText>
     </KeyFrame>
   );
-}
+});
 
-export const KeyRow = ({ children }) => <View style={keyStyles.row}>{children}</View>;
+/** With `fills`, the row takes its share of the height that is left. */
+export const KeyRow = ({ fills, children }) => (
+  <View style={[keyStyles.row, fills && keyStyles.fills]}>{children}</View>
+);

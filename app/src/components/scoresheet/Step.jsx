@@ -1,17 +1,18 @@
 import { ScrollView } from 'react-native';
-import { Box, TeamLogo, Text } from '../../components';
 import { keyStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
+import { Box, Text } from '../primitives';
+import { TeamLogo } from '../TeamLogo';
 
 /** The frame of one thing that the console asks: a question, its answers, and keys that stay by the thumb. */
 export function Step({ team, title, aside, keys, children }) {
   return (
-    <Box flex={1} gap="s">
+    <Box flex={1} style={keyStyles.spaced}>
       {title && (
         <Box flexDirection="row" alignItems="center" gap="s" px="xs">
           {team && <TeamLogo team={team} size={24} />}
           <Text
             flex={1}
-            variant="heading"
+            variant="subheading"
             role="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
