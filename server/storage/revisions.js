@@ -7,8 +7,14 @@ import { tableOf } from './statements.js';
 const ANYTHING = 'anything';
 /** Raised by every write that is not confined to scopes, and part of each scope's revision. */
 const RECORDS = 'records';
-// Nothing public is read from these, so signing in lapses nothing.
-const UNREAD_TABLES = new Set(['sessions', 'sign_in_codes', 'rate_windows']);
+// Nothing public is read from these, so signing in or looking for duplicates lapses nothing.
+const UNREAD_TABLES = new Set([
+  'sessions',
+  'sign_in_codes',
+  'rate_windows',
+  'duplicate_backlog',
+  'duplicate_pairs',
+]);
 
 const confinements = new WeakMap();
 
