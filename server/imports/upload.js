@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { z } from 'zod';
 import { invalidInput } from '../http/errors.js';
 import { MAX_FILE_BYTES } from './limits.js';
@@ -45,12 +46,14 @@ export const fileNameOf = (name) => cellText(name).slice(0, LONGEST_FILE_NAME) |
 export async function readUpload(request) {
   if (!request.isMultipart()) throw invalidInput({ file: 'Send the file as multipart/form-data' });
   const fields = { ...request.query };
-  let upload;
+  let upload, isCutOff;
   try {
     for await (const part of request.parts({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 20 } })) {
-      if (part.type === 'file')
-        upload = { bytes: await part.toBuffer(), fileName: fileNameOf(part.filename) };
-      else fields[part.fieldname] = part.value;
+      if (part.type === 'file') {
+        // A phone percent-encodes the name.
+        upload = { bytes: await part.toBuffer(), fileName: fileNameOf(unescape(part.filename ?? '')) };
+        isCutOff = part.file.truncated;
+      } else fields[part.fieldname] = part.value;
     }
   } catch (error) {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw fileTooLarge();
@@ -58,6 +61,7 @@ export async function readUpload(request) {
       ? error
       : invalidInput({ file: 'The upload was cut short or is not a valid form' });
   }
+  if (isCutOff) throw fileTooLarge();
   if (!upload) throw invalidInput({ file: 'Attach a CSV or .xlsx file' });
   return { ...upload, options: parseOptions(fields) };
 }

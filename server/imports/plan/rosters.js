@@ -1,8 +1,8 @@
-import { addKnown } from '../../history/figures.js';
 import { newId } from '../../storage/ids.js';
 import { ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
 import { NO_TEAM } from './players.js';
+import { addKnown } from '@ultimate-tracker/rules/figures';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
 const NO_TOTALS = { importedGoals: null, importedAssists: null, importedBlocks: null, importedGames: null };

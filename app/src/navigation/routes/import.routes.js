@@ -1,14 +1,16 @@
+import { memberScreen } from '../screensIn';
+
 export default [
   {
     name: 'Import',
     path: 'organizations/:organizationId/import',
-    load: () => import('../../screens/Import/ImportScreen'),
+    load: memberScreen('ImportScreen'),
     needsAccount: true,
   },
   {
     name: 'ImportResult',
     path: 'imports/:importId',
-    load: () => import('../../screens/Import/ImportResultScreen'),
+    load: memberScreen('ImportResultScreen'),
     needsAccount: true,
   },
 ];
