@@ -26,10 +26,10 @@ function exportBundles() {
   return rm(join(DRAFT, 'metadata.json'));
 }
 
-async function declareTypefaces() {
+async function declareTypefaces(fontFaces) {
   const page = join(DRAFT, 'index.html');
-  const [html, declarations] = await Promise.all([readFile(page, 'utf8'), cutTypefaces(DRAFT)]);
-  await writeFile(page, html.replace('</head>', `${declarations}</head>`));
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace('</head>', `<style>${fontFaces}</style></head>`));
 }
 
 async function writeServiceWorker() {
@@ -60,8 +60,9 @@ const { fast } = parseArgs({ options: { fast: { type: 'boolean' } } }).values;
 console.log('Building the web app…');
 await cutIcons(join(APP, 'src'), CUT_ICONS_DIR);
 await exportBundles();
-await declareTypefaces();
-await writeLook(DRAFT);
+const fontFaces = await cutTypefaces(DRAFT);
+await declareTypefaces(fontFaces);
+await writeLook(DRAFT, fontFaces);
 await writeServiceWorker();
 await writeCompressedCopies(DRAFT, { fast });
 await rm(DIST, { recursive: true, force: true });

@@ -21,7 +21,7 @@ function charactersOf(range) {
   return String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 }
 
-/** Writes Inter into the build by weight and alphabet, and returns the HTML that declares it. */
+/** Writes Inter into the build by weight and alphabet, and returns the CSS that declares it. */
 export async function cutTypefaces(build) {
   await mkdir(join(build, 'fonts'));
   const faces = [];
@@ -37,7 +37,7 @@ export async function cutTypefaces(build) {
       );
     }
   }
-  return `<style>${faces.join('')}</style>`;
+  return faces.join('');
 }
 
 /** Keeps the icons whose names are quoted in the app's source or in Paper's: a few dozen of 7,000. */

@@ -1,12 +1,8 @@
 // Every screen for those who sign in, as one download. Metro moves whatever two downloads share into
 // the first one, so a form in a download of its own would cost every fan the form libraries.
+export * from '../screens/Account';
 export * from '../screens/Curate';
 export * from '../screens/Manage';
-export { default as AccountScreen } from '../screens/Account/AccountScreen';
-export { default as DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
-export { default as MyDetailsScreen } from '../screens/Account/MyDetailsScreen';
-export { default as MyOrganizationsScreen } from '../screens/Account/MyOrganizationsScreen';
-export { default as MyTournamentsScreen } from '../screens/Account/MyTournamentsScreen';
 export { default as ImportResultScreen } from '../screens/Import/ImportResultScreen';
 export { default as ImportScreen } from '../screens/Import/ImportScreen';
 export { default as ConsoleScreen } from '../screens/Scoring/ConsoleScreen';
