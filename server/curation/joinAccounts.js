@@ -128,7 +128,10 @@ export async function joinAccounts(tx, actor, { email, code, ownCode, keep }) {
   for (const [field, proof] of proofs) {
     const refusal = await tryCode(tx, { ...proof, joinerId: user.id, now: actor.now });
     if (refusal)
-      return new Refusal(refusal.status, refusal.code, refusal.message, { ...refusal.extra, field });
+      return new Refusal(refusal.status, refusal.code, refusal.message, {
+        ...refusal.extra,
+        fields: { [field]: refusal.code },
+      });
   }
   for (const [, proof] of proofs) await spendCode(tx, { ...proof, joinerId: user.id });
 

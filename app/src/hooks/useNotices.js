@@ -18,15 +18,17 @@ export function useNoticePresenter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return useCallback(
-    ({ kind, gameId, teamAName, teamBName }) => {
+    ({ kind, gameId, teamAName, teamBName, requestKind, count }) => {
       const { icon, title, screen } = NOTICE_KINDS[kind];
       return {
         icon,
         title: t(title),
-        matchup: t('notices.matchup', {
-          teamA: describeSource(teamAName, t),
-          teamB: describeSource(teamBName, t),
-        }),
+        subject: requestKind
+          ? t(`notices.requests.${requestKind}`, { count })
+          : t('notices.matchup', {
+              teamA: describeSource(teamAName, t),
+              teamB: describeSource(teamBName, t),
+            }),
         open: () => navigation.navigate(screen, { gameId }),
       };
     },
@@ -50,9 +52,9 @@ export function useNoticeAlerts() {
       let dismiss;
       const notifier = createLocalNotifier(queryClient, userId);
       notifier.onMessage((notices) => {
-        const { title, matchup, open } = present(notices[0]);
+        const { title, subject, open } = present(notices[0]);
         const single = notices.length === 1;
-        dismiss = notify(single ? `${title}: ${matchup}` : t('notices.several', { count: notices.length }), {
+        dismiss = notify(single ? `${title}: ${subject}` : t('notices.several', { count: notices.length }), {
           action: { label: t('notices.view'), onPress: single ? open : () => navigation.navigate('Notices') },
         });
       });

@@ -5,6 +5,8 @@ export const fetchMyTournaments = (offset) => getJson('/me/tournaments', { offse
 export const fetchMyOrganizations = (offset) => getJson('/me/organizations', { offset });
 export const fetchOwnPlayer = (playerId) => getJson(`/admin/players/${playerId}`);
 export const updateOwnPlayer = (playerId, changes) => http.patch(`/admin/players/${playerId}`, changes);
+export const requestJoinCodes = (values) => http.post('/me/email/codes', values);
+export const joinAddress = async (values) => (await http.post('/me/email', values)).data;
 export const deleteMe = () => http.delete('/me');
 
 /** Only a player may edit their claimed profile, so a new name or category goes to it as well. */

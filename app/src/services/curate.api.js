@@ -13,7 +13,9 @@ export const curated = {
   duplicates: (id, kind) => source(`${organizationPath(id)}/duplicates`, 'pairs', { kind }),
   player: (id) => source(at`/admin/players/${id}`),
   merges: (filters) => source('/admin/merges', 'merges', filters),
-  mergeRequests: source('/me/merge-requests', 'requests'),
+  batches: (id) => source(`${organizationPath(id)}/merge-batches`),
+  splits: (playerId) => source(at`/admin/players/${playerId}/splits`),
+  inbox: (box) => source('/me/inbox', 'requests', { box }),
   careerEntries: source('/me/entries', 'entries'),
   audit: ({ organizationId, tournamentId }) =>
     source(
@@ -55,5 +57,18 @@ export const previewMerge = (pair) => send('post', '/admin/merges/preview', pair
 export const merge = (pair) => send('post', '/admin/merges', pair);
 export const unmerge = (id) => send('delete', at`/admin/merges/${id}`);
 export const requestMerge = (pair) => send('post', '/admin/merge-requests', pair);
-export const acceptMergeRequest = (id) => send('post', at`/admin/merge-requests/${id}/accept`, {});
-export const dropMergeRequest = (id) => send('delete', at`/admin/merge-requests/${id}`);
+
+// A batch takes as long as its merges do.
+const sendPatiently = async (method, url, data) =>
+  (await http.request({ method, url, data, timeout: 0 })).data;
+export const mergeSurePairs = (id, values) =>
+  sendPatiently('post', `${organizationPath(id)}/merge-batches`, values);
+export const undoBatch = (id) => sendPatiently('delete', at`/admin/merge-batches/${id}`);
+
+export const previewSplit = (split) => send('post', '/admin/splits/preview', split);
+export const splitPlayer = (split) => send('post', '/admin/splits', split);
+export const undoSplit = (id) => send('delete', at`/admin/splits/${id}`);
+
+export const claimProfile = (values) => send('post', '/me/claims', values);
+export const offerHandover = (values) => send('post', '/admin/handovers', values);
+export const answerRequest = (answer) => send('post', '/me/inbox/answers', answer);

@@ -8,5 +8,6 @@ export default [
   signedIn('MyDetails', 'details', memberScreen('MyDetailsScreen')),
   signedIn('MyTournaments', 'tournaments', memberScreen('MyTournamentsScreen')),
   signedIn('MyOrganizations', 'organizations', memberScreen('MyOrganizationsScreen')),
+  signedIn('ChangeEmail', 'email', memberScreen('ChangeEmailScreen')),
   signedIn('DeleteAccount', 'delete', memberScreen('DeleteAccountScreen')),
 ];

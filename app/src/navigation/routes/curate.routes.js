@@ -19,7 +19,10 @@ const routes = [
   { name: 'EditTeam', path: 'teams/:teamId/edit', load: screen('EditTeamScreen') },
   { name: 'EditPlayer', path: 'players/:playerId/edit', load: screen('EditPlayerScreen') },
   { name: 'Merge', path: 'merge/:kind/:keepId/:mergeId', load: screen('MergeScreen') },
-  { name: 'MergeRequests', path: 'merge-requests', load: screen('MergeRequestsScreen') },
+  { name: 'Split', path: 'players/:playerId/split', load: screen('SplitScreen') },
+  { name: 'Claim', path: 'players/:playerId/claim', load: screen('ClaimScreen') },
+  { name: 'HandOver', path: 'hand-over/:kind/:id', load: screen('HandOverScreen') },
+  { name: 'Inbox', path: 'inbox', load: screen('InboxScreen') },
   { name: 'CareerEntries', path: 'my-entries', load: screen('CareerEntriesScreen') },
 ];
 

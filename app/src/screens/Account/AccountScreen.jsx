@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccountGate, Box, Card, Icon, ListRow, Page, RowGroup, Section, Text } from '../../components';
+import { InboxRow } from '../../components/InboxRow';
 import { useFeedback } from '../../context/Feedback.context';
 import { useSession } from '../../context/Session.context';
 import { saveFromServer } from '../../helpers/files.helper';
@@ -63,7 +64,7 @@ export default function AccountScreen({ navigation }) {
 
   if (!isSignedIn) {
     return (
-      <Page tab title={t('tabs.account')}>
+      <Page tab narrow title={t('tabs.account')}>
         <Card flush>
           <AccountGate
             title={t('account.signInTitle')}
@@ -78,7 +79,7 @@ export default function AccountScreen({ navigation }) {
 
   const { playerId } = user;
   return (
-    <Page tab title={t('tabs.account')}>
+    <Page tab narrow title={t('tabs.account')}>
       <Identity user={user} onPress={to('MyDetails')} />
       <RowGroup>
         {playerId ? (
@@ -89,7 +90,12 @@ export default function AccountScreen({ navigation }) {
             onPress={to('Player', { playerId })}
           />
         ) : (
-          <ListRow icon="run-fast" title={t('account.noProfile')} subtitle={t('account.noProfileHint')} />
+          <ListRow
+            icon="run-fast"
+            title={t('account.noProfile')}
+            subtitle={t('account.noProfileHint')}
+            onPress={to('History', { tab: 'players' })}
+          />
         )}
         <ListRow icon="calendar-star" title={t('account.myTournaments')} onPress={to('MyTournaments')} />
         <ListRow
@@ -97,12 +103,18 @@ export default function AccountScreen({ navigation }) {
           title={t('account.myOrganizations')}
           onPress={to('MyOrganizations')}
         />
-        <ListRow icon="call-merge" title={t('account.mergeRequests')} onPress={to('MergeRequests')} />
+        <InboxRow />
       </RowGroup>
       <Preferences />
       <Section title={t('account.privacy')}>
         <RowGroup>
           {playerId && <HiddenNameRow playerId={playerId} />}
+          <ListRow
+            icon="email-edit-outline"
+            title={t('account.email.title')}
+            subtitle={t('account.email.hint')}
+            to="ChangeEmail"
+          />
           <ListRow
             icon="tray-arrow-down"
             title={t('account.download')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { DetailsForm } from '../../components/DetailsForm';
 import { useSession } from '../../context/Session.context';
 import { useGoBack } from '../../hooks/useGoBack';
-import { DetailsForm } from '../SignIn/DetailsForm';
 
 export default function MyDetailsScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyView, Page, PagedList } from '../../components';
+import { TournamentCard } from '../../components/TournamentCard';
 import { useMyTournamentsQuery } from '../../hooks/useAccountQuery';
-import { TournamentCard } from '../Home/TournamentCard';
 
 export default function MyTournamentsScreen({ navigation }) {
   const { t } = useTranslation();

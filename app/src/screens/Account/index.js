@@ -1,4 +1,5 @@
 export { default as AccountScreen } from './AccountScreen';
+export { default as ChangeEmailScreen } from './ChangeEmailScreen';
 export { default as DeleteAccountScreen } from './DeleteAccountScreen';
 export { default as MyDetailsScreen } from './MyDetailsScreen';
 export { default as MyOrganizationsScreen } from './MyOrganizationsScreen';

@@ -7,7 +7,15 @@ import { useDates } from '../../hooks/useDates';
 import { curated } from '../../services/curate.api';
 import { Listing } from '../History/parts/Listing';
 
-const ICONS = { create: 'plus', delete: 'minus', merge: 'call-merge', unmerge: 'call-split', undo: 'undo' };
+const ICONS = {
+  create: 'plus',
+  delete: 'minus',
+  merge: 'call-merge',
+  unmerge: 'call-split',
+  split: 'call-split',
+  unsplit: 'undo',
+  undo: 'undo',
+};
 
 function Change({ change, showTournament }) {
   const { t } = useTranslation();
@@ -55,7 +63,7 @@ export default function AuditScreen({ route }) {
   const dates = useDates();
   const title = t('curate.menu.audit.title');
   return (
-    <Page title={title}>
+    <Page narrow title={title}>
       <Listing
         source={curated.audit(route.params)}
         csvName={[title]}

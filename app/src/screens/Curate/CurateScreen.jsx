@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { ListRow, Page, RowGroup, Section, Tag } from '../../components';
+import { ListRow, Page, RowGroup, Section } from '../../components';
+import { InboxRow } from '../../components/InboxRow';
 import { saveFromServer } from '../../helpers/files.helper';
 import { useSave } from '../../hooks/useSave';
-import { useEveryRow } from '../../hooks/useSourceQuery';
-import { archivePath, curated } from '../../services/curate.api';
+import { archivePath } from '../../services/curate.api';
 import { LinkRow, OrganizationRow } from '../History/parts/links';
-import { awaitsUs } from './parts/affiliation';
 import { adminScreen } from './parts/Editable';
 
 const MENU = {
@@ -50,16 +49,11 @@ function ArchiveRow({ organization: { id, name } }) {
 
 function CurateMenu({ organization, header }) {
   const { t } = useTranslation();
-  const waiting = {
-    affiliations: useEveryRow(curated.affiliations(organization.id)).filter((affiliation) =>
-      awaitsUs(affiliation, organization.id),
-    ).length,
-    merges: useEveryRow(curated.mergeRequests).filter(({ incoming }) => incoming).length,
-  };
   return (
-    <Page {...header}>
+    <Page narrow {...header}>
       <RowGroup>
         <OrganizationRow organization={organization} subtitle={t('curate.menu.publicPage')} />
+        <InboxRow />
       </RowGroup>
       {Object.entries(MENU).map(([section, rows]) => (
         <Section key={section} title={t(`curate.menu.sections.${section}`)}>
@@ -71,11 +65,6 @@ function CurateMenu({ organization, header }) {
                 params={{ organizationId: organization.id }}
                 title={t(`curate.menu.${name}.title`)}
                 subtitle={t(`curate.menu.${name}.hint`)}
-                right={
-                  waiting[name] > 0 && (
-                    <Tag tone="warning" label={t('curate.menu.waiting', { count: waiting[name] })} />
-                  )
-                }
               />
             ))}
             {section === 'organization' && <ArchiveRow organization={organization} />}

@@ -1,65 +1,81 @@
 import { identityKind } from '@ultimate-tracker/rules/curation';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Page, TopTabs } from '../../components';
+import { Button, Callout, EmptyView, Loadable, Page, ShowMore, TopTabs } from '../../components';
+import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useLinkedChoice } from '../../hooks/useLinkedChoice';
-import { useSave } from '../../hooks/useSave';
-import { curated, dismissDuplicate } from '../../services/curate.api';
-import { Listing } from '../History/parts/Listing';
-import { Choices } from './parts/Choices';
+import { useSourceRows } from '../../hooks/useSourceQuery';
+import { curated, mergeSurePairs } from '../../services/curate.api';
+import { Batches } from './parts/Batches';
+import { DuplicatePair } from './parts/DuplicatePair';
 import { adminScreen } from './parts/Editable';
-import { MergeSide } from './parts/MergeSide';
 
-function Pair({ organizationId, pair: { kind, a, b }, navigation }) {
+const WHILE_CHECKING_MS = 500;
+const whileChecking = ({ state }) => Boolean(state.data?.pages[0].checking) && WHILE_CHECKING_MS;
+
+function MergeSureButton({ organizationId, kind, count, onFailure }) {
   const { t } = useTranslation();
-  const dismiss = useSave(() => dismissDuplicate(organizationId, { kind, ids: [a.id, b.id] }), {
-    done: t('curate.duplicates.dismissed'),
-  });
-  const [keep, merge] = a.tournaments >= b.tournaments ? [a, b] : [b, a];
+  const label = t('curate.duplicates.mergeSure', { count });
+  async function mergeAll() {
+    try {
+      return await mergeSurePairs(organizationId, { kind, expected: count });
+    } catch (error) {
+      onFailure();
+      throw error;
+    }
+  }
+  const question = {
+    title: label,
+    message: t(`curate.duplicates.sureMessage.${kind}`),
+    confirmLabel: t('curate.merge.confirm'),
+    destructive: false,
+  };
   return (
-    <Card gap="m" testID="duplicate-pair">
-      <MergeSide kind={kind} side={keep} />
-      <MergeSide kind={kind} side={merge} />
-      <Choices>
-        <Button kind="quiet" compact loading={dismiss.isPending} onPress={() => dismiss.mutate()}>
-          {t('curate.duplicates.different')}
-        </Button>
-        <Button
-          kind="secondary"
-          compact
-          onPress={() => navigation.navigate('Merge', { kind, keepId: keep.id, mergeId: merge.id })}
-        >
-          {t('curate.duplicates.review')}
-        </Button>
-      </Choices>
-    </Card>
+    <Button icon="call-merge" {...useConfirmedSave(mergeAll, question, { done: t('curate.merge.done') })}>
+      {label}
+    </Button>
   );
 }
 
-function Duplicates({ organization, header, navigation }) {
+function Duplicates({ organization: { id }, header, navigation }) {
   const { t } = useTranslation();
   const [kind, setKind] = useLinkedChoice('kind', identityKind.options);
   const options = identityKind.options.map((value) => ({ value, label: t(`history.tabs.${value}s`) }));
+  const query = useSourceRows(curated.duplicates(id, kind), { refetchInterval: whileChecking });
+  const { sureCount, checking } = query.firstPage ?? {};
+  const footer = sureCount > 0 && !checking && (
+    <MergeSureButton organizationId={id} kind={kind} count={sureCount} onFailure={query.refetch} />
+  );
   return (
-    <Page {...header} top={<TopTabs options={options} value={kind} onChange={setKind} />} contentKey={kind}>
-      <Listing
-        source={curated.duplicates(organization.id, kind)}
-        empty={{
-          icon: 'check-all',
-          title: t('curate.duplicates.empty'),
-          message: t('curate.duplicates.emptyMessage'),
-        }}
-      >
-        {(pairs) =>
-          pairs.map((pair) => (
-            <Pair
-              key={pair.a.id + pair.b.id}
-              organizationId={organization.id}
-              pair={pair}
-              navigation={navigation}
+    <Page
+      {...header}
+      narrow
+      top={<TopTabs options={options} value={kind} onChange={setKind} />}
+      contentKey={kind}
+      footer={footer}
+    >
+      <Batches organizationId={id} most={1} />
+      {checking && <Callout>{t('curate.duplicates.checking')}</Callout>}
+      <Loadable query={query}>
+        {() =>
+          query.items.length === 0 && !checking ? (
+            <EmptyView
+              icon="check-all"
+              title={t('curate.duplicates.empty')}
+              message={t('curate.duplicates.emptyMessage')}
             />
-          ))
+          ) : (
+            query.items.map((pair) => (
+              <DuplicatePair
+                key={pair.a.id + pair.b.id}
+                organizationId={id}
+                pair={pair}
+                navigation={navigation}
+              />
+            ))
+          )
         }
-      </Listing>
+      </Loadable>
+      <ShowMore query={query} />
     </Page>
   );
 }

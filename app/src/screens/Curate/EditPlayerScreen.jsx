@@ -1,5 +1,6 @@
 import { playerInput } from '@ultimate-tracker/rules/records';
 import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '../../components';
 import { FormPage, SwitchField, TextField, useSchemaForm } from '../../components/form';
 import { useGoBack } from '../../hooks/useGoBack';
 import { changePlayer, curated } from '../../services/curate.api';
@@ -28,6 +29,15 @@ function PlayerForm({ player, title }) {
         hint={t('curate.player.hiddenHint')}
       />
       <MergeSection kind="player" subject={player} />
+      <RowGroup>
+        <ListRow
+          icon="call-split"
+          title={t('curate.split.title')}
+          subtitle={t('curate.split.hint')}
+          to="Split"
+          params={{ playerId: id }}
+        />
+      </RowGroup>
     </FormPage>
   );
 }

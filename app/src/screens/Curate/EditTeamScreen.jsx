@@ -1,6 +1,6 @@
 import { teamChange } from '@ultimate-tracker/rules/records';
 import { useTranslation } from 'react-i18next';
-import { Button, TeamLogo } from '../../components';
+import { Button, ListRow, RowGroup, TeamLogo } from '../../components';
 import { FormPage, SelectField, useSchemaForm } from '../../components/form';
 import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -55,6 +55,14 @@ function TeamForm({ team, title, navigation }) {
     <FormPage title={title} subtitle={name} form={form}>
       <IdentityFields form={form} nameHint={t('curate.team.renameHint')} />
       <ClubField form={form} current={club} />
+      <RowGroup>
+        <ListRow
+          icon="hand-extended-outline"
+          title={t('curate.handOver.title')}
+          to="HandOver"
+          params={{ kind: 'team', id }}
+        />
+      </RowGroup>
       <MergeSection kind="team" subject={team} />
       {team.totals.tournaments === 0 && (
         <Button kind="danger" icon="trash-can-outline" {...remove}>

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Card, Loadable, Page, Table, Text } from '../../components';
+import { Button, Callout, Card, Loadable, Page, Text } from '../../components';
 import { cacheKey } from '../../constants/cacheKeys.constants';
 import { describeFailure } from '../../helpers/failure.helper';
-import { MEDALS, PLAYER_STATS } from '../../helpers/figures.helper';
-import { useFigures } from '../../hooks/useFigures';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useMergePreviewQuery } from '../../hooks/useMergePreviewQuery';
 import { useSave } from '../../hooks/useSave';
@@ -11,39 +9,9 @@ import { HISTORY_KEY } from '../../hooks/useSourceQuery';
 import { merge, requestMerge } from '../../services/curate.api';
 import { Footnote } from '../History/parts/Listing';
 import { MergeSide } from './parts/MergeSide';
-
-const LABELS = {
-  player: Object.fromEntries(PLAYER_STATS.map((stat) => [stat, `stats.${stat}`])),
-  team: {
-    games: 'history.stat.gamesPlayed',
-    wins: 'history.meetings.wins',
-    ...Object.fromEntries(MEDALS.map((medal) => [medal, `enums.medal.${medal}`])),
-  },
-};
+import { TotalsTable } from './parts/TotalsTable';
 
 const needsConsent = (preview) => preview?.refusal?.code === 'merge_across_owners';
-
-function Outcome({ kind, preview }) {
-  const { t } = useTranslation();
-  const { whole } = useFigures();
-  const rows = Object.entries({ tournaments: 'history.tabs.tournaments', ...LABELS[kind] }).map(
-    ([id, label]) => ({ id, label: t(label) }),
-  );
-  const column = (key) => ({
-    key,
-    width: 64,
-    title: t(`curate.merge.columns.${key}`),
-    strong: key === 'result',
-    render: ({ id }) => whole(preview[key][id] ?? preview[key].totals[id]),
-  });
-  return (
-    <Table
-      label={t('curate.merge.title')}
-      rows={rows}
-      columns={[{ key: 'label', grow: true }, ...['keep', 'merge', 'result'].map(column)]}
-    />
-  );
-}
 
 function Preview({ kind, preview, onSwap }) {
   const { t } = useTranslation();
@@ -70,7 +38,12 @@ function Preview({ kind, preview, onSwap }) {
       </Card>
       {(!refusal || needsConsent(preview)) && (
         <>
-          <Outcome kind={kind} preview={preview} />
+          <TotalsTable
+            kind={kind}
+            label={t('curate.merge.title')}
+            preview={preview}
+            sides={['keep', 'merge', 'result']}
+          />
           <Footnote>{t('curate.merge.note', { name: preview.result.name })}</Footnote>
         </>
       )}

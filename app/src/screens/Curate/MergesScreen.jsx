@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
-import { useEveryRow } from '../../hooks/useSourceQuery';
 import { curated } from '../../services/curate.api';
 import { Listing } from '../History/parts/Listing';
+import { Batches } from './parts/Batches';
 import { adminScreen } from './parts/Editable';
-import { MergeRequest } from './parts/MergeRequest';
 import { MergeRows } from './parts/merges';
 
 function Merges({ organization, header }) {
   const { t } = useTranslation();
-  const requests = useEveryRow(curated.mergeRequests);
   return (
-    <Page {...header}>
-      {requests.map((request) => (
-        <MergeRequest key={request.id} request={request} />
-      ))}
+    <Page narrow {...header}>
+      <Batches organizationId={organization.id} />
       <Listing
         source={curated.merges({ organizationId: organization.id })}
         empty={{

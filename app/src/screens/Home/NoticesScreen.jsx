@@ -6,14 +6,14 @@ import { useNoticePresenter, useNoticesQuery } from '../../hooks/useNotices';
 function NoticeRow({ notice }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const { icon, title, matchup, open } = useNoticePresenter()(notice);
+  const { icon, title, subject, open } = useNoticePresenter()(notice);
   const { closesAt, startTime, timeZone } = notice;
   const moment = (instant) => `${dates.day(instant, timeZone)} ${dates.time(instant, timeZone)}`.trim();
-  const when = closesAt ? t('notices.until', { time: moment(closesAt) }) : moment(startTime);
+  const when = closesAt ? t('notices.until', { time: moment(closesAt) }) : startTime && moment(startTime);
   return (
     <ListRow
       icon={icon}
-      title={matchup}
+      title={subject}
       subtitle={[title, when].filter(Boolean).join(' · ')}
       onPress={open}
     />

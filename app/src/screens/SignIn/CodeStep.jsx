@@ -1,13 +1,11 @@
 import { codeAnswer } from '@ultimate-tracker/rules/records';
 import { useTranslation } from 'react-i18next';
 import { Box, Button } from '../../components';
-import { FormPage, TextField, useSchemaForm } from '../../components/form';
+import { CodeField } from '../../components/CodeField';
+import { FormPage, useSchemaForm } from '../../components/form';
 import { useSave } from '../../hooks/useSave';
 import { requestCode, verifyCode } from '../../services/session.api';
-import { signInStyles } from '../../styles/signIn.styles';
 import { StepIntro } from './StepIntro';
-
-const digitsOnly = (text) => text.replace(/\D/g, '').slice(0, 6);
 
 export function CodeStep({ email, onVerified, onChangeEmail }) {
   const { t } = useTranslation();
@@ -31,15 +29,12 @@ export function CodeStep({ email, onVerified, onChangeEmail }) {
         title={t('signIn.codeTitle')}
         message={t('signIn.codeIntro', { email })}
       />
-      <TextField
+      <CodeField
         form={form}
         name="code"
         label={t('signIn.code')}
-        parse={digitsOnly}
-        inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        contentStyle={signInStyles.code}
         onSubmitEditing={form.submit}
       />
       <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between">

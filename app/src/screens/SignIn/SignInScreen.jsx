@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailsForm } from '../../components/DetailsForm';
 import { useSession } from '../../context/Session.context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { CodeStep } from './CodeStep';
-import { DetailsForm } from './DetailsForm';
 import { EmailStep } from './EmailStep';
-import { useTranslation } from 'react-i18next';
 
 export default function SignInScreen() {
   const { t } = useTranslation();

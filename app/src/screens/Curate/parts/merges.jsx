@@ -3,37 +3,23 @@ import { foldName } from '@ultimate-tracker/rules/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Section, ShowMore } from '../../../components';
-import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
 import { useDates } from '../../../hooks/useDates';
 import { useEveryRow, useSourceRows } from '../../../hooks/useSourceQuery';
 import { curated, unmerge } from '../../../services/curate.api';
 import { directory, myOrganizations } from '../../../services/history.api';
 import { PickSheet, playerRow, useTeamRow } from './PickSheet';
+import { UndoButton } from './UndoButton';
 
 function MergeRow({ merge: { id, kind, at, keep, merge } }) {
   const { t } = useTranslation();
   const dates = useDates();
   const names = { kept: keep.name, merged: merge.name };
-  const undo = useConfirmedSave(
-    () => unmerge(id),
-    {
-      title: t('curate.merges.undoTitle'),
-      message: t('curate.merges.undoMessage', names),
-      confirmLabel: t('curate.merges.undo'),
-      destructive: false,
-    },
-    { done: t('curate.merges.undone') },
-  );
   return (
     <ListRow
       icon={kind === 'team' ? 'shield-outline' : 'account-outline'}
       title={t('curate.merges.row', names)}
       subtitle={dates.date(at)}
-      right={
-        <Button kind="secondary" compact {...undo}>
-          {t('curate.merges.undo')}
-        </Button>
-      }
+      right={<UndoButton undo={() => unmerge(id)} labels="curate.merges" values={names} />}
     />
   );
 }

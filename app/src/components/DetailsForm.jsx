@@ -2,10 +2,10 @@ import { gender } from '@ultimate-tracker/rules/fields';
 import { accountChange } from '@ultimate-tracker/rules/records';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components';
-import { ChoiceField, CountryField, FormPage, TextField, useSchemaForm } from '../../components/form';
-import { useSession } from '../../context/Session.context';
-import { saveDetails } from '../../services/account.api';
+import { Text } from './primitives';
+import { ChoiceField, CountryField, FormPage, TextField, useSchemaForm } from './form';
+import { useSession } from '../context/Session.context';
+import { saveDetails } from '../services/account.api';
 
 const details = accountChange.omit({ locale: true }).required();
 
