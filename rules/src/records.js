@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LONGEST_GAME_MINUTES } from './bookings.js';
 import * as field from './fields.js';
 import { shirt } from './shirts.js';
 
@@ -105,6 +106,7 @@ export const gameInput = z.object({
   field: field.label(60).nullish(),
   // With no offset, it is the time on the venue's clock.
   startTime: z.iso.datetime({ offset: true, local: true }).nullish(),
+  minutes: z.int().min(10).max(LONGEST_GAME_MINUTES).nullish(),
   scorekeeperIds: z.array(id).max(20).optional(),
   scorekeeperEmails: z.array(field.email).max(20).optional(),
 });

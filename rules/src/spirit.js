@@ -8,17 +8,6 @@ export const SPIRIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 const perCategory = (valueOf) => Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, valueOf(name)]));
 
-export const spiritSheetSchema = z.object({
-  fromTeamId: id,
-  ...perCategory(() => z.int().min(0).max(MAX_SPIRIT_MARK)),
-  comment: z
-    .string()
-    .trim()
-    .max(2000)
-    .refine((text) => !text.includes('\0'), 'Cannot contain a NUL character')
-    .nullish(),
-});
-
 export const spiritTotal = (sheet) => SPIRIT_CATEGORIES.reduce((total, name) => total + sheet[name], 0);
 
 /** Whether the teams met on the field, so that there is something to rate. */
@@ -41,13 +30,25 @@ export function averageSpirit(sheets) {
   return { sheets: sheets.length, average: mean('total'), ...perCategory(mean) };
 }
 
-/** Ranks `{teamId, average}` rows on their unrounded averages. Teams with none come last, unranked. */
-export function rankSpirit(rows) {
-  const rated = rows.filter(({ average }) => average !== null);
-  const groups = groupByMeasure(rated, ({ average }) => average);
+/** Ranks rows on their unrounded `average`, or on one category's. Teams with none come last, unranked. */
+export function rankSpirit(rows, measure = 'average') {
+  const rated = rows.filter((row) => row[measure] !== null);
+  const groups = groupByMeasure(rated, (row) => row[measure]);
   const ranks = rankAround(groups.map((group) => group.map((row) => row.teamId)));
-  return [...groups.flat(), ...rows.filter(({ average }) => average === null)].map((row) => ({
+  return [...groups.flat(), ...rows.filter((row) => row[measure] === null)].map((row) => ({
     ...row,
     rank: ranks.get(row.teamId) ?? null,
   }));
 }
+
+/** A sheet with no `comment` keeps the one that it has. */
+export const spiritSheetSchema = z.object({
+  fromTeamId: id,
+  ...Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, z.int().min(0).max(MAX_SPIRIT_MARK)])),
+  comment: z
+    .string()
+    .trim()
+    .max(2000)
+    .refine((text) => !text.includes('\0'), 'Cannot contain a NUL character')
+    .nullish(),
+});

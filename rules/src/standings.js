@@ -1,10 +1,5 @@
-import { z } from 'zod';
-import { id } from './fields.js';
 import { groupByMeasure, rankAround, sharedAmong } from './ranking.js';
-
-export const poolRanksSchema = z.object({
-  ranks: z.array(z.object({ teamId: id, rank: z.int().min(1).nullable() })).max(256),
-});
+import { ranksInForce, tiesSettledBy } from './typedRanks.js';
 
 /** A game as one of its teams saw it. Only a game played to a known score has points. */
 function resultFor(teamId, game) {
@@ -17,6 +12,7 @@ function resultFor(teamId, game) {
     won,
     drawn: game.winnerId == null && game.outcome !== 'forfeit',
     forfeited: game.outcome === 'forfeit' && !won,
+    byForfeit: game.outcome === 'forfeit',
     scored,
     pointsFor: scored ? own : 0,
     pointsAgainst: scored ? other : 0,
@@ -72,15 +68,64 @@ function breakTie(teams, steps, decidedBy = null) {
 }
 
 function teamsWithResults(teamIds, games) {
-  const teams = new Map(teamIds.map((teamId) => [teamId, { teamId, results: [], opponentIds: new Set() }]));
-  for (const game of games.filter(({ outcome }) => outcome != null)) {
+  const blank = (teamId) => ({ teamId, results: [], opponentIds: new Set(), scheduled: 0, awaited: 0 });
+  const teams = new Map(teamIds.map((teamId) => [teamId, blank(teamId)]));
+  for (const game of games) {
     for (const team of [teams.get(game.teamAId), teams.get(game.teamBId)].filter(Boolean)) {
-      const result = resultFor(team.teamId, game);
-      team.results.push(result);
-      team.opponentIds.add(result.opponentId);
+      team.scheduled += 1;
+      if (game.outcome == null) team.awaited += Number(!game.cancelled);
+      else {
+        const result = resultFor(team.teamId, game);
+        team.results.push(result);
+        team.opponentIds.add(result.opponentId);
+      }
     }
   }
   return [...teams.values()];
+}
+
+const isIdle = ({ results }) => results.every(({ byForfeit }) => byForfeit);
+
+/** All of its games are behind it, and it turned up for none. One that only won by forfeits did turn up. */
+const neverCame = (team) =>
+  team.scheduled > 0 &&
+  team.awaited === 0 &&
+  isIdle(team) &&
+  (team.results.length === 0 || team.results.some(({ forfeited }) => forfeited));
+
+/** Groups of level teams, best first. Absent and withdrawn teams come last, and are in no tie. */
+function levelGroups({ teamIds, games, tiebreak = 'default', withdrawnIds = new Set() }, typed) {
+  const teams = teamsWithResults(teamIds, games);
+  const staying = teams.filter(({ teamId }) => !withdrawnIds.has(teamId));
+  // A pool that was rained off as a whole has no absentees.
+  const absentees = staying.every(neverCame) ? [] : staying.filter(neverCame);
+  for (const team of teams) {
+    team.withdrawn = withdrawnIds.has(team.teamId);
+    team.absent = absentees.includes(team) && !typed.has(team.teamId);
+  }
+  const byWins = (test) => groupByMeasure(teams.filter(test), (team) => wins(team.results));
+  const oneByOne = (test) =>
+    byWins(test)
+      .flat()
+      .map((team) => [{ ...team, decidedBy: null }]);
+  return [
+    ...byWins((team) => !team.withdrawn && !team.absent).flatMap((level) =>
+      breakTie(level, TIEBREAK_STEPS[tiebreak]),
+    ),
+    ...oneByOne((team) => team.absent),
+    ...oneByOne((team) => team.withdrawn),
+  ];
+}
+
+const idsIn = (groups) => groups.map((group) => group.map((team) => team.teamId));
+
+/** Which of these typed ranks settle a tie, as the `settledTies` that `computeStandings` takes. */
+export function findSettledTies(pool, typed) {
+  const groups = levelGroups(pool, typed);
+  const playedIds = new Set(
+    groups.flat().flatMap(({ teamId, results }) => (results.length > 0 ? [teamId] : [])),
+  );
+  return tiesSettledBy(idsIn(groups), typed, (teamId) => playedIds.has(teamId));
 }
 
 function recordOf(results) {
@@ -97,29 +142,31 @@ function recordOf(results) {
 }
 
 /**
- * A pool's table, best first. A game counts once it has an `outcome`.
- * `publishedRanks` maps a team id to a rank that wins over the computed one.
+ * A pool's table, best first, from `{teamIds, games, tiebreak, withdrawnIds}`. A game counts once it has an
+ * `outcome`. `publishedRanks` maps a team id to a rank that wins over the computed one.
  */
-export function computeStandings({ teamIds, games, tiebreak = 'default', publishedRanks = new Map() }) {
-  const groups = groupByMeasure(teamsWithResults(teamIds, games), (team) => wins(team.results)).flatMap(
-    (level) => breakTie(level, TIEBREAK_STEPS[tiebreak]),
-  );
-  const groupIds = groups.map((group) => group.map((team) => team.teamId));
+export function computeStandings({ publishedRanks = new Map(), settledTies = new Map(), ...pool }) {
+  const groups = levelGroups(pool, publishedRanks);
+  const groupIds = idsIn(groups);
+  const typed = ranksInForce(groupIds, publishedRanks, settledTies);
   const computed = rankAround(groupIds);
-  const ranks = rankAround(groupIds, publishedRanks);
+  const ranks = rankAround(groupIds, typed);
   const wasShared = sharedAmong(computed.values());
   const isShared = sharedAmong(ranks.values());
 
   return groups
     .flat()
-    .map(({ teamId, results, decidedBy }) => {
+    .map(({ teamId, results, decidedBy, withdrawn, absent }) => {
       const rank = ranks.get(teamId);
       const settled = wasShared(computed.get(teamId)) && !isShared(rank);
       return {
         teamId,
         rank,
         shared: isShared(rank),
-        published: publishedRanks.has(teamId),
+        published: typed.has(teamId),
+        withdrawn,
+        absent,
+        idle: isIdle({ results }),
         decidedBy: settled || rank !== computed.get(teamId) ? 'organizer' : decidedBy,
         ...recordOf(results),
       };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { averageSpirit, rankSpirit, spiritSheetSchema, spiritTotal, spiritWindow } from '../src/spirit.js';
+import { averageSpirit, rankSpirit, spiritTotal, spiritWindow } from '../src/spirit.js';
+import { spiritSheetSchema } from '../src/spiritInput.js';
 import { forfeited, played, unplayed } from './support/results.js';
 
 const sheet = { fromTeamId: 'A', rules: 2, fouls: 2, fairness: 3, attitude: 2, communication: 2 };

@@ -1,103 +1,106 @@
 import { organizedTournament } from '../access/rights.js';
-import { selectAwaitingOrganizer } from '../scoring/refusedEvents.js';
-import { prepared } from '../storage/queries.js';
+import { prepared, preparedRow } from '../storage/queries.js';
+import { listIn } from '../storage/sql.js';
 import { selectGameCards, toGameCard } from '../tournaments/gameCards.js';
-import { divisionsOf } from './divisions.js';
-import { slotsOf } from './slots.js';
-import { divisionTables } from './tables.js';
-import { resolveBracket } from '@ultimate-tracker/rules/bracket';
-import { spiritWindow, takesSpirit } from '@ultimate-tracker/rules/spirit';
+import { venueTime } from '../tournaments/venueTime.js';
+import { attentionOf, gameIdsIn } from './attention.js';
+import { setupOf } from './setup.js';
 
-const findGames = prepared((db, $) =>
-  selectGameCards(db)
-    .select('finalAt')
-    .where('games.tournamentId', '=', $.tournamentId)
+const GAMES_AT_ONCE = 300;
+const GAMES_BEFORE_TODAY = 100;
+
+const selectCards = (db) => selectGameCards(db).select('finalAt');
+const inScheduleOrder = (query) =>
+  query
     .orderBy('day', (order) => order.nullsLast())
     .orderBy('time', (order) => order.nullsLast())
     .orderBy('field', (order) => order.nullsLast())
-    .orderBy('games.id'),
+    .orderBy('games.id');
+
+const findGames = prepared((db, $) =>
+  selectCards(db).where('games.tournamentId', '=', $.tournamentId).$call(inScheduleOrder),
 );
 
-const ofTournament = (db, $) => (query) =>
-  query.where('gameId', 'in', db.selectFrom('games').select('id').where('tournamentId', '=', $.tournamentId));
+const findWindow = prepared((db, $) =>
+  db
+    .selectFrom('games')
+    .select('id')
+    .where('tournamentId', '=', $.tournamentId)
+    .$call(inScheduleOrder)
+    .limit(GAMES_AT_ONCE)
+    .offset($.offset),
+);
+
+const findCards = prepared((db, $) =>
+  selectCards(db).where('games.id', 'in', listIn(db, $.ids)).$call(inScheduleOrder),
+);
 
 const findScorekeepers = prepared((db, $) =>
   db
     .selectFrom('game_scorekeepers')
     .select(['gameId', 'userId'])
-    .$call(ofTournament(db, $))
+    .where('gameId', 'in', listIn(db, $.ids))
     .where('active', '=', 1),
 );
 
-const findSheets = prepared((db, $) =>
-  db.selectFrom('spirit_scores').select(['gameId', 'fromTeamId']).$call(ofTournament(db, $)),
+const countByState = prepared((db, $) =>
+  db
+    .selectFrom('games')
+    .select((row) => ['status', 'cancelled', 'walkover', row.fn.countAll().as('count')])
+    .where('tournamentId', '=', $.tournamentId)
+    .groupBy(['status', 'cancelled', 'walkover']),
 );
 
-const countRefused = prepared((db, $) =>
-  selectAwaitingOrganizer(db)
-    .select((row) => ['gameId', row.fn.countAll().as('count')])
-    .$call(ofTournament(db, $))
-    .groupBy('gameId')
-    .orderBy('gameId'),
+const countBefore = preparedRow((db, $) =>
+  db
+    .selectFrom('games')
+    .select((row) => row.fn.countAll().as('count'))
+    .where('tournamentId', '=', $.tournamentId)
+    .where('day', '<', $.today),
 );
 
 /** All of a tournament's games, in the order of its schedule. */
 export const gamesOf = async (db, tournamentId) => (await findGames(db, { tournamentId })).map(toGameCard);
 
-async function gamesWithScorekeepers(db, tournamentId) {
-  const games = new Map(
-    (await gamesOf(db, tournamentId)).map((game) => [game.id, { ...game, scorekeeperIds: [] }]),
-  );
-  for (const { gameId, userId } of await findScorekeepers(db, { tournamentId })) {
-    games.get(gameId)?.scorekeeperIds.push(userId);
-  }
-  return [...games.values()];
+async function cardsOf(db, gameIds) {
+  const values = { ids: JSON.stringify(gameIds) };
+  const cards = (await findCards(db, values)).map((row) => ({ ...toGameCard(row), scorekeeperIds: [] }));
+  const byId = new Map(cards.map((card) => [card.id, card]));
+  for (const { gameId, userId } of await findScorekeepers(db, values))
+    byId.get(gameId)?.scorekeeperIds.push(userId);
+  return cards;
 }
 
-async function missingSpirit(db, tournamentId, games, now) {
-  const sent = new Set(
-    (await findSheets(db, { tournamentId })).map((row) => `${row.gameId} ${row.fromTeamId}`),
-  );
-  return games
-    .filter((game) => takesSpirit(game) && game.finalAt)
-    .flatMap((game) =>
-      [game.teamAId, game.teamBId]
-        .filter((teamId) => !sent.has(`${game.id} ${teamId}`))
-        .map((fromTeamId) => ({ gameId: game.id, fromTeamId, ...spiritWindow(game, Date.parse(now)) })),
-    );
-}
-
-async function openDecisions(db, tournamentId) {
-  const flaggedSlots = [];
-  const unsettledPools = [];
-  for (const { id: divisionId } of await divisionsOf(db, tournamentId)) {
-    const tables = await divisionTables(db, divisionId);
-    for (const { id, name, complete, rows } of tables) {
-      if (complete && rows.some((row) => row.shared && !row.published)) {
-        unsettledPools.push({ poolId: id, name, divisionId });
-      }
-    }
-    for (const { id, gameId, flagged } of resolveBracket(await slotsOf(db, divisionId), tables)) {
-      if (flagged) flaggedSlots.push({ slotId: id, gameId, divisionId });
-    }
-  }
-  return { flaggedSlots, unsettledPools };
-}
-
-export async function dashboardOf(db, actor, tournamentId) {
-  await organizedTournament(db, actor, tournamentId);
-  const games = await gamesWithScorekeepers(db, tournamentId);
+async function countsOf(db, tournamentId) {
   const counts = { scheduled: 0, live: 0, final: 0, cancelled: 0 };
-  for (const game of games) counts[game.cancelled ? 'cancelled' : game.status] += 1;
-  const idsWhere = (test) => games.filter(test).map(({ id }) => id);
+  for (const { status, cancelled, walkover, count } of await countByState(db, { tournamentId })) {
+    counts[cancelled || walkover ? 'cancelled' : status] += count;
+  }
+  return counts;
+}
 
+async function offsetAroundToday(db, { id, timeZone }, total, now) {
+  const { count } = await countBefore(db, { tournamentId: id, today: venueTime(now, timeZone).day });
+  return Math.max(0, Math.min(count - GAMES_BEFORE_TODAY, total - GAMES_AT_ONCE));
+}
+
+/** `games` is a window on the schedule, around today unless `offset` says where. Any others named are in `otherGames`. */
+export async function dashboardOf(db, actor, tournamentId, query = {}) {
+  const tournament = await organizedTournament(db, actor, tournamentId);
+  const counts = await countsOf(db, tournamentId);
+  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  const offset = query.offset ?? (await offsetAroundToday(db, tournament, total, actor.now));
+  const shownIds = new Set((await findWindow(db, { tournamentId, offset })).map(({ id }) => id));
+  const attention = await attentionOf(db, tournamentId, actor.now);
   return {
     counts,
-    games,
-    needsReview: idsWhere((game) => game.needsReview),
-    unassigned: idsWhere((game) => game.status !== 'final' && game.scorekeeperIds.length === 0),
-    refusedEvents: await countRefused(db, { tournamentId }),
-    missingSpirit: await missingSpirit(db, tournamentId, games, actor.now),
-    ...(await openDecisions(db, tournamentId)),
+    window: { offset, size: GAMES_AT_ONCE, total },
+    games: await cardsOf(db, [...shownIds]),
+    otherGames: await cardsOf(
+      db,
+      gameIdsIn(attention).filter((id) => !shownIds.has(id)),
+    ),
+    ...attention,
+    ...(await setupOf(db, tournamentId)),
   };
 }

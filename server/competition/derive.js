@@ -1,37 +1,50 @@
 import { preparedRow, updateRow } from '../storage/queries.js';
 import { touch, touched } from '../storage/touched.js';
-import { entriesOf } from './divisions.js';
+import { SIDES } from '../tournaments/slotSources.js';
+import { entriesOf, withdrawnAmong } from './divisions.js';
 import { nameSlots, slotsOf } from './slots.js';
 import { divisionTables } from './tables.js';
-import { pendingMoves, resolveBracket } from '@ultimate-tracker/rules/bracket';
-import { proposePlaces } from '@ultimate-tracker/rules/placings';
+import { describeSource } from '@ultimate-tracker/rules/bracket';
+import { leagueRanks, proposePlaces } from '@ultimate-tracker/rules/placings';
+import { pendingMoves, resolveBracket } from '@ultimate-tracker/rules/resolveBracket';
+import { BYE } from '@ultimate-tracker/rules/seeding';
 
-const findEndedWithPools = preparedRow((db, $) =>
+const findStanding = preparedRow((db, $) =>
   db
     .selectFrom('divisions')
     .innerJoin('tournaments', 'tournaments.id', 'divisions.tournamentId')
-    .select('divisions.id')
-    .where('divisions.id', '=', $.divisionId)
-    .where((row) => row.or({ 'tournaments.status': 'finished', pastLastDay: 1 }))
-    .where((row) =>
-      row.not(
-        row.exists(
-          row
-            .selectFrom('games')
-            .select('games.id')
-            .where('games.divisionId', '=', $.divisionId)
-            .where('poolId', 'is', null)
-            .where('cancelled', '=', 0),
-        ),
-      ),
-    ),
+    .select(['status', 'pastLastDay'])
+    .select((row) =>
+      row
+        .selectFrom('pools')
+        .select(row.fn.countAll().as('count'))
+        .where('divisionId', '=', $.divisionId)
+        .as('poolCount'),
+    )
+    .where('divisions.id', '=', $.divisionId),
+);
+
+const findGameOutsidePools = preparedRow((db, $) =>
+  db
+    .selectFrom('games')
+    .select('id')
+    .where('divisionId', '=', $.divisionId)
+    .where('poolId', 'is', null)
+    .where('cancelled', '=', 0)
+    .limit(1),
 );
 
 function gameChanges(slots, tables, entries) {
   const moves = pendingMoves(slots).map(({ game, ...teams }) => ({ id: game.id, ...teams }));
-  const labels = nameSlots(slots, tables, entries)
-    .filter(({ game, sourceA, sourceB }) => game && (game.sourceA !== sourceA || game.sourceB !== sourceB))
-    .map(({ game, sourceA, sourceB }) => ({ id: game.id, sourceA, sourceB }));
+  const labels = nameSlots(slots, tables, entries).flatMap(({ game, walkover, ...slot }) => {
+    const [sourceA, sourceB] = SIDES.map((side) => {
+      const { bye, withdrawn } = slot[`side${side}`];
+      return walkover && (bye || withdrawn) ? describeSource(BYE) : slot[`source${side}`];
+    });
+    const differs =
+      game && (game.sourceA !== sourceA || game.sourceB !== sourceB || game.walkover !== walkover);
+    return differs ? [{ id: game.id, sourceA, sourceB, walkover: Number(walkover) }] : [];
+  });
   return [...moves, ...labels];
 }
 
@@ -39,22 +52,33 @@ function entryChanges(entries, results) {
   const placed = entries.filter(({ place }) => place !== null);
   const published = new Map(placed.map(({ teamId, place }) => [teamId, place]));
   const proposals = proposePlaces({ ...results, published });
-  const proposalFor = ({ teamId }) => proposals.get(teamId) ?? null;
-  return entries
-    .filter((entry) => entry.proposedPlace !== proposalFor(entry))
-    .map((entry) => ({ id: entry.entryId, proposedPlace: proposalFor(entry) }));
+  const ranks = leagueRanks({ ...results, anyPlaced: placed.length + proposals.size > 0 });
+  return entries.flatMap((entry) => {
+    const proposedPlace = proposals.get(entry.teamId) ?? null;
+    const leagueRank = ranks.get(entry.teamId) ?? null;
+    const differs = entry.proposedPlace !== proposedPlace || entry.leagueRank !== leagueRank;
+    return differs ? [{ id: entry.entryId, proposedPlace, leagueRank }] : [];
+  });
 }
 
 /** What a division's results call for and is not stored yet, as `{table: [{id, ...columns}]}`. It only reads. */
 export async function divisionChanges(db, divisionId) {
+  const { status, pastLastDay, poolCount } = (await findStanding(db, { divisionId })) ?? {};
   const stored = await slotsOf(db, divisionId);
-  const endedWithPools = stored.length === 0 && Boolean(await findEndedWithPools(db, { divisionId }));
-  const tables = stored.length > 0 || endedWithPools ? await divisionTables(db, divisionId) : [];
-  const slots = resolveBracket(stored, tables);
+  const finished = status === 'finished';
+  const isLeague = poolCount === 1;
+  const endedWithPools =
+    isLeague &&
+    stored.length === 0 &&
+    (finished || pastLastDay === 1) &&
+    !(await findGameOutsidePools(db, { divisionId }));
+  const needsTables = stored.length > 0 || endedWithPools || (isLeague && !finished);
+  const tables = needsTables ? await divisionTables(db, divisionId) : [];
   const entries = await entriesOf(db, divisionId);
+  const slots = resolveBracket(stored, tables, withdrawnAmong(entries));
   return {
     games: gameChanges(slots, tables, entries),
-    entries: entryChanges(entries, { slots, tables, endedWithPools }),
+    entries: entryChanges(entries, { slots, tables, endedWithPools, finished }),
   };
 }
 

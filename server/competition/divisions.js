@@ -15,7 +15,7 @@ const findEntries = prepared((db, $) =>
   db
     .selectFrom('entries')
     .select(['id as entryId', 'teamId', 'name', 'logoUrl', 'place', 'proposedPlace', 'publishedSpirit'])
-    .select('withdrawn')
+    .select(['withdrawn', 'leagueRank'])
     .where('divisionId', '=', $.divisionId)
     .orderBy('id'),
 );
@@ -24,6 +24,10 @@ export const divisionsOf = (db, tournamentId) => findDivisions(db, { tournamentI
 
 /** A division's teams, in the order in which they were entered. */
 export const entriesOf = (db, divisionId) => findEntries(db, { divisionId });
+
+export const withdrawnAmong = (entries) =>
+  new Set(entries.filter(({ withdrawn }) => withdrawn).map(({ teamId }) => teamId));
+export const withdrawnIn = async (db, divisionId) => withdrawnAmong(await entriesOf(db, divisionId));
 
 /** `{divisions: [{id, name, [key]: await read(db, id)}]}` for a tournament that the actor may see. */
 export async function perDivision(db, actor, tournamentId, key, read) {

@@ -5,6 +5,7 @@ import { touch } from '../storage/touched.js';
 import { entriesOf, placeOutOfRange, teamNotInDivision } from './divisions.js';
 import { resolvedSlots } from './slots.js';
 import { sortByName } from './tables.js';
+import { isFinal } from '@ultimate-tracker/rules/bracket';
 import { sharedAmong } from '@ultimate-tracker/rules/ranking';
 
 // An old tournament may be known by only part of its podium.
@@ -12,7 +13,7 @@ const PODIUM_SIZE = 3;
 const UNPLACED = Number.MAX_SAFE_INTEGER;
 
 export async function placingsOf(db, divisionId) {
-  const rows = (await entriesOf(db, divisionId)).map(({ publishedSpirit, ...entry }) => ({
+  const rows = (await entriesOf(db, divisionId)).map(({ publishedSpirit, leagueRank, ...entry }) => ({
     ...entry,
     place: entry.place ?? entry.proposedPlace,
     published: entry.place !== null,
@@ -32,10 +33,26 @@ const findAwaitedGame = preparedRow((db, $) =>
     .limit(1),
 );
 
+/** The cancelled games that a bracket waits for: one that a later game needs, or a final with no champion named. */
+export async function stalledAmong(db, divisionId, slots) {
+  const stalled = slots.filter(
+    ({ game, calledOff, winner, sideA, sideB }) =>
+      game?.cancelled &&
+      !calledOff &&
+      !winner.teamId &&
+      ![sideA, sideB].some(({ bye, withdrawn }) => bye || withdrawn),
+  );
+  const finals = slots.filter(isFinal);
+  if (finals.length === 0 || !finals.every(({ calledOff }) => calledOff)) return stalled;
+  const named = (await entriesOf(db, divisionId)).some(({ place }) => place !== null);
+  return named ? stalled : [...stalled, finals.at(-1)];
+}
+
 /** Whether a division's places may still change: a game awaits its result, or the bracket its organizer. */
 export async function isProvisional(db, divisionId) {
   if (await findAwaitedGame(db, { divisionId })) return true;
-  return (await resolvedSlots(db, divisionId)).some(({ flagged }) => flagged);
+  const slots = await resolvedSlots(db, divisionId);
+  return slots.some(({ flagged }) => flagged) || (await stalledAmong(db, divisionId, slots)).length > 0;
 }
 
 export async function publishPlaces(tx, actor, divisionId, { places }) {

@@ -1,14 +1,21 @@
+import { z } from 'zod';
 import { visibleTournament } from '../access/rights.js';
 import { described } from '../http/route.js';
 import { awardsOf, createAward, deleteAward, updateAward } from './awards.js';
 import { dashboardOf } from './dashboard.js';
+import { delayGames } from './delay.js';
 import { perDivision } from './divisions.js';
-import { placingsOf, publishPlaces } from './placings.js';
-import { publishRanks, scheduleRoundRobin } from './pools.js';
+import { writeOrPreview } from './effects.js';
+import { settleSlot } from './flags.js';
+import { addLateTeam } from './lateEntry.js';
+import { isProvisional, placingsOf, publishPlaces } from './placings.js';
+import { publishRanks } from './ranks.js';
+import { scheduleRoundRobin } from './roundRobin.js';
 import { seedBrackets } from './seed.js';
-import { addPlacementGame, changeSources, deleteSlot, settleSlot } from './slotEdits.js';
+import { addPlacementGame, changeSources, deleteSlot } from './slotEdits.js';
 import { bracketOf } from './slots.js';
 import { divisionTables, poolStandings } from './tables.js';
+import { reinstateTeam, withdrawTeam } from './withdrawal.js';
 import { awardChangeSchema, awardSchema } from '@ultimate-tracker/rules/awards';
 import {
   bracketSeedSchema,
@@ -16,11 +23,17 @@ import {
   slotResolutionSchema,
   slotSourcesSchema,
 } from '@ultimate-tracker/rules/bracketInput';
-import { placingsSchema } from '@ultimate-tracker/rules/placings';
-import { roundRobinSchema } from '@ultimate-tracker/rules/roundRobin';
-import { poolRanksSchema } from '@ultimate-tracker/rules/standings';
+import { placingsSchema, poolRanksSchema } from '@ultimate-tracker/rules/placings';
+import {
+  delaySchema,
+  lateTeamSchema,
+  roundRobinSchema,
+  withdrawalSchema,
+} from '@ultimate-tracker/rules/timetable';
 
-/** Seeding has a default for everything, so it may come with no body. */
+const dashboardQuery = z.object({ offset: z.coerce.number().int().min(0).max(1_000_000).optional() });
+
+/** For a route that has a default for everything. */
 async function allowNoBody(request) {
   request.body ??= {};
 }
@@ -39,6 +52,10 @@ export default async function competitionRoutes(app) {
     (change) =>
     ({ actor, params, body }) =>
       app.write((tx) => change(tx, actor, params.id, body));
+  const previewing =
+    (change) =>
+    ({ actor, params, body }) =>
+      writeOrPreview(app.write, body, (tx) => change(tx, actor, params.id, body));
 
   app.get('/pools/:id/standings', described('A pool’s table'), reading(poolStandings));
   app.get('/tournaments/:id/standings', described('Every pool’s table'), byDivision('pools', divisionTables));
@@ -51,6 +68,27 @@ export default async function competitionRoutes(app) {
     '/admin/pools/:id/round-robin',
     described('Schedule the pairings that a pool lacks', { body: roundRobinSchema }),
     changing(scheduleRoundRobin),
+  );
+
+  app.post(
+    '/admin/pools/:id/late-team',
+    described('Add a late team to a pool and schedule its games', { body: lateTeamSchema }),
+    previewing(addLateTeam),
+  );
+  app.post(
+    '/admin/entries/:id/withdrawal',
+    described('Withdraw a team', { body: withdrawalSchema }, { preValidation: allowNoBody }),
+    previewing(withdrawTeam),
+  );
+  app.delete(
+    '/admin/entries/:id/withdrawal',
+    described('Bring a withdrawn team back'),
+    changing(reinstateTeam),
+  );
+  app.post(
+    '/admin/tournaments/:id/delay',
+    described('Move unplayed games to a later time, or another day or field', { body: delaySchema }),
+    previewing(delayGames),
   );
 
   const slotUrl = '/admin/bracket-slots/:id';
@@ -77,7 +115,12 @@ export default async function competitionRoutes(app) {
     changing(settleSlot),
   );
 
-  app.get('/tournaments/:id/placings', described('Final placings'), byDivision('rows', placingsOf));
+  app.get('/tournaments/:id/placings', described('Final placings'), async ({ actor, params }) => {
+    const placings = await perDivision(app.db, actor, params.id, 'rows', placingsOf);
+    for (const division of placings.divisions)
+      division.provisional = await isProvisional(app.db, division.id);
+    return placings;
+  });
   app.put(
     '/admin/divisions/:id/placings',
     described('Publish places', { body: placingsSchema }),
@@ -98,7 +141,7 @@ export default async function competitionRoutes(app) {
 
   app.get(
     '/admin/tournaments/:id/dashboard',
-    described('Game states and what needs an organizer'),
-    reading(dashboardOf),
+    described('Game states and what needs an organizer', { querystring: dashboardQuery }),
+    ({ actor, params, query }) => dashboardOf(app.db, actor, params.id, query),
   );
 }

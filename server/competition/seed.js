@@ -2,16 +2,17 @@ import { organizedRow, organizedTournament } from '../access/rights.js';
 import { recordChange } from '../audit/record.js';
 import { conflict, notFound } from '../http/errors.js';
 import { touchAll } from '../storage/touched.js';
-import { venueTime } from '../tournaments/venueTime.js';
+import { teamWithdrawn } from '../tournaments/games.js';
 import { divisionsOf, entriesOf, perDivision, teamNotInDivision } from './divisions.js';
 import { removeSlots, scheduleSlotGame } from './slotGames.js';
 import { bracketOf, insertSlot, slotsOf } from './slots.js';
 import { divisionTables } from './tables.js';
-import { playedSlots } from '@ultimate-tracker/rules/bracket';
+import { timeRounds } from './timetable.js';
+import { minutesOfRound } from '@ultimate-tracker/rules/bookings';
+import { isFinal, isPlayed, playedSlots } from '@ultimate-tracker/rules/bracket';
 import { MAX_BRACKET_TEAMS } from '@ultimate-tracker/rules/bracketInput';
 import { groupByMeasure } from '@ultimate-tracker/rules/ranking';
 import { planBracket, seedsFromPools } from '@ultimate-tracker/rules/seeding';
-import { layOutRounds } from '@ultimate-tracker/rules/timetable';
 
 const tooManyTeams = () => conflict('too_many_teams', `A bracket takes up to ${MAX_BRACKET_TEAMS} teams.`);
 
@@ -20,7 +21,8 @@ function poolSeeds(tables, advancePerPool = Infinity) {
   if (new Set(members).size < members.length) {
     throw conflict('pools_overlap', 'A team is in two pools, so list the teams to seed instead.');
   }
-  const pools = tables.map(({ id, rows }) => ({ id, size: Math.min(rows.length, advancePerPool) }));
+  const staying = ({ rows }) => rows.filter(({ withdrawn }) => !withdrawn).length;
+  const pools = tables.map((table) => ({ id: table.id, size: Math.min(staying(table), advancePerPool) }));
   if (pools.reduce((total, { size }) => total + size, 0) > MAX_BRACKET_TEAMS) throw tooManyTeams();
   return seedsFromPools(pools);
 }
@@ -29,8 +31,11 @@ async function seedsFor(tx, divisionId, { teamIds, advancePerPool }) {
   const tables = teamIds ? [] : await divisionTables(tx, divisionId);
   if (tables.length > 0) return poolSeeds(tables, advancePerPool);
 
-  const enteredIds = (await entriesOf(tx, divisionId)).map(({ teamId }) => teamId);
+  const entries = await entriesOf(tx, divisionId);
+  const enteredIds = entries.filter(({ withdrawn }) => !withdrawn).map(({ teamId }) => teamId);
   const seededIds = teamIds ?? enteredIds;
+  const gone = entries.find(({ teamId, withdrawn }) => withdrawn && seededIds.includes(teamId));
+  if (gone) throw teamWithdrawn(gone.name);
   if (seededIds.length > MAX_BRACKET_TEAMS) throw tooManyTeams();
   if (!seededIds.every((teamId) => enteredIds.includes(teamId))) throw teamNotInDivision();
   return seededIds.map((teamId) => ({ kind: 'team', teamId }));
@@ -41,6 +46,12 @@ async function makeRoom(tx, actor, divisionId, { replace, teamIds }) {
   const slots = await slotsOf(tx, divisionId);
   if (slots.length > 0 && !replace) throw conflict('bracket_exists', 'This division already has a bracket.');
   const kept = playedSlots(slots);
+  if (kept.some((slot) => isFinal(slot) && isPlayed(slot.game))) {
+    throw conflict(
+      'final_started',
+      'The final has started. Add placement games instead, or cancel the final.',
+    );
+  }
   if (kept.length > 0 && !teamIds) {
     throw conflict(
       'bracket_started',
@@ -53,13 +64,6 @@ async function makeRoom(tx, actor, divisionId, { replace, teamIds }) {
     slots.filter((slot) => !kept.includes(slot)),
   );
   return (kept.at(-1)?.round ?? 0) + 1;
-}
-
-/** Divisions seeded together share the fields, round by round. With no start time, nothing is timed. */
-function timetableFor(slots, { startTime, fields = [null], roundMinutes }) {
-  if (!startTime) return slots.map((slot) => ({ slot }));
-  const rounds = groupByMeasure(slots, ({ round }) => -round).map((round) => round.map((slot) => ({ slot })));
-  return layOutRounds(rounds, { startTime, fields, roundMinutes });
 }
 
 /** Seeds one division's bracket, or that of every division with two teams or more. */
@@ -82,13 +86,24 @@ export async function seedBrackets(tx, actor, tournamentId, input) {
   }
   if (plan.length === 0) throw conflict('too_few_teams', 'A bracket needs at least two teams.');
 
-  const { startTime } = venueTime(input.startTime, tournament.timeZone);
-  const contested = plan.filter(({ sourceB }) => sourceB.kind !== 'bye');
-  for (const { slot, ...when } of timetableFor(contested, { ...input, startTime })) {
-    const game = { ...input, field: null, startTime: null, ...when };
-    slot.gameId = (await scheduleSlotGame(tx, actor, divisions.get(slot.divisionId), game)).id;
+  const { startTime, roundMinutes, scorekeeperIds, scorekeeperEmails } = input;
+  const blank = { minutes: startTime && minutesOfRound(roundMinutes), scorekeeperIds, scorekeeperEmails };
+  const games = [];
+  for (const slot of plan) {
+    const game =
+      slot.sourceB.kind !== 'bye' &&
+      (await scheduleSlotGame(tx, actor, divisions.get(slot.divisionId), blank));
+    await insertSlot(tx, { ...slot, gameId: game ? game.id : null });
+    if (game) games.push({ ...game, round: slot.round });
   }
-  for (const slot of plan) await insertSlot(tx, slot);
+  // Divisions that are seeded together share the fields, round by round.
+  if (startTime)
+    await timeRounds(
+      tx,
+      tournament,
+      groupByMeasure(games, ({ round }) => -round),
+      input,
+    );
   touchAll(tx, 'division', divisions.keys());
   return () => perDivision(tx, actor, tournamentId, 'slots', bracketOf);
 }

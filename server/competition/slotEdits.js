@@ -1,12 +1,10 @@
 import { mustFind, organizedRow } from '../access/rights.js';
 import { recordChange } from '../audit/record.js';
 import { conflict } from '../http/errors.js';
-import { updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
-import { scorekeeperIdsOf } from '../tournaments/scorekeepers.js';
 import { SIDES } from '../tournaments/slotSources.js';
 import { entriesOf, placeOutOfRange } from './divisions.js';
-import { cancelGame, removeSlots, scheduleSlotGame } from './slotGames.js';
+import { removeSlots, scheduleSlotGame } from './slotGames.js';
 import { bracketOf, insertSlot, resolvedSlots, saveSources, slotsOf } from './slots.js';
 import { divisionTables } from './tables.js';
 import {
@@ -43,14 +41,14 @@ async function requireSoundBracket(tx, divisionId) {
   if (fault) throw refuse(fault);
 }
 
-async function organizedSlot(tx, actor, id) {
+export async function organizedSlot(tx, actor, id) {
   const { divisionId } = await mustFind(tx, 'bracket_slots', id);
   const division = await organizedRow(tx, actor, 'divisions', divisionId);
   const slots = await resolvedSlots(tx, divisionId);
   return { division, slots, slot: slots.find((slot) => slot.id === id) };
 }
 
-async function finishEdit(tx, actor, { id, tournament }, verb, { round, position }, reply) {
+export async function finishEdit(tx, actor, { id, tournament }, verb, { round, position }, reply) {
   touch(tx, 'division', id);
   const details = { round, position };
   await recordChange(tx, actor, { action: `bracket.${verb}`, subjectId: id, tournament, details });
@@ -58,10 +56,10 @@ async function finishEdit(tx, actor, { id, tournament }, verb, { round, position
 }
 
 /** Every `[slot, side]` of these slots. */
-const seatsIn = (slots) => slots.flatMap((slot) => SIDES.map((side) => [slot, side]));
+export const seatsIn = (slots) => slots.flatMap((slot) => SIDES.map((side) => [slot, side]));
 
 /** Gives a seat a new source, and hands its old one to the seat that the newcomer leaves, if any. */
-async function reseat(tx, [slot, side], source, [otherSlot, otherSide] = []) {
+export async function reseat(tx, [slot, side], source, [otherSlot, otherSide] = []) {
   if (otherSlot) otherSlot[`source${otherSide}`] = slot[`source${side}`];
   slot[`source${side}`] = source;
   for (const changed of [slot, otherSlot].filter(Boolean)) await saveSources(tx, changed);
@@ -76,7 +74,9 @@ export async function addPlacementGame(tx, actor, { divisionId, place, sourceA, 
   const slots = await slotsOf(tx, divisionId);
   // A team named outright plays after everything so far; any other side, as soon as it is known.
   const readyAfter = (source) => (source.kind === 'team' ? (slots.at(-1)?.round ?? 0) : (source.round ?? 0));
-  const round = Math.max(readyAfter(sourceA), readyAfter(sourceB)) + 1;
+  // Of two games for one place, the later gives it.
+  const rival = slots.findLast((slot) => slot.place === place && slot.loserPlace === place + 1);
+  const round = Math.max(readyAfter(sourceA), readyAfter(sourceB), rival?.round ?? 0) + 1;
   const position = (slots.findLast((slot) => slot.round === round)?.position ?? 0) + 1;
   const { id: gameId } = await scheduleSlotGame(tx, actor, division, when);
   const slot = { divisionId, round, position, gameId, sourceA, sourceB, place, loserPlace: place + 1 };
@@ -111,32 +111,4 @@ export async function deleteSlot(tx, actor, id) {
   }
   await removeSlots(tx, actor, [slot]);
   return finishEdit(tx, actor, division, 'remove', slot);
-}
-
-/** The teams that played hold their seats, and a team that they displaced takes the seat that they leave. */
-async function keepAsPlayed(tx, slots, slot) {
-  const openSeats = seatsIn(slots.filter(({ round, game }) => round === slot.round && !hasStarted(game)));
-  for (const side of SIDES) {
-    const teamId = slot.game[`team${side}Id`];
-    if (slot[`side${side}`].teamId === teamId) continue;
-    const left = openSeats.find(([other, letter]) => other[`side${letter}`].teamId === teamId);
-    await reseat(tx, [slot, side], { kind: 'team', teamId }, left);
-  }
-}
-
-async function replaceGame(tx, actor, division, { id, game }) {
-  const scorekeeperIds = await scorekeeperIdsOf(tx, game.id);
-  const replacement = await scheduleSlotGame(tx, actor, division, { ...game, scorekeeperIds });
-  await updateRow(tx, 'bracket_slots', id, { gameId: replacement.id });
-  if (!game.cancelled) await cancelGame(tx, actor, game.id);
-}
-
-export async function settleSlot(tx, actor, id, { action }) {
-  const { division, slots, slot } = await organizedSlot(tx, actor, id);
-  if (!slot.flagged && !(action === 'replay' && slot.game?.cancelled)) {
-    throw conflict('nothing_to_resolve', 'This game already has the teams that earned it.');
-  }
-  if (action === 'keep') await keepAsPlayed(tx, slots, slot);
-  else await replaceGame(tx, actor, division, slot);
-  return finishEdit(tx, actor, division, action, slot);
 }

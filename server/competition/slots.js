@@ -2,9 +2,10 @@ import { newId } from '../storage/ids.js';
 import { insertRow, prepared, updateRow } from '../storage/queries.js';
 import { selectGameCards, toGameCard } from '../tournaments/gameCards.js';
 import { SIDES, withSources } from '../tournaments/slotSources.js';
-import { entriesOf } from './divisions.js';
+import { entriesOf, withdrawnAmong, withdrawnIn } from './divisions.js';
 import { divisionTables } from './tables.js';
-import { describeSource, resolveBracket } from '@ultimate-tracker/rules/bracket';
+import { describeSource } from '@ultimate-tracker/rules/bracket';
+import { resolveBracket } from '@ultimate-tracker/rules/resolveBracket';
 
 const findSlots = prepared((db, $) =>
   db
@@ -40,23 +41,30 @@ export const insertSlot = (tx, slot) =>
 export const saveSources = (tx, slot) => updateRow(tx, 'bracket_slots', slot.id, sourceColumns(slot));
 
 /** The slots as the results now fill them. */
-export async function resolvedSlots(db, divisionId) {
+export async function resolvedSlots(db, divisionId, tables) {
   const slots = await slotsOf(db, divisionId);
-  return slots.length === 0 ? slots : resolveBracket(slots, await divisionTables(db, divisionId));
+  if (slots.length === 0) return slots;
+  return resolveBracket(
+    slots,
+    tables ?? (await divisionTables(db, divisionId)),
+    await withdrawnIn(db, divisionId),
+  );
 }
 
 /** Resolved slots with names: each source as a label, and each side with its team. */
 export function nameSlots(slots, tables, entries) {
   const teams = new Map(entries.map(({ teamId, name, logoUrl }) => [teamId, { teamId, name, logoUrl }]));
   const poolNames = new Map(tables.map(({ id, name }) => [id, name]));
-  const nameSide = (source, { teamId, bye }) => ({
+  const nameSide = (source, { teamId, bye, withdrawn, doubtful }) => ({
     source: source.kind === 'pool' ? { ...source, poolName: poolNames.get(source.poolId) } : source,
     team: teams.get(teamId) ?? null,
     bye,
+    withdrawn: Boolean(withdrawn),
+    doubtful: Boolean(doubtful),
   });
   const labelOf = ({ source }) => describeSource(source, teams.get(source.teamId)?.name);
 
-  return slots.map(({ winner, loser, beatenIds, ...slot }) => {
+  return slots.map(({ winner, loser, forfeitedIds, ...slot }) => {
     const [sideA, sideB] = SIDES.map((side) => nameSide(slot[`source${side}`], slot[`side${side}`]));
     return {
       ...slot,
@@ -73,5 +81,6 @@ export async function bracketOf(db, divisionId) {
   const slots = await slotsOf(db, divisionId);
   if (slots.length === 0) return slots;
   const tables = await divisionTables(db, divisionId);
-  return nameSlots(resolveBracket(slots, tables), tables, await entriesOf(db, divisionId));
+  const entries = await entriesOf(db, divisionId);
+  return nameSlots(resolveBracket(slots, tables, withdrawnAmong(entries)), tables, entries);
 }

@@ -1,6 +1,7 @@
 import { canSee } from '../access/rights.js';
 import { notFound } from '../http/errors.js';
 import { prepared, preparedRow } from '../storage/queries.js';
+import { withdrawnAmong } from './divisions.js';
 import { foldName } from '@ultimate-tracker/rules/names';
 import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
 
@@ -34,6 +35,7 @@ const findMembers = prepared((db, $) =>
     .selectFrom('pool_teams')
     .innerJoin('entries', 'entries.teamId', 'pool_teams.teamId')
     .select(['entries.teamId', 'name', 'logoUrl', 'publishedRank', ...Object.values(PUBLISHED_FIGURES)])
+    .select(['settledTie', 'pool_teams.withdrawn'])
     .where('poolId', '=', $.id)
     .where('divisionId', '=', $.divisionId),
 );
@@ -60,23 +62,45 @@ function withMember(row, member) {
     row.draws = Math.max(0, row.played - row.wins - row.losses);
   }
   return Object.assign(row, {
+    idle: row.idle && !(member.publishedGames || member.publishedWins || member.publishedLosses),
     name: member.name,
     logoUrl: member.logoUrl,
     differential: row.pointsFor - row.pointsAgainst,
   });
 }
 
+/** What `computeStandings` takes for a pool, beside its `members` by id. */
+export async function poolResults(db, pool) {
+  const members = sortByName(await findMembers(db, pool));
+  const byTeam = (column, read = (value) => value) =>
+    new Map(
+      members.filter((member) => member[column]).map((member) => [member.teamId, read(member[column])]),
+    );
+  return {
+    members: new Map(members.map((member) => [member.teamId, member])),
+    teamIds: members.map(({ teamId }) => teamId),
+    games: await findGames(db, pool),
+    tiebreak: pool.tiebreak,
+    withdrawnIds: withdrawnAmong(members),
+    publishedRanks: byTeam('publishedRank'),
+    settledTies: byTeam('settledTie', JSON.parse),
+  };
+}
+
 async function tableOf(db, pool) {
-  const members = new Map(sortByName(await findMembers(db, pool)).map((member) => [member.teamId, member]));
-  const games = await findGames(db, pool);
-  const teamIds = [...members.keys()];
-  const ranked = [...members.values()].filter(({ publishedRank }) => publishedRank !== null);
-  const publishedRanks = new Map(ranked.map(({ teamId, publishedRank }) => [teamId, publishedRank]));
-  const rows = computeStandings({ teamIds, games, tiebreak: pool.tiebreak, publishedRanks });
+  const results = await poolResults(db, pool);
+  const rows = computeStandings(results);
+  const staying = rows.filter(({ withdrawn }) => !withdrawn);
+  const isOver =
+    staying.every(({ published }) => published) ||
+    isPoolComplete(
+      staying.map(({ teamId }) => teamId),
+      results.games,
+    );
   return {
     ...pool,
-    complete: rows.length > 0 && (ranked.length === rows.length || isPoolComplete(teamIds, games)),
-    rows: rows.map((row) => withMember(row, members.get(row.teamId))),
+    complete: rows.length > 0 && (isOver || (rows.length > 1 && staying.length === 1)),
+    rows: rows.map((row) => withMember(row, results.members.get(row.teamId))),
   };
 }
 

@@ -1,6 +1,7 @@
 import { addFixture, addPlayedGame } from './games.js';
-import { describeSource, resolveBracket } from '@ultimate-tracker/rules/bracket';
-import { proposePlaces } from '@ultimate-tracker/rules/placings';
+import { describeSource } from '@ultimate-tracker/rules/bracket';
+import { leagueRanks, proposePlaces } from '@ultimate-tracker/rules/placings';
+import { resolveBracket } from '@ultimate-tracker/rules/resolveBracket';
 import { roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
 import { planBracket, seedsFromPools } from '@ultimate-tracker/rules/seeding';
 import { computeStandings, isPoolComplete } from '@ultimate-tracker/rules/standings';
@@ -138,8 +139,13 @@ export function addDivision(world, edition, type, teams) {
     ? addBracket(world, edition, { division, pools, tables, addGame, firstRound })
     : [];
 
-  const endedWithPools = !edition.placement && edition.tournament.status === 'finished';
+  const finished = edition.tournament.status === 'finished';
+  const endedWithPools = !edition.placement && finished;
   const places = proposePlaces({ slots, tables, endedWithPools });
-  for (const entry of entries) entry.proposedPlace = places.get(entry.teamId) ?? null;
+  const ranks = leagueRanks({ tables, finished, anyPlaced: places.size > 0 });
+  for (const entry of entries) {
+    entry.proposedPlace = places.get(entry.teamId) ?? null;
+    entry.leagueRank = ranks.get(entry.teamId) ?? null;
+  }
   return { ...division, teams, places };
 }

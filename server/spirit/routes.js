@@ -2,7 +2,7 @@ import { perDivision } from '../competition/divisions.js';
 import { described } from '../http/route.js';
 import { spiritRankingOf } from './ranking.js';
 import { spiritOfGame, submitSheet } from './sheets.js';
-import { spiritSheetSchema } from '@ultimate-tracker/rules/spirit';
+import { spiritSheetSchema } from '@ultimate-tracker/rules/spiritInput';
 
 export default async function spiritRoutes(app) {
   app.get('/games/:id/spirit', described('A game’s spirit sheets'), ({ actor, params }) =>

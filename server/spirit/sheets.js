@@ -61,9 +61,27 @@ async function openSpirit(db, actor, gameId) {
   return { game, sheets: await findSheets(db, game), roles: await rolesIn(db, actor, game), now: actor.now };
 }
 
-function sheetView({ authorId, comment, byCaptain, ...sheet }, actor, roles) {
-  const readsComment = roles.readsComments || (authorId !== null && authorId === actor.userId);
-  return { ...sheet, byCaptain: Boolean(byCaptain), ...(readsComment && { comment }) };
+const readsComment = ({ authorId }, actor, roles) =>
+  roles.readsComments || (authorId !== null && authorId === actor.userId);
+
+function sheetView(row, actor, roles) {
+  const { authorId, comment, byCaptain, ...sheet } = row;
+  const unread = roles.official && comment !== '' && { commentHidden: true };
+  return {
+    ...sheet,
+    byCaptain: Boolean(byCaptain),
+    ...(readsComment(row, actor, roles) ? { comment } : unread),
+  };
+}
+
+/** A comment stays, and stays its author's, unless someone who can read it changes it. */
+function commentAfter(sent, { comment }, actor, roles) {
+  const written = { comment: comment ?? '', authorId: actor.userId };
+  if (!sent?.comment) return written;
+  if (readsComment(sent, actor, roles))
+    return comment === undefined || comment === sent.comment ? {} : written;
+  if (comment) throw conflict('comment_hidden', 'This sheet has a comment that you cannot read or replace.');
+  return {};
 }
 
 export async function spiritOfGame(db, actor, gameId) {
@@ -85,13 +103,13 @@ export async function submitSheet(tx, actor, gameId, input) {
   const refusal = refusalOfSheet(spirit, fromTeamId);
   if (refusal) throw refusal;
 
+  const sent = spirit.sheets.find((sheet) => sheet.fromTeamId === fromTeamId);
   const columns = {
     ...Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, input[name]])),
     toTeamId: opponentOf(game, fromTeamId),
     total: spiritTotal(input),
-    comment: input.comment ?? '',
+    ...commentAfter(sent, input, actor, roles),
     byCaptain: Number(roles.captainOf.includes(fromTeamId)),
-    authorId: actor.userId,
     submittedAt: actor.now,
   };
   const sheet = await tx

@@ -12,11 +12,17 @@ import { pinRecastSides } from './slotSources.js';
 import { touchEntriesOfGame } from './touches.js';
 import { venueTime } from './venueTime.js';
 
+export const teamWithdrawn = (name) =>
+  conflict('team_withdrawn', `${name} has withdrawn. Bring it back first.`);
+
 /** Checks a game's teams and pool, and enters the teams in its division. */
-async function settleSides(tx, actor, division, { teamAId, teamBId, poolId }) {
+async function settleSides(tx, actor, division, { teamAId, teamBId, poolId }, playingIds = []) {
   if (teamAId && teamAId === teamBId) throw invalidInput({ teamBId: 'A team cannot play itself' });
   const teamIds = [teamAId, teamBId].filter(Boolean);
-  for (const teamId of teamIds) await enterTeam(tx, division, teamId, actor);
+  for (const teamId of teamIds) {
+    const { withdrawn, name } = await enterTeam(tx, division, teamId, actor);
+    if (withdrawn && !playingIds.includes(teamId)) throw teamWithdrawn(name);
+  }
   if (!poolId) return;
 
   const pool = await mustFind(tx, 'pools', poolId);
@@ -69,7 +75,10 @@ export async function updateGame(tx, actor, id, input) {
   }
   if (before.stage === 'bracket' && wanted.poolId)
     throw invalidInput({ poolId: 'A bracket game has no pool' });
-  await settleSides(tx, actor, await mustFind(tx, 'divisions', before.divisionId), wanted);
+  await settleSides(tx, actor, await mustFind(tx, 'divisions', before.divisionId), wanted, [
+    before.teamAId,
+    before.teamBId,
+  ]);
 
   const game = await updateRow(tx, 'games', id, {
     ...columns,

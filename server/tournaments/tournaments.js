@@ -4,11 +4,11 @@ import { invalidInput } from '../http/errors.js';
 import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
+import { takeGamesAlong } from './gameMoves.js';
 import { isPastLastDay } from './lastDay.js';
 import { addOrganizer, organizerIdsOf } from './organizers.js';
 import { giveToOrganization } from './owners.js';
 import { touchDivisions, touchEntries } from './touches.js';
-import { venueTime } from './venueTime.js';
 import { foldName } from '@ultimate-tracker/rules/names';
 import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
 
@@ -66,16 +66,6 @@ export async function createTournament(tx, actor, input) {
   return withOrganizers(tx, tournament);
 }
 
-async function moveGamesToZone(tx, { id, timeZone }) {
-  const games = await tx
-    .selectFrom('games')
-    .select(['id', 'startTime'])
-    .where('tournamentId', '=', id)
-    .where('startTime', 'is not', null)
-    .execute();
-  for (const game of games) await updateRow(tx, 'games', game.id, venueTime(game.startTime, timeZone));
-}
-
 /** A season that was never named follows the start date. */
 function seasonAfter(before, { season, startDate = before.startDate }) {
   const kept = season === undefined && before.season !== yearOf(before.startDate);
@@ -96,7 +86,7 @@ export async function updateTournament(tx, actor, id, input) {
   const { pastLastDay, ...details } = differences(before, tournament);
   if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
   if (details.organizationId) await giveToOrganization(tx, actor, tournament);
-  if (details.timeZone) await moveGamesToZone(tx, tournament);
+  if (details.timeZone || details.startDate || details.endDate) await takeGamesAlong(tx, before, tournament);
   if (details.status || pastLastDay) await touchDivisions(tx, id);
   if (details.status || details.organizationId) touch(tx, 'access', id);
   await touchEntries(tx, { tournamentId: id });

@@ -9,3 +9,17 @@ export function venueTime(startTime, timeZone) {
 
 /** A tournament is over once this passes its last day, in whichever zone it is played. */
 export const earliestToday = (now) => new Date(Date.parse(now) - 12 * 3600_000).toISOString().slice(0, 10);
+
+const onPaper = (text) => DateTime.fromISO(text, { zone: 'UTC' });
+
+export const daysBetween = (day, laterDay) => onPaper(laterDay).diff(onPaper(day), 'days').days;
+export const dayAfter = (day, days) => onPaper(day).plus({ days }).toISODate();
+
+/** The instant at which the venue's clock shows `{days, minutes}` more, whatever clock change lies between. */
+export function clockAfter(startTime, timeZone, shift) {
+  const start = DateTime.fromISO(startTime, { zone: timeZone });
+  const keep = { keepLocalTime: true };
+  const moved =
+    shift.days || shift.minutes ? start.setZone('UTC', keep).plus(shift).setZone(timeZone, keep) : start;
+  return moved.toUTC().toISO();
+}

@@ -1,4 +1,4 @@
-import { roundRobinSchema } from '@ultimate-tracker/rules/roundRobin';
+import { roundRobinSchema } from '@ultimate-tracker/rules/timetable';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import { FormPage, useSchemaForm } from '../../components/form';

@@ -1,4 +1,4 @@
-import { poolRanksSchema } from '@ultimate-tracker/rules/standings';
+import { poolRanksSchema } from '@ultimate-tracker/rules/placings';
 import { useTranslation } from 'react-i18next';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
 import { tournamentRead } from '../../hooks/useTournamentQuery';

@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { opponentOf } from '@ultimate-tracker/rules/play';
-import {
-  MAX_SPIRIT_MARK,
-  SPIRIT_CATEGORIES,
-  spiritSheetSchema,
-  spiritTotal,
-} from '@ultimate-tracker/rules/spirit';
+import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES, spiritTotal } from '@ultimate-tracker/rules/spirit';
+import { spiritSheetSchema } from '@ultimate-tracker/rules/spiritInput';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,0 +1,1 @@
+export { spiritSheetSchema } from './spirit.js';
