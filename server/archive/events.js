@@ -1,27 +1,14 @@
 import { z } from 'zod';
 import { prepared } from '../storage/queries.js';
-import { name, ordinal } from './values.js';
-import { correctionsInput, playEvent } from '@ultimate-tracker/rules/eventInputs';
+import { name } from './values.js';
+import { storedEvent } from '@ultimate-tracker/rules/eventInputs';
 import { MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
-import { id } from '@ultimate-tracker/rules/fields';
 import { compareEvents } from '@ultimate-tracker/rules/order';
-
-const orderFields = {
-  ...playEvent.options[0].pick({ id: true, deviceId: true, createdAt: true }).shape,
-  seq: ordinal,
-};
-const correctionFields = { reason: name.optional(), correctedBy: id.optional() };
 
 const archivedEvent = z.discriminatedUnion(
   'type',
-  correctionsInput.shape.events.element.options.map((event) =>
-    event.extend({
-      ...orderFields,
-      ...correctionFields,
-      // The server keeps no empty list.
-      ...(event.shape.type.value === 'line' && { playerIds: event.shape.playerIds.optional() }),
-      ...(event.shape.type.value === 'review' && { through: event.shape.through.default([]) }),
-    }),
+  storedEvent.options.map((event) =>
+    event.extend({ reason: name.optional(), ...(event.shape.name && { name: name.optional() }) }),
   ),
 );
 

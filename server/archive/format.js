@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { archivedEvents } from './events.js';
 import { count, day, flag, instant, name, ordinal, text } from './values.js';
 import * as field from '@ultimate-tracker/rules/fields';
+import { limitFields } from '@ultimate-tracker/rules/formatInput';
 import { DOUBLE_ZERO, fromStoredShirt, toStoredShirt } from '@ultimate-tracker/rules/shirts';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
@@ -93,8 +94,7 @@ const RECORDS = {
       tournamentId: id,
       name,
       type: field.divisionType,
-      pointCap: field.pointCount,
-      halfAt: field.pointCount,
+      ...limitFields(),
       tiebreak: z.enum(['default', 'wfdf']),
     },
   },
@@ -128,8 +128,7 @@ const RECORDS = {
       ...each(['poolId', 'teamAId', 'teamBId'], id.nullable()),
       ...each(['stage', 'label', 'sourceA', 'sourceB', 'field'], text.nullable()),
       ...unknownOr({ startTime: instant, day: day, time: z.iso.time(), finalAt: instant, minutes: count }),
-      pointCap: field.pointCount,
-      halfAt: field.pointCount,
+      ...limitFields(),
       events: archivedEvents,
     },
   },

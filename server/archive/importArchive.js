@@ -39,7 +39,7 @@ async function refuseDuringPlay(db, now) {
 function createLoader(tx, actor) {
   const { userId, now } = actor;
   const pending = new Map(TABLES.map((table) => [table, []]));
-  const loaded = { counts: {}, divisionTypes: new Map(), entryIds: [], emails: [], creditedIds: new Set() };
+  const loaded = { counts: {}, divisionTypes: new Map(), entryIds: [], emails: [] };
   let pendingCount = 0;
   function add(table, rows) {
     pending.get(table).push(...rows);
@@ -77,7 +77,6 @@ function createLoader(tx, actor) {
       if (rows.game.winnerId && ![row.teamAId, row.teamBId].includes(rows.game.winnerId)) {
         throw new ArchiveError(`Game ${row.id} is won by a team that is not in it.`);
       }
-      for (const { playerId } of rows.lines) loaded.creditedIds.add(playerId);
       add('events', rows.events);
       add('game_lines', rows.lines);
       return rows.game;
@@ -105,9 +104,7 @@ async function load(tx, stream, { adminEmail, now, limits }) {
   await refuseDuringPlay(tx, now);
   const actor = { userId: (await ensureUser(tx, adminEmail)).id, now };
   const { take, flush, loaded } = createLoader(tx, actor);
-  const { organizationId, holds } = await readArchive(stream, take, limits);
-  const outsider = [...loaded.creditedIds].find((playerId) => !holds('player', playerId));
-  if (outsider) throw new ArchiveError(`A game names player ${outsider}, whom the archive does not hold.`);
+  const organizationId = await readArchive(stream, take, limits);
   await flush();
 
   for (const email of loaded.emails) await claimPlayer(tx, email);

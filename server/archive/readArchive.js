@@ -85,7 +85,7 @@ function parseRecord({ number, value }, { version }, seen) {
 
 /**
  * Checks a gzip stream line by line and awaits `take(kind, record)` for each record.
- * Gives the archive's `organizationId`, and `holds(kind, id)`. Throws an ArchiveError at the first fault.
+ * Gives the id of the archive's organization. Throws an ArchiveError at the first fault.
  */
 export async function readArchive(stream, take, limits = LIMITS) {
   const seen = new Map([...REFERENCED_KINDS].map((kind) => [kind, new Map()]));
@@ -105,8 +105,7 @@ export async function readArchive(stream, take, limits = LIMITS) {
     }
   }
   if (!ended) throw new ArchiveError(header ? CUT_SHORT : NOT_AN_ARCHIVE);
-  const holds = (kind, id) => seen.get(kind).has(id);
-  if (!holds('organization', header.organizationId))
+  if (!seen.get('organization').has(header.organizationId))
     throw new ArchiveError('The archive lacks its own organization.');
-  return { organizationId: header.organizationId, holds };
+  return header.organizationId;
 }

@@ -22,6 +22,10 @@ const ODDITIES = {
     await admin.delete(`/admin/players/${id}`);
     await correct(admin, game, 'Entered twice', { type: 'undo', targetEventId: goal.id });
   },
+  async 'a goal by someone whom the server does not know'({ admin, game, teamA }) {
+    const record = recorder();
+    await upload(admin, game, record('goal', { teamId: teamA.id, scorerId: 'deleted' }), record('end'));
+  },
   async 'erasing a name in a 300-character reason'({ admin, game, teamA, tournament, server }) {
     const player = { name: 'Al Bo', gender: 'man', email: 'al@example.org' };
     await admin.post('/admin/rosters', { tournamentId: tournament.id, teamId: teamA.id, players: [player] });
