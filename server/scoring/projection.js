@@ -1,8 +1,12 @@
 import { insertMany, prepared, preparedVariants } from '../storage/queries.js';
-import { playerLines } from '@ultimate-tracker/rules/stats';
+import { GAME_FIGURES } from '@ultimate-tracker/rules/figures';
+import { gameSheets } from '@ultimate-tracker/rules/stats';
 
-/** The columns of `games` that follow from a replay. `finalAt` stays at the first moment it was final. */
-export function derivedColumns(state, total, { finalAt = null, now }) {
+/** The `playerId` of the row of `game_lines` that holds a team's own figures. */
+export const WHOLE_TEAM = '';
+
+/** The columns of `games` that follow from a replay. */
+export function derivedColumns(state, total) {
   const { status, scoreA, scoreB, outcome, winnerId, possession, ratio, lastSeq, pointCap, halfAt } = state;
   return {
     status,
@@ -18,7 +22,6 @@ export function derivedColumns(state, total, { finalAt = null, now }) {
     halfAt,
     lastSeq,
     total,
-    finalAt: finalAt ?? (status === 'final' ? now : null),
   };
 }
 
@@ -26,12 +29,12 @@ export function derivedColumns(state, total, { finalAt = null, now }) {
 export function lineRows(gameId, state) {
   if (state.needsReview) return [];
   const live = Number(state.outcome === null);
-  return playerLines(state).map((line) =>
-    Object.assign(line, { gameId, live, assistsTo: JSON.stringify(line.assistsTo) }),
-  );
+  return gameSheets(state)
+    .flatMap(({ team, players }) => [Object.assign(team, { playerId: WHOLE_TEAM }), ...players])
+    .map((line) => Object.assign(line, { gameId, live, assistsTo: JSON.stringify(line.assistsTo) }));
 }
 
-export const LINE_FIGURES = ['live', 'played', 'goals', 'assists', 'blocks', 'assistsTo'];
+export const LINE_FIGURES = ['live', 'played', 'imported', ...GAME_FIGURES, 'assistsTo'];
 const lineKey = ({ teamId, playerId }) => `${teamId} ${playerId}`;
 const slotsFor = ($, columns) => Object.fromEntries(columns.map((column) => [column, $[column]]));
 const isLine = ($) => (row) => row.and(slotsFor($, ['gameId', 'teamId', 'playerId']));

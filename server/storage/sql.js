@@ -27,6 +27,7 @@ export const sharing =
 export const aboveZero = (column) => sql`${sql.ref(column)} > 0`;
 export const onPodium = (table) => sql`${sql.ref(`${table}.place`)} <= 3`;
 export const hasMedals = sql`gold + silver + bronze > 0`;
+export const isOver = sql`(tournaments.status = 'finished' or tournaments."pastLastDay" = 1)`;
 export const isPublished = sql`tournaments.status != 'draft'`;
 
 /** Whether a team or player of `table` has a row of `totals` in this scope. */

@@ -1,4 +1,8 @@
 import { getJson } from './http';
+import { ORGANIZATION_TABLES } from '@ultimate-tracker/rules/tables/organization';
+import { PLAYER_TABLES } from '@ultimate-tracker/rules/tables/player';
+import { TEAM_TABLES } from '@ultimate-tracker/rules/tables/team';
+import { TOURNAMENT_TABLES } from '@ultimate-tracker/rules/tables/tournament';
 
 /** A template tag for paths: ids come from links, so each stays one segment whatever it holds. */
 export const at = (parts, ...ids) => String.raw({ raw: parts }, ...ids.map(encodeURIComponent));
@@ -12,8 +16,8 @@ export const source = (path, field, filters = {}) => ({
 
 export const readSource = ({ path, params }, offset) => getJson(path, { ...params, offset });
 
-export const csvPath = ({ path, params }, lang) =>
-  `${path}?${new URLSearchParams({ ...params, format: 'csv', lang })}`;
+export const csvPath = ({ path, params }, lang, filters) =>
+  `${path}?${new URLSearchParams({ ...params, ...filters, format: 'csv', lang })}`;
 
 export const directory = {
   organizations: (filters) => source('/organizations', 'organizations', filters),
@@ -23,51 +27,22 @@ export const directory = {
   tournaments: (filters) => source('/history/tournaments', 'tournaments', filters),
 };
 
-/** Gives `{page, <name>: (filters) => source}` for the tables under one record's path. */
-function tablesUnder(path, fields) {
-  const tables = Object.entries(fields).map(([name, field]) => [
+/** Gives `{page, <name>: (filters) => source}` for a record and the tables that are described under it. */
+function sourcesOf(path, tables) {
+  const sources = Object.entries(tables).map(([name, table]) => [
     name,
-    (filters) => source(`${path}/${name}`, field, filters),
+    (filters) => source(path + table.path.split(':id')[1], table.field, filters),
   ]);
-  return { page: source(path), ...Object.fromEntries(tables) };
+  return { page: source(path), ...Object.fromEntries(sources) };
 }
 
-export function organizationSources(id) {
-  const path = at`/organizations/${id}`;
-  return {
-    ...tablesUnder(path, {
-      tournaments: 'tournaments',
-      medals: 'rows',
-      leaders: 'rows',
-      records: null,
-      members: 'members',
-      teams: 'teams',
-      trophies: 'rows',
-      players: 'rows',
-    }),
-    seasonTable: (filters) => source(`${path}/season-table`, 'rows', filters),
-  };
-}
+export const organizationSources = (id) => sourcesOf(at`/organizations/${id}`, ORGANIZATION_TABLES);
+export const playerSources = (id) => sourcesOf(at`/players/${id}`, PLAYER_TABLES);
+export const tournamentSources = (id) => sourcesOf(at`/tournaments/${id}`, TOURNAMENT_TABLES);
 
 export const teamSources = (id) => ({
-  ...tablesUnder(at`/teams/${id}`, {
-    seasons: null,
-    tournaments: 'rows',
-    leaders: 'rows',
-    opponents: 'rows',
-    games: 'games',
-  }),
+  ...sourcesOf(at`/teams/${id}`, TEAM_TABLES),
   atTournament: (tournamentId) => source(at`/teams/${id}/tournaments/${tournamentId}`),
 });
-
-export const playerSources = (id) =>
-  tablesUnder(at`/players/${id}`, {
-    seasons: null,
-    teams: null,
-    awards: null,
-    tournaments: 'rows',
-    games: 'rows',
-    partners: 'rows',
-  });
 
 export const myOrganizations = source('/me/organizations', 'organizations');

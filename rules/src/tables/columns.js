@@ -19,6 +19,7 @@ export const labelled = (name) => ({ label: `history.columns.${name}` });
 export const text = (key, more) => column(key, 'text', more);
 export const count = (key, more) => column(key, 'count', more);
 export const term = (key, terms, more) => column(key, 'term', { terms, ...more });
+export const flag = (key) => column(key, 'flag', { optional: true, value: (row) => row[key] || null });
 export const wide = (...columns) => columns.map((each) => ({ ...each, only: 'wide' }));
 
 const linkTo =
@@ -32,7 +33,7 @@ export const toGame = linkTo('Game', 'gameId');
 export const toTournament = linkTo('Tournament', 'tournamentId');
 /** An entry that its team has not confirmed has no page under that team. */
 export const toEntry = (row) =>
-  row.confirmed === 0 ? toTournament(row) : linkTo('TeamTournament', 'teamId', 'tournamentId')(row);
+  row.confirmed === false ? toTournament(row) : linkTo('TeamTournament', 'teamId', 'tournamentId')(row);
 
 export const RANK = count('rank');
 export const PLACE = column('place', 'place');
@@ -43,7 +44,7 @@ export const TOURNAMENT = text('tournamentName', { link: toTournament });
 export const DIVISION_TYPE = term('division', 'enums.divisionType');
 export const DIVISION_NAME = text('divisionName', labelled('division'));
 export const START_DATE = column('startDate', 'date', labelled('date'));
-export const IMPORTED = column('imported', 'flag', { only: 'file' });
+export const IMPORTED = { ...flag('imported'), only: 'file' };
 export const YEARS = ['firstYear', 'lastYear'].map((key) => text(key));
 
 export const MEDAL_COUNTS = MEDALS.map((medal) => count(medal));

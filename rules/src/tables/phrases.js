@@ -22,4 +22,4 @@ export const knownTotals = ({ totals, unknown }) =>
   Object.fromEntries(PLAYER_STATS.map((stat) => [stat, unknown.includes(stat) ? null : totals[stat]]));
 
 /** An entry in a tournament that is still to come has nothing to show. */
-export const wasPlayed = ({ played }) => played !== 0;
+export const wasPlayed = ({ played }) => played;

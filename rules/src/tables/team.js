@@ -4,6 +4,7 @@ import {
   DIFFERENTIAL,
   FIGURES,
   FINISH,
+  flag,
   MEDAL_COUNTS,
   PLAYER,
   POINTS_PLAYED,
@@ -50,7 +51,7 @@ export const TEAM_TABLES = {
   ),
   roster: table(
     'tournaments/:tournamentId',
-    [column('number', 'score', { optional: true }), PLAYER, ...FIGURES],
+    [column('number', 'score', { optional: true }), PLAYER, ...wide(flag('captain')), ...FIGURES],
     { field: 'roster', title: 'history.team.roster' },
   ),
   leaders: table('leaders', LEADER_COLUMNS),

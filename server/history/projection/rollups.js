@@ -1,14 +1,21 @@
+import { groupBy } from 'es-toolkit';
+import { withDependents } from './dependents.js';
 import { playerResultsOf } from './playerRollups.js';
 import { compareRows, storedRows } from './rows.js';
-import { loadEntries, withDependents } from './sources.js';
+import { loadEntries } from './sources.js';
 import { PLAYER_RESULTS, TEAM_GAMES, TEAM_RESULTS } from './tables.js';
 import { teamGamesOf, teamResultOf } from './teamRollups.js';
 
 async function rollupsFromRecords(db, entryIds) {
   const sources = await loadEntries(db, entryIds);
   const gamesByEntry = sources.map(teamGamesOf);
+  const rosterOf = ({ entry }) => `${entry.tournamentId} ${entry.listedTeamId}`;
+  const byRoster = groupBy(sources, rosterOf);
+  const divisionIdsOf = (source) => byRoster[rosterOf(source)].map(({ entry }) => entry.divisionId);
   return {
-    teamResults: sources.map((source, index) => teamResultOf(source, gamesByEntry[index])),
+    teamResults: sources.map((source, index) =>
+      teamResultOf(source, gamesByEntry[index], divisionIdsOf(source)),
+    ),
     teamGames: gamesByEntry.flat(),
     playerResults: playerResultsOf(sources),
   };

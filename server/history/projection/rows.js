@@ -46,7 +46,7 @@ const remove = preparedVariants((db, $, { name, onlyEmpty }) =>
   db
     .deleteFrom(name)
     .where((row) => row.and(tableNamed(name).key.map((column) => row(column, '=', $[column]))))
-    .$if(onlyEmpty, (query) => query.where('tournaments', '=', 0)),
+    .$if(onlyEmpty, (query) => query.where('entries', '=', 0)),
 );
 
 export async function deleteRows(tx, { name }, rows, { onlyEmpty = false } = {}) {

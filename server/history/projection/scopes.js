@@ -16,3 +16,7 @@ export const teamScopesOf = (result) => [
   ...scopesOf(result),
   ...(result.seriesId ? [scopeOf(result), scopeOf({ ...result, division: null })] : []),
 ];
+
+/** The team and the club that an entry's players count for, which is neither until the team confirms it. */
+export const squadScopesOf = ({ confirmed, teamId, clubId }) =>
+  confirmed ? [teamId, clubId].filter(Boolean) : [];

@@ -1,38 +1,11 @@
+import { groupBy, partition } from 'es-toolkit';
 import { sql } from 'kysely';
+import { WHOLE_TEAM } from '../../scoring/projection.js';
 import { prepared } from '../../storage/queries.js';
-import { isPublished, listIn, sharing } from '../../storage/sql.js';
-import { groupBy } from '../figures.js';
+import { columnsOf, isOver, isPublished, listIn, sharing } from '../../storage/sql.js';
+import { GAME_FIGURES, IMPORTED_COLUMNS } from '@ultimate-tracker/rules/figures';
 
 const ofEntries = (db, $) => db.selectFrom('entries').where('entries.id', 'in', listIn(db, $.ids));
-
-// A roster serves each division that its team entered, so those entries are worked out together.
-const findSiblings = prepared((db, $) =>
-  ofEntries(db, $)
-    .innerJoin('entries as sibling', sharing('sibling', 'entries', 'tournamentId', 'teamId'))
-    .select('sibling.id')
-    .whereRef('sibling.id', '!=', 'entries.id'),
-);
-
-// Where a tournament has both imported totals and scoresheets, one entry's lines can overrule another's totals.
-const findEntangled = prepared((db, $) => {
-  const inTournament = (table) =>
-    db.selectFrom(table).select('tournamentId').whereRef('tournamentId', '=', 'tournaments.id');
-  const hasTotals = sql`coalesce("importedGoals", "importedAssists", "importedBlocks", "importedGames") is not null`;
-  const tournamentIds = db
-    .selectFrom('tournaments')
-    .select('tournaments.id')
-    .where('tournaments.id', 'in', ofEntries(db, $).select('tournamentId'))
-    .where((row) => row.exists(inTournament('roster_entries').where(hasTotals)))
-    .where((row) => row.exists(inTournament('games').where('total', '>', 1)));
-  return db.selectFrom('entries').select('id').where('tournamentId', 'in', tournamentIds);
-});
-
-/** These entries and the few others whose rollups depend on the same records. */
-export async function withDependents(db, entryIds) {
-  const values = { ids: JSON.stringify(entryIds) };
-  const dependents = [...(await findSiblings(db, values)), ...(await findEntangled(db, values))];
-  return [...new Set([...entryIds, ...dependents.map(({ id }) => id)])];
-}
 
 const findEntries = prepared((db, $) =>
   ofEntries(db, $)
@@ -40,16 +13,18 @@ const findEntries = prepared((db, $) =>
     .innerJoin('divisions', 'divisions.id', 'entries.divisionId')
     .innerJoin('teams', 'teams.id', 'entries.teamId')
     .select(['entries.id as entryId', 'entries.teamId as listedTeamId', 'teams.canonicalId as teamId'])
-    .select(['entries.name', 'entries.logoUrl', 'entries.clubId', 'entries.publishedSpirit'])
+    .select(columnsOf('entries', ['name', 'logoUrl', 'publishedSpirit', 'confirmed', 'leagueRank']))
+    .select(sql`case when entries.confirmed = 1 then entries."clubId" end`.as('clubId'))
     .select(['entries.tournamentId', 'tournaments.name as tournamentName', 'tournaments.organizationId'])
     .select(['tournaments.seriesId', 'tournaments.season', 'tournaments.startDate'])
     .select(['entries.divisionId', 'divisions.name as divisionName', 'divisions.type as division'])
     .select((row) => row.fn.coalesce('entries.place', 'entries.proposedPlace').as('place'))
+    .select(sql`case when ${isOver} and entries.withdrawn = 0 then 1 else 0 end`.as('stayedToTheEnd'))
     .where(isPublished)
     .orderBy('entries.id'),
 );
 
-/** One query over the games that count, from each side in turn. */
+/** One query over an entry's games, from each side in turn. */
 const overGames = (build) =>
   prepared((db, $) => {
     const from = (own, other) =>
@@ -60,20 +35,20 @@ const overGames = (build) =>
               .onRef(`games.team${own}Id`, '=', 'entries.teamId')
               .onRef('games.divisionId', '=', 'entries.divisionId'),
           )
-          .select(['entries.id as entryId', 'games.id as gameId'])
-          .where('games.outcome', 'is not', null),
+          .select(['entries.id as entryId', 'games.id as gameId']),
         { own, other },
       );
     return from('A', 'B').unionAll(from('B', 'A'));
   });
 
-const findGames = overGames((query, { own, other }) =>
+const findStartedGames = overGames((query, { own, other }) =>
   query
     .leftJoin('spirit_scores as sheet', (join) =>
       join.onRef('sheet.gameId', '=', 'games.id').onRef('sheet.fromTeamId', '=', `games.team${other}Id`),
     )
     .select([`score${own} as pointsFor`, `score${other} as pointsAgainst`, `team${other}Id as opponentId`])
-    .select(['outcome', 'winnerId', 'day', 'time', 'stage', 'sheet.total as spirit']),
+    .select(['outcome', 'winnerId', 'day', 'time', 'stage', 'sheet.total as spirit'])
+    .where(sql`games.status != 'scheduled' and games.cancelled = 0`),
 );
 
 const findLines = overGames((query) =>
@@ -81,29 +56,42 @@ const findLines = overGames((query) =>
     .innerJoin('game_lines as line', (join) =>
       join.onRef('line.gameId', '=', 'games.id').onRef('line.teamId', '=', 'entries.teamId'),
     )
-    .select(['line.playerId as listedId', 'played', 'goals', 'assists', 'blocks', 'assistsTo']),
+    .leftJoin('players', 'players.id', 'line.playerId')
+    .select(['line.playerId as listedId', 'players.canonicalId as playerId'])
+    .select(columnsOf('line', ['played', 'imported', 'assistsTo', ...GAME_FIGURES]))
+    .where('games.outcome', 'is not', null),
 );
 
 const findRosters = prepared((db, $) =>
   ofEntries(db, $)
     .innerJoin('roster_entries as listing', sharing('listing', 'entries', 'tournamentId', 'teamId'))
     .innerJoin('players', 'players.id', 'listing.playerId')
-    .select(['entries.id as entryId', 'players.id as listedId', 'players.canonicalId as playerId'])
-    .select(['disowned', 'listing.divisionId', 'importedGoals as goals', 'importedAssists as assists'])
-    .select(['importedBlocks as blocks', 'importedGames as gamesPlayed']),
+    .select(['entries.id as entryId', 'players.canonicalId as playerId', 'disowned', 'listing.divisionId'])
+    .select(Object.entries(IMPORTED_COLUMNS).map(([stat, column]) => `${column} as ${stat}`)),
 );
 
-/** Each published entry with its `games`, `lines` and `roster`. Deleted entries and drafts are left out. */
+const IMPORTED_STATS = Object.keys(IMPORTED_COLUMNS);
+export const hasTotals = (listing) => IMPORTED_STATS.some((stat) => listing[stat] !== null);
+
+function sourceOf(entry, started = [], allLines = [], roster = []) {
+  const [teamLines, lines] = partition(allLines, ({ listedId }) => listedId === WHOLE_TEAM);
+  // Being entered in a tournament that is still to come is not having played it.
+  const hasResult = entry.place !== null || entry.publishedSpirit !== null || roster.some(hasTotals);
+  entry.played = Number(started.length > 0 || hasResult || entry.stayedToTheEnd === 1);
+  return { entry, games: started.filter(({ outcome }) => outcome !== null), teamLines, lines, roster };
+}
+
+/**
+ * Each published entry with its `roster`, its `games` that count, and their `lines` and `teamLines`.
+ * Deleted entries and drafts are left out.
+ */
 export async function loadEntries(db, entryIds) {
   const values = { ids: JSON.stringify(entryIds) };
   const byEntry = async (find) => groupBy(await find(db, values), (row) => row.entryId);
-  const games = await byEntry(findGames);
+  const games = await byEntry(findStartedGames);
   const rosters = await byEntry(findRosters);
-  const lines = rosters.size > 0 && games.size > 0 ? await byEntry(findLines) : new Map();
-  return (await findEntries(db, values)).map((entry) => ({
-    entry,
-    games: games.get(entry.entryId) ?? [],
-    lines: lines.get(entry.entryId) ?? [],
-    roster: rosters.get(entry.entryId) ?? [],
-  }));
+  const lines = Object.keys(games).length > 0 ? await byEntry(findLines) : {};
+  return (await findEntries(db, values)).map((entry) =>
+    sourceOf(entry, games[entry.entryId], lines[entry.entryId], rosters[entry.entryId]),
+  );
 }

@@ -1,4 +1,11 @@
-import { MATCH_RECORD, MEDALS, PLAYER_STATS } from '../figures.js';
+import {
+  GAME_FIGURES,
+  MATCH_RECORD,
+  MEDALS,
+  PLAYER_FIGURES,
+  PLAYER_STATS,
+  POINT_STATS,
+} from '@ultimate-tracker/rules/figures';
 
 const table = (name, key, values) => ({ name, key, values, columns: [...key, ...values] });
 
@@ -6,9 +13,9 @@ export const TEAM_RESULTS = table(
   'team_results',
   ['entryId'],
   [
-    ...['teamId', 'name', 'logoUrl', 'clubId', 'organizationId', 'seriesId', 'season', 'place'],
+    ...['teamId', 'name', 'logoUrl', 'clubId', 'organizationId', 'seriesId', 'season', 'place', 'leagueRank'],
     ...['tournamentId', 'tournamentName', 'startDate', 'divisionId', 'divisionName', 'division'],
-    ...MATCH_RECORD,
+    ...['played', 'confirmed', ...MATCH_RECORD, ...GAME_FIGURES],
     ...['spirit', 'spiritSheets', 'openingRun', 'longestRun', 'closingRun'],
   ],
 );
@@ -23,24 +30,27 @@ export const PLAYER_RESULTS = table(
   'player_results',
   ['entryId', 'playerId'],
   [
-    ...['organizationId', 'clubId', 'startDate', ...PLAYER_STATS, 'imported', 'points'],
+    ...['organizationId', 'clubId', 'startDate', 'played', 'sideUnknown'],
+    ...[...PLAYER_FIGURES, 'imported', 'rated', 'points'],
     ...['bestGamePoints', 'bestGameGoals', 'bestGameId', 'partners'],
   ],
 );
 
-// In each table of totals, `tournaments` comes first: a row goes when that falls to zero.
+// Each table of totals starts with these. A row goes when its `entries` fall to zero.
+const ATTENDANCE = ['entries', 'tournaments'];
+
 export const TEAM_TOTALS = table(
   'team_totals',
   ['scope', 'teamId'],
-  ['tournaments', ...MEDALS, 'points', ...MATCH_RECORD],
+  [...ATTENDANCE, ...MEDALS, 'points', 'provisional', ...MATCH_RECORD],
 );
 
-const PLAYER_SUMS = [
-  'tournaments',
-  'imported',
-  ...PLAYER_STATS,
-  ...PLAYER_STATS.map((stat) => `${stat}Known`),
-];
+/** The column that counts the entries in which a figure was recorded, which tells unknown from zero. */
+export const knownColumnOf = (figure) => (POINT_STATS.includes(figure) ? 'pointsKnown' : `${figure}Known`);
+/** One figure for each such column. */
+export const SEPARATELY_KNOWN = [...PLAYER_STATS, POINT_STATS[0]];
+
+const PLAYER_SUMS = [...ATTENDANCE, 'imported', ...PLAYER_FIGURES, ...SEPARATELY_KNOWN.map(knownColumnOf)];
 export const LEADER_TOTALS = table('leader_totals', ['scope', 'playerId'], PLAYER_SUMS);
 export const SQUAD_TOTALS = table('squad_totals', ['scope', 'playerId'], PLAYER_SUMS);
 

@@ -1,4 +1,6 @@
-import { compareText, sumOf } from '../figures.js';
+import { meanBy, sumBy } from 'es-toolkit';
+import { GAME_FIGURES, SCORING_STATS, sumKnown } from '@ultimate-tracker/rules/figures';
+import { compareText } from '@ultimate-tracker/rules/order';
 
 // A game with no day or time follows those that have one, and the bracket follows the pools.
 const playingOrder = ({ day, time, stage, gameId }) =>
@@ -42,20 +44,38 @@ function spiritOf({ entry, games }) {
   if (entry.publishedSpirit !== null)
     return { spirit: entry.publishedSpirit, spiritSheets: games.length || 1 };
   const sheets = games.filter(({ spirit, outcome }) => spirit !== null && outcome !== 'forfeit');
-  const spirit = sheets.length > 0 ? sumOf(sheets, 'spirit') / sheets.length : null;
+  const spirit = sheets.length > 0 ? meanBy(sheets, (sheet) => sheet.spirit) : null;
   return { spirit, spiritSheets: sheets.length };
 }
 
-/** An entry's row of `team_results`. */
-export function teamResultOf(source, teamGames) {
+/** A team's figures are its scoresheets', whoever they credit. With no play-by-play, its imported totals lead. */
+function figuresOf({ entry, teamLines, roster }, divisionIds) {
+  const figures = sumKnown(teamLines, GAME_FIGURES);
+  if (teamLines.some(({ imported }) => !imported)) return figures;
+
+  const homeOf = ({ divisionId }) => (divisionIds.includes(divisionId) ? divisionId : divisionIds[0]);
+  const listings = roster.filter((listing) => homeOf(listing) === entry.divisionId);
+  for (const [stat, total] of Object.entries(sumKnown(listings, SCORING_STATS)))
+    figures[stat] = total ?? figures[stat];
+  return figures;
+}
+
+/** An entry's row of `team_results`. `divisionIds` are all that its team entered in that tournament. */
+export function teamResultOf(source, teamGames, divisionIds) {
   const countOf = (wanted) => teamGames.filter(({ result }) => result === wanted).length;
   const record = {
     games: teamGames.length,
     wins: countOf('win'),
     draws: countOf('draw'),
     losses: countOf('loss'),
-    pointsFor: sumOf(teamGames, 'pointsFor'),
-    pointsAgainst: sumOf(teamGames, 'pointsAgainst'),
+    pointsFor: sumBy(teamGames, (game) => game.pointsFor ?? 0),
+    pointsAgainst: sumBy(teamGames, (game) => game.pointsAgainst ?? 0),
   };
-  return Object.assign(record, source.entry, spiritOf(source), runsOf(teamGames));
+  return Object.assign(
+    record,
+    source.entry,
+    figuresOf(source, divisionIds),
+    spiritOf(source),
+    runsOf(teamGames),
+  );
 }

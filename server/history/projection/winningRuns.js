@@ -1,19 +1,22 @@
+import { groupBy } from 'es-toolkit';
 import { prepared } from '../../storage/queries.js';
 import { listIn } from '../../storage/sql.js';
-import { groupBy } from '../figures.js';
 import { compareRows, storedRows } from './rows.js';
 import { WINNING_RUNS } from './tables.js';
 
-const findResults = prepared((db, $) =>
-  db
-    .selectFrom('team_results')
+/** Of a query over `team_results`, what `longestRunsIn` needs. */
+export const forRuns = (results) =>
+  results
     .select(['teamId', 'organizationId', 'startDate', 'games', 'openingRun', 'longestRun', 'closingRun'])
-    .where('teamId', 'in', listIn(db, $.ids))
-    .where('organizationId', 'is not', null)
     .where((row) => row('games', '>', 0).or('place', 'is not', null))
     .orderBy('teamId')
     .orderBy('startDate')
-    .orderBy('entryId'),
+    .orderBy('entryId');
+
+const findResults = prepared((db, $) =>
+  forRuns(db.selectFrom('team_results'))
+    .where('teamId', 'in', listIn(db, $.ids))
+    .where('organizationId', 'is not', null),
 );
 
 /** Joins each entry's runs across entries. A finish with no known games may hide a loss, so it ends a run. */
@@ -30,16 +33,19 @@ function longestRunIn(results) {
   return best;
 }
 
-async function compareRuns(db, stored, teamIds) {
-  const results = teamIds.length > 0 ? await findResults(db, { ids: JSON.stringify(teamIds) }) : [];
-  const wanted = [...groupBy(results, (result) => `${result.teamId} ${result.organizationId}`).values()]
+/** Each team's longest run in each organization's tournaments. */
+export const longestRunsIn = (results) =>
+  Object.values(groupBy(results, (result) => `${result.teamId} ${result.organizationId}`))
     .map((group) => ({
       teamId: group[0].teamId,
       organizationId: group[0].organizationId,
       ...longestRunIn(group),
     }))
     .filter(({ wins }) => wins > 0);
-  return compareRows(WINNING_RUNS, stored, wanted);
+
+async function compareRuns(db, stored, teamIds) {
+  const results = teamIds.length > 0 ? await findResults(db, { ids: JSON.stringify(teamIds) }) : [];
+  return compareRows(WINNING_RUNS, stored, longestRunsIn(results));
 }
 
 /** How the stored runs of these teams differ from what `team_results` gives. */

@@ -13,6 +13,7 @@ const EDITION = [
   'organizationId',
   'seriesId',
 ];
+export const PODIUM_SIZE = 3;
 const FILTERS = ['organizationId', 'seriesId', 'country', 'season'];
 
 const published = (db, $, filters) =>
@@ -45,28 +46,18 @@ const findPodiums = prepared((db, $) =>
     .orderBy('name'),
 );
 
-/** Published tournaments, latest first, each with its podiums. */
-export async function listEditions(db, values, page) {
+/** Published tournaments, latest first, each with its podiums: of one `division` type, or the `top` places only. */
+export async function listEditions(db, values, { division, top = PODIUM_SIZE, ...page }) {
   const editions = await readPage('tournaments', findEditions(filtersIn(values)), db, values, page);
   const podiums = new Map(editions.tournaments.map((edition) => [edition.id, (edition.podium = [])]));
   for (const { tournamentId, ...finish } of await findPodiums(db, {
     ids: JSON.stringify([...podiums.keys()]),
   })) {
-    podiums.get(tournamentId).push(finish);
+    if (finish.place <= top && (!division || finish.division === division))
+      podiums.get(tournamentId).push(finish);
   }
   return editions;
 }
-
-/** One line for each place on a podium, or one for a tournament that has none yet. */
-export const editionLines = ({ tournaments }) =>
-  tournaments.flatMap(({ name, podium, ...edition }) =>
-    (podium.length > 0 ? podium : [{}]).map((finish) => ({
-      ...edition,
-      ...finish,
-      tournamentName: name,
-      teamName: finish.name,
-    })),
-  );
 
 const findSeasons = preparedVariants((db, $, filters) =>
   published(db, $, filters)
@@ -76,6 +67,14 @@ const findSeasons = preparedVariants((db, $, filters) =>
 );
 
 export const listSeasons = (db, values) => findSeasons(filtersIn(values))(db, values);
+
+const findEdge = (db, $, direction) =>
+  published(db, $, ['organizationId']).select('startDate').orderBy('startDate', direction).limit(1);
+
+/** The `first` and `last` start dates of an organization's tournaments. */
+export const findSpan = preparedRow((db, $) =>
+  db.selectNoFrom([findEdge(db, $, 'asc').as('first'), findEdge(db, $, 'desc').as('last')]),
+);
 
 const findNeighbour = (comparison, direction) =>
   preparedRow((db, $) =>

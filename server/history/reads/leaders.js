@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
 import { prepared } from '../../storage/queries.js';
 import { aboveZero, listIn } from '../../storage/sql.js';
-import { yearOf } from '../figures.js';
 import { scopeOf } from '../projection/scopes.js';
-import { asFigures, fromResults, fromTotals, liveLinesOfTeam, sumBy } from './playerFigures.js';
+import { daysOf, hasYears, resultsInView, shapeOfView, withinYears } from './narrowing.js';
+import { asFigures, fromResults, fromTotals, liveLinesOfTeam, sumByPlayer } from './playerFigures.js';
 import { rankedTable } from './ranking.js';
+import { resultsOfTeam } from './teamResults.js';
+import { yearOf } from '@ultimate-tracker/rules/figures';
 
 /** A ranked table of players by the `value` that `source` selects. Names are read as they are today. */
-export function playerTable(source, label = (query) => query) {
-  const read = rankedTable({
+export const playerTable = (source, label = (query) => query) =>
+  rankedTable({
     id: 'playerId',
     measures: ['value'],
     source,
@@ -19,53 +21,39 @@ export function playerTable(source, label = (query) => query) {
           .select(['players.name', 'players.sortName']),
       ),
   });
-  return async (...args) => {
-    const page = await read(...args);
-    for (const row of page.rows) row.imported = row.imported > 0;
-    return page;
-  };
-}
 
 const leadingIn = (stat) => (query) => query.select(`${stat} as value`).where(aboveZero(stat));
-const leadersAmong = (db, figures, stat) =>
-  db
-    .selectFrom(sumBy(db, 'playerId', figures).as('sums'))
-    .selectAll()
-    .$call(leadingIn(stat));
+const leadersAmong = (db, sums, stat) => db.selectFrom(sums.as('sums')).selectAll().$call(leadingIn(stat));
 
 const storedLeaders = playerTable((db, $, { stat }) =>
   fromTotals(db, 'leader_totals', $.scope).$call(leadingIn(`leader_totals.${stat}`)),
 );
 
-const leadersOfEditions = playerTable((db, $, { stat, byDivision }) => {
-  const editions = db
-    .selectFrom('tournaments')
-    .select('id')
-    .where('seriesId', '=', $.seriesId)
-    .where('season', '=', $.season);
-  const entries = db
-    .selectFrom('team_results')
-    .select('entryId')
-    .where('tournamentId', 'in', editions)
-    .$if(byDivision, (query) => query.where('division', '=', $.division));
-  return leadersAmong(db, fromResults(db).where('entryId', 'in', entries), stat);
-});
+const summedLeaders = playerTable((db, $, shape) =>
+  leadersAmong(db, fromResults(resultsInView(db, $, shape)), shape.stat),
+);
 
 export function organizationLeaders(db, view, { stat, ...page }) {
-  if (view.seriesId && view.season)
-    return leadersOfEditions(db, { stat, byDivision: Boolean(view.division) }, view, page);
+  if (hasYears(view) || (view.seriesId && view.season))
+    return summedLeaders(db, { stat, ...shapeOfView(view) }, { ...view, ...daysOf(view) }, page);
   return storedLeaders(db, { stat }, { scope: scopeOf(view) }, page);
 }
 
-export const figuresOfTeam = (db, teamId) =>
-  fromTotals(db, 'squad_totals', teamId).unionAll(asFigures(liveLinesOfTeam(db, teamId)));
+const leadersOfTeam = playerTable((db, $, shape) => {
+  const finished = shape.byYears
+    ? fromResults(resultsOfTeam(db, $).$call(withinYears($, shape, 'team_results')))
+    : fromTotals(db, 'squad_totals', $.id);
+  const live = asFigures(liveLinesOfTeam(db, $.id).$call(withinYears($, shape, 'result')));
+  return leadersAmong(db, sumByPlayer(db, finished.unionAll(live)), shape.stat);
+});
 
-const leadersOfTeam = playerTable((db, $, { stat }) => leadersAmong(db, figuresOfTeam(db, $.id), stat));
-
-export const teamLeaders = (db, { id }, { stat, ...page }) => leadersOfTeam(db, { stat }, { id }, page);
+export const teamLeaders = (db, { id }, query) =>
+  leadersOfTeam(db, { stat: query.stat, byYears: hasYears(query) }, { id, ...daysOf(query) }, query);
 
 const playersOfClub = playerTable((db, $, { stat }) =>
-  fromTotals(db, 'squad_totals', $.id).select(`squad_totals.${stat} as value`),
+  fromTotals(db, 'squad_totals', $.id)
+    .select(`squad_totals.${stat} as value`)
+    .where(aboveZero('tournaments')),
 );
 
 const findYearsAtClub = prepared((db, $) =>
@@ -74,6 +62,7 @@ const findYearsAtClub = prepared((db, $) =>
     .select(['playerId', sql`min("startDate")`.as('first'), sql`max("startDate")`.as('last')])
     .where('playerId', 'in', listIn(db, $.playerIds))
     .where('clubId', '=', $.id)
+    .where('played', '=', 1)
     .groupBy('playerId'),
 );
 

@@ -1,21 +1,18 @@
-import { sql } from 'kysely';
+import { sumBy } from 'es-toolkit';
 import { isOrganizationAdmin } from '../../access/rights.js';
 import { notFound } from '../../http/errors.js';
 import { findFederation, isActive } from '../../organizations/affiliations.js';
 import { ORGANIZATION_COLUMNS } from '../../organizations/organizations.js';
 import { prepared, preparedRow } from '../../storage/queries.js';
 import { isPublished, onPodium } from '../../storage/sql.js';
-import { MEDALS, sumOf } from '../figures.js';
 import { scopeOf } from '../projection/scopes.js';
-import { findSeries, listSeasons } from './editions.js';
-import { FINISH, latestFirst } from './finishes.js';
+import { findSeries, findSpan, listSeasons } from './editions.js';
+import { FINISH, latestFirst, medalCounts, tournamentCount, withFlags } from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { divisionType } from '@ultimate-tracker/rules/fields';
+import { yearOf } from '@ultimate-tracker/rules/figures';
 
 const counted = (query) => query.select((row) => row.fn.countAll().as('count'));
-const medalCounts = MEDALS.map((medal, index) =>
-  sql`count(case when place = ${sql.lit(index + 1)} then 1 end)`.as(medal),
-);
 
 const memberships = (db, $) => db.selectFrom('affiliations').where('federationId', '=', $.id).where(isActive);
 
@@ -53,22 +50,24 @@ export async function organizationPage(db, organization, actor) {
   ]);
   const { members, teams, ...played } = await findCounts(db, { id, ...Object.fromEntries(scopes) });
   const seasons = await listSeasons(db, { organizationId: id });
+  const { first, last } = await findSpan(db, { organizationId: id });
   return {
     ...organization,
     canEdit: await isOrganizationAdmin(db, actor, id),
     federation: (await findFederation(db, { id })) ?? null,
     seasons,
+    span: first && { firstYear: yearOf(first), lastYear: yearOf(last) },
     series: (await findSeriesList(db, { id })).filter(({ editions }) => editions > 0),
     divisions: divisionType.options.filter((division) => played[division]),
-    counts: { tournaments: sumOf(seasons, 'tournaments'), members, teams },
+    counts: { tournaments: sumBy(seasons, (season) => season.tournaments), members, teams },
   };
 }
 
 /** The filters on an organization's tables. Another organization's series is refused. */
-export async function viewOf(db, organization, { division, season, seriesId }) {
+export async function viewOf(db, organization, { division, season, seriesId, fromYear, toYear }) {
   if (seriesId && (await findSeries(db, { seriesId }))?.organizationId !== organization.id)
     throw notFound('series');
-  return { organizationId: organization.id, division, season, seriesId };
+  return { organizationId: organization.id, division, season, seriesId, fromYear, toYear };
 }
 
 const findMembers = prepared((db, $) =>
@@ -84,9 +83,11 @@ export const membersOf = (db, { id }, page) => readPage('members', findMembers, 
 
 const findClubTeams = prepared((db, $) =>
   teamsOfClub(db, $)
-    .leftJoin('team_results', 'team_results.teamId', 'teams.id')
+    .leftJoin('team_results', (join) =>
+      join.onRef('team_results.teamId', '=', 'teams.id').on('confirmed', '=', 1),
+    )
     .select(['teams.id as teamId', 'teams.name', 'teams.logoUrl', 'gender as division', ...medalCounts])
-    .select((row) => row.fn.count('entryId').as('tournaments'))
+    .select(tournamentCount)
     .groupBy('teams.id')
     .orderBy('sortName')
     .orderBy('teams.id')
@@ -103,7 +104,7 @@ const findTrophies = prepared((db, $) =>
   trophies(db, $).select(FINISH).$call(latestFirst('team_results')).$call(windowed($)),
 );
 
-export const trophyCabinet = async (db, { id }, page) => ({
-  medals: await findTrophyCounts(db, { id }),
-  ...(await readPage('rows', findTrophies, db, { id }, page)),
-});
+export async function trophyCabinet(db, { id }, page) {
+  const { rows, nextOffset } = await readPage('rows', findTrophies, db, { id }, page);
+  return { medals: await findTrophyCounts(db, { id }), rows: withFlags(rows), nextOffset };
+}

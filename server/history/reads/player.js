@@ -1,20 +1,19 @@
+import { groupBy, pick, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { canEditPlayer } from '../../access/rights.js';
 import { prepared, preparedVariants } from '../../storage/queries.js';
 import { aliasesOf, columnsOf, isPublished, listIn } from '../../storage/sql.js';
-import {
-  addKnown,
-  compareText,
-  groupBy,
-  pick,
-  PLAYER_STATS,
-  SCORING_STATS,
-  sumOf,
-  yearOf,
-} from '../figures.js';
-import { countTournaments, FINISH, latestFirst } from './finishes.js';
+import { bySeason, countTournaments, FINISH, latestFirst, spanOf, withFlags } from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { addUpFigures, asFigures, liveLinesOfPlayer } from './playerFigures.js';
+import { addLines } from './teamResults.js';
+import {
+  PLAYER_FIGURES,
+  PLAYER_STATS,
+  POINT_STATS,
+  SCORING_STATS,
+  yearOf,
+} from '@ultimate-tracker/rules/figures';
 
 const resultsOfPlayer = (db, $, { byTournament } = {}) =>
   db
@@ -23,24 +22,25 @@ const resultsOfPlayer = (db, $, { byTournament } = {}) =>
     .where('result.playerId', '=', $.id)
     .$if(Boolean(byTournament), (query) => query.where('team_results.tournamentId', '=', $.tournamentId));
 
-const withFigures = (query) =>
-  query.select(columnsOf('result', [...PLAYER_STATS, 'imported'])).$call(latestFirst('result'));
+// A team that entered two divisions has two places, and nothing may say which was this player's.
+const ownPlace = sql`case when result."sideUnknown" = 0 then team_results.place end`.as('place');
+
+const withFigures = (columns) => (query) =>
+  query
+    .select([...columnsOf('team_results', columns), ownPlace])
+    .select(columnsOf('result', [...PLAYER_FIGURES, 'imported']))
+    .$call(latestFirst('result'));
 
 const findCareer = prepared((db, $) =>
   resultsOfPlayer(db, $)
-    .select(columnsOf('team_results', ['entryId', 'tournamentId', 'startDate', 'season', 'teamId', 'place']))
-    .$call(withFigures),
+    .$call(withFigures(['entryId', 'tournamentId', 'startDate', 'season', 'teamId', 'played']))
+    .select('rated'),
 );
 
 const findLiveLines = prepared((db, $) => asFigures(liveLinesOfPlayer(db, $.id)).select('result.entryId'));
 
-async function addLiveLines(db, id, results) {
-  for (const line of await findLiveLines(db, { id })) {
-    const result = results.find(({ entryId }) => entryId === line.entryId);
-    if (result) for (const stat of PLAYER_STATS) result[stat] = addKnown(result[stat], line[stat]);
-  }
-  return results;
-}
+const addLiveLines = async (db, id, results) =>
+  addLines(results, await findLiveLines(db, { id }), PLAYER_STATS);
 
 /** A player's result in each entry, latest first. */
 export const careerOf = async (db, id) => addLiveLines(db, id, await findCareer(db, { id }));
@@ -80,33 +80,29 @@ export const awardsOf = async (db, id) =>
 
 const summarize = (results) => ({ tournaments: countTournaments(results), ...addUpFigures(results) });
 
-export const seasonsIn = (career) =>
-  [...groupBy(career, ({ season }) => season)]
-    .map(([season, results]) => ({ season, ...summarize(results) }))
-    .sort((a, b) => compareText(a.season, b.season));
+export const seasonsIn = (career) => bySeason(career, summarize);
 
 export async function teamsIn(db, career) {
   const byTeam = groupBy(career, ({ teamId }) => teamId);
-  const teams = await findTeams(db, { ids: JSON.stringify([...byTeam.keys()]) });
-  return [...byTeam].map(([teamId, results]) => ({
+  const teams = await findTeams(db, { ids: JSON.stringify(Object.keys(byTeam)) });
+  return Object.entries(byTeam).map(([teamId, results]) => ({
     ...teams.find((team) => team.teamId === teamId),
-    firstYear: yearOf(results.at(-1).startDate),
-    lastYear: yearOf(results[0].startDate),
+    ...(spanOf(results) ?? { firstYear: null, lastYear: null }),
     ...summarize(results),
   }));
 }
 
-/** A rate counts only the tournaments in which both the stat and the games played are known. */
+/** A rate counts only finished games, in tournaments where the figure and the games behind it are both known. */
 function rateOf(career, stat) {
-  const known = career.filter((result) => result[stat] !== null && result.gamesPlayed > 0);
-  return known.length > 0 ? sumOf(known, stat) / sumOf(known, 'gamesPlayed') : null;
+  const known = career.filter((result) => result.rated && result[stat] !== null && result.gamesPlayed > 0);
+  const total = (figure) => sumBy(known, (result) => result[figure]);
+  return known.length > 0 ? total(stat) / total('gamesPlayed') : null;
 }
 
-const totalsIn = (career) => Object.fromEntries(PLAYER_STATS.map((stat) => [stat, sumOf(career, stat)]));
-
 export async function playerPage(db, player, actor) {
-  const career = await careerOf(db, player.id);
-  const overall = summarize(career);
+  const career = await findCareer(db, player);
+  const rates = Object.fromEntries(SCORING_STATS.map((stat) => [stat, rateOf(career, stat)]));
+  const overall = summarize(await addLiveLines(db, player.id, career));
   const podiumIds = career.filter(({ place }) => place !== null && place <= 3).map(({ entryId }) => entryId);
   return {
     ...pick(player, ['id', 'name', 'gender']),
@@ -114,13 +110,16 @@ export async function playerPage(db, player, actor) {
     claimed: Boolean(player.userId),
     isMe: Boolean(actor.userId) && player.userId === actor.userId,
     canEdit: await canEditPlayer(db, actor, player),
-    totals: totalsIn(career),
+    totals: Object.fromEntries(PLAYER_STATS.map((stat) => [stat, overall[stat] ?? 0])),
     unknown: PLAYER_STATS.filter((stat) => overall[stat] === null),
+    pointsPlayed: pick(overall, POINT_STATS),
     imported: overall.imported,
     tournaments: overall.tournaments,
-    rates: Object.fromEntries(SCORING_STATS.map((stat) => [stat, rateOf(career, stat)])),
+    span: spanOf(career),
+    rates,
     awards: await awardsOf(db, player.id),
-    finishes: podiumIds.length > 0 ? await findFinishes(db, { ids: JSON.stringify(podiumIds) }) : [],
+    finishes:
+      podiumIds.length > 0 ? withFlags(await findFinishes(db, { ids: JSON.stringify(podiumIds) })) : [],
     seasons: seasonsIn(career),
     teams: await teamsIn(db, career),
   };
@@ -128,14 +127,13 @@ export async function playerPage(db, player, actor) {
 
 const findTournaments = preparedVariants((db, $, shape) =>
   resultsOfPlayer(db, $, shape)
-    .select(columnsOf('team_results', FINISH))
-    .$call(withFigures)
+    .$call(withFigures(FINISH.filter((column) => column !== 'place')))
     .$call(windowed($)),
 );
 
 export async function playerTournaments(db, { id }, { tournamentId, ...page }) {
   const find = findTournaments({ byTournament: Boolean(tournamentId) });
   const table = await readPage('rows', find, db, { id, tournamentId }, page);
-  for (const row of await addLiveLines(db, id, table.rows)) row.imported = Boolean(row.imported);
+  withFlags(await addLiveLines(db, id, table.rows));
   return table;
 }

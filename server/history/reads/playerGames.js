@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
 import { prepared, preparedVariants } from '../../storage/queries.js';
 import { aliasesOf, columnsOf, listIn } from '../../storage/sql.js';
-import { compareText, SCORING_STATS } from '../figures.js';
+import { withFlags } from './finishes.js';
+import { atStage, daysOf, hasYears, withinYears } from './narrowing.js';
 import { pageOf, readPage, windowed } from './paging.js';
 import { liveLinesOfPlayer } from './playerFigures.js';
+import { GAME_FIGURES } from '@ultimate-tracker/rules/figures';
+import { compareText } from '@ultimate-tracker/rules/order';
 
-const LINE = [
-  ...columnsOf('result', ['startDate', 'entryId']),
-  ...columnsOf('line', ['gameId', 'teamId', 'live', 'played', ...SCORING_STATS]),
-];
+const OF_LINE = ['gameId', 'live', 'played', 'imported', ...GAME_FIGURES];
+const LINE = [...columnsOf('result', ['startDate', 'entryId']), ...columnsOf('line', ['teamId', ...OF_LINE])];
 const AFTER_EVERY_FINAL = 1_000_000;
 
 const finalLines = (db, $) =>
@@ -33,14 +34,20 @@ const latestFirst = (query) =>
 const ofOwnSide = (own, other) =>
   sql`case when page."teamId" = games."teamAId" then ${sql.ref(own)} else ${sql.ref(other)} end`;
 
-const findGames = preparedVariants((db, $, { byTournament, byGame }) => {
-  const narrowed = (lines, turn) =>
+// An imported game may have a winner and no score.
+const scoreOf = (own, other) =>
+  sql`case when coalesce(games.outcome, 'played') = 'played' then ${ofOwnSide(own, other)} end`;
+
+const findGames = preparedVariants((db, $, { byTournament, byGame, ...shape }) => {
+  const narrowed = (lines, turn, result) =>
     lines
-      .select([...LINE, turn.as('turn')])
+      .select([...LINE, turn.as('turn'), result.as('result')])
+      .$call(withinYears($, shape, 'result'))
+      .$call(atStage(shape.stage, 'line.gameId'))
       .$if(byTournament, (query) => query.where('entries.tournamentId', '=', $.tournamentId))
       .$if(byGame, (query) => query.where('line.gameId', '=', $.gameId));
-  const lines = narrowed(finalLines(db, $), sql`turn`).unionAll(
-    narrowed(liveLinesOfPlayer(db, $.id), sql`${sql.lit(AFTER_EVERY_FINAL)}`),
+  const lines = narrowed(finalLines(db, $), sql`turn`, sql`team_games.result`).unionAll(
+    narrowed(liveLinesOfPlayer(db, $.id), sql`${sql.lit(AFTER_EVERY_FINAL)}`, sql`null`),
   );
   const page = db.selectFrom(lines.as('page')).selectAll().$call(latestFirst).$call(windowed($));
   return db
@@ -52,25 +59,27 @@ const findGames = preparedVariants((db, $, { byTournament, byGame }) => {
         .onRef('opponent.divisionId', '=', 'games.divisionId')
         .on('opponent.teamId', '=', ofOwnSide('games.teamBId', 'games.teamAId')),
     )
-    .select(columnsOf('page', ['gameId', 'live', 'played', ...SCORING_STATS]))
+    .select(columnsOf('page', [...OF_LINE, 'result']))
     .select(columnsOf('team_results', ['tournamentId', 'tournamentName', 'teamId', 'name', 'logoUrl']))
     .select([
       'opponent.teamId as opponentId',
       'opponent.name as opponentName',
       'opponent.logoUrl as opponentLogoUrl',
     ])
-    .select([
-      ofOwnSide('scoreA', 'scoreB').as('pointsFor'),
-      ofOwnSide('scoreB', 'scoreA').as('pointsAgainst'),
-    ])
+    .select([scoreOf('scoreA', 'scoreB').as('pointsFor'), scoreOf('scoreB', 'scoreA').as('pointsAgainst')])
     .select(sql`coalesce(games.day, page."startDate")`.as('date'))
     .$call(latestFirst);
 });
 
-export async function playerGames(db, { id }, { tournamentId, gameId, ...page }) {
-  const find = findGames({ byTournament: Boolean(tournamentId), byGame: Boolean(gameId) });
-  const table = await readPage('rows', find, db, { id, tournamentId, gameId }, page);
-  for (const row of table.rows) Object.assign(row, { live: Boolean(row.live), played: Boolean(row.played) });
+export async function playerGames(db, { id }, { tournamentId, gameId, stage, ...page }) {
+  const find = findGames({
+    byTournament: Boolean(tournamentId),
+    byGame: Boolean(gameId),
+    stage,
+    byYears: hasYears(page),
+  });
+  const table = await readPage('rows', find, db, { id, tournamentId, gameId, ...daysOf(page) }, page);
+  withFlags(table.rows);
   return table;
 }
 

@@ -1,6 +1,7 @@
 import { preparedVariants } from '../../storage/queries.js';
-import { compareText } from '../figures.js';
+import { withFlags } from './finishes.js';
 import { readPage, windowed } from './paging.js';
+import { compareText } from '@ultimate-tracker/rules/order';
 
 /**
  * A table in which equal rows share a rank, also across pages.
@@ -35,6 +36,6 @@ export function rankedTable({ id, measures, source, label }) {
       else row.rank = page.offset + index + 1;
     });
     rows.sort((a, b) => a.rank - b.rank || compareText(a.sortName, b.sortName));
-    return { rows: rows.map(({ sortName, ...row }) => row), nextOffset };
+    return { rows: withFlags(rows).map(({ sortName, ...row }) => row), nextOffset };
   };
 }

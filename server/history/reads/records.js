@@ -1,8 +1,13 @@
+import { orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { prepared } from '../../storage/queries.js';
-import { aboveZero, columnsOf, hasMedals } from '../../storage/sql.js';
-import { scopeOf } from '../projection/scopes.js';
+import { prepared, preparedVariants } from '../../storage/queries.js';
+import { aboveZero, columnsOf, listIn } from '../../storage/sql.js';
+import { forRuns, longestRunsIn } from '../projection/winningRuns.js';
+import { withFlags } from './finishes.js';
+import { daysOf, hasYears, resultsInView, shapeOfView, withinYears } from './narrowing.js';
+import { medalTable } from './teamTables.js';
 
+const MAX_PLACES = 25;
 const WHERE_IT_HAPPENED = columnsOf('team_results', ['tournamentId', 'tournamentName', 'startDate']);
 
 /** The head of an index. `ties` are the rest of its columns, so that equal rows come in one order. */
@@ -10,61 +15,87 @@ const best = (db, $, table, measure, ties) =>
   [measure, ...ties]
     .reduce((query, column) => query.orderBy(`${table}.${column}`, 'desc'), db.selectFrom(table))
     .select(`${table}.${measure} as value`)
+    .where(`${table}.organizationId`, '=', $.organizationId)
     .where(aboveZero(`${table}.${measure}`))
     .limit($.limit);
 
-const bestOfOrganization = (db, $, table, ...order) =>
-  best(db, $, table, ...order).where(`${table}.organizationId`, '=', $.id);
-
-const withTeam = (query) =>
-  query.innerJoin('teams', 'teams.id', 'teamId').select(['teamId', 'teams.name', 'teams.logoUrl']);
-
-const bestOfPlayers = (db, $, measure) =>
-  bestOfOrganization(db, $, 'player_results', measure, ['entryId', 'playerId'])
+const bestOfPlayers = (db, $, shape, measure) =>
+  best(db, $, 'player_results', measure, ['entryId', 'playerId'])
+    .$call(withinYears($, shape, 'player_results'))
     .innerJoin('team_results', 'team_results.entryId', 'player_results.entryId')
     .innerJoin('players', 'players.id', 'playerId')
     .select(['playerId', 'players.name', ...WHERE_IT_HAPPENED]);
 
-const RECORDS = {
-  mostTitles: prepared((db, $) =>
-    best(db, $, 'team_totals', 'gold', ['silver', 'bronze', 'teamId'])
-      .$call(withTeam)
-      .where('scope', '=', $.scope)
-      .where(hasMedals),
-  ),
-  longestRuns: prepared((db, $) =>
-    bestOfOrganization(db, $, 'winning_runs', 'wins', ['teamId'])
-      .$call(withTeam)
-      .select(['firstDate as from', 'lastDate as to']),
-  ),
-  biggestWins: prepared((db, $) =>
-    bestOfOrganization(db, $, 'team_games', 'margin', ['entryId', 'gameId'])
-      .innerJoin('team_results', 'team_results.entryId', 'team_games.entryId')
-      .innerJoin('entries as opponent', (join) =>
-        join
-          .onRef('opponent.divisionId', '=', 'team_results.divisionId')
-          .onRef('opponent.teamId', '=', 'opponentId'),
-      )
-      .select([...columnsOf('team_results', ['teamId', 'name', 'logoUrl']), ...WHERE_IT_HAPPENED])
-      .select(columnsOf('team_games', ['gameId', 'opponentId', 'pointsFor', 'pointsAgainst']))
-      .select('opponent.name as opponentName'),
-  ),
-  bestGames: prepared((db, $) =>
-    bestOfPlayers(db, $, 'bestGamePoints')
-      .select(['bestGameId as gameId', 'bestGameGoals as goals'])
-      .select(sql`"bestGamePoints" - "bestGameGoals"`.as('assists')),
-  ),
-  bestTournaments: prepared((db, $) =>
-    bestOfPlayers(db, $, 'points').select(['goals', 'assists', 'imported']),
-  ),
-};
+const findBiggestWins = preparedVariants((db, $, shape) =>
+  best(db, $, 'team_games', 'margin', ['entryId', 'gameId'])
+    .innerJoin('team_results', 'team_results.entryId', 'team_games.entryId')
+    .$call(withinYears($, shape, 'team_results'))
+    .innerJoin('entries as opponent', (join) =>
+      join
+        .onRef('opponent.divisionId', '=', 'team_results.divisionId')
+        .onRef('opponent.teamId', '=', 'opponentId'),
+    )
+    .select([...columnsOf('team_results', ['teamId', 'name', 'logoUrl']), ...WHERE_IT_HAPPENED])
+    .select(columnsOf('team_games', ['gameId', 'opponentId', 'pointsFor', 'pointsAgainst']))
+    .select('opponent.name as opponentName'),
+);
 
-const MAX_PLACES = 25;
+const findBestGames = preparedVariants((db, $, shape) =>
+  bestOfPlayers(db, $, shape, 'bestGamePoints')
+    .select(['bestGameId as gameId', 'bestGameGoals as goals'])
+    .select(sql`"bestGamePoints" - "bestGameGoals"`.as('assists')),
+);
 
-export async function recordsOf(db, { id }, { limit }) {
-  const values = { id, scope: scopeOf({ organizationId: id }), limit: Math.min(limit, MAX_PLACES) };
-  const records = {};
-  for (const [name, find] of Object.entries(RECORDS)) records[name] = await find(db, values);
-  for (const row of records.bestTournaments) row.imported = Boolean(row.imported);
-  return records;
+const findBestTournaments = preparedVariants((db, $, shape) =>
+  bestOfPlayers(db, $, shape, 'points').select(columnsOf('player_results', ['goals', 'assists', 'imported'])),
+);
+
+const findStoredRuns = prepared((db, $) =>
+  best(db, $, 'winning_runs', 'wins', ['teamId']).select(['teamId', 'firstDate', 'lastDate']),
+);
+const findRunsInView = preparedVariants((db, $, shape) => forRuns(resultsInView(db, $, shape)));
+const findTeams = prepared((db, $) =>
+  db.selectFrom('teams').select(['id as teamId', 'name', 'logoUrl']).where('id', 'in', listIn(db, $.ids)),
+);
+
+async function runsWithinYears(db, shape, values) {
+  const runs = longestRunsIn(await findRunsInView(shape)(db, values));
+  const longest = orderBy(runs, ['wins', 'teamId'], ['desc', 'desc']).slice(0, values.limit);
+  return longest.map((run) => ({ ...run, value: run.wins }));
+}
+
+async function longestRuns(db, shape, values) {
+  const runs = shape.byYears ? await runsWithinYears(db, shape, values) : await findStoredRuns(db, values);
+  const teams = await findTeams(db, { ids: JSON.stringify(runs.map(({ teamId }) => teamId)) });
+  return runs.map(({ value, teamId, firstDate, lastDate }) => ({
+    value,
+    ...teams.find((team) => team.teamId === teamId),
+    from: firstDate,
+    to: lastDate,
+  }));
+}
+
+async function mostTitles(db, view, limit) {
+  const { rows } = await medalTable(db, view, { offset: 0, limit });
+  return rows
+    .filter(({ gold }) => gold > 0)
+    .map(({ gold, teamId, name, logoUrl }) => ({ value: gold, teamId, name, logoUrl }));
+}
+
+const findAnyResult = preparedVariants((db, $, shape) =>
+  resultsInView(db, $, shape).select('entryId').limit(1),
+);
+
+export async function recordsOf(db, view, page) {
+  const shape = shapeOfView(view);
+  const values = { ...view, ...daysOf(view), limit: Math.min(page.limit, MAX_PLACES) };
+  // In years with nothing to find, each index would be walked to its end.
+  if (hasYears(view) && (await findAnyResult(shape)(db, values)).length === 0) values.limit = 0;
+  return {
+    mostTitles: await mostTitles(db, view, values.limit),
+    longestRuns: await longestRuns(db, shape, values),
+    biggestWins: await findBiggestWins(shape)(db, values),
+    bestGames: await findBestGames(shape)(db, values),
+    bestTournaments: withFlags(await findBestTournaments(shape)(db, values)),
+  };
 }

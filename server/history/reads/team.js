@@ -1,11 +1,19 @@
+import { groupBy, memoize, pick } from 'es-toolkit';
 import { canEditTeam } from '../../access/rights.js';
-import { prepared, preparedRow } from '../../storage/queries.js';
-import { sumsOf } from '../../storage/sql.js';
-import { compareText, groupBy, MATCH_RECORD, pick, SCORING_STATS, yearOf } from '../figures.js';
-import { FINISH, latestFirst, summarizeResults } from './finishes.js';
-import { figuresOfTeam } from './leaders.js';
+import { prepared } from '../../storage/queries.js';
+import {
+  bySeason,
+  FINISH,
+  latestFirst,
+  onlyPlayed,
+  spanOf,
+  summarizeResults,
+  withFlags,
+} from './finishes.js';
 import { readPage, windowed } from './paging.js';
 import { findOrganization } from './subjects.js';
+import { resultsOfTeam, withLiveGames } from './teamResults.js';
+import { GAME_FIGURES, MATCH_RECORD } from '@ultimate-tracker/rules/figures';
 import { foldName } from '@ultimate-tracker/rules/names';
 
 const MAX_CHARTED_PLACINGS = 200;
@@ -20,40 +28,28 @@ const CHARTED = [
   'place',
 ];
 
-export const resultsOfTeam = (db, $) => db.selectFrom('team_results').where('team_results.teamId', '=', $.id);
-
 const findResults = prepared((db, $) =>
   resultsOfTeam(db, $)
-    .select([...CHARTED, ...MATCH_RECORD, 'spirit', 'spiritSheets'])
+    .select([...CHARTED, 'played', ...MATCH_RECORD, ...GAME_FIGURES, 'spirit', 'spiritSheets'])
     .orderBy('startDate')
     .orderBy('entryId'),
 );
 
-const findScoring = preparedRow((db, $) =>
-  db.selectFrom(figuresOfTeam(db, $.id).as('figures')).select(sumsOf(SCORING_STATS)),
-);
+export const teamResults = async (db, id) => withLiveGames(db, id, await findResults(db, { id }));
 
-function seasonsIn(results) {
-  const seasons = [...groupBy(results, ({ season }) => season)].map(([season, ofSeason]) => {
+const seasonsIn = (results) =>
+  bySeason(results, (ofSeason) => {
     const places = ofSeason.map(({ place }) => place).filter(Boolean);
-    return {
-      season,
-      bestPlace: places.length > 0 ? Math.min(...places) : null,
-      ...summarizeResults(ofSeason),
-    };
+    return { bestPlace: places.length > 0 ? Math.min(...places) : null, ...summarizeResults(ofSeason) };
   });
-  return seasons.sort((a, b) => compareText(a.season, b.season));
-}
 
 /** A change of case or accents is no new name. */
 function formerNamesIn(results, team) {
-  const folded = new Map([...new Set(results.map(({ name }) => name))].map((name) => [name, foldName(name)]));
-  const byName = groupBy(results, ({ name }) => folded.get(name));
-  byName.delete(team.sortName);
-  return [...byName.values()].map((named) => ({
+  const keyOf = memoize((name) => `:${foldName(name)}`);
+  const former = onlyPlayed(results).filter(({ name }) => keyOf(name) !== keyOf(team.name));
+  return Object.values(groupBy(former, ({ name }) => keyOf(name))).map((named) => ({
     name: named.at(-1).name,
-    firstYear: yearOf(named[0].startDate),
-    lastYear: yearOf(named.at(-1).startDate),
+    ...spanOf(named),
   }));
 }
 
@@ -61,7 +57,7 @@ const organizationOrNull = (db, id) => (id ? findOrganization(db, { id }) : null
 
 export async function teamPage(db, team, actor) {
   const { id, name, country, logoUrl, gender } = team;
-  const results = await findResults(db, { id });
+  const results = await teamResults(db, id);
   return {
     id,
     name,
@@ -72,7 +68,8 @@ export async function teamPage(db, team, actor) {
     organization: await organizationOrNull(db, team.organizationId),
     canEdit: await canEditTeam(db, actor, team),
     formerNames: formerNamesIn(results, team),
-    totals: { ...summarizeResults(results), ...(await findScoring(db, { id })) },
+    totals: summarizeResults(results),
+    span: spanOf(results),
     seasons: seasonsIn(results),
     placings: results
       .filter(({ place }) => place)
@@ -81,13 +78,16 @@ export async function teamPage(db, team, actor) {
   };
 }
 
-export const teamSeasons = async (db, { id }) => seasonsIn(await findResults(db, { id }));
-export const teamResults = (db, id) => findResults(db, { id });
+export const teamSeasons = async (db, { id }) => seasonsIn(await teamResults(db, id));
 
-export const ENTRY_SUMMARY = [...FINISH, ...MATCH_RECORD, 'spirit'];
+export const ENTRY_SUMMARY = [...FINISH, ...MATCH_RECORD, 'spirit', ...GAME_FIGURES];
 
 const findTournaments = prepared((db, $) =>
   resultsOfTeam(db, $).select(ENTRY_SUMMARY).$call(latestFirst('team_results')).$call(windowed($)),
 );
 
-export const teamTournaments = (db, { id }, page) => readPage('rows', findTournaments, db, { id }, page);
+export async function teamTournaments(db, { id }, page) {
+  const table = await readPage('rows', findTournaments, db, { id }, page);
+  withFlags(await withLiveGames(db, id, table.rows));
+  return table;
+}

@@ -1,17 +1,21 @@
 import { sql } from 'kysely';
+import { WHOLE_TEAM } from '../../scoring/projection.js';
 import { preparedVariants } from '../../storage/queries.js';
-import { aliasesOf, sumsOf } from '../../storage/sql.js';
+import { aliasesOf, columnsOf, sumsOf } from '../../storage/sql.js';
 import { selectGameCards, toGameCard } from '../../tournaments/gameCards.js';
-import { MATCH_RECORD } from '../figures.js';
 import { latestFirst } from './finishes.js';
+import { atStage, daysOf, hasYears, withinYears } from './narrowing.js';
 import { readPage, windowed } from './paging.js';
 import { openTeam } from './subjects.js';
-import { resultsOfTeam } from './team.js';
+import { resultsOfTeam } from './teamResults.js';
+import { MATCH_RECORD, POINT_STATS } from '@ultimate-tracker/rules/figures';
 
-const gamesOfTeam = (db, $, { byOpponent }) =>
+const gamesOfTeam = (db, $, shape) =>
   resultsOfTeam(db, $)
     .innerJoin('team_games', 'team_games.entryId', 'team_results.entryId')
-    .$if(byOpponent, (query) => query.where('opponentId', 'in', aliasesOf(db, 'teams', $.opponentId)));
+    .$call(withinYears($, shape, 'team_results'))
+    .$call(atStage(shape.stage, 'team_games.gameId'))
+    .$if(shape.byOpponent, (query) => query.where('opponentId', 'in', aliasesOf(db, 'teams', $.opponentId)));
 
 const countOf = (result) => sql`count(case when result = ${sql.lit(result)} then 1 end)`;
 const pointsOf = (column) => sql`coalesce(sum(${sql.ref(`team_games.${column}`)}), 0)`.as(column);
@@ -42,13 +46,21 @@ const findGames = preparedVariants((db, $, shape) => {
     .$call(windowed($));
   return selectGameCards(db)
     .innerJoin(page.as('page'), 'page.gameId', 'games.id')
-    .select(['page.result', 'page.tournamentName', 'page.startDate'])
+    .innerJoin('entries as own', 'own.id', 'page.entryId')
+    .leftJoin('game_lines as line', (join) =>
+      join
+        .onRef('line.gameId', '=', 'games.id')
+        .onRef('line.teamId', '=', 'own.teamId')
+        .on('line.playerId', '=', WHOLE_TEAM),
+    )
+    .select(['page.result', 'page.tournamentName', 'page.startDate', ...columnsOf('line', POINT_STATS)])
     .$call(inOrder('page', 'page'));
 });
 
 async function readAgainst(key, find, db, { id }, query) {
   const opponent = query.opponentId && (await openTeam(db, query.opponentId));
-  return readPage(key, find({ byOpponent: Boolean(opponent) }), db, { id, opponentId: opponent?.id }, query);
+  const shape = { byOpponent: Boolean(opponent), byYears: hasYears(query), stage: query.stage };
+  return readPage(key, find(shape), db, { id, opponentId: opponent?.id, ...daysOf(query) }, query);
 }
 
 export const teamOpponents = (db, team, query) => readAgainst('rows', findOpponents, db, team, query);
@@ -57,12 +69,3 @@ export async function teamGames(db, team, query) {
   const { games, nextOffset } = await readAgainst('games', findGames, db, team, query);
   return { games: games.map(toGameCard), nextOffset };
 }
-
-export const gameLines = ({ games }) =>
-  games.map((game) => ({
-    ...game,
-    date: game.day ?? game.startDate,
-    teamAName: game.teamA.name,
-    teamBName: game.teamB.name,
-    ...(game.outcome !== 'played' && { scoreA: null, scoreB: null }),
-  }));

@@ -1,46 +1,58 @@
 import { sql } from 'kysely';
 import { preparedVariants } from '../../storage/queries.js';
-import { columnsOf, sumsOf } from '../../storage/sql.js';
-import { MATCH_RECORD, SCORING_STATS } from '../figures.js';
+import { columnsOf } from '../../storage/sql.js';
 import { playerTable } from './leaders.js';
 import { readPage, windowed } from './paging.js';
-import { asFigures, fromResults, linesWithEntries, liveGames, liveLines, sumBy } from './playerFigures.js';
+import {
+  asFigures,
+  fromResults,
+  linesWithPlayers,
+  liveGames,
+  liveLines,
+  sumByPlayer,
+} from './playerFigures.js';
+import { addLines, teamLines } from './teamResults.js';
+import { GAME_FIGURES, MATCH_RECORD, PLAYER_STATS } from '@ultimate-tracker/rules/figures';
 
 const inDivision =
-  ($, { byDivision }) =>
+  ($, { byDivision }, table) =>
   (query) =>
-    byDivision ? query.where('entries.divisionId', '=', $.divisionId) : query;
+    byDivision ? query.where(`${table}.divisionId`, '=', $.divisionId) : query;
 
-const entriesOf = (db, $, shape) =>
-  db.selectFrom('entries').where('entries.tournamentId', '=', $.id).$call(inDivision($, shape));
+/** Narrows lines to those that no rollup holds: a draft's, which its organizers see, or games in progress. */
+const outsideRollups = (db, $, shape) => (lines) => {
+  const games = shape.isDraft ? db.selectFrom('games').select('id') : liveGames(db);
+  return lines
+    .where('line.gameId', 'in', games.where('tournamentId', '=', $.id))
+    .$call(inDivision($, shape, 'entries'));
+};
 
-/** Each player's figures with their `entryId`. A draft has no rollups, so its organizers get its bare lines. */
+/** Each player's figures with their `entryId`. */
 function figuresOf(db, $, shape) {
-  const linesIn = (lines, games) =>
-    asFigures(lines)
-      .select('entries.id as entryId')
-      .where('line.gameId', 'in', games.where('tournamentId', '=', $.id))
-      .$call(inDivision($, shape));
-  if (shape.isDraft) return linesIn(linesWithEntries(db), db.selectFrom('games').select('id'));
-  return fromResults(db)
-    .select('entryId')
-    .where('entryId', 'in', entriesOf(db, $, shape).select('id'))
-    .unionAll(linesIn(liveLines(db), liveGames(db)));
+  const lines = asFigures(shape.isDraft ? linesWithPlayers(db) : liveLines(db))
+    .select('entries.id as entryId')
+    .$call(outsideRollups(db, $, shape));
+  const results = db
+    .selectFrom('team_results')
+    .where('tournamentId', '=', $.id)
+    .$call(inDivision($, shape, 'team_results'));
+  return fromResults(results)
+    .select(sql`min(result."entryId")`.as('entryId'))
+    .unionAll(lines);
 }
 
 const POINTS = sql`coalesce(goals, 0) + coalesce(assists, 0)`;
+const isKnown = sql`coalesce(${sql.join(PLAYER_STATS.map((stat) => sql.ref(stat)))}) is not null`;
 
 const readLeaders = playerTable(
   (db, $, shape) => {
     const value = shape.stat === 'points' ? POINTS : sql.ref(shape.stat);
-    const sums = sumBy(db, 'playerId', figuresOf(db, $, shape)).select(sql`min("entryId")`.as('entryId'));
+    const sums = sumByPlayer(db, figuresOf(db, $, shape)).select(sql`min("entryId")`.as('entryId'));
     return db
       .selectFrom(sums.as('sums'))
       .selectAll()
       .select([POINTS.as('points'), sql`${value}`.as('value')])
-      .where(
-        shape.everyone ? sql`coalesce(goals, assists, blocks, "gamesPlayed") is not null` : sql`${value} > 0`,
-      );
+      .where(shape.everyone ? isKnown : sql`${value} > 0`);
   },
   (query) =>
     query
@@ -62,30 +74,28 @@ export const tournamentLeaders = (db, tournament, { stat = 'points', divisionId,
     page,
   );
 
-const findTeamStats = preparedVariants((db, $, shape) => {
-  const scoring = db
-    .selectFrom(figuresOf(db, $, shape).as('figures'))
-    .select(['entryId', ...sumsOf(SCORING_STATS)])
-    .groupBy('entryId');
-  return entriesOf(db, $, shape)
+const findTeamStats = preparedVariants((db, $, shape) =>
+  db
+    .selectFrom('entries')
     .leftJoin('team_results', 'team_results.entryId', 'entries.id')
-    .leftJoin(scoring.as('scoring'), 'scoring.entryId', 'entries.id')
-    .select(columnsOf('entries', ['teamId', 'name', 'logoUrl', 'divisionId']))
-    .select(columnsOf('team_results', ['divisionName', 'place', 'spirit', ...MATCH_RECORD]))
-    .select(SCORING_STATS)
+    .select(['entries.id as entryId', ...columnsOf('entries', ['teamId', 'name', 'logoUrl', 'divisionId'])])
+    .select(columnsOf('team_results', ['divisionName', 'place', 'spirit', ...MATCH_RECORD, ...GAME_FIGURES]))
+    .where('entries.tournamentId', '=', $.id)
+    .$call(inDivision($, shape, 'entries'))
     .orderBy('entries.divisionId')
     .orderBy('team_results.place', (order) => order.nullsLast())
     .orderBy('wins', 'desc')
     .orderBy('entries.name')
     .orderBy('entries.id')
-    .$call(windowed($));
-});
+    .$call(windowed($)),
+);
 
-export const tournamentTeamStats = (db, tournament, { divisionId, ...page }) =>
-  readPage(
-    'rows',
-    findTeamStats(shapeOf(tournament, divisionId)),
-    db,
-    { id: tournament.id, divisionId },
-    page,
-  );
+const findTeamLines = preparedVariants((db, $, shape) => teamLines(db).$call(outsideRollups(db, $, shape)));
+
+export async function tournamentTeamStats(db, tournament, { divisionId, ...page }) {
+  const shape = shapeOf(tournament, divisionId);
+  const values = { id: tournament.id, divisionId };
+  const table = await readPage('rows', findTeamStats(shape), db, values, page);
+  addLines(table.rows, await findTeamLines(shape)(db, values), GAME_FIGURES);
+  return table;
+}

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { indexFilters } from '../../http/nameIndex.js';
 import { described } from '../../http/route.js';
 import { listOrganizations, listPlayers, listTeams } from '../reads/directory.js';
-import { editionLines, listEditions, listSeasons } from '../reads/editions.js';
-import { anyCountry as country, anyId, EDITION_COLUMNS, season } from './filters.js';
-import { tablesOf } from './tableRoute.js';
+import { listEditions, listSeasons } from '../reads/editions.js';
+import { anyCountry as country, anyId, podiumFilters, season } from './filters.js';
+import { describedTables, tablesOf } from './tableRoute.js';
 import { organizationKind } from '@ultimate-tracker/rules/organizations';
+import { ALL_EDITIONS } from '@ultimate-tracker/rules/tables/organization';
 
 export default async function browseRoutes(app) {
   const table = tablesOf(app, '');
@@ -23,11 +24,9 @@ export default async function browseRoutes(app) {
     filters: { ...indexFilters, organizationId: anyId },
     read: listing(listPlayers),
   });
-  tablesOf(app, '/history')('/tournaments', 'Tournaments with their podiums, latest season first', {
-    filters: { country, season: season.optional() },
+  describedTables(app)(ALL_EDITIONS, 'Tournaments with their podiums, latest season first', {
+    filters: { country, season: season.optional(), ...podiumFilters },
     read: listing(listEditions),
-    columns: EDITION_COLUMNS,
-    linesOf: editionLines,
   });
 
   app.get(

@@ -1,22 +1,17 @@
 import { z } from 'zod';
-import { PLAYER_STATS } from '../figures.js';
+import { PODIUM_SIZE } from '../reads/editions.js';
 import { country, divisionType, id, label } from '@ultimate-tracker/rules/fields';
+import { GAME_STAGES, PLAYER_FIGURES } from '@ultimate-tracker/rules/figures';
 
 export const anyId = id.optional();
 export const anyCountry = country.optional();
 export const season = label(20).min(1);
-export const stat = z.enum(PLAYER_STATS);
-export const viewFilters = { division: divisionType.optional(), season: season.optional(), seriesId: anyId };
+export const stat = z.enum(PLAYER_FIGURES);
 
-export const FIGURE_COLUMNS = [...PLAYER_STATS, 'imported'];
-export const LEADER_COLUMNS = ['rank', 'name', 'tournaments', ...FIGURE_COLUMNS];
-export const FINISH_COLUMNS = ['startDate', 'tournamentName', 'divisionName', 'name', 'place'];
-export const EDITION_COLUMNS = [
-  'season',
-  'startDate',
-  'tournamentName',
-  'country',
-  'divisionName',
-  'place',
-  'teamName',
-];
+const upTo = (most) => z.coerce.number().int().min(1).max(most).optional();
+const division = divisionType.optional();
+
+export const yearFilters = { fromYear: upTo(9999), toYear: upTo(9999) };
+export const gameFilters = { ...yearFilters, stage: z.enum(GAME_STAGES).optional() };
+export const viewFilters = { division, season: season.optional(), seriesId: anyId };
+export const podiumFilters = { division, top: upTo(PODIUM_SIZE) };

@@ -1,10 +1,10 @@
-import { SCORING_STATS } from '../figures.js';
 import { pageOf } from '../reads/paging.js';
 import { awardsOf, careerOf, playerPage, playerTournaments, seasonsIn, teamsIn } from '../reads/player.js';
 import { assistPartners, playerGames } from '../reads/playerGames.js';
 import { openPlayer } from '../reads/subjects.js';
-import { anyId, FIGURE_COLUMNS, FINISH_COLUMNS } from './filters.js';
-import { pageRoute, tablesOf } from './tableRoute.js';
+import { anyId, gameFilters } from './filters.js';
+import { describedTables, pageRoute } from './tableRoute.js';
+import { PLAYER_TABLES as TABLES } from '@ultimate-tracker/rules/tables/player';
 
 const paged =
   (list) =>
@@ -13,40 +13,22 @@ const paged =
 
 export default async function playerRoutes(app) {
   pageRoute(app, '/players/:id', 'A player’s career', openPlayer, playerPage);
-  const table = tablesOf(app, '/players/:id', openPlayer);
+  const table = describedTables(app, openPlayer);
 
-  table('/seasons', 'A player’s figures by season', {
+  table(TABLES.seasons, 'A player’s figures by season', {
     read: paged(async (db, id) => seasonsIn(await careerOf(db, id))),
-    columns: ['season', 'tournaments', ...FIGURE_COLUMNS],
   });
-  table('/teams', 'A player’s figures for each team', {
+  table(TABLES.teams, 'A player’s figures for each team', {
     read: paged(async (db, id) => teamsIn(db, await careerOf(db, id))),
-    columns: ['name', 'firstYear', 'lastYear', 'tournaments', ...FIGURE_COLUMNS],
   });
-  table('/awards', 'A player’s awards', {
-    read: paged(awardsOf),
-    columns: ['year', 'tournamentName', 'title', 'medal'],
-  });
-  table('/tournaments', 'A player’s figures by tournament', {
+  table(TABLES.awards, 'A player’s awards', { read: paged(awardsOf) });
+  table(TABLES.tournaments, 'A player’s figures by tournament', {
     filters: { tournamentId: anyId },
     read: playerTournaments,
-    columns: [...FINISH_COLUMNS, ...FIGURE_COLUMNS],
   });
-  table('/games', 'A player’s figures by game', {
-    filters: { tournamentId: anyId, gameId: anyId },
+  table(TABLES.games, 'A player’s figures by game', {
+    filters: { tournamentId: anyId, gameId: anyId, ...gameFilters },
     read: playerGames,
-    columns: [
-      'date',
-      'tournamentName',
-      'name',
-      'opponentName',
-      'pointsFor',
-      'pointsAgainst',
-      ...SCORING_STATS,
-    ],
   });
-  table('/partners', 'A player’s assist partners', {
-    read: assistPartners,
-    columns: ['name', 'assistsTo', 'assistsFrom', 'total'],
-  });
+  table(TABLES.partners, 'A player’s assist partners', { read: assistPartners });
 }

@@ -1,32 +1,43 @@
 import { z } from 'zod';
 import { pageQuery } from '../../http/paging.js';
 import { described } from '../../http/route.js';
-import { CSV_LANGUAGES, sendTable } from './csv.js';
+import { LANGUAGES } from '../../http/translate.js';
+import { sendTable } from './csv.js';
+import { text } from '@ultimate-tracker/rules/tables/columns';
 
 const limitOf = (rows) => pageQuery.shape.limit.unwrap().default(rows);
-const csvQuery = { format: z.enum(['json', 'csv']).optional(), lang: z.enum(CSV_LANGUAGES).default('en') };
+const csvQuery = { format: z.enum(['json', 'csv']).optional(), lang: z.enum(LANGUAGES).default('en') };
+
+function tableRoute(app, open, { path, summary, table, read, filters, pageSize = 25, isOnePage }) {
+  const querystring = pageQuery.extend({ limit: limitOf(pageSize), ...filters, ...(table && csvQuery) });
+  app.get(path, described(summary, { querystring }), async ({ actor, params, query }, reply) => {
+    const subject = await open?.(app.db, params.id, actor);
+    const readPage = (page) => read(app.db, subject, { ...params, ...query, ...page }, actor);
+    if (query.format !== 'csv') return readPage();
+
+    const name = path.split('/').findLast((segment) => !segment.startsWith(':'));
+    const filename = `${subject?.name ?? 'history'} ${name}.csv`;
+    return sendTable(reply, { filename, table, lang: query.lang }, isOnePage ? () => readPage() : readPage);
+  });
+}
 
 /**
- * Makes routes for tables that belong to one kind of subject, which `open(db, id, actor)` finds or refuses.
- *
- * `read(db, subject, query)` gives a page of the table, whose rows are under `key`. With `columns` the table
- * also comes whole as CSV, for which `linesOf(page)` can flatten it.
+ * Serves described tables of one kind of subject, which `open(db, id, actor)` finds or refuses.
+ * `read(db, subject, query)` gives a page. Each table also comes as CSV, with the same filters: whole, or
+ * as far as its `limit` if it `isOnePage`.
  */
+export const describedTables = (app, open) => (table, summary, options) =>
+  tableRoute(app, open, { path: table.path, summary, table, ...options });
+
+/** The same for lists that have no description. With `columns`, `linesOf(page)` gives the lines of a CSV. */
 export const tablesOf =
   (app, prefix, open) =>
-  (path, summary, { read, filters, key = 'rows', pageSize = 25, columns, linesOf = (page) => page[key] }) => {
-    const querystring = pageQuery.extend({ limit: limitOf(pageSize), ...filters, ...(columns && csvQuery) });
-    app.get(prefix + path, described(summary, { querystring }), async ({ actor, params, query }, reply) => {
-      const subject = await open?.(app.db, params.id, actor);
-      const readPage = (page) => read(app.db, subject, { ...params, ...query, ...page }, actor);
-      if (query.format !== 'csv') return readPage();
-
-      const filename = `${subject?.name ?? 'history'} ${path.split('/')[1]}.csv`;
-      return sendTable(reply, { filename, columns, lang: query.lang }, async (window) => {
-        const page = await readPage(window);
-        return { rows: linesOf(page), nextOffset: page.nextOffset };
-      });
-    });
+  (path, summary, { columns, linesOf, ...options }) => {
+    const table = columns && {
+      columns: columns.map((each) => (each.key ? each : text(each))),
+      lines: linesOf,
+    };
+    tableRoute(app, open, { path: prefix + path, summary, table, ...options });
   };
 
 /** The route of a subject's own page, which `read(db, subject, actor)` puts together. */

@@ -1,23 +1,22 @@
 import { z } from 'zod';
-import { MATCH_RECORD, PLAYER_STATS, SCORING_STATS } from '../figures.js';
 import { neighboursOf } from '../reads/editions.js';
 import { openTournament } from '../reads/subjects.js';
 import { tournamentLeaders, tournamentTeamStats } from '../reads/tournament.js';
-import { anyId, FIGURE_COLUMNS } from './filters.js';
-import { pageRoute, tablesOf } from './tableRoute.js';
+import { anyId } from './filters.js';
+import { describedTables, pageRoute } from './tableRoute.js';
+import { PLAYER_FIGURES } from '@ultimate-tracker/rules/figures';
+import { TOURNAMENT_TABLES as TABLES } from '@ultimate-tracker/rules/tables/tournament';
 
 export default async function tournamentHistoryRoutes(app) {
   pageRoute(app, '/tournaments/:id/editions', 'The editions before and after', openTournament, neighboursOf);
-  const table = tablesOf(app, '/tournaments/:id', openTournament);
+  const table = describedTables(app, openTournament);
 
-  table('/leaders', 'A tournament’s leaders, games in progress included', {
-    filters: { divisionId: anyId, stat: z.enum(['points', ...PLAYER_STATS]).optional() },
+  table(TABLES.leaders, 'A tournament’s leaders, games in progress included', {
+    filters: { divisionId: anyId, stat: z.enum(['points', ...PLAYER_FIGURES]).optional() },
     read: tournamentLeaders,
-    columns: ['rank', 'name', 'teamName', 'points', ...FIGURE_COLUMNS],
   });
-  table('/team-stats', 'Each team’s record and figures in a tournament', {
+  table(TABLES.teamStats, 'Each team’s record and figures in a tournament', {
     filters: { divisionId: anyId },
     read: tournamentTeamStats,
-    columns: ['divisionName', 'place', 'name', ...MATCH_RECORD, 'spirit', ...SCORING_STATS],
   });
 }

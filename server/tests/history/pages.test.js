@@ -1,6 +1,6 @@
+import { pick } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { pick } from '../../history/figures.js';
 import { scheduleGame } from '../support/fixtures.js';
 import {
   correctGame,

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Loadable, TeamLogo, Text } from '../../components';
+import { Listing } from '../../components/Listing';
+import { LinkArea } from '../../components/recordLinks';
 import { useFigures } from '../../hooks/useFigures';
 import { useSourceQuery, useSourceRows } from '../../hooks/useSourceQuery';
 import { teamSources } from '../../services/history.api';
 import { BannerFigures, BannerText } from './parts/Banner';
-import { LinkArea } from './parts/links';
-import { Listing } from './parts/Listing';
+import { useGameFilters } from './parts/narrowing';
 import { HistoryPage } from './parts/RecordPage';
 import { GamesByTournament } from './team/tables';
 
@@ -60,17 +61,22 @@ export default function MeetingsScreen({ route }) {
   const { teamId, opponentId } = route.params;
   const sources = teamSources(teamId);
   const query = useSourceQuery(sources.page);
-  const [rivalry] = useSourceRows(sources.opponents({ opponentId })).items;
+  const { filters, names, menus } = useGameFilters(query.data?.span);
+  const [rivalry] = useSourceRows(sources.opponents({ ...filters, opponentId })).items;
   return (
     <HistoryPage title={t('history.meetings.title')}>
       <Loadable query={query}>
         {(team) => (
           <>
+            {menus}
             {rivalry && <HeadToHead team={team} rivalry={rivalry} />}
             <Listing
-              source={sources.games({ opponentId })}
-              csvName={[team.name, rivalry?.name]}
-              empty={{ icon: 'sword-cross', title: t('history.meetings.empty') }}
+              source={sources.games({ ...filters, opponentId })}
+              csvName={[team.name, rivalry?.name, ...names]}
+              empty={{
+                icon: 'sword-cross',
+                title: t(names.some(Boolean) ? 'history.team.noGames' : 'history.meetings.empty'),
+              }}
             >
               {(games) => <GamesByTournament games={games} />}
             </Listing>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useEmbedAction } from '../../hooks/useEmbedAction';
 import { organizationSources } from '../../services/history.api';
 import { PlayerIndex, TeamIndex } from './browse/indexes';
 import { ClubPlayersPanel, ClubTeamsPanel, TrophiesPanel } from './organization/clubPanels';
+import { LEAGUE_PANELS } from './organization/league';
 import { Overview } from './organization/Overview';
 import { LeadersPanel, MedalsPanel, MembersPanel, SeasonsPanel } from './organization/panels';
 import { RecordsPanel } from './organization/RecordsPanel';
@@ -14,6 +16,7 @@ function panelsFor({ kind, counts }) {
   const hosts = counts.tournaments > 0;
   return {
     overview: Overview,
+    ...(hosts && kind === 'league' && LEAGUE_PANELS),
     ...(kind === 'club' && counts.teams > 0 && { teams: ClubTeamsPanel }),
     ...(kind === 'club' && { trophies: TrophiesPanel, players: ClubPlayersPanel }),
     ...(hosts && {
@@ -31,6 +34,7 @@ export default function OrganizationScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { organizationId } = route.params;
   const sources = organizationSources(organizationId);
+  const embed = useEmbedAction({ organizationId });
   const manage = {
     icon: 'cog-outline',
     label: t('curate.manage'),
@@ -42,7 +46,7 @@ export default function OrganizationScreen({ route, navigation }) {
       panelProps={{ sources }}
       describe={(organization) => ({
         title: organization.name,
-        actions: [organization.canEdit && manage],
+        actions: [organization.counts.tournaments > 0 && embed, organization.canEdit && manage],
         panels: panelsFor(organization),
       })}
     />

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { Listing } from '../../components/Listing';
+import { OrganizationRows } from '../../components/recordLinks';
 import { organizationSources } from '../../services/history.api';
+import { LEAGUE_PANELS } from './organization/league';
 import { LeadersPanel, MedalsPanel } from './organization/panels';
-import { useScope } from './organization/scope';
 import { SeasonTable } from './organization/tables';
-import { Editions } from './parts/EditionCard';
+import { CHAMPIONS, Editions } from './parts/EditionCard';
 import { SeasonPills } from './parts/filters';
-import { OrganizationRows } from './parts/links';
-import { Listing } from './parts/Listing';
+import { useScope } from './parts/narrowing';
 import { RecordPage } from './parts/RecordPage';
 
 function TournamentsPanel({ record, sources, fixed }) {
@@ -16,6 +17,7 @@ function TournamentsPanel({ record, sources, fixed }) {
       <Listing
         source={sources.tournaments(fixed)}
         csvName={[record.name, fixed.season]}
+        csvFilters={CHAMPIONS}
         empty={{ icon: 'calendar-blank-outline', title: t('history.season.empty') }}
       >
         {(editions) => <Editions editions={editions} />}
@@ -33,7 +35,7 @@ function TablePanel({ record, sources, fixed }) {
       {menus}
       <Listing
         source={sources.seasonTable(filters)}
-        csvName={[...names, t('history.season.table')]}
+        csvName={[record.name, ...names, t('history.season.table')]}
         empty={{
           icon: 'format-list-numbered',
           title: t('history.season.noTable'),
@@ -62,10 +64,13 @@ export default function SeasonScreen({ route, navigation }) {
     <RecordPage
       source={sources.page}
       panelProps={{ sources, fixed: { season } }}
-      describe={({ name, seasons }) => ({
+      describe={({ name, kind, seasons }) => ({
         title: t('history.season.title', { season }),
         subtitle: name,
-        panels: PANELS,
+        panels:
+          kind === 'league'
+            ? { ...PANELS, standings: LEAGUE_PANELS.standings, results: LEAGUE_PANELS.results }
+            : PANELS,
         above: seasons.length > 1 && (
           <SeasonPills
             seasons={seasons.map((other) => other.season)}

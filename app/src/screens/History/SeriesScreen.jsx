@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Pills } from '../../components';
+import { TableOrList } from '../../components/DescribedTable';
+import { Listing } from '../../components/Listing';
+import { OrganizationRows, useDivisionName } from '../../components/recordLinks';
 import { useLinkedChoice } from '../../hooks/useLinkedChoice';
+import { useSourceRows } from '../../hooks/useSourceQuery';
 import { organizationSources } from '../../services/history.api';
 import { LeadersPanel, MedalsPanel } from './organization/panels';
-import { Editions } from './parts/EditionCard';
-import { OrganizationRows, useDivisionName } from './parts/links';
-import { Listing } from './parts/Listing';
+import { CHAMPIONS, Editions } from './parts/EditionCard';
 import { RecordPage } from './parts/RecordPage';
+import { ORGANIZATION_TABLES } from '@ultimate-tracker/rules/tables/organization';
 
 const seriesName = ({ series }, seriesId) => series.find(({ id }) => id === seriesId)?.name;
 
@@ -14,44 +17,37 @@ const seriesName = ({ series }, seriesId) => series.find(({ id }) => id === seri
 function RollOfHonour({ record, sources, fixed }) {
   const { t } = useTranslation();
   const divisionName = useDivisionName();
-  const [linked, setDivision] = useLinkedChoice('division');
-
-  function renderEditions(editions) {
-    const divisions = record.divisions.filter((type) =>
-      editions.some(({ podium }) => podium.some((finish) => finish.division === type)),
-    );
-    const division = divisions.find((type) => type === linked);
-    const options = [
-      { label: t('history.series.champions') },
-      ...divisions.map((value) => ({ value, label: divisionName(value) })),
-    ];
-    return (
-      <>
-        {divisions.length > 1 && (
-          <Pills
-            label={t('history.filters.division')}
-            options={options}
-            value={division}
-            onChange={setDivision}
-          />
-        )}
-        <Editions
-          editions={editions}
-          division={division}
-          wholePodium={Boolean(division) || divisions.length === 1}
-        />
-      </>
-    );
-  }
-
+  const [division, setDivision] = useLinkedChoice('division', [undefined, ...record.divisions]);
+  const { items: editions } = useSourceRows(sources.tournaments(fixed));
+  const divisions = record.divisions.filter((type) =>
+    editions.some(({ podium }) => podium.some((finish) => finish.division === type)),
+  );
+  const wholePodium = Boolean(division) || divisions.length === 1;
+  const options = [
+    { label: t('history.series.champions') },
+    ...divisions.map((value) => ({ value, label: divisionName(value) })),
+  ];
+  const filters = { ...fixed, division, ...(divisions.length > 1 && !division && CHAMPIONS) };
   return (
     <>
+      {divisions.length > 1 && (
+        <Pills
+          label={t('history.filters.division')}
+          options={options}
+          value={division}
+          onChange={setDivision}
+        />
+      )}
       <Listing
-        source={sources.tournaments(fixed)}
-        csvName={[seriesName(record, fixed.seriesId), t('history.tabs.roll')]}
+        source={sources.tournaments(filters)}
+        csvName={[seriesName(record, fixed.seriesId), divisionName(division), t('history.tabs.roll')]}
         empty={{ icon: 'trophy-variant-outline', title: t('history.series.empty') }}
       >
-        {renderEditions}
+        {(rows) => (
+          <TableOrList table={ORGANIZATION_TABLES.tournaments} rows={rows}>
+            <Editions editions={rows} wholePodium={wholePodium} />
+          </TableOrList>
+        )}
       </Listing>
       <OrganizationRows organizations={[record]} />
     </>

@@ -1,14 +1,15 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, GameCard, Loadable, Section, TeamLogo } from '../../components';
-import { dotted, recordText } from '../../helpers/figures.helper';
+import { CsvButton } from '../../components/Listing';
+import { dotted, editionName, recordText } from '../../helpers/figures.helper';
 import { useDates } from '../../hooks/useDates';
 import { useFigures } from '../../hooks/useFigures';
 import { useSourceQuery } from '../../hooks/useSourceQuery';
 import { teamSources } from '../../services/history.api';
 import { Banner, BannerLink, BannerText } from './parts/Banner';
-import { editionName } from './parts/FinishRow';
-import { CsvButton, Footnote } from './parts/Listing';
 import { FollowTournament } from './parts/LiveRefresh';
+import { PointsPlayed } from './parts/PointsPlayed';
 import { HistoryPage } from './parts/RecordPage';
 import { RosterTable } from './team/tables';
 
@@ -47,12 +48,14 @@ export default function TeamTournamentScreen({ route }) {
         {({ entries, roster, games }) => (
           <>
             {entries.map((entry) => (
-              <EntryBanner key={entry.entryId} entry={entry} />
+              <Fragment key={entry.entryId}>
+                <EntryBanner entry={entry} />
+                <PointsPlayed figures={entry} />
+              </Fragment>
             ))}
             {roster.length > 0 && (
               <Section title={t('history.team.roster')}>
-                <RosterTable roster={roster} />
-                <Footnote>{t('history.statsKey')}</Footnote>
+                <RosterTable rows={roster} withKey />
                 <CsvButton source={source} name={[first.name, editionName(first)]} />
               </Section>
             )}

@@ -1,50 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loadable, Pills, ShowMore, Table } from '../../components';
+import { Loadable, Pills, ShowMore } from '../../components';
+import { DescribedTable } from '../../components/DescribedTable';
+import { CsvButton } from '../../components/Listing';
 import { useTournamentStatsQuery } from '../../hooks/useTournamentQuery';
+import { tournamentSources } from '../../services/history.api';
 import { NothingYet } from './NothingYet';
-import { ColumnKey, figureColumn, NameCell, teamColumn } from './tableColumns';
+import { POINT_STATS, SCORING_STATS } from '@ultimate-tracker/rules/figures';
+import { TOURNAMENT_TABLES } from '@ultimate-tracker/rules/tables/tournament';
 
 const TEAMS = 'teams';
-const VIEWS = ['points', 'goals', 'assists', 'blocks', TEAMS];
+const VIEWS = ['points', ...SCORING_STATS, TEAMS, ...POINT_STATS];
 
-function playerColumns(t, stat) {
-  const noteOf = ({ teamName, imported }) =>
-    imported ? t('tournament.stats.imported', { teamName }) : teamName;
-  const figures = ['goals', 'assists', 'blocks', ...(stat === 'points' ? [stat] : [])];
-  return [
-    figureColumn(t, 'rank', { width: 24 }),
-    {
-      key: 'name',
-      title: t('tournament.column.player'),
-      grow: true,
-      render: (row) => <NameCell team={{ ...row, name: row.teamName }} name={row.name} note={noteOf(row)} />,
-    },
-    ...figures.map((key) =>
-      figureColumn(t, key, { width: key === 'points' ? 36 : 28, strong: key === stat }),
-    ),
-    ...(stat === 'points' ? [] : [figureColumn(t, 'games', { key: 'gamesPlayed', width: 28 })]),
-  ];
-}
-
-const teamColumns = (t) => [
-  teamColumn(t),
-  ...['games', 'wins', 'pointsFor', 'assists', 'blocks'].map((key) => figureColumn(t, key)),
-];
-
-function StatsTable({ tournament, divisionId, view }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const ofTeams = view === TEAMS;
-  const query = useTournamentStatsQuery(tournament.id, ofTeams ? 'team-stats' : 'leaders', {
-    divisionId,
-    stat: ofTeams ? undefined : view,
-  });
-  const columns = ofTeams ? teamColumns(t) : playerColumns(t, view);
-  const open = ({ teamId, playerId }) =>
-    ofTeams ? navigation.navigate('Team', { teamId }) : navigation.navigate('Player', { playerId });
-
+function StatsTable({ tournament, division, view, label }) {
+  const [name, stat] = view === TEAMS ? ['teamStats'] : ['leaders', view];
+  const table = TOURNAMENT_TABLES[name];
+  const filters = { divisionId: division?.id, stat };
+  const query = useTournamentStatsQuery(tournament.id, table.path.split('/').at(-1), filters);
   return (
     <Loadable query={query}>
       {() =>
@@ -52,9 +24,18 @@ function StatsTable({ tournament, divisionId, view }) {
           <NothingYet tournament={tournament} part="stats" />
         ) : (
           <>
-            <Table columns={columns} rows={query.items} keyOf={(_, index) => index} onRowPress={open} />
+            <DescribedTable
+              table={table}
+              rows={query.items}
+              rankedBy={stat}
+              detailOf={(row) => row.teamName}
+              withKey
+            />
             <ShowMore query={query} />
-            <ColumnKey columns={columns} />
+            <CsvButton
+              source={tournamentSources(tournament.id)[name](filters)}
+              name={[tournament.name, division?.name, label]}
+            />
           </>
         )
       }
@@ -65,11 +46,16 @@ function StatsTable({ tournament, divisionId, view }) {
 export function StatsTab({ tournament, division }) {
   const { t } = useTranslation();
   const [view, setView] = useState(VIEWS[0]);
-  const options = VIEWS.map((value) => ({ value, label: t(`tournament.stats.view.${value}`) }));
+  const labelOf = (value) =>
+    POINT_STATS.includes(value) ? t(`history.stat.${value}`) : t(`tournament.stats.view.${value}`);
   return (
     <>
-      <Pills options={options} value={view} onChange={setView} />
-      <StatsTable tournament={tournament} divisionId={division?.id} view={view} />
+      <Pills
+        options={VIEWS.map((value) => ({ value, label: labelOf(value) }))}
+        value={view}
+        onChange={setView}
+      />
+      <StatsTable tournament={tournament} division={division} view={view} label={labelOf(view)} />
     </>
   );
 }

@@ -1,13 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyView, Loadable, Pills, RowGroup, Section, ShowMore } from '../../../components';
+import {
+  Button,
+  EmptyView,
+  ListRow,
+  Loadable,
+  Pills,
+  RowGroup,
+  Section,
+  ShowMore,
+} from '../../../components';
+import { Excerpt } from '../../../components/Listing';
+import { LinkedNameIndex } from '../../../components/NameIndex';
+import { OrganizationRow, OrganizationRows } from '../../../components/recordLinks';
 import { useSession } from '../../../context/Session.context';
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
 import { useSourceRows } from '../../../hooks/useSourceQuery';
 import { directory, myOrganizations } from '../../../services/history.api';
-import { LinkRow, OrganizationRow, OrganizationRows } from '../parts/links';
-import { Excerpt } from '../parts/Listing';
-import { LetterIndex } from './indexes';
 
 const KINDS = ['federation', 'league', 'club'];
 
@@ -33,7 +42,7 @@ function EveryKind({ country, empty, onKind }) {
         <>
           {user?.playerId && (
             <RowGroup>
-              <LinkRow
+              <ListRow
                 to="Player"
                 params={{ playerId: user.playerId }}
                 icon="account-star-outline"
@@ -82,7 +91,7 @@ export function OrganizationsPanel({ country }) {
     <>
       <Pills label={t('curate.organization.kind')} options={options} value={kind} onChange={setKind} />
       {kind ? (
-        <LetterIndex
+        <LinkedNameIndex
           sourceFor={(filters) => directory.organizations({ ...filters, country, kind })}
           empty={empty}
           renderRow={(organization) => <OrganizationRow key={organization.id} organization={organization} />}

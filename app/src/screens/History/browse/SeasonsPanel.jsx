@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyView, Loadable } from '../../../components';
+import { Listing } from '../../../components/Listing';
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
 import { useSourceQuery } from '../../../hooks/useSourceQuery';
 import { directory } from '../../../services/history.api';
-import { Editions } from '../parts/EditionCard';
+import { CHAMPIONS, Editions } from '../parts/EditionCard';
 import { SeasonPills } from '../parts/filters';
-import { Listing } from '../parts/Listing';
 
 export function SeasonsPanel({ country }) {
   const { t } = useTranslation();
@@ -27,6 +27,7 @@ export function SeasonsPanel({ country }) {
             <Listing
               source={directory.tournaments({ country, season })}
               empty={empty}
+              csvFilters={CHAMPIONS}
               csvName={[t('history.tabs.tournaments'), country, season]}
             >
               {(editions) => <Editions editions={editions} />}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Polyline } from 'react-native-svg';
+import { NameCell } from '../../../components/recordLinks';
 import { linearScale, placeAxis, thinTo, unbrokenRuns, yearOf } from '../../../helpers/chart.helper';
 import { dotted, medalFor } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { useAppTheme } from '../../../theme';
 import { PlaceBadge } from '../parts/badges';
-import { editionName } from '../parts/FinishRow';
-import { NameCell } from '../parts/links';
 import { AXIS_BASELINE, CHART_HEIGHT, ChartCard, ChartLabel } from './ChartCard';
+import { editionName } from '@ultimate-tracker/rules/tables/phrases';
 
 const [LEFT, RIGHT, TOP, BOTTOM] = [46, 16, 14, CHART_HEIGHT - 32];
 const YEAR_LABEL_WIDTH = 52;

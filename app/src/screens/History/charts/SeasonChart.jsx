@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { G, Line, Rect } from 'react-native-svg';
+import { marked } from '../../../components/Footnote';
 import { Text } from '../../../components';
 import { thinTo } from '../../../helpers/chart.helper';
 import { dotted, hasFigures } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { useAppTheme } from '../../../theme';
-import { marked } from '../parts/Leaderboard';
 import { AXIS_BASELINE, CHART_HEIGHT, ChartCard, ChartLabel } from './ChartCard';
 
 const [TOP, FLOOR] = [20, CHART_HEIGHT - 22];

@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Box, EmptyView, RowGroup, Section, TeamLogo, Text } from '../../../components';
+import { Box, EmptyView, ListRow, RowGroup, Section, TeamLogo, Text } from '../../../components';
+import { Columns } from '../../../components/Columns';
+import { Excerpt } from '../../../components/Listing';
+import { LinkArea, OrganizationRows } from '../../../components/recordLinks';
 import { useFigures } from '../../../hooks/useFigures';
 import { useSourceRows } from '../../../hooks/useSourceQuery';
 import { shadows } from '../../../theme';
 import { MedalShelf } from '../parts/badges';
 import { Banner, BannerCountry, BannerLink, BannerText } from '../parts/Banner';
 import { EditionCard } from '../parts/EditionCard';
-import { Leaderboard } from '../parts/Leaderboard';
-import { LinkArea, LinkRow, OrganizationRows } from '../parts/links';
-import { Excerpt } from '../parts/Listing';
+import { TopScorers } from '../parts/Leaderboard';
 import { ClubPlayers, ClubTeams, Trophies } from './clubPanels';
+import { LeagueNow } from './league';
 import { MedalTable } from './tables';
+import { organizationFigures } from '@ultimate-tracker/rules/tables/headlines';
 
 function OrganizationBanner({ organization }) {
   const { t } = useTranslation();
-  const { whole } = useFigures();
-  const { kind, country, federation, counts, seasons } = organization;
-  const figures = Object.entries({ seasons: seasons.length, ...counts })
-    .filter(([name, count]) => count > 0 && (name !== 'teams' || kind === 'club'))
-    .map(([name, count]) => ({ label: t(`history.noun.${name}`, { count }), value: whole(count) }));
+  const { kind, country, federation } = organization;
+  const figures = organizationFigures(organization, useFigures());
   return (
     <Banner
       emblem={<TeamLogo team={organization} size={64} />}
@@ -78,39 +78,36 @@ function LatestChampions({ sources, onSeeAll }) {
 function AsHost({ record, sources, openTab }) {
   const { t } = useTranslation();
   return (
-    <>
-      <LatestChampions sources={sources} onSeeAll={openTab('seasons')} />
-      <Section title={t('history.tabs.seasons')}>
-        <SeasonTiles organization={record} />
-      </Section>
-      <Excerpt source={sources.medals()} title={t('history.medals.title')} onSeeAll={openTab('medals')}>
-        {(rows) => <MedalTable rows={rows} />}
-      </Excerpt>
-      <Excerpt
-        source={sources.leaders({ stat: 'goals' })}
-        count={3}
-        title={t('history.leaders.topScorers')}
-        onSeeAll={openTab('leaders')}
-      >
-        {(rows) => <Leaderboard rows={rows} stat="goals" />}
-      </Excerpt>
-      {record.series.length > 0 && (
-        <Section title={t('history.series.rolls')}>
-          <RowGroup>
-            {record.series.map(({ id, name, editions }) => (
-              <LinkRow
-                key={id}
-                to="Series"
-                params={{ organizationId: record.id, seriesId: id }}
-                icon="trophy-variant-outline"
-                title={name}
-                subtitle={t('history.count.editions', { count: editions })}
-              />
-            ))}
-          </RowGroup>
+    <Columns>
+      <>
+        <LatestChampions sources={sources} onSeeAll={openTab('seasons')} />
+        <Section title={t('history.tabs.seasons')}>
+          <SeasonTiles organization={record} />
         </Section>
-      )}
-    </>
+      </>
+      <>
+        <Excerpt source={sources.medals()} title={t('history.medals.title')} onSeeAll={openTab('medals')}>
+          {(rows) => <MedalTable rows={rows} />}
+        </Excerpt>
+        <TopScorers sources={sources} onSeeAll={openTab('leaders')} />
+        {record.series.length > 0 && (
+          <Section title={t('history.series.rolls')}>
+            <RowGroup>
+              {record.series.map(({ id, name, editions }) => (
+                <ListRow
+                  key={id}
+                  to="Series"
+                  params={{ organizationId: record.id, seriesId: id }}
+                  icon="trophy-variant-outline"
+                  title={name}
+                  subtitle={t('history.count.editions', { count: editions })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+      </>
+    </Columns>
   );
 }
 
@@ -120,17 +117,19 @@ function AsClub({ sources, openTab }) {
   return (
     <>
       {cabinet && <MedalShelf medals={cabinet.medals} />}
-      <Excerpt source={sources.teams()} title={t('history.tabs.teams')} onSeeAll={openTab('teams')}>
-        {(teams) => <ClubTeams teams={teams} />}
-      </Excerpt>
-      <Excerpt
-        source={sources.trophies()}
-        count={3}
-        title={t('history.club.cabinet')}
-        onSeeAll={openTab('trophies')}
-      >
-        {(rows) => <Trophies rows={rows} />}
-      </Excerpt>
+      <Columns>
+        <Excerpt source={sources.teams()} title={t('history.tabs.teams')} onSeeAll={openTab('teams')}>
+          {(teams) => <ClubTeams teams={teams} />}
+        </Excerpt>
+        <Excerpt
+          source={sources.trophies()}
+          count={3}
+          title={t('history.club.cabinet')}
+          onSeeAll={openTab('trophies')}
+        >
+          {(rows) => <Trophies rows={rows} />}
+        </Excerpt>
+      </Columns>
       <Excerpt
         source={sources.players()}
         title={t('history.club.longestServing')}
@@ -169,6 +168,7 @@ export function Overview(props) {
     <>
       <OrganizationBanner organization={record} />
       {isClub && <AsClub {...props} />}
+      {record.kind === 'league' && tournaments > 0 && <LeagueNow {...props} />}
       {tournaments > 0 && <AsHost {...props} />}
       {tournaments === 0 && !(isClub && teams > 0) && <NothingYet organization={record} />}
       {members > 0 && (

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Card, EmptyView, Icon, Loadable, NameLink, Text } from '../../../components';
-import { dotted } from '../../../helpers/figures.helper';
+import { Columns } from '../../../components/Columns';
+import { ImportedNote, marked } from '../../../components/Footnote';
+import { CsvButton } from '../../../components/Listing';
+import { Monogram } from '../../../components/Monogram';
+import { NameCell, TeamCell, useDivisionName } from '../../../components/recordLinks';
+import { dotted, editionName } from '../../../helpers/figures.helper';
 import { useDates } from '../../../hooks/useDates';
 import { useFigures } from '../../../hooks/useFigures';
 import { useSourceQuery } from '../../../hooks/useSourceQuery';
-import { editionName } from '../parts/FinishRow';
-import { ImportedNote, marked } from '../parts/Leaderboard';
-import { Monogram } from '../parts/badges';
-import { NameCell, TeamCell, useDivisionName } from '../parts/links';
-import { CsvButton } from '../parts/Listing';
+import { useYears } from '../parts/narrowing';
 
 const ICONS = {
   mostTitles: 'trophy-outline',
@@ -87,9 +88,9 @@ function RecordCard({ kind, rows }) {
   );
 }
 
-export function RecordsPanel({ record, sources }) {
+function Records({ source, csvName }) {
   const { t } = useTranslation();
-  const query = useSourceQuery(sources.records());
+  const query = useSourceQuery(source);
   return (
     <Loadable query={query}>
       {(records) => {
@@ -104,14 +105,26 @@ export function RecordsPanel({ record, sources }) {
           );
         return (
           <>
-            {held.map((kind) => (
-              <RecordCard key={kind} kind={kind} rows={records[kind]} />
-            ))}
+            <Columns>
+              {held.map((kind) => (
+                <RecordCard key={kind} kind={kind} rows={records[kind]} />
+              ))}
+            </Columns>
             <ImportedNote rows={records.bestTournaments} />
-            <CsvButton source={sources.records()} name={[record.name, t('history.tabs.records')]} />
+            <CsvButton source={source} name={[...csvName, t('history.tabs.records')]} />
           </>
         );
       }}
     </Loadable>
+  );
+}
+
+export function RecordsPanel({ record, sources }) {
+  const { filters, names, menus } = useYears(record.span);
+  return (
+    <>
+      {menus}
+      <Records source={sources.records(filters)} csvName={[record.name, ...names]} />
+    </>
   );
 }

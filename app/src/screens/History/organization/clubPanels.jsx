@@ -1,66 +1,51 @@
 import { useTranslation } from 'react-i18next';
-import { RowGroup, Table } from '../../../components';
-import { dotted, PLAYER_STATS, yearSpan } from '../../../helpers/figures.helper';
+import { RowGroup } from '../../../components';
+import { DescribedTable, TableOrList } from '../../../components/DescribedTable';
+import { Listing } from '../../../components/Listing';
+import { TeamRow, useDivisionName } from '../../../components/recordLinks';
+import { dotted, yearSpan } from '../../../helpers/figures.helper';
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
 import { MedalCounts, MedalShelf } from '../parts/badges';
-import { useColumns } from '../parts/columns';
 import { StatPills } from '../parts/filters';
 import { FinishRow } from '../parts/FinishRow';
-import { ImportedNote, marked } from '../parts/Leaderboard';
-import { NameCell, TeamRow, useDivisionName } from '../parts/links';
-import { Listing } from '../parts/Listing';
+import { PLAYER_FIGURES } from '@ultimate-tracker/rules/figures';
+import { ORGANIZATION_TABLES as TABLES } from '@ultimate-tracker/rules/tables/organization';
 
 export function ClubTeams({ teams }) {
   const { t } = useTranslation();
   const divisionName = useDivisionName();
   return (
-    <RowGroup>
-      {teams.map((team) => (
-        <TeamRow
-          key={team.teamId}
-          team={team}
-          subtitle={dotted(
-            divisionName(team.division),
-            t('history.count.tournaments', { count: team.tournaments }),
-          )}
-          right={<MedalCounts medals={team} />}
-        />
-      ))}
-    </RowGroup>
+    <TableOrList table={TABLES.teams} rows={teams}>
+      <RowGroup>
+        {teams.map((team) => (
+          <TeamRow
+            key={team.teamId}
+            team={team}
+            subtitle={dotted(
+              divisionName(team.division),
+              t('history.count.tournaments', { count: team.tournaments }),
+            )}
+            right={<MedalCounts medals={team} />}
+          />
+        ))}
+      </RowGroup>
+    </TableOrList>
   );
 }
 
 export const Trophies = ({ rows }) => (
-  <RowGroup>
-    {rows.map((finish) => (
-      <FinishRow key={finish.entryId} finish={finish} />
-    ))}
-  </RowGroup>
+  <TableOrList table={TABLES.trophies} rows={rows}>
+    <RowGroup>
+      {rows.map((finish) => (
+        <FinishRow key={finish.entryId} finish={finish} />
+      ))}
+    </RowGroup>
+  </TableOrList>
 );
 
-export function ClubPlayers({ rows }) {
-  const { t } = useTranslation();
-  const columns = useColumns();
-  const player = columns.name(t('history.player.label'), (row) => (
-    <NameCell
-      to="Player"
-      params={{ playerId: row.playerId }}
-      name={marked(row.name, row)}
-      detail={yearSpan(row)}
-    />
-  ));
-  return (
-    <>
-      <Table
-        label={t('history.tabs.players')}
-        rows={rows}
-        keyOf={(row) => row.playerId}
-        columns={[player, ...columns.stats]}
-      />
-      <ImportedNote rows={rows} />
-    </>
-  );
-}
+export const ClubPlayers = (props) => (
+  <DescribedTable table={TABLES.players} detailOf={yearSpan} {...props} />
+);
 
 export function ClubTeamsPanel({ record, sources }) {
   const { t } = useTranslation();
@@ -97,7 +82,7 @@ export function TrophiesPanel({ record, sources }) {
   );
 }
 
-const ORDERS = ['tournaments', ...PLAYER_STATS];
+const ORDERS = ['tournaments', ...PLAYER_FIGURES];
 
 export function ClubPlayersPanel({ record, sources }) {
   const { t } = useTranslation();
@@ -106,16 +91,15 @@ export function ClubPlayersPanel({ record, sources }) {
     <>
       <StatPills stats={ORDERS} value={order} onChange={setOrder} />
       <Listing
-        source={sources.players({ stat: PLAYER_STATS.find((stat) => stat === order) })}
+        source={sources.players({ stat: PLAYER_FIGURES.find((stat) => stat === order) })}
         csvName={[record.name, t('history.tabs.players')]}
         empty={{
           icon: 'account-outline',
           title: t('history.browse.noPlayers'),
           message: t('history.browse.noPlayersMessage'),
         }}
-        note={t('history.statsKey')}
       >
-        {(rows) => <ClubPlayers rows={rows} />}
+        {(rows) => <ClubPlayers rows={rows} rankedBy={order} withKey />}
       </Listing>
     </>
   );

@@ -1,24 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components';
+import { Listing } from '../../../components/Listing';
+import { OrganizationRows } from '../../../components/recordLinks';
 import { runsBy } from '../../../helpers/figures.helper';
-import { Editions } from '../parts/EditionCard';
+import { CHAMPIONS, Editions } from '../parts/EditionCard';
 import { LeadersByStat } from '../parts/Leaderboard';
-import { OrganizationRows } from '../parts/links';
-import { Listing } from '../parts/Listing';
-import { useScope } from './scope';
+import { useScope } from '../parts/narrowing';
 import { MedalTable } from './tables';
 
 export function SeasonsPanel({ record, sources }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openTable = (season) => ({
     label: t('history.season.table'),
-    onPress: () => navigation.push('Season', { organizationId: record.id, season, tab: 'table' }),
+    to: 'Season',
+    params: { organizationId: record.id, season, tab: 'table' },
   });
   return (
     <Listing
       source={sources.tournaments()}
+      csvFilters={CHAMPIONS}
       csvName={[record.name, t('history.tabs.tournaments')]}
       empty={{ icon: 'calendar-blank-outline', title: t('history.noTournaments') }}
     >
@@ -41,7 +41,7 @@ export function MedalsPanel({ record, sources, fixed }) {
       {menus}
       <Listing
         source={sources.medals(filters)}
-        csvName={[...names, t('history.medals.title')]}
+        csvName={[record.name, ...names, t('history.medals.title')]}
         empty={{
           icon: 'podium',
           title: t('history.medals.emptyTitle'),
@@ -58,7 +58,10 @@ export function MedalsPanel({ record, sources, fixed }) {
 export function LeadersPanel({ record, sources, fixed }) {
   const { filters, names, menus } = useScope(record, fixed);
   return (
-    <LeadersByStat sourceFor={(stat) => sources.leaders({ ...filters, stat })} csvName={names}>
+    <LeadersByStat
+      sourceFor={(stat) => sources.leaders({ ...filters, stat })}
+      csvName={[record.name, ...names]}
+    >
       {menus}
     </LeadersByStat>
   );

@@ -1,44 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { Table } from '../../../components';
+import { DescribedTable } from '../../../components/DescribedTable';
+import { useDivisionName } from '../../../components/recordLinks';
 import { dotted } from '../../../helpers/figures.helper';
-import { useColumns } from '../parts/columns';
-import { TeamCell, useDivisionName } from '../parts/links';
-
-const keyOf = (row) => `${row.teamId} ${row.division}`;
+import { ORGANIZATION_TABLES as TABLES } from '@ultimate-tracker/rules/tables/organization';
 
 export function MedalTable({ rows }) {
-  const { t } = useTranslation();
-  const columns = useColumns();
   const divisionName = useDivisionName();
-  const team = columns.name(t('history.team.label'), (row) => (
-    <TeamCell team={row} detail={divisionName(row.division)} />
-  ));
-  return (
-    <Table
-      label={t('history.medals.title')}
-      rows={rows}
-      keyOf={keyOf}
-      columns={[columns.rank, team, ...columns.medals]}
-    />
-  );
+  return <DescribedTable table={TABLES.medals} rows={rows} detailOf={(row) => divisionName(row.division)} />;
 }
 
 export function SeasonTable({ rows }) {
   const { t } = useTranslation();
-  const columns = useColumns();
   const divisionName = useDivisionName();
-  const team = columns.name(t('history.team.label'), (row) => (
-    <TeamCell
-      team={row}
-      detail={dotted(divisionName(row.division), t('history.count.tournaments', { count: row.tournaments }))}
-    />
-  ));
+  const detailOf = ({ division, tournaments, provisional }) =>
+    dotted(
+      divisionName(division),
+      provisional
+        ? t('history.columns.provisional.long')
+        : t('history.count.tournaments', { count: tournaments }),
+    );
   return (
-    <Table
-      label={t('history.season.table')}
-      rows={rows}
-      keyOf={keyOf}
-      columns={[columns.rank, team, columns.record, columns.count('points', 38, { strong: true })]}
-    />
+    <DescribedTable table={TABLES.seasonTable} rows={rows} rankedBy="points" detailOf={detailOf} withKey />
   );
 }

@@ -1,6 +1,6 @@
 import { Box, Card, Flag, NameLink, Text } from '../../../components';
-import { useCountries } from '../../../hooks/useCountries';
 import { dotted } from '../../../helpers/figures.helper';
+import { useCountries } from '../../../hooks/useCountries';
 
 export const BannerLink = (props) => <NameLink color="sky" fontSize={14} {...props} />;
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Flag, Icon, Medal, TeamLogo, Text } from '../../../components';
+import { Columns } from '../../../components/Columns';
+import { LinkArea } from '../../../components/recordLinks';
 import { medalFor, runsBy } from '../../../helpers/figures.helper';
 import { useDates } from '../../../hooks/useDates';
-import { LinkArea } from './links';
 
 function Medallist({ finish, caption }) {
   return (
@@ -20,12 +21,10 @@ function Medallist({ finish, caption }) {
 }
 
 /** A tournament with each division's podium, or only its champions. */
-export function EditionCard({ edition, wholePodium, division }) {
+export function EditionCard({ edition, wholePodium }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const shown = edition.podium.filter(
-    (finish) => (wholePodium || finish.place === 1) && (!division || finish.division === division),
-  );
+  const shown = edition.podium.filter(({ place }) => wholePodium || place === 1);
   const groups = runsBy(shown, (finish) => wholePodium && finish.divisionId);
   return (
     <Card flush testID="edition">
@@ -57,5 +56,13 @@ export function EditionCard({ edition, wholePodium, division }) {
   );
 }
 
-export const Editions = ({ editions, ...card }) =>
-  editions.map((edition) => <EditionCard key={edition.id} edition={edition} {...card} />);
+export const Editions = ({ editions, ...card }) => (
+  <Columns gap="m">
+    {editions.map((edition) => (
+      <EditionCard key={edition.id} edition={edition} {...card} />
+    ))}
+  </Columns>
+);
+
+/** What narrows a file of editions to their champions, as the cards show them. */
+export const CHAMPIONS = { top: 1 };

@@ -1,21 +1,17 @@
-import { dotted } from '../../../helpers/figures.helper';
+import { ListRow } from '../../../components';
+import { dotted, editionName } from '../../../helpers/figures.helper';
 import { PlaceBadge } from './badges';
-import { LinkRow } from './links';
-
-/** A tournament's name with its season, unless the name already says it. */
-export const editionName = ({ tournamentName, season, startDate }) => {
-  const when = season ?? startDate.slice(0, 4);
-  return tournamentName.includes(when) ? tournamentName : `${tournamentName} ${when}`;
-};
+import { toEntry } from '@ultimate-tracker/rules/tables/columns';
 
 /** Where a team finished, under its name of that day. It opens that team's roster and games there. */
-export const FinishRow = ({ finish, teamId = finish.teamId, ...row }) => (
-  <LinkRow
-    to="TeamTournament"
-    params={{ teamId, tournamentId: finish.tournamentId }}
+export const FinishRow = ({ finish, ...row }) => (
+  <ListRow
+    {...toEntry(finish)}
     left={<PlaceBadge place={finish.place} />}
     title={editionName(finish)}
     subtitle={dotted(finish.name, finish.divisionName)}
     {...row}
   />
 );
+
+export { editionName };

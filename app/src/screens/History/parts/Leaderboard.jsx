@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Box, RowGroup, Text } from '../../../components';
+import { TableOrList } from '../../../components/DescribedTable';
+import { ImportedNote, marked } from '../../../components/Footnote';
+import { Excerpt, Listing } from '../../../components/Listing';
+import { LinkArea } from '../../../components/recordLinks';
 import { dotted, PLAYER_STATS } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
 import { StatPills } from './filters';
-import { LinkArea } from './links';
-import { Footnote, Listing } from './Listing';
-
-/** Puts the mark that `ImportedNote` explains after a figure or a name. */
-export const marked = (text, { imported }) => (imported ? `${text}*` : text);
-
-export function ImportedNote({ rows }) {
-  const { t } = useTranslation();
-  return rows.some((row) => row.imported) ? <Footnote>{t('history.importedNote')}</Footnote> : null;
-}
+import { PLAYER_FIGURES, POINT_STATS } from '@ultimate-tracker/rules/figures';
+import { TEAM_TABLES } from '@ultimate-tracker/rules/tables/team';
 
 /** A player, a figure, and a bar that shows it as a `share` of the best in the list. */
 export function RankedPlayer({ rank, player, figure, share, detail }) {
@@ -51,11 +47,11 @@ export function RankedPlayer({ rank, player, figure, share, detail }) {
   );
 }
 
-export function Leaderboard({ rows, stat, lead }) {
+function Leaderboard({ rows, stat }) {
   const { whole, statPhrases } = useFigures();
-  const others = PLAYER_STATS.filter((other) => other !== stat);
+  const others = (POINT_STATS.includes(stat) ? POINT_STATS : PLAYER_STATS).filter((other) => other !== stat);
   return (
-    <>
+    <TableOrList table={TEAM_TABLES.leaders} rows={rows} rankedBy={stat}>
       <RowGroup>
         {rows.map((row) => (
           <RankedPlayer
@@ -64,28 +60,42 @@ export function Leaderboard({ rows, stat, lead }) {
             player={row}
             figure={marked(whole(row[stat]), row)}
             share={row[stat] / rows[0][stat]}
-            detail={dotted(lead?.(row), ...statPhrases(row, others))}
+            detail={dotted(...statPhrases(row, others))}
           />
         ))}
       </RowGroup>
       <ImportedNote rows={rows} />
-    </>
+    </TableOrList>
+  );
+}
+
+export function TopScorers({ sources, onSeeAll }) {
+  const { t } = useTranslation();
+  return (
+    <Excerpt
+      source={sources.leaders({ stat: 'goals' })}
+      count={3}
+      title={t('history.leaders.topScorers')}
+      onSeeAll={onSeeAll}
+    >
+      {(rows) => <Leaderboard rows={rows} stat="goals" />}
+    </Excerpt>
   );
 }
 
 /** Leaders by the stat that the reader picks. `sourceFor(stat)` says whose; `children` are further filters. */
 export function LeadersByStat({ sourceFor, csvName, children }) {
   const { t } = useTranslation();
-  const [stat, setStat] = useLinkedChoice('stat', PLAYER_STATS);
+  const [stat, setStat] = useLinkedChoice('stat', PLAYER_FIGURES);
   return (
     <>
       <Box>
-        <StatPills value={stat} onChange={setStat} />
+        <StatPills stats={PLAYER_FIGURES} value={stat} onChange={setStat} />
         {children}
       </Box>
       <Listing
         source={sourceFor(stat)}
-        csvName={[...csvName, t(`stats.${stat}`)]}
+        csvName={[...csvName, t(`history.columns.${stat}.long`)]}
         empty={{
           icon: 'account-star-outline',
           title: t('history.leaders.emptyTitle'),

@@ -1,26 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Medal, Text } from '../../../components';
+import { Disc } from '../../../components/Monogram';
 import { medalFor, MEDALS } from '../../../helpers/figures.helper';
-import { initialsOf } from '../../../helpers/names.helper';
 import { useFigures } from '../../../hooks/useFigures';
-
-function Disc({ size, fill, color, fontSize, children, ...box }) {
-  return (
-    <Box
-      width={size}
-      height={size}
-      borderRadius="pill"
-      bg={fill}
-      alignItems="center"
-      justifyContent="center"
-      {...box}
-    >
-      <Text weight="bold" color={color} fontSize={fontSize} lineHeight={size} allowFontScaling={false}>
-        {children}
-      </Text>
-    </Box>
-  );
-}
 
 export function PlaceBadge({ place, size = 40 }) {
   const medal = medalFor(place);
@@ -30,18 +12,6 @@ export function PlaceBadge({ place, size = 40 }) {
     </Disc>
   );
 }
-
-export const Monogram = ({ name, size = 36, bright }) => (
-  <Disc
-    aria-hidden
-    size={size}
-    fill={bright ? 'sky' : 'accentSoft'}
-    color={bright ? 'onSky' : 'accent'}
-    fontSize={size * 0.36}
-  >
-    {initialsOf(name)}
-  </Disc>
-);
 
 const RESULT_FILLS = { win: 'success', draw: 'muted', loss: 'danger' };
 
@@ -96,3 +66,5 @@ export function MedalShelf({ medals }) {
     </Card>
   );
 }
+
+export { Monogram } from '../../../components/Monogram';

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, OptionSheet, Pills, Tappable, Text } from '../../../components';
-import { PLAYER_STATS } from '../../../helpers/figures.helper';
 import { sizes } from '../../../theme';
-
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 export function MenuChip({ label, text, left, active, onPress }) {
   const color = active ? 'accent' : 'ink';
@@ -63,20 +60,10 @@ export function FilterMenu({ label, allLabel, options, value, onChange }) {
   );
 }
 
-export function StatPills({ stats = PLAYER_STATS, ...pills }) {
+export function StatPills({ stats, ...pills }) {
   const { t } = useTranslation();
   const options = stats.map((value) => ({ value, label: t(`history.stat.${value}`) }));
   return <Pills label={t('history.filters.stat')} options={options} {...pills} />;
-}
-
-export function LetterPills(props) {
-  const { t } = useTranslation();
-  const options = [
-    { value: undefined, label: t('history.filters.aToZ') },
-    ...LETTERS.map((letter) => ({ value: letter, label: letter.toUpperCase() })),
-    { value: 'other', label: '#' },
-  ];
-  return <Pills label={t('history.filters.letter')} options={options} {...props} />;
 }
 
 export function SeasonPills({ seasons, ...pills }) {

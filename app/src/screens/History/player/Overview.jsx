@@ -1,48 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyView, RowGroup, Section } from '../../../components';
+import { Button, EmptyView, ListRow, RowGroup, Section } from '../../../components';
+import { Columns } from '../../../components/Columns';
+import { Footnote, ImportedNote } from '../../../components/Footnote';
+import { Excerpt } from '../../../components/Listing';
+import { Monogram } from '../../../components/Monogram';
 import { useSession } from '../../../context/Session.context';
-import { today } from '../../../helpers/calendar.helper';
-import {
-  hasBegun,
-  dotted,
-  knownTotals,
-  medalCounts,
-  PLAYER_STATS,
-  yearSpan,
-} from '../../../helpers/figures.helper';
+import { dotted, medalCounts, PLAYER_STATS, wasPlayed, yearSpan } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { SeasonChart } from '../charts/SeasonChart';
-import { MedalShelf, Monogram } from '../parts/badges';
+import { MedalShelf } from '../parts/badges';
 import { Banner, BannerLink, BannerText } from '../parts/Banner';
 import { StatPills } from '../parts/filters';
 import { FinishRow } from '../parts/FinishRow';
-import { ImportedNote } from '../parts/Leaderboard';
-import { LinkRow } from '../parts/links';
-import { Excerpt, Footnote } from '../parts/Listing';
+import { PointsPlayed } from '../parts/PointsPlayed';
 import { MedalRow } from './MedalRow';
-import { Partners, TournamentCard } from './tables';
+import { Partners, Tournaments } from './tables';
 import { Timeline } from './Timeline';
+import { playerFigures } from '@ultimate-tracker/rules/tables/headlines';
 
 const FINISHES_AT_FIRST = 3;
 
 function CareerBanner({ player }) {
   const { t } = useTranslation();
-  const { whole, decimal } = useFigures();
-  const { teams, rates, tournaments } = player;
-  const totals = knownTotals(player);
-  const figures = PLAYER_STATS.map((stat) => ({
-    label: t(`history.stat.${stat}`),
-    value: whole(totals[stat]),
-    detail: rates[stat] != null && t('history.player.perGame', { rate: decimal(rates[stat]) }),
-  }));
-  const years =
-    teams.length > 0 &&
-    yearSpan({
-      firstYear: Math.min(...teams.map((team) => team.firstYear)),
-      lastYear: Math.max(...teams.map((team) => team.lastYear)),
-    });
+  const { teams, tournaments, span } = player;
+  const figures = playerFigures(player, useFigures());
   return (
     <Banner emblem={<Monogram bright name={player.name} size={64} />} name={player.name} figures={figures}>
       {teams.length > 0 && (
@@ -50,7 +33,9 @@ function CareerBanner({ player }) {
           {teams[0].name}
         </BannerLink>
       )}
-      <BannerText>{dotted(years, t('history.count.tournaments', { count: tournaments }))}</BannerText>
+      <BannerText>
+        {dotted(span && yearSpan(span), t('history.count.tournaments', { count: tournaments }))}
+      </BannerText>
     </Banner>
   );
 }
@@ -89,22 +74,21 @@ function BySeason({ seasons, onSeeAll }) {
 function Corrections({ player }) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const mayBeMine = user?.playerId && !player.claimed;
+  const mayBeMine = user && !player.claimed && user.playerId !== player.id;
   return (
     <RowGroup>
       {player.isMe && (
-        <LinkRow
+        <ListRow
           to="CareerEntries"
           icon="playlist-remove"
           title={t('curate.career.title')}
           subtitle={t('curate.career.hint')}
         />
       )}
-      {player.isMe && <LinkRow to="MergeRequests" icon="call-merge" title={t('curate.requests.title')} />}
       {mayBeMine && (
-        <LinkRow
-          to="Merge"
-          params={{ kind: 'player', keepId: user.playerId, mergeId: player.id }}
+        <ListRow
+          to="Claim"
+          params={{ playerId: player.id }}
           icon="account-question-outline"
           title={t('curate.career.isThisYou')}
           subtitle={t('curate.career.isThisYouHint')}
@@ -136,31 +120,38 @@ export function Overview({ record: player, sources, openTab }) {
           <MedalRow awards={awards} />
         </Section>
       )}
-      <BySeason seasons={player.seasons} onSeeAll={openTab('seasons')} />
-      <Excerpt
-        source={sources.tournaments()}
-        only={hasBegun(today())}
-        count={2}
-        title={t('history.tabs.tournaments')}
-        onSeeAll={openTab('tournaments')}
-      >
-        {(rows) => rows.map((row) => <TournamentCard key={row.entryId} playerId={player.id} row={row} />)}
-      </Excerpt>
-      {finishes.length > 0 && <TeamFinishes finishes={finishes} />}
-      {teams.length > 0 && (
-        <Section title={t('history.tabs.teams')}>
-          <Timeline player={player} />
-          <ImportedNote rows={teams} />
-        </Section>
-      )}
-      <Excerpt
-        source={sources.partners()}
-        count={3}
-        title={t('history.player.topPartners')}
-        onSeeAll={openTab('partners')}
-      >
-        {(rows) => <Partners rows={rows} />}
-      </Excerpt>
+      <PointsPlayed figures={player.pointsPlayed} />
+      <Columns>
+        <>
+          <BySeason seasons={player.seasons} onSeeAll={openTab('seasons')} />
+          <Excerpt
+            source={sources.tournaments()}
+            only={wasPlayed}
+            count={2}
+            title={t('history.tabs.tournaments')}
+            onSeeAll={openTab('tournaments')}
+          >
+            {(rows) => <Tournaments playerId={player.id} rows={rows} />}
+          </Excerpt>
+        </>
+        <>
+          {finishes.length > 0 && <TeamFinishes finishes={finishes} />}
+          {teams.length > 0 && (
+            <Section title={t('history.tabs.teams')}>
+              <Timeline player={player} />
+              <ImportedNote rows={teams} />
+            </Section>
+          )}
+          <Excerpt
+            source={sources.partners()}
+            count={3}
+            title={t('history.player.topPartners')}
+            onSeeAll={openTab('partners')}
+          >
+            {(rows) => <Partners rows={rows} />}
+          </Excerpt>
+        </>
+      </Columns>
       <Corrections player={player} />
     </>
   );

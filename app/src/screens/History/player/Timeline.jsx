@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Box, Card, TeamLogo, Text } from '../../../components';
+import { marked } from '../../../components/Footnote';
+import { LinkArea } from '../../../components/recordLinks';
 import { dotted, yearSpan } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
-import { marked } from '../parts/Leaderboard';
-import { LinkArea } from '../parts/links';
 import { ShareAction } from './ShareAction';
+import { SCORING_STATS } from '@ultimate-tracker/rules/figures';
 
 const Rail = ({ hidden }) => <Box flex={1} width={2} bg={hidden ? 'transparent' : 'line'} />;
 
@@ -31,7 +32,7 @@ export function Timeline({ player }) {
               <Text variant="caption" fontSize={12} lineHeight={16}>
                 {dotted(
                   t('history.count.tournaments', { count: team.tournaments }),
-                  ...statPhrases(team, ['goals', 'assists', 'blocks']),
+                  ...statPhrases(team, SCORING_STATS),
                 )}
               </Text>
             </Box>

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { CsvButton, Footnote, Listing } from '../parts/Listing';
-import { GameLog, Partners, SeasonsTable, TournamentCard } from './tables';
+import { DescribedTable } from '../../../components/DescribedTable';
+import { CsvButton, Listing } from '../../../components/Listing';
+import { useGameFilters } from '../parts/narrowing';
+import { GameLog, Partners, Tournaments } from './tables';
+import { PLAYER_TABLES } from '@ultimate-tracker/rules/tables/player';
 
 export function TournamentsPanel({ record, sources }) {
   const { t } = useTranslation();
@@ -10,26 +13,29 @@ export function TournamentsPanel({ record, sources }) {
       csvName={[record.name, t('history.tabs.tournaments')]}
       empty={{ icon: 'calendar-blank-outline', title: t('history.noTournaments') }}
     >
-      {(rows) => rows.map((row) => <TournamentCard key={row.entryId} playerId={record.id} row={row} />)}
+      {(rows) => <Tournaments playerId={record.id} rows={rows} />}
     </Listing>
   );
 }
 
 export function GamesPanel({ record, sources }) {
   const { t } = useTranslation();
+  const { filters, names, menus } = useGameFilters(record.span);
   return (
-    <Listing
-      source={sources.games()}
-      csvName={[record.name, t('history.tabs.games')]}
-      empty={{
-        icon: 'scoreboard-outline',
-        title: t('history.player.noGames'),
-        message: t('history.player.needsPlayByPlay'),
-      }}
-      note={t('history.statsKey')}
-    >
-      {(rows) => <GameLog playerId={record.id} rows={rows} />}
-    </Listing>
+    <>
+      {menus}
+      <Listing
+        source={sources.games(filters)}
+        csvName={[record.name, t('history.tabs.games'), ...names]}
+        empty={{
+          icon: 'scoreboard-outline',
+          title: t('history.player.noGames'),
+          message: t('history.player.needsPlayByPlay'),
+        }}
+      >
+        {(rows) => <GameLog playerId={record.id} rows={rows} />}
+      </Listing>
+    </>
   );
 }
 
@@ -37,8 +43,7 @@ export function SeasonsPanel({ record, sources }) {
   const { t } = useTranslation();
   return (
     <>
-      <SeasonsTable seasons={[...record.seasons].reverse()} />
-      <Footnote>{`${t('history.player.tournamentsKey')} ${t('history.statsKey')}`}</Footnote>
+      <DescribedTable table={PLAYER_TABLES.seasons} rows={record.seasons} withKey />
       <CsvButton source={sources.seasons()} name={[record.name, t('history.tabs.seasons')]} />
     </>
   );

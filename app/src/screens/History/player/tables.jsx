@@ -1,13 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { Box, Card, RowGroup, Table, Tag, TeamLogo, Text } from '../../../components';
-import { dotted, hasFigures, PLAYER_STATS, runsBy } from '../../../helpers/figures.helper';
+import { Box, Card, RowGroup, Tag, Text } from '../../../components';
+import { DescribedTable, TableOrList } from '../../../components/DescribedTable';
+import { NameCell } from '../../../components/recordLinks';
+import { dotted, editionName, hasFigures, PLAYER_STATS } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
 import { PlaceBadge } from '../parts/badges';
-import { useColumns } from '../parts/columns';
-import { editionName } from '../parts/FinishRow';
-import { ImportedNote, marked, RankedPlayer } from '../parts/Leaderboard';
-import { NameCell } from '../parts/links';
+import { RankedPlayer } from '../parts/Leaderboard';
 import { ShareAction } from './ShareAction';
+import { toEntry } from '@ultimate-tracker/rules/tables/columns';
+import { PLAYER_TABLES as TABLES } from '@ultimate-tracker/rules/tables/player';
+
+const shareColumn = (t, render) => ({
+  key: 'share',
+  width: 36,
+  label: t('common.share'),
+  title: <Box />,
+  render,
+});
+
+const ShareTournament = ({ playerId, row }) => (
+  <ShareAction
+    figures={row}
+    about={editionName(row)}
+    params={{ playerId, scope: 'tournament', tournamentId: row.tournamentId }}
+  />
+);
 
 function FigureStrip({ row }) {
   const { t } = useTranslation();
@@ -28,116 +45,83 @@ function FigureStrip({ row }) {
   );
 }
 
-export function TournamentCard({ playerId, row }) {
+function TournamentCard({ playerId, row }) {
   const { t } = useTranslation();
-  const { tournamentId, teamId } = row;
-  const name = editionName(row);
+  const points = useFigures().pointsPhrase(row);
   return (
     <Card p="m" gap="s" testID="career-tournament">
       <Box flexDirection="row" alignItems="center">
         <NameCell
           flex={1}
           gap="m"
-          to="TeamTournament"
-          params={{ teamId, tournamentId }}
+          {...toEntry(row)}
           left={<PlaceBadge place={row.place} />}
-          name={name}
+          name={editionName(row)}
           detail={dotted(row.name, row.divisionName)}
         />
-        <ShareAction figures={row} about={name} params={{ playerId, scope: 'tournament', tournamentId }} />
+        <ShareTournament playerId={playerId} row={row} />
       </Box>
       {hasFigures(row) ? (
         <FigureStrip row={row} />
       ) : (
-        <Text variant="caption">{t('history.player.noStatsKept')}</Text>
+        <Text variant="caption">{t(row.played ? 'history.player.noStatsKept' : 'history.team.entered')}</Text>
       )}
+      {points && <Text variant="caption">{points}</Text>}
       {row.imported ? <Tag icon="file-import-outline" label={t('history.imported')} /> : null}
     </Card>
   );
 }
 
-function useOutcome() {
+export function Tournaments({ playerId, rows }) {
   const { t } = useTranslation();
-  return ({ live, pointsFor, pointsAgainst }) => {
-    const result = ['loss', 'draw', 'win'][Math.sign(pointsFor - pointsAgainst) + 1];
-    return `${t(live ? 'enums.gameStatus.live' : `history.result.${result}`)} ${pointsFor}–${pointsAgainst}`;
-  };
+  const share = shareColumn(t, (row) => <ShareTournament playerId={playerId} row={row} />);
+  return (
+    <TableOrList table={TABLES.tournaments} rows={rows} action={share}>
+      {rows.map((row) => (
+        <TournamentCard key={row.entryId} playerId={playerId} row={row} />
+      ))}
+    </TableOrList>
+  );
 }
 
 export function GameLog({ playerId, rows }) {
   const { t } = useTranslation();
-  const columns = useColumns();
-  const outcome = useOutcome();
-  const opponent = columns.name(t('history.team.opponent'), (row) => (
-    <NameCell
-      to="Game"
-      params={{ gameId: row.gameId }}
-      left={<TeamLogo team={{ name: row.opponentName, logoUrl: row.opponentLogoUrl }} size={28} />}
-      name={row.opponentName}
-      detail={outcome(row)}
+  function detailOf({ live, result, pointsFor, pointsAgainst, tournamentName, date }) {
+    const outcome = t(live ? 'enums.gameStatus.live' : `history.result.${result}`);
+    return dotted(
+      pointsFor === null ? outcome : `${outcome} ${pointsFor}–${pointsAgainst}`,
+      editionName({ tournamentName, startDate: date }),
+    );
+  }
+  const share = shareColumn(t, (row) => (
+    <ShareAction
+      figures={row}
+      about={row.opponentName}
+      params={{ playerId, scope: 'game', gameId: row.gameId, tournamentId: row.tournamentId }}
     />
   ));
-  const share = {
-    key: 'share',
-    width: 36,
-    label: t('common.share'),
-    render: (row) => (
-      <ShareAction
-        figures={row}
-        about={row.opponentName}
-        params={{ playerId, scope: 'game', gameId: row.gameId, tournamentId: row.tournamentId }}
-      />
-    ),
-  };
-  const stats = columns.stats
-    .filter(({ key }) => key !== 'gamesPlayed')
-    .map((column) => ({ ...column, width: 26 }));
-  return runsBy(rows, ({ tournamentId }) => tournamentId).map(({ key: tournamentId, rows: games }) => {
-    const name = editionName({ ...games[0], startDate: games[0].date });
-    return (
-      <Box key={games[0].gameId} gap="xs">
-        <NameCell to="Tournament" params={{ tournamentId }} name={name} detail={games[0].name} px="xs" />
-        <Table label={name} rows={games} keyOf={(row) => row.gameId} columns={[opponent, ...stats, share]} />
-      </Box>
-    );
-  });
-}
-
-export function SeasonsTable({ seasons }) {
-  const { t } = useTranslation();
-  const columns = useColumns();
-  const season = columns.name(t('history.columns.season.short'), (row) => marked(row.season, row));
-  const stats = columns.stats.map((column) => ({ ...column, width: 42 }));
-  return (
-    <>
-      <Table
-        label={t('history.tabs.seasons')}
-        rows={seasons}
-        keyOf={(row) => row.season}
-        columns={[season, columns.count('tournaments', 42), ...stats]}
-      />
-      <ImportedNote rows={seasons} />
-    </>
-  );
+  return <DescribedTable table={TABLES.games} rows={rows} detailOf={detailOf} action={share} withKey />;
 }
 
 export function Partners({ rows }) {
   const { t } = useTranslation();
   return (
-    <RowGroup>
-      {rows.map((row) => (
-        <RankedPlayer
-          key={row.playerId}
-          rank={rows.findIndex(({ total }) => total === row.total) + 1}
-          player={row}
-          figure={row.total}
-          share={row.total / rows[0].total}
-          detail={dotted(
-            t('history.player.assistsTo', { count: row.assistsTo }),
-            t('history.player.assistsFrom', { count: row.assistsFrom }),
-          )}
-        />
-      ))}
-    </RowGroup>
+    <TableOrList table={TABLES.partners} rows={rows} withKey={false}>
+      <RowGroup>
+        {rows.map((row) => (
+          <RankedPlayer
+            key={row.playerId}
+            rank={rows.findIndex(({ total }) => total === row.total) + 1}
+            player={row}
+            figure={row.total}
+            share={row.total / rows[0].total}
+            detail={dotted(
+              t('history.player.assistsTo', { count: row.assistsTo }),
+              t('history.player.assistsFrom', { count: row.assistsFrom }),
+            )}
+          />
+        ))}
+      </RowGroup>
+    </TableOrList>
   );
 }

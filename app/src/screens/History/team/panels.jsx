@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { DescribedTable } from '../../../components/DescribedTable';
+import { Footnote } from '../../../components/Footnote';
+import { CsvButton, Listing } from '../../../components/Listing';
 import { LeadersByStat } from '../parts/Leaderboard';
-import { CsvButton, Footnote, Listing } from '../parts/Listing';
-import { Finishes, GamesByTournament, OpponentsTable, SeasonsTable } from './tables';
+import { useGameFilters, useYears } from '../parts/narrowing';
+import { Finishes, GamesByTournament, OpponentsTable } from './tables';
+import { TEAM_TABLES } from '@ultimate-tracker/rules/tables/team';
 
 export function ResultsPanel({ record, sources }) {
   const { t } = useTranslation();
@@ -20,39 +24,44 @@ export function SeasonsPanel({ record, sources }) {
   const { t } = useTranslation();
   return (
     <>
-      <SeasonsTable seasons={[...record.seasons].reverse()} />
+      <DescribedTable table={TEAM_TABLES.seasons} rows={record.seasons} withKey />
       <Footnote>{t('history.team.seasonsNote')}</Footnote>
       <CsvButton source={sources.seasons()} name={[record.name, t('history.tabs.seasons')]} />
     </>
   );
 }
 
-export function OpponentsPanel({ record, sources }) {
-  const { t } = useTranslation();
+const overGames = (list, icon, render) =>
+  function GamesPanel({ record, sources }) {
+    const { t } = useTranslation();
+    const { filters, names, menus } = useGameFilters(record.span);
+    return (
+      <>
+        {menus}
+        <Listing
+          source={sources[list](filters)}
+          csvName={[record.name, t(`history.tabs.${list}`), ...names]}
+          empty={{ icon, title: t('history.team.noGames') }}
+        >
+          {render}
+        </Listing>
+      </>
+    );
+  };
+
+export const OpponentsPanel = overGames('opponents', 'sword-cross', (rows) => <OpponentsTable rows={rows} />);
+export const GamesPanel = overGames('games', 'scoreboard-outline', (games) => (
+  <GamesByTournament games={games} />
+));
+
+export function LeadersPanel({ record, sources }) {
+  const { filters, names, menus } = useYears(record.span);
   return (
-    <Listing
-      source={sources.opponents()}
-      csvName={[record.name, t('history.tabs.opponents')]}
-      empty={{ icon: 'sword-cross', title: t('history.team.noGames') }}
+    <LeadersByStat
+      sourceFor={(stat) => sources.leaders({ ...filters, stat })}
+      csvName={[record.name, ...names]}
     >
-      {(rows) => <OpponentsTable teamId={record.id} rows={rows} />}
-    </Listing>
+      {menus}
+    </LeadersByStat>
   );
 }
-
-export function GamesPanel({ record, sources }) {
-  const { t } = useTranslation();
-  return (
-    <Listing
-      source={sources.games()}
-      csvName={[record.name, t('history.tabs.games')]}
-      empty={{ icon: 'scoreboard-outline', title: t('history.team.noGames') }}
-    >
-      {(games) => <GamesByTournament games={games} />}
-    </Listing>
-  );
-}
-
-export const LeadersPanel = ({ record, sources }) => (
-  <LeadersByStat sourceFor={(stat) => sources.leaders({ stat })} csvName={[record.name]} />
-);
