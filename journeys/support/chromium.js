@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+export const findProgram = (...names) =>
+  process.env.PATH.split(delimiter)
+    .flatMap((folder) => names.map((name) => join(folder, name)))
+    .find(existsSync);
 
 function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
-  const found = process.env.CHROMIUM_PATH || onPath.find(existsSync);
+  const found = process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser', 'google-chrome');
   if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   return found;
 }

@@ -1,4 +1,4 @@
-import { copyAsCells } from '../helpers/tableCopy.helper';
+import { copyAsCells } from '../helpers/tableCopy.helper.web';
 import { Card } from './Card';
 import { Box } from './primitives';
 

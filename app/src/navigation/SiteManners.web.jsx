@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { followKeysAndWheel } from '../helpers/siteInput.helper';
+import { followKeysAndWheel } from '../helpers/siteInput.helper.web';
 import { siteStyles } from '../styles/site.styles';
 import { useAppTheme } from '../theme';
 
