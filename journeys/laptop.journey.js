@@ -8,12 +8,14 @@ import { openStage } from './support/stage.js';
 const shownTable = (page) => page.getByRole('table').first();
 const pathOf = (page) => new URL(page.url()).pathname;
 
-/** Waits until the top edge of an element passes a test, as it does when the page has scrolled. */
+/** Waits until scrolling has stopped with the top edge of an element where it `passes`. */
 async function waitForTop(element, passes) {
   const deadline = Date.now() + 10_000;
-  while (!passes((await element.boundingBox()).y)) {
-    assert.ok(Date.now() < deadline, 'the page did not scroll');
-    await element.page().waitForTimeout(50);
+  let [before, top] = [];
+  while (before === undefined || top !== before || !passes(top)) {
+    assert.ok(Date.now() < deadline, `the page came to rest with it at ${top}`);
+    await element.page().waitForTimeout(150);
+    [before, top] = [top, (await element.boundingBox()).y];
   }
 }
 
@@ -45,7 +47,7 @@ test('a laptop is a first-class screen', async (t) => {
     serviceWorkers: 'block',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const leaders = async () => (await fan.get(`/tournaments/${todayId}/leaders?stat=points`)).items;
+  const leaders = async () => (await fan.get(`/tournaments/${todayId}/leaders?stat=points`)).rows;
   async function openLeaders() {
     await open(`${tournament}?tab=stats`);
     await shownTable(page).waitFor();

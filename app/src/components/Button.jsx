@@ -1,4 +1,5 @@
 import { Button as PaperButton } from 'react-native-paper';
+import { useIsWide } from '../hooks/useLayout';
 import { kitStyles } from '../styles/kit.styles';
 import { useAppTheme } from '../theme';
 import { paperIcon } from './Icon';
@@ -13,6 +14,7 @@ const KINDS = {
 export function Button({ kind = 'primary', icon, compact, loading, disabled, label, style, ...props }) {
   const { colors } = useAppTheme();
   const { mode, fill, text } = KINDS[kind];
+  const isCapped = useIsWide() && kind !== 'quiet';
   return (
     <PaperButton
       mode={mode}
@@ -23,7 +25,7 @@ export function Button({ kind = 'primary', icon, compact, loading, disabled, lab
       loading={loading}
       disabled={disabled || loading}
       accessibilityLabel={label}
-      style={[kitStyles.button, style]}
+      style={[kitStyles.button, isCapped && kitStyles.cappedButton, style]}
       contentStyle={compact ? kitStyles.compactButtonContent : kitStyles.buttonContent}
       labelStyle={kitStyles.buttonLabel}
       {...props}

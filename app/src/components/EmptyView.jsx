@@ -1,21 +1,19 @@
+import { Avatar } from 'react-native-paper';
+import { useAppTheme } from '../theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { paperIcon } from './Icon';
 import { Box, Text } from './primitives';
 
 export function EmptyView({ icon, title, message, action, compact }) {
-  const disc = compact ? 48 : 72;
+  const { colors } = useAppTheme();
   return (
     <Box alignItems="center" px="l" py={compact ? 'l' : 'xxl'} gap={compact ? 'm' : 'l'}>
-      <Box
-        width={disc}
-        height={disc}
-        borderRadius="pill"
-        bg="accentSoft"
-        alignItems="center"
-        justifyContent="center"
-      >
-        <Icon name={icon} size={disc / 2} color="accent" />
-      </Box>
+      <Avatar.Icon
+        icon={paperIcon(icon)}
+        size={compact ? 48 : 72}
+        color={colors.accent}
+        style={{ backgroundColor: colors.accentSoft }}
+      />
       <Box gap="xs" maxWidth={340}>
         <Text variant={compact ? 'subheading' : 'heading'} textAlign="center">
           {title}

@@ -1,3 +1,5 @@
+import { HelperText } from 'react-native-paper';
+import { kitStyles } from '../styles/kit.styles';
 import { Box, Text } from './primitives';
 
 /** A control's label above it, and its error or else its hint below. */
@@ -6,12 +8,16 @@ export function FieldFrame({ label, hint, error, children }) {
     <Box gap="xs">
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
+      {error || hint ? (
+        <HelperText
+          type={error ? 'error' : 'info'}
+          role={error ? 'alert' : undefined}
+          padding="none"
+          style={kitStyles.helperText}
+        >
+          {error || hint}
+        </HelperText>
       ) : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </Box>
   );
 }

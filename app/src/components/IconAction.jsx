@@ -1,18 +1,19 @@
-import { sizes } from '../theme';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { IconButton } from 'react-native-paper';
+import { kitStyles } from '../styles/kit.styles';
+import { useAppTheme } from '../theme';
+import { paperIcon } from './Icon';
+import { linkable } from './linkable';
 
-export function IconAction({ icon, color = 'ink', size = 24, ...props }) {
+export const IconAction = linkable(function IconAction({ icon, label, color = 'ink', ...props }) {
+  const { colors } = useAppTheme();
   return (
-    <Tappable
-      width={sizes.target}
-      height={sizes.target}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="pill"
+    <IconButton
+      icon={paperIcon(icon)}
+      iconColor={colors[color]}
+      accessibilityLabel={label}
+      hitSlop={0}
+      style={kitStyles.iconButton}
       {...props}
-    >
-      <Icon name={icon} color={color} size={size} />
-    </Tappable>
+    />
   );
-}
+});

@@ -1,19 +1,30 @@
+import { createBox } from '@shopify/restyle';
 import { Children } from 'react';
+import { Divider, TouchableRipple } from 'react-native-paper';
+import { kitStyles } from '../styles/kit.styles';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { linkable } from './linkable';
 import { Box, Text } from './primitives';
-import { Tappable } from './Tappable';
 
-export const Divider = () => <Box height={1} bg="line" ml="l" />;
+const RippleBox = createBox(TouchableRipple);
+
+const PressableRow = linkable(function PressableRow({ label, role = 'button', children, ...props }) {
+  return (
+    <RippleBox role={role} aria-label={label} style={props.disabled && kitStyles.disabled} {...props}>
+      <>{children}</>
+    </RippleBox>
+  );
+});
 
 export function RowGroup({ children }) {
   const rows = Children.toArray(children);
   if (rows.length === 0) return null;
   return (
-    <Card flush>
+    <Card flush overflow="hidden">
       {rows.map((row, index) => (
         <Box key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <Divider leftInset />}
           {row}
         </Box>
       ))}
@@ -35,7 +46,7 @@ export function ListRow({
   ...props
 }) {
   const opens = Boolean(onPress || props.to);
-  const Main = opens ? Tappable : Box;
+  const Main = opens ? PressableRow : Box;
   return (
     <Box flexDirection="row" alignItems="center">
       <Main

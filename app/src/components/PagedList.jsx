@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useIsLaptop } from '../hooks/useLayout';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { kitStyles } from '../styles/kit.styles';
 import { Button } from './Button';
-import { Divider } from './ListRow';
 import { hasUsableData, QueryFallback } from './Loadable';
 import { Box } from './primitives';
 
@@ -25,12 +25,13 @@ function GroupedCell({ first, last, children }) {
   return (
     <Box
       bg="surface"
+      overflow="hidden"
       borderTopLeftRadius={top}
       borderTopRightRadius={top}
       borderBottomLeftRadius={bottom}
       borderBottomRightRadius={bottom}
     >
-      {!first && <Divider />}
+      {!first && <Divider leftInset />}
       {children}
     </Box>
   );

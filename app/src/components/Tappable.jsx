@@ -1,7 +1,7 @@
 import { createBox } from '@shopify/restyle';
 import { Pressable } from 'react-native';
-import { usePageLink } from '../hooks/usePageLink';
 import { kitStyles } from '../styles/kit.styles';
+import { linkable } from './linkable';
 
 const PressableBox = createBox(Pressable);
 
@@ -22,7 +22,5 @@ function Area({ label, role = 'button', disabled, style, ...props }) {
   );
 }
 
-const LinkedArea = ({ to, params, ...props }) => <Area {...props} {...usePageLink(to, params)} />;
-
-/** A Box that can be pressed, and shows it. Given a screen in `to`, and its `params`, it is a real link. */
-export const Tappable = (props) => (props.to ? <LinkedArea {...props} /> : <Area {...props} />);
+/** A Box that can be pressed, and shows it. */
+export const Tappable = linkable(Area);

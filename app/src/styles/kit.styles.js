@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { borderRadii, sizes, spacing } from '../theme';
+import { borderRadii, sizes, spacing, typefaces } from '../theme';
 
 export const kitStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -22,6 +22,10 @@ export const kitStyles = StyleSheet.create({
   grow: { flexGrow: 1 },
   tabHighlight: { position: 'absolute', top: 0, bottom: 0 },
   button: { borderRadius: borderRadii.m },
+  cappedButton: { maxWidth: 380 },
+  iconButton: { width: sizes.target, height: sizes.target, margin: 0, borderRadius: sizes.target / 2 },
+  badge: { position: 'absolute', pointerEvents: 'none', fontFamily: typefaces.bold, fontSize: 11 },
+  helperText: { paddingVertical: 0, fontSize: 13, lineHeight: 18 },
   buttonContent: { minHeight: sizes.control },
   compactButtonContent: { minHeight: sizes.target, paddingHorizontal: spacing.xs },
   buttonLabel: { fontSize: 15 },
