@@ -43,7 +43,7 @@ test("the flag lists one country's tournaments and live games, and is remembered
   await fan.sees('Condors');
   assert.equal(await count('Berlin Open'), 0);
   await fan.shot('home-offline');
-  await fan.page.getByRole('button', { name: 'See all' }).click();
+  await fan.page.getByRole('link', { name: 'See all' }).click();
   await fan.sees('No connection');
 });
 

@@ -140,8 +140,9 @@ test('a laptop is a first-class screen', async (t) => {
       await open('/');
       await page.getByRole('link', { name: /Copa Cafetera.*On now/ }).click();
       await page.getByRole('tab', { name: 'Stats' }).click();
-      await page.getByRole('button', { name: 'Show more' }).click();
+      await page.getByRole('button', { name: 'Show all' }).click();
       await settled();
+      assert.equal(await page.getByRole('button', { name: 'Show more' }).count(), 0);
       const names = (await copyOf(page, shownTable(page))).slice(1).map(([, name]) => name);
       const { text: sheets } = await extractText(new Uint8Array(await page.pdf({ format: 'A4' })));
       const printed = sheets.join(' ').replace(/\s+/g, ' ');

@@ -28,6 +28,6 @@ test('the console keeps the screen on from the first tap until it is left, and a
   assert.equal(await held(), 1);
   assert.ok(await page.evaluate(() => window.askedToPersist));
 
-  await page.getByRole('button', { name: 'Back', exact: true }).first().click();
+  await phone.tap('Leave the console');
   await page.waitForFunction(() => window.locks.every(({ released }) => released));
 });

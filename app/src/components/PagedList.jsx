@@ -9,13 +9,32 @@ import { Button } from './Button';
 import { hasUsableData, QueryFallback } from './Loadable';
 import { Box } from './primitives';
 
+// A list of every player there is would never end, so a very long one takes several presses.
+const MOST_PAGES_AT_ONCE = 40;
+
+async function fetchAllPages(query) {
+  for (let page = 0; page < MOST_PAGES_AT_ONCE; page++) {
+    const { hasNextPage, isError } = await query.fetchNextPage();
+    if (isError || !hasNextPage) return;
+  }
+}
+
+/** A laptop can also ask for the whole table, to copy or print it. */
 export function ShowMore({ query }) {
   const { t } = useTranslation();
+  const isLaptop = useIsLaptop();
   if (!query.hasNextPage) return null;
   return (
-    <Button kind="quiet" loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()}>
-      {t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
-    </Button>
+    <Box flexDirection="row" justifyContent="center" gap="s">
+      <Button kind="quiet" loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()}>
+        {t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
+      </Button>
+      {isLaptop && (
+        <Button kind="quiet" disabled={query.isFetchingNextPage} onPress={() => fetchAllPages(query)}>
+          {t('common.showAll')}
+        </Button>
+      )}
+    </Box>
   );
 }
 

@@ -6,7 +6,7 @@ import { Box, Button, Callout, Pills } from '../../components';
 import { CountryField, FormPage, TextField, useSchemaForm } from '../../components/form';
 import { blankDivision, toPastTournament } from '../../helpers/pastTournament.helper';
 import { addPastTournament } from '../../services/curate.api';
-import { useDivisionName } from '../History/parts/links';
+import { useDivisionName } from '../../components/recordLinks';
 import { DivisionResults } from './parts/DivisionResults';
 import { adminScreen } from './parts/Editable';
 

@@ -7,7 +7,7 @@ import { ChoiceField, NumberField, TextField } from '../../../components/form';
 import { blankPlacing, nextPlace } from '../../../helpers/pastTournament.helper';
 import { curated } from '../../../services/curate.api';
 import { directory } from '../../../services/history.api';
-import { useDivisionName } from '../../History/parts/links';
+import { useDivisionName } from '../../../components/recordLinks';
 import { Choices } from './Choices';
 import { PickSheet, useTeamRow } from './PickSheet';
 
