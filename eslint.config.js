@@ -4,6 +4,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import { fileURLToPath } from 'node:url';
+import { hermesLint } from './scripts/hermes-lint.js';
 import { LAYERS } from './scripts/layers.js';
 
 const forbidImports = (...group) => ({
@@ -80,4 +81,5 @@ export default [
   // The simulation runs the app's queue against the real server.
   { files: ['app/tests/simulation/**'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['app/tests/**', 'app/jest.*'], languageOptions: { globals: globals.jest } },
+  hermesLint,
 ];
