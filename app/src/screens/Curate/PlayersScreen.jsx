@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components';
+import { ListRow, Page } from '../../components';
 import { curated } from '../../services/curate.api';
 import { LinkedNameIndex } from '../../components/NameIndex';
-import { LinkRow } from '../History/parts/links';
 import { adminScreen } from './parts/Editable';
 import { playerRow } from './parts/PickSheet';
 
@@ -18,7 +17,7 @@ function Players({ organization, header }) {
           message: t('curate.player.emptyMessage'),
         }}
         renderRow={(player) => (
-          <LinkRow
+          <ListRow
             key={player.playerId}
             to="EditPlayer"
             params={{ playerId: player.playerId }}

@@ -1,11 +1,10 @@
 import { teamInput } from '@ultimate-tracker/rules/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Page } from '../../components';
+import { Button, ListRow, Page } from '../../components';
 import { FormSheet, useSchemaForm } from '../../components/form';
 import { createTeam, curated } from '../../services/curate.api';
 import { LinkedNameIndex } from '../../components/NameIndex';
-import { LinkRow } from '../History/parts/links';
 import { adminScreen } from './parts/Editable';
 import { IdentityFields } from './parts/IdentityFields';
 import { useTeamRow } from './parts/PickSheet';
@@ -45,7 +44,7 @@ function Teams({ organization, header }) {
           message: t(isClub ? 'curate.team.addHint' : 'history.browse.noTeamsMessage'),
         }}
         renderRow={(team) => (
-          <LinkRow key={team.teamId} to="EditTeam" params={{ teamId: team.teamId }} {...teamRow(team)} />
+          <ListRow key={team.teamId} to="EditTeam" params={{ teamId: team.teamId }} {...teamRow(team)} />
         )}
       />
       {adding && <NewTeamSheet club={organization} onClose={() => setAdding(false)} />}

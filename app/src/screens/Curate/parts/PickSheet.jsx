@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Pills, Sheet, TeamLogo } from '../../../components';
 import { dotted } from '../../../helpers/figures.helper';
 import { NameIndex } from '../../../components/NameIndex';
-import { Monogram } from '../../History/parts/badges';
-import { useDivisionName } from '../../History/parts/links';
+import { Monogram } from '../../../components/Monogram';
+import { useDivisionName } from '../../../components/recordLinks';
 
 export function useTeamRow() {
   const divisionName = useDivisionName();

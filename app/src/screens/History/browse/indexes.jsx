@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components';
+import { Monogram } from '../../../components/Monogram';
 import { LinkedNameIndex } from '../../../components/NameIndex';
+import { TeamRow, useDivisionName } from '../../../components/recordLinks';
 import { dotted } from '../../../helpers/figures.helper';
 import { useCountries } from '../../../hooks/useCountries';
 import { directory } from '../../../services/history.api';
-import { Monogram } from '../parts/badges';
-import { LinkRow, TeamRow, useDivisionName } from '../parts/links';
-
-export const LetterIndex = LinkedNameIndex;
 
 export function TeamIndex({ country, organizationId }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export function PlayerIndex({ organizationId }) {
         message: t('history.browse.noPlayersMessage'),
       }}
       renderRow={({ playerId, name, teamName, season }) => (
-        <LinkRow
+        <ListRow
           key={playerId}
           to="Player"
           params={{ playerId }}
