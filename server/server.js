@@ -11,6 +11,7 @@ import curationRoutes from './curation/routes.js';
 import exploreRoutes from './explore/routes.js';
 import historyRoutes from './history/routes.js';
 import { notFound, replyWithError } from './http/errors.js';
+import { watchCrowd } from './http/lane.js';
 import { documentRoutes } from './http/openapi.js';
 import { serveReads } from './http/reads.js';
 import { checkPathIds, described } from './http/route.js';
@@ -72,7 +73,7 @@ export async function buildServer({
     .decorate('urgentDb', store.urgentDb)
     .decorate('read', store.read)
     .decorate('revisions', store.revisions);
-  app.decorate('clock', clock).decorate('signIn', signIn);
+  app.decorate('clock', clock).decorate('signIn', signIn).decorate('crowd', watchCrowd(app.server));
 
   app.setValidatorCompiler(validatorCompiler);
   // Reply schemas document the API; checking each reply against them would only cost time.

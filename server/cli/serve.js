@@ -6,7 +6,7 @@ import { openConfiguredStore } from './withStore.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Phones come back in a crowd when a venue's signal does.
-const CONNECTION_BACKLOG = 4096;
+const CONNECTION_BACKLOG = 16_384;
 
 const LISTEN_PROBLEMS = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Set PORT to a free one.`,

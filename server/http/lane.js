@@ -3,15 +3,17 @@ import { overloaded } from './errors.js';
 const RETRY_AFTER_S = 3;
 // A few who waited out one long write are not an overload.
 const NEVER_REFUSED = 50;
+const GIVES_WAY_FOR_MS = 10;
 
 /**
  * A queue for work that can wait. It lets `perTurn` through on each turn of the event loop, so an upload, which
  * joins no queue, waits for one turn at most. With `rests`, a backlog gets only half of the time.
  * `enter()` resolves when it is the caller's turn, and refuses with 503 once the wait has passed `patienceMs`.
  */
-export function createLane({ perTurn, patienceMs = Infinity, rests = false }) {
+export function createLane({ perTurn, patienceMs = Infinity, rests = false, givesWay = () => false }) {
   let [waiting, next] = [[], []];
   let isOpen = false;
+  let lastTurnAt = 0;
 
   function first() {
     if (next.length === 0) [waiting, next] = [[], waiting.reverse()];
@@ -20,6 +22,8 @@ export function createLane({ perTurn, patienceMs = Infinity, rests = false }) {
 
   function admit() {
     const start = performance.now();
+    if (givesWay() && start - lastTurnAt < GIVES_WAY_FOR_MS) return setImmediate(admit);
+    lastTurnAt = start;
     for (let count = 0; count < perTurn && first(); count++) next.pop().resolve();
     isOpen = Boolean(first());
     if (!isOpen) return;
@@ -34,4 +38,26 @@ export function createLane({ perTurn, patienceMs = Infinity, rests = false }) {
     isOpen = true;
     return new Promise((resolve) => waiting.push({ resolve, since }));
   };
+}
+
+/** Watches a server's connections. `size()` is how many are open, and `lane(pace)` makes a lane. */
+export function watchCrowd(server) {
+  let [arrived, left] = [0, 0];
+  const countLeaving = () => (left += 1);
+  server.on('connection', (socket) => {
+    arrived += 1;
+    socket.once('close', countLeaving);
+  });
+
+  // Node accepts one connection a turn, and an upload may be on the last of thousands, so turns are short then.
+  function lane(pace) {
+    let seen = arrived;
+    function givesWay() {
+      const before = seen;
+      seen = arrived;
+      return arrived > before;
+    }
+    return createLane({ ...pace, givesWay });
+  }
+  return { size: () => arrived - left, lane };
 }

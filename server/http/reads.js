@@ -1,14 +1,16 @@
 import { pick } from 'es-toolkit';
 import { Refusal } from './errors.js';
-import { createLane } from './lane.js';
 import { pack, RecordedReply, sendPacked, sizeOf } from './packing.js';
 import { createSharedWork } from './sharedWork.js';
 
 const CACHE_BYTES = 64 * 1024 * 1024;
 const PATIENCE_MS = 3000;
 const READY_REPLIES_PER_TURN = 8;
+const ONE_AT_A_TIME = { perTurn: 1, rests: true };
+// Play lapses a table many times a second. Before a crowd, it rests between computations, once as long as it
+// took for each hundred connections. Those who ask meanwhile wait, and nobody gets an old one.
+const [CONNECTIONS_PER_REST, LONGEST_REST_MS] = [100, 500];
 const TO_THE_MINUTE = 'YYYY-MM-DDThh:mm'.length;
-const NO_HEADERS = [];
 
 /** Runs a handler on a request that may not be the real one. It returns its body, or sends it. */
 async function answer(app, handler, request, previous) {
@@ -46,19 +48,23 @@ async function answerForAnyone(app, handler, { request, vary, previous }) {
  * Puts every GET route that is registered after it behind uploads, and shares the public ones' replies.
  *
  * A documented public route is shared unless `config.shared` is false. A hidden one opts in with
- * `config.shared = {vary?: [header], scope?: (params) => scope}`. A reply also lapses when the minute changes,
- * so a handler may read the clock.
+ * `config.shared = {vary?: [header], scope?: (params) => scope, insiders?: (db, params) => [userId]}`, where
+ * `insiders` are the only ones whose reply can differ. A reply also lapses when the minute changes, so a handler
+ * may read the clock.
  */
 export function serveReads(app, { needsAccount, scopeOfRoute }) {
-  const turnToSend = createLane({ perTurn: READY_REPLIES_PER_TURN, patienceMs: PATIENCE_MS });
-  const turnToCompute = createLane({ perTurn: 1, patienceMs: PATIENCE_MS, rests: true });
+  const lane = (pace) => app.crowd.lane({ patienceMs: PATIENCE_MS, ...pace });
+  const turnToSend = lane({ perTurn: READY_REPLIES_PER_TURN });
+  // Apart, so that work for a whole crowd never queues behind work for one.
+  const [turnForAll, turnForOne] = [lane(ONE_AT_A_TIME), lane(ONE_AT_A_TIME)];
   const share = createSharedWork({
-    turn: turnToCompute,
+    turn: turnForAll,
+    restAfter: (tookMs) => Math.min(LONGEST_REST_MS, (tookMs * app.crowd.size()) / CONNECTIONS_PER_REST),
     maxBytes: CACHE_BYTES,
     sizeOf: ({ packed }) => (packed ? sizeOf(packed) : 0),
   });
 
-  function sharing(handler, { vary = NO_HEADERS, scope }) {
+  function sharing(handler, { vary = [], scope, insiders }) {
     const varyHeader = ['authorization', 'accept-encoding', ...vary].join(', ');
     return async function sharedHandler(request, reply) {
       const { protocol, host, url, headers, actor, params } = request;
@@ -68,12 +74,15 @@ export function serveReads(app, { needsAccount, scopeOfRoute }) {
         app.revisions.of(),
         share(key, {
           revisionNow: async () => `${await app.revisions.of(scope(params))} ${minute}`,
-          compute: (previous) => answerForAnyone(this, handler, { request, vary, previous }),
+          compute: async (previous) => ({
+            ...(await answerForAnyone(this, handler, { request, vary, previous })),
+            insiderIds: await insiders?.(app.db, params),
+          }),
         }),
       ]);
-      const isOwn = value.isPersonal && actor.userId;
+      const isOwn = value.isPersonal && actor.userId && (value.insiderIds?.includes(actor.userId) ?? true);
       if (!isOwn && value.refusal) throw value.refusal;
-      await (isOwn ? turnToCompute() : turnToSend());
+      await (isOwn ? turnForOne() : turnToSend());
       const packed = isOwn ? await answer(this, handler, request, value.packed) : value.packed;
       reply.header('cache-control', isOwn ? 'private, no-cache' : 'no-cache');
       reply.header('vary', varyHeader).header('x-revision', revision);
@@ -84,7 +93,7 @@ export function serveReads(app, { needsAccount, scopeOfRoute }) {
   /** A private reply is compressed too, unless its handler sends it itself, as for a download. */
   const alone = (handler) =>
     async function ownHandler(request, reply) {
-      await turnToCompute();
+      await turnForOne();
       reply.header('cache-control', 'no-store');
       const body = await handler.call(this, request, reply);
       if (body === undefined || reply.sent) return reply;

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 // Besides its value, an entry costs its key and some objects.
 const OVERHEAD_BYTES = 1000;
@@ -7,10 +8,10 @@ const OVERHEAD_BYTES = 1000;
  * Gives `share(key, {revisionNow, compute})`, which resolves with a value as current as if it had
  * been computed for this caller, though it is computed once per revision. Failures are shared but not kept.
  *
- * A computation waits for `turn()`, and all who ask meanwhile join it, so a key that lapses faster than it can
- * be computed costs no more than the lane allows. `compute(previous)` gets the key's last value.
+ * A computation waits out `restAfter(ms that the last one took)` and then for `turn()`, and all who ask meanwhile
+ * join it, so a key costs little however fast it lapses. `compute(previous)` gets the key's last value.
  */
-export function createSharedWork({ turn, maxBytes, sizeOf }) {
+export function createSharedWork({ turn, restAfter = () => 0, maxBytes, sizeOf }) {
   const done = new LRUCache({
     maxSize: maxBytes,
     sizeCalculation: ({ value }, key) => sizeOf(value) + key.length + OVERHEAD_BYTES,
@@ -19,8 +20,9 @@ export function createSharedWork({ turn, maxBytes, sizeOf }) {
   const running = new Map();
 
   async function computeAt(revision, key, compute) {
+    const start = performance.now();
     const value = await compute(done.peek(key)?.value);
-    done.set(key, { revision, value });
+    done.set(key, { revision, value, restsUntil: start + restAfter(performance.now() - start) });
     return value;
   }
 
@@ -39,6 +41,8 @@ export function createSharedWork({ turn, maxBytes, sizeOf }) {
   }
 
   async function whenItsTurn(key, { revisionNow, compute }) {
+    const restMs = done.peek(key)?.restsUntil - performance.now();
+    if (restMs >= 1) await sleep(restMs);
     await turn().finally(() => queued.delete(key));
     const revision = await revisionNow();
     return existing(revision, key) ?? start(revision, key, compute);

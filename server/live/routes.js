@@ -1,5 +1,4 @@
 import websocket from '@fastify/websocket';
-import { createLane } from '../http/lane.js';
 import { described } from '../http/route.js';
 import { createAudiences } from './audiences.js';
 import { Follower } from './follower.js';
@@ -19,7 +18,7 @@ export default async function liveRoutes(app) {
     errorHandler: () => {},
   });
   const pulses = new Map();
-  const turn = createLane({ perTurn: SOCKETS_PER_TURN });
+  const turn = app.crowd.lane({ perTurn: SOCKETS_PER_TURN });
   const stage = { audiences: createAudiences(app.hub), greet: createGreeter(app), log: app.log };
 
   app.get('/live', described('The live WebSocket', {}, { websocket: true }), (socket, request) => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PUBLIC_BUT_FOR_OFFICIALS, PUBLIC_BUT_FOR_ORGANIZERS } from '../access/insiders.js';
 import { visibleTournament } from '../access/rights.js';
 import { pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
@@ -37,7 +38,7 @@ export default async function tournamentRoutes(app) {
 
   app.get(
     '/tournaments/:id',
-    described('A tournament with its divisions, teams and pools'),
+    described('A tournament with its divisions, teams and pools', {}, PUBLIC_BUT_FOR_ORGANIZERS),
     ({ actor, params }) => tournamentDetail(db, actor, params.id),
   );
 
@@ -56,8 +57,10 @@ export default async function tournamentRoutes(app) {
     return { players: await rosterOf(db, params.id, params.teamId) };
   });
 
-  app.get('/games/:id', described('A game with its state and rosters'), ({ actor, params }) =>
-    gameDetail(db, actor, params.id),
+  app.get(
+    '/games/:id',
+    described('A game with its state and rosters', {}, PUBLIC_BUT_FOR_OFFICIALS),
+    ({ actor, params }) => gameDetail(db, actor, params.id),
   );
 
   app.get('/me/games', described('Games that I score', { querystring: pageQuery }), ({ actor, query }) =>

@@ -7,6 +7,7 @@ import { useSession } from '../context/Session.context';
 import { liveSocket, timers } from '../services/live/connection';
 import { followGame } from '../services/live/followGame';
 import { createLogMirror } from '../services/live/logMirror';
+import { FOLLOWED } from '../services/replyCache';
 import { scoringApi } from '../services/scoring.api';
 
 const gameKey = (gameId) => cacheKey('game', gameId);
@@ -65,6 +66,7 @@ export function useLiveGame(gameId) {
       return mergeLogs(events, since ?? []);
     },
     structuralSharing: false,
+    ...FOLLOWED,
   });
   const [game, log] = [gameQuery.data, logQuery.data];
   const state = useMemo(() => game && log && replay(log, game), [game, log]);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { cacheKey } from '../constants/cacheKeys.constants';
+import { FOLLOWED } from '../services/replyCache';
 import { tournamentApi } from '../services/tournament.api';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -9,6 +10,7 @@ export const tournamentKey = (tournamentId, ...parts) => cacheKey('tournament', 
 export const tournamentRead = (tournamentId, part, ...ids) => ({
   queryKey: tournamentKey(tournamentId, part, ...ids),
   queryFn: () => tournamentApi[part](tournamentId, ...ids),
+  ...FOLLOWED,
 });
 
 export const useTournamentQuery = (...read) => useQuery(tournamentRead(...read));
@@ -19,4 +21,5 @@ export const useTournamentStatsQuery = (tournamentId, table, filters) =>
     tournamentKey(tournamentId, 'stats', table, filters),
     (offset) => tournamentApi.stats(tournamentId, table, { ...filters, offset }),
     'rows',
+    FOLLOWED,
   );

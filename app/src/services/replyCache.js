@@ -39,6 +39,9 @@ export const persistOptions = {
   },
 };
 
+/** Options for a read that the socket brings up to date when the signal returns, and a crowd's at a gentler pace. */
+export const FOLLOWED = { refetchOnReconnect: ({ state }) => state.data === undefined };
+
 /** Reads again what matches and is on screen. A read that is under way may be out of date, so it ends first. */
 export async function readAgain(queryClient, filters) {
   const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });

@@ -1,0 +1,32 @@
+import { prepared } from '../storage/queries.js';
+
+const runnersOf = (db, tournamentId) =>
+  db
+    .selectFrom('tournament_organizers')
+    .select('userId')
+    .where('tournamentId', '=', tournamentId)
+    .union(
+      db
+        .selectFrom('organization_admins')
+        .innerJoin('tournaments', 'tournaments.organizationId', 'organization_admins.organizationId')
+        .select('userId')
+        .where('tournaments.id', '=', tournamentId),
+    );
+
+const findOfTournament = prepared((db, $) => runnersOf(db, $.id));
+const findOfGame = prepared((db, $) =>
+  runnersOf(db, db.selectFrom('games').select('tournamentId').where('id', '=', $.id)).union(
+    db.selectFrom('game_scorekeepers').select('userId').where('gameId', '=', $.id),
+  ),
+);
+
+const sharedWithAllBut = (find) => ({
+  config: {
+    shared: { insiders: async (db, { id }) => (await find(db, { id })).map(({ userId }) => userId) },
+  },
+});
+
+// Route options for a reply that differs only for those with a role, so that other signed-in fans share the
+// public one. They grant nothing: an insider's own reply is made by the route, which checks rights as ever.
+export const PUBLIC_BUT_FOR_ORGANIZERS = sharedWithAllBut(findOfTournament);
+export const PUBLIC_BUT_FOR_OFFICIALS = sharedWithAllBut(findOfGame);
