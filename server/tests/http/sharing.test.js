@@ -63,6 +63,30 @@ test('what an organizer reads is never given to a fan, in either order or at the
   assert.equal((await read('/me', asOrganizer)).headers['cache-control'], 'no-store');
 });
 
+test('a federation’s admin and a scorekeeper get their own replies, and other accounts the public one', async () => {
+  const [admin, scorekeeper, player] = await Promise.all(
+    ['admin', 'keeper', 'player'].map((name) => server.signIn(`${name}@example.org`)),
+  );
+  const federation = await organizer.post('/admin/organizations', {
+    kind: 'federation',
+    name: 'Andes',
+    country: 'CO',
+  });
+  await organizer.post(`/admin/organizations/${federation.id}/admins`, { email: 'admin@example.org' });
+  const { path, tournament } = await gameInHand(organizer, {
+    tournament: { organizationId: federation.id },
+    game: { scorekeeperIds: [scorekeeper.user.id] },
+  });
+  const rightsOf = async (client) => {
+    const [{ canEdit }, game] = [await client.get(`/tournaments/${tournament.id}`), await client.get(path)];
+    return [canEdit, game.canEdit, game.canScore];
+  };
+  assert.deepEqual(await rightsOf(admin), [true, true, false]);
+  assert.deepEqual(await rightsOf(scorekeeper), [false, false, true]);
+  assert.deepEqual(await rightsOf(player), [false, false, false]);
+  assert.equal((await player.send('GET', path)).headers.get('cache-control'), 'no-cache');
+});
+
 test('a goal lapses only its own game and tournament, and a retry or a sign-in lapses nothing', async () => {
   const [here, elsewhere] = [await gameInHand(organizer), await gameInHand(organizer)];
   const scopes = [here, elsewhere].flatMap(({ game }) => [
@@ -75,6 +99,7 @@ test('a goal lapses only its own game and tournament, and a retry or a sign-in l
     await write();
     return (await revisions()).map((revision, index) => Number(revision !== before[index])).join('');
   }
+  await here.upload(here.goals(here.teamB, 1));
   const goal = here.goals(here.teamA, 1);
   assert.equal(await lapsedBy(() => here.upload(goal)), '11001');
   assert.equal(await lapsedBy(() => here.upload(goal)), '00000');
