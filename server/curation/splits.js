@@ -14,7 +14,7 @@ import { IDENTITIES, summarize } from './identities.js';
 import { rewriteEvents } from './rewriteEvents.js';
 import { fromStoredShirt } from '@ultimate-tracker/rules/shirts';
 
-const NAMES_A_PLAYER = new Set(['scorerId', 'assistId', 'playerId', 'playerIds']);
+const NAMES_A_PLAYER = new Set(['scorerId', 'assistId', 'playerId', 'playerIds', 'listedId']);
 
 async function splittable(db, actor, id) {
   const player = await mustFindSurvivor(db, 'players', id);
