@@ -4,7 +4,7 @@ import { updateRow } from '../storage/queries.js';
 import { nameMark } from '../tournaments/formerNames.js';
 import { withoutPerson } from './scrub.js';
 import { correctionReason } from '@ultimate-tracker/rules/eventInputs';
-import { spiritSheetSchema } from '@ultimate-tracker/rules/spirit';
+import { spiritSheetSchema } from '@ultimate-tracker/rules/spiritInput';
 
 const REASON_LIMIT = correctionReason.maxLength;
 const COMMENT_LIMIT = spiritSheetSchema.shape.comment.unwrap().unwrap().maxLength;
