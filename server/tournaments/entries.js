@@ -25,7 +25,7 @@ export const entriesIn = (db, tournamentId, canonicalId) =>
  * Enters a team in a division under its name, logo and club of today, unless it is there already.
  * An outsider's entry plays like any other, but joins the team's history only once it is confirmed.
  */
-export async function enterTeam(tx, division, teamId, actor = {}) {
+export async function enterTeam(tx, division, teamId, actor) {
   const team = await mustFindSurvivor(tx, 'teams', teamId);
   const entries = await entriesIn(tx, division.tournamentId, team.id);
   const existing = entries.find(({ divisionId }) => divisionId === division.id);
@@ -54,7 +54,7 @@ export async function enterTeam(tx, division, teamId, actor = {}) {
     clubId,
     confirmed: Number(confirmed),
   });
-  if (team.ownerId === actor.userId) await giveToOrganization(tx, actor, tournament);
+  await giveToOrganization(tx, actor, tournament);
   touch(tx, 'entry', entry.id);
   touch(tx, 'division', division.id);
   return entry;

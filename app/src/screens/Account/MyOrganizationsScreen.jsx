@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyView, Page, PagedList } from '../../components';
 import { useMyOrganizationsQuery } from '../../hooks/useAccountQuery';
-import { OrganizationRow } from '../History/parts/links';
+import { OrganizationRow } from '../../components/recordLinks';
 
 export default function MyOrganizationsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { dotted } from '../../helpers/figures.helper';
 import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useSourceQuery } from '../../hooks/useSourceQuery';
 import { curated, inviteAdmin, removeAdmin } from '../../services/curate.api';
-import { Monogram } from '../History/parts/badges';
+import { Monogram } from '../../components/Monogram';
 import { adminScreen } from './parts/Editable';
 
 function AdminRow({ organizationId, admin: { id, email, displayName, invited }, removable, onLeft }) {

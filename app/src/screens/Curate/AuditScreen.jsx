@@ -5,7 +5,7 @@ import { venueDate } from '../../helpers/calendar.helper';
 import { runsBy } from '../../helpers/figures.helper';
 import { useDates } from '../../hooks/useDates';
 import { curated } from '../../services/curate.api';
-import { Listing } from '../History/parts/Listing';
+import { Listing } from '../../components/Listing';
 
 const ICONS = {
   create: 'plus',

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, ListRow, Page, RowGroup } from '../../components';
-import { dotted } from '../../helpers/figures.helper';
+import { dotted, editionName } from '../../helpers/figures.helper';
 import { useSave } from '../../hooks/useSave';
 import { curated, setDisowned } from '../../services/curate.api';
-import { editionName } from '../History/parts/FinishRow';
-import { Listing } from '../History/parts/Listing';
+import { Listing } from '../../components/Listing';
 
 function Entry({ entry }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { InboxRow } from '../../components/InboxRow';
 import { saveFromServer } from '../../helpers/files.helper';
 import { useSave } from '../../hooks/useSave';
 import { archivePath } from '../../services/curate.api';
-import { LinkRow, OrganizationRow } from '../History/parts/links';
+import { OrganizationRow } from '../../components/recordLinks';
 import { adminScreen } from './parts/Editable';
 
 const MENU = {
@@ -59,7 +59,7 @@ function CurateMenu({ organization, header }) {
         <Section key={section} title={t(`curate.menu.sections.${section}`)}>
           <RowGroup>
             {rows.map(({ name, ...row }) => (
-              <LinkRow
+              <ListRow
                 key={name}
                 {...row}
                 params={{ organizationId: organization.id }}

@@ -7,7 +7,7 @@ import { PickerButton } from '../../components/form/PickerButton';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { offerHandover } from '../../services/curate.api';
 import { directory } from '../../services/history.api';
-import { useOrganizationRow } from '../History/parts/links';
+import { useOrganizationRow } from '../../components/recordLinks';
 import { PickSheet } from './parts/PickSheet';
 
 function OrganizationField({ form }) {

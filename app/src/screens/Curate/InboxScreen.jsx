@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page, TopTabs } from '../../components';
 import { useLinkedChoice } from '../../hooks/useLinkedChoice';
 import { curated } from '../../services/curate.api';
-import { Listing } from '../History/parts/Listing';
+import { Listing } from '../../components/Listing';
 import { RequestCard } from './parts/RequestCard';
 
 export default function InboxScreen() {

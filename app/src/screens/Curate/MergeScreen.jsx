@@ -7,7 +7,7 @@ import { useMergePreviewQuery } from '../../hooks/useMergePreviewQuery';
 import { useSave } from '../../hooks/useSave';
 import { HISTORY_KEY } from '../../hooks/useSourceQuery';
 import { merge, requestMerge } from '../../services/curate.api';
-import { Footnote } from '../History/parts/Listing';
+import { Footnote } from '../../components/Footnote';
 import { MergeSide } from './parts/MergeSide';
 import { TotalsTable } from './parts/TotalsTable';
 

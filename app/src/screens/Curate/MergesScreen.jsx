@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
 import { curated } from '../../services/curate.api';
-import { Listing } from '../History/parts/Listing';
+import { Listing } from '../../components/Listing';
 import { Batches } from './parts/Batches';
 import { adminScreen } from './parts/Editable';
 import { MergeRows } from './parts/merges';

@@ -158,7 +158,7 @@ export async function enter(world) {
         const isOwn = team.organization && team.organization === tournament.organization;
         entries.push({ id, team, tournament, confirmed: isOwn || owns(world, person, team) });
         team.first ??= tournament;
-        fileWith(tournament, person, [team]);
+        fileWith(tournament, person, [...world.players, ...teams]);
       },
     },
   );
@@ -251,9 +251,9 @@ export async function play(world) {
     allowed,
   );
   const remark = `remark${world.next()}x`;
-  world.remarks.set(remark, tournament);
+  world.remarks.set(remark, { tournament, author: person });
   const knowsName = !survivorOf(player).hidden || managesPlayer(world, person, survivorOf(player));
-  if (knowsName) world.mentions.push({ name: player.name, player, tournament });
+  if (knowsName) world.mentions.push({ name: player.name, player, tournament, author: person });
   const reason = `${remark}: ${knowsName ? player.name : 'she'} scored again`;
   await world.attempt(
     person,

@@ -39,6 +39,8 @@ export const goalsOf = (world, survivor) =>
     .filter(({ player, tournament }) => survivorOf(player) === survivor && !tournament.draft)
     .reduce((sum, { goals }) => sum + goals, 0);
 
+const mayReadRemark = (person, { tournament, author }) => runs(person, tournament) || person === author;
+
 /** A name is open once anyone shows it. Until then it is for those who look after one of its bearers. */
 function mayReadName(world, person, name) {
   const shows = (player) => !player.erased && !player.hidden && !survivorOf(player).hidden;
@@ -47,7 +49,7 @@ function mayReadName(world, person, name) {
   return (
     bearers.some((player) => shows(player) || managesPlayer(world, person, survivorOf(player))) ||
     accounts.some((account) => account === person || !profileOf(world, account)?.hidden) ||
-    world.mentions.some((each) => each.name === name && !each.erased && runs(person, each.tournament))
+    world.mentions.some((each) => each.name === name && !each.erased && mayReadRemark(person, each))
   );
 }
 
@@ -66,7 +68,7 @@ const MARKED = {
   name: { pattern: /Player Q[a-z]+x/g, mayRead: mayReadName },
   remark: {
     pattern: /remark\d+x/g,
-    mayRead: (world, person, text) => runs(person, world.remarks.get(text)),
+    mayRead: (world, person, text) => mayReadRemark(person, world.remarks.get(text)),
   },
   draft: {
     pattern: /Cup \d+x/g,

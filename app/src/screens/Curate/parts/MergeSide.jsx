@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Box, TeamLogo, Text } from '../../../components';
 import { dotted, MEDALS, recordText, yearSpan } from '../../../helpers/figures.helper';
 import { useFigures } from '../../../hooks/useFigures';
-import { Monogram } from '../../History/parts/badges';
-import { LinkArea } from '../../History/parts/links';
+import { Monogram } from '../../../components/Monogram';
+import { LinkArea } from '../../../components/recordLinks';
 
 export const pageOf = (kind, id) =>
   kind === 'team' ? { to: 'Team', params: { teamId: id } } : { to: 'Player', params: { playerId: id } };
