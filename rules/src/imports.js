@@ -3,7 +3,8 @@ import * as field from './fields.js';
 
 export const MAX_IMPORT_MEGABYTES = 25;
 
-const EVENT = ['tournament', 'division', 'level', 'gender', 'season', 'date'];
+const EVENT = ['tournament', 'division', 'level', 'ageGroup', 'gender', 'season', 'edition', 'date'];
+const TEAM = ['team', 'club', 'formerly', 'renamedTo'];
 const PERSON = ['firstName', 'lastName', 'player', 'email'];
 const SPIRIT = ['rules', 'fouls', 'fairness', 'attitude', 'communication', 'spirit'];
 const SLOT = ['time', 'pool', 'round'];
@@ -14,18 +15,19 @@ const RECORD = ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst'];
 export const FIELDS_BY_KIND = {
   spirit: ['team', 'fromTeam', ...SPIRIT, ...EVENT, ...SLOT],
   awards: ['award', 'medal', ...PERSON, 'team', ...EVENT],
-  rosters: [...PERSON, 'team', 'club', 'number', 'captain', ...TOTALS, 'game', ...EVENT],
-  games: ['teamA', 'teamB', 'outcome', 'score', 'scoreA', 'scoreB', ...EVENT, ...SLOT, 'field'],
-  podiums: ['gold', 'silver', 'bronze', 'sharedBronze', ...EVENT],
+  rosters: [...PERSON, 'team', 'club', 'number', 'captain', ...TOTALS, 'opponent', 'game', ...EVENT, 'time'],
+  games: ['teamA', 'teamB', 'winner', 'outcome', 'score', 'scoreA', 'scoreB', ...EVENT, ...SLOT, 'field'],
+  podiums: ['gold', 'silver', 'bronze', 'sharedBronze', 'fourth', 'formerly', ...EVENT],
   tables: ['team', 'pool', 'place', ...RECORD, ...EVENT],
-  placings: ['team', 'place', 'club', 'country', 'played', ...SPIRIT, ...EVENT],
-  teams: ['team', 'club', 'country', 'pool', 'played', ...SPIRIT, ...EVENT],
+  placings: [...TEAM, 'place', 'country', ...RECORD, ...SPIRIT, ...EVENT],
+  teams: [...TEAM, 'country', 'pool', 'played', ...SPIRIT, ...EVENT],
 };
 
 export const SHEET_KINDS = Object.keys(FIELDS_BY_KIND);
 
 const index = z.int().min(0).max(100_000);
 const rowKey = z.string().max(20);
+const MOST_ROWS = 50_000;
 
 const sheetMapping = z.object({
   kind: z.enum([...SHEET_KINDS, 'ignore']).optional(),
@@ -42,12 +44,21 @@ export const importAnswers = z.object({
   division: field.name.optional(),
   team: field.name.optional(),
   dateOrder: z.enum(['dmy', 'mdy']).optional(),
+  encoding: field.label(40).optional(),
 });
 
 /** What the admin changed after a preview. */
 export const importChoices = z.object({
-  mapping: z.record(z.string().regex(/^\d{1,3}$/), sheetMapping).optional(),
+  mapping: z.record(z.string().regex(/^\d{1,3}(\.\d{1,3})?$/), sheetMapping).optional(),
   decisions: z.record(z.string().max(600), z.string().max(600)).optional(),
-  keepRows: z.array(rowKey).max(50_000).optional(),
+  keepRows: z.array(rowKey).max(MOST_ROWS).optional(),
+  skipRows: z.array(rowKey).max(MOST_ROWS).optional(),
+  // `sheet:row:column` to the text that the cell should hold.
+  edits: z.record(z.string().regex(/^\d{1,3}:\d{1,7}:\d{1,3}$/), z.string().max(400)).optional(),
   finalPools: z.array(field.name).max(200).optional(),
 });
+
+const total = z.int().min(0).max(9999).nullable();
+
+/** A player's totals for one tournament, as published. Null is unknown. */
+export const importedTotals = z.object({ goals: total, assists: total, blocks: total, games: total });

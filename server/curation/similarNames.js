@@ -14,7 +14,7 @@ function describe(name) {
   const letters = words.join('');
   // One slip leaves either the start or the end of a name intact.
   const shelves = [`${marks}<${letters.slice(0, 2)}`, `${marks}>${letters.slice(-2)}`];
-  return { letters, spaced: `${words.join(' ')} `, shelves };
+  return { letters, marks, spaced: ` ${words.join(' ')} `, shelves };
 }
 
 const sorted = (letters) => [...letters].sort().join('');
@@ -29,9 +29,21 @@ function areSpeltAlike(a, b) {
 }
 
 const extendsName = (longer, shorter) =>
-  shorter.letters.length >= SHORTEST_LIKENESS && longer.spaced.startsWith(shorter.spaced);
+  shorter.letters.length >= SHORTEST_LIKENESS &&
+  (longer.spaced.startsWith(shorter.spaced) || longer.spaced.endsWith(shorter.spaced));
 
 export const isMisspelling = (name, other) => areSpeltAlike(describe(name), describe(other));
+
+const abbreviates = (short, long) =>
+  short.letters.length > 1 && short.letters === long.spaced.replace(/ (.)\S*/g, '$1').trim();
+
+/** Whether two names could be one team's: by a slip, by more words, or by initials. */
+export function areAlike(name, other) {
+  const [a, b] = [describe(name), describe(other)];
+  const isFormOf = (short, long) =>
+    abbreviates(short, long) || (short.letters.length > 2 && long.spaced.includes(short.spaced));
+  return a.marks === b.marks && (areSpeltAlike(a, b) || isFormOf(a, b) || isFormOf(b, a));
+}
 
 /** Finds names that are a slip of the keyboard apart, or that add words: "Sturmflut" and "Sturmflut Hamburg". */
 export class SimilarNames {

@@ -11,3 +11,4 @@ export const MAX_SHEETS = 200;
 export const MAX_WORKER_HEAP_MEGABYTES = 640;
 export const IMPORTS_AT_ONCE = 2;
 export const MAX_IMPORTS_WAITING = 20;
+export const MAX_TABLES = 200;

@@ -13,6 +13,11 @@ const MOST_BYTES_FOR_REUSE = MEGABYTE / 4;
 /** Previews come in bursts, and starting a thread takes longer than planning a usual file. */
 let spare = null;
 
+function valueOf({ value, refusal }) {
+  if (refusal) throw new Refusal(...refusal);
+  return value;
+}
+
 /**
  * A thread that reads one file and plans its import, so that none of that holds up the server.
  * It has no database of its own: it asks this thread for a page of rows at a time.
@@ -50,12 +55,11 @@ class Planner {
 
   async read(bytes, options) {
     this.#isReusable = bytes.length <= MOST_BYTES_FOR_REUSE;
-    const refusal = await this.#thread.read(bytes, options);
-    if (refusal) throw new Refusal(...refusal);
+    return valueOf(await this.#thread.read(bytes, options));
   }
 
-  plan(organization, options, now) {
-    return this.#thread.plan(organization, options, now);
+  async plan(organization, options, now) {
+    return valueOf(await this.#thread.plan(organization, options, now));
   }
 
   takeSteps(count) {

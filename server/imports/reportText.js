@@ -1,3 +1,6 @@
+import { describeChoices } from './questions.js';
+import { letterOf } from './read/cells.js';
+
 const spaced = (name) => name.replace(/[A-Z]|_./g, (start) => ` ${start.at(-1).toLowerCase()}`);
 
 export const describeCounts = (counts) =>
@@ -6,29 +9,41 @@ export const describeCounts = (counts) =>
     .map(([name, count]) => `${spaced(name)} ${count}`)
     .join(', ') || 'nothing';
 
-function describeSheet({ name, kind, columns, headers }) {
-  const title = name ? `Sheet “${name}”` : 'The file';
+function describeTable({ key, name, range, kind, columns, headers, leftOut }) {
+  const title = `Table ${key} (${[name, range].filter(Boolean).join(' ') || 'empty'})`;
   if (!kind) return `${title} is left out.`;
-  const mapping = Object.entries(columns).map(([field, column]) => `${field} ← ${headers[column]}`);
-  return `${title} holds ${kind}: ${mapping.join(', ')}`;
+  const nameOf = (column) => headers[column] || letterOf(column);
+  const mapping = Object.entries(columns).map(([field, column]) => `${field} ← ${nameOf(column)}`);
+  const unused =
+    leftOut.length > 0 ? `. Left out: ${leftOut.map(({ column }) => nameOf(column)).join(', ')}` : '';
+  return `${title} holds ${kind}: ${mapping.join(', ')}${unused}`;
 }
 
-function describeDoubt({ key, kind, name, choices, chosen }) {
-  const options = choices.map(({ name: other, team, value }) =>
-    other ? `“${other}”${team ? ` of ${team}` : ''} (${value})` : value,
-  );
-  return `  The ${kind} “${name}” (${key}) is taken as ${chosen}. It could be ${options.join(' or ')}.`;
+const describeDoubt = (doubt) =>
+  `  ${doubt.question} ${doubt.chosen === null ? 'This needs an answer.' : `Taken as ${doubt.chosen}.`}\n    ${describeChoices(doubt)}`;
+
+function describeDivision(tournament, { name, teams, teamCount, gameCount }) {
+  const podium = teams
+    .filter(({ place }) => place && place <= 3)
+    .map((team) => `${team.place}. ${team.name}`);
+  const counts = `${teamCount} teams, ${gameCount} games`;
+  return `  ${tournament.name} (${tournament.season}), ${name}: ${[counts, ...podium].join('; ')}`;
 }
 
 const section = (title, lines) => (lines.length > 0 ? [title, ...lines] : []);
 
 /** An import's report for a terminal. */
 export function describeReport(report) {
-  const { id, sheets, teams, players } = report;
+  const { id, sheets, teams, players, preview = [] } = report;
+  const tabOf = (sheet) => sheets.find(({ index }) => index === sheet).name;
   const describeRow = ({ sheet, row, reason, keep }) =>
-    `  ${sheets.length > 1 ? `${sheets[sheet].name}, row` : 'Row'} ${row}: ${reason}${keep ? ` (${keep})` : ''}`;
+    `  ${sheets.at(-1).index > 0 ? `${tabOf(sheet)}, row` : 'Row'} ${row}: ${reason}${keep ? ` (${keep})` : ''}`;
   return [
-    ...sheets.map(describeSheet),
+    ...sheets.map(describeTable),
+    ...section(
+      'The history would be:',
+      preview.flatMap((each) => each.divisions.map((division) => describeDivision(each, division))),
+    ),
     ...section('Skipped:', report.skipped.map(describeRow)),
     ...section('Warnings:', report.warnings.map(describeRow)),
     ...section('Doubtful, to settle with --decisions:', report.doubts.map(describeDoubt)),

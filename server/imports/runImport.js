@@ -11,6 +11,12 @@ import { assertNoneRunning, Lease } from './write/lease.js';
 const RETRY_SECONDS = 30;
 const inTurn = pLimit(IMPORTS_AT_ONCE);
 
+/** An import that was refused before it wrote anything is not listed. */
+const forget = (lease) =>
+  lease.transact(
+    async (tx) => void (await tx.deleteFrom('imports').where('id', '=', lease.importId).execute()),
+  );
+
 async function write(store, planner, { organization, actor, fileName, options, onStart }) {
   const id = newId();
   const row = { id, organizationId: organization.id, userId: actor.userId, fileName, createdAt: actor.now };
@@ -22,9 +28,11 @@ async function write(store, planner, { organization, actor, fileName, options, o
       .values({ ...row, ...held, status: 'running' })
       .execute();
   });
+  let planned;
   try {
+    planned = await planner.plan(organization, options, actor.now);
+    const { stepCount, ...summary } = planned;
     onStart?.(id);
-    const { stepCount, ...summary } = await planner.plan(organization, options, actor.now);
     await lease.transact(() => ({ stepCount }));
     await applySteps(lease, planner);
     const report = await planner.report(id);
@@ -41,7 +49,7 @@ async function write(store, planner, { organization, actor, fileName, options, o
     return report;
   } catch (error) {
     // If even this fails, the import is left abandoned, and recovery takes it back.
-    await abandon(store, lease, organization.id).catch(() => {});
+    await (planned ? abandon(store, lease, organization.id) : forget(lease)).catch(() => {});
     throw error;
   } finally {
     lease.drop();
@@ -51,7 +59,7 @@ async function write(store, planner, { organization, actor, fileName, options, o
 /**
  * Imports a file into an organization, all or nothing, and gives the report as JSON bytes.
  * `job` is `{organization, actor, bytes, fileName, options, onStart?}`. With `options.dryRun` nothing is written;
- * otherwise `onStart(id)` is called once the file has been read and the import has a row to watch.
+ * otherwise `onStart(id)` is called once nothing is left to ask and the import has a row to watch.
  */
 export async function runImport(store, job) {
   if (inTurn.pendingCount >= MAX_IMPORTS_WAITING) throw rateLimited(RETRY_SECONDS);

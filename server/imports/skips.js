@@ -13,6 +13,10 @@ const REASONS = {
   no_tournament: () => 'The tournament is missing.',
   no_date: () => 'The date is missing.',
   name_too_long: (value) => `“${value}…” is too long for a name.`,
+  placeholder: (value) => `“${value}” is not a name.`,
+  nobody: (value) => `“${value}” is taken as nobody.`,
+  by_admin: () => 'It was left out by choice.',
+  disputed: () => 'It disagrees with itself or with another row: see the doubts.',
   bye: () => 'It is a bye.',
   same_team: (value) => `“${value}” is on both sides.`,
   unplayed: () => 'The game was not played: its score is blank or 0–0.',
@@ -26,6 +30,10 @@ const REASONS = {
   already_there: () => 'It is already in the archive.',
   differs: () => 'The archive already has a different value, which is kept.',
   scored_in_app: () => 'This game is kept in the app, and an import never overwrites it.',
+  no_name: (value) => `“${value}” is not a name and was left out. The rest of the row is used.`,
+  unread_table: (value) => `The table “${value}” that starts here could not be read, and is left out.`,
+  summed: () =>
+    'Its game is not in the archive, or not for certain, so this team’s lines are added up as totals.',
   bad_value: (value) => `“${value}” could not be read and was left out. The rest of the row is used.`,
 };
 
@@ -33,21 +41,21 @@ const LONGEST_VALUE = 60;
 
 /** Thrown by a row's reader. It is no Error, since a file can skip every row and stack traces are slow. */
 export class Skip {
-  constructor(code, value) {
-    Object.assign(this, { code, value });
+  constructor(code, value, more) {
+    Object.assign(this, { code, value, more });
   }
 }
 
-/** Names a row across the sheets of a file. */
-export const rowKey = ({ sheet, row }) => `${sheet}:${row}`;
+/** Names a row across the tables of a file. */
+export const rowKey = ({ table, row }) => `${table}:${row}`;
 
-/** Collects rows with what is wrong with them, as `{sheet, row, code, value, reason}`. */
+/** Collects rows with what is wrong with them, as `{sheet, table, row, code, value, reason}`. */
 export function createRowLog() {
   const rows = [];
   return {
-    add({ sheet, row }, code, cause, more) {
+    add({ sheet, table, row }, code, cause, more) {
       const value = cause === undefined ? undefined : String(cause).slice(0, LONGEST_VALUE);
-      rows.push({ sheet, row, code, value, reason: REASONS[code](value), ...more });
+      rows.push({ sheet, table, row, code, value, reason: REASONS[code](value), ...more });
     },
     sorted: () => rows.sort((a, b) => a.sheet - b.sheet || a.row - b.row),
   };

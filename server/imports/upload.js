@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import { unescape } from 'node:querystring';
 import { z } from 'zod';
 import { invalidInput } from '../http/errors.js';
@@ -12,6 +13,10 @@ const flag = z.stringbool().optional();
 const optionsSchema = z.object({
   ...importAnswers.shape,
   ...importChoices.shape,
+  encoding: importAnswers.shape.encoding.refine(
+    (name) => !name || iconv.encodingExists(name),
+    'Not a known encoding',
+  ),
   dryRun: flag,
   background: flag,
   brief: flag,

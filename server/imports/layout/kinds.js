@@ -1,6 +1,6 @@
 import { readPlace } from '../values/numbers.js';
 import { findColumns } from './columns.js';
-import { isBareName, namesATeam, namesTheWinner } from './vocabulary.js';
+import { isBareName, namesAPerson, namesATeam, namesTheWinner } from './vocabulary.js';
 import { SHEET_KINDS } from '@ultimate-tracker/rules/imports';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
@@ -11,7 +11,7 @@ const NEEDS = {
   spirit: [[['team']], [['fromTeam']], [SPIRIT_CATEGORIES, ['spirit']]],
   awards: [PERSON, [['award']]],
   rosters: [PERSON],
-  games: [[['teamA']], [['teamB']], [['scoreA', 'scoreB'], ['score'], ['outcome']]],
+  games: [[['teamA']], [['teamB']], [['scoreA', 'scoreB'], ['score'], ['outcome'], ['winner']]],
   podiums: [[['gold']]],
   tables: [[['team']], [['pool']], [['place']]],
   placings: [[['team']], [['place']]],
@@ -41,8 +41,9 @@ const canBe = (kind, headers, sample) =>
   missingFields(kind, findColumns(kind, headers, sample), headers).length === 0;
 
 /** A bare "Name" beside places or scores is that of a team or a game. */
-function listsPeople(columns, sample, headers) {
+function listsPeople(columns, sample, headers, isUnderNames) {
   if (hasAny(columns, ['firstName', 'lastName', 'assists'])) return true;
+  if (isUnderNames && namesAPerson(headers[columns.player])) return true;
   const isOtherwise =
     isBareName(headers[columns.player]) && ['games', 'placings'].some((kind) => canBe(kind, headers, sample));
   const isLeaderboard =
@@ -55,21 +56,22 @@ const EVIDENCE = {
   spirit: (columns, sample, headers) => 'rules' in columns || !canBe('games', headers, sample),
   rosters: listsPeople,
   podiums: (columns, sample, headers) =>
-    hasAny(columns, ['silver', 'season', 'date', 'tournament']) &&
+    hasAny(columns, ['silver', 'season', 'date', 'tournament', 'division']) &&
     !('teamB' in findColumns('games', headers, sample)),
   tables: ranksEachPool,
   // A list of games or players whose other columns are unknown is not a list of teams.
   teams: (columns, sample, headers) =>
-    hasAny(columns, ['spirit', 'rules', 'club', 'country', 'pool', 'division']) &&
+    hasAny(columns, ['spirit', 'rules', 'club', 'country', 'pool', 'division', 'formerly']) &&
     !('teamB' in findColumns('games', headers, sample)),
 };
 
 /** The most specific kind that these headers make complete, with its columns. */
-export function findKind(headers, sample) {
+export function findKind(headers, sample, isUnderNames = false) {
   for (const kind of SHEET_KINDS) {
     const columns = findColumns(kind, headers, sample);
     const isComplete = missingFields(kind, columns, headers).length === 0;
-    if (isComplete && (EVIDENCE[kind]?.(columns, sample, headers) ?? true)) return { kind, columns };
+    if (isComplete && (EVIDENCE[kind]?.(columns, sample, headers, isUnderNames) ?? true))
+      return { kind, columns };
   }
   return null;
 }

@@ -1,59 +1,97 @@
+import { partition } from 'es-toolkit';
 import { newId } from '../../storage/ids.js';
-import { divisionTypeOf } from '../values/words.js';
+import { choicesOf } from '../doubts.js';
+import { divisionKeyOf, divisionTypeOf, isShorterForm, teamClassOf } from '../values/divisions.js';
 import { ensure, groupBy } from './collections.js';
 import { divisionType } from '@ultimate-tracker/rules/fields';
-import { wordsOf } from '@ultimate-tracker/rules/names';
 
 const TYPE_NAMES = { open: 'Open', women: 'Women', mixed: 'Mixed' };
-const TYPE_CHOICES = divisionType.options.map((value) => ({ value }));
+const TYPE_CHOICES = choicesOf(...divisionType.options);
+
+export const TEAM_FIELDS = ['teamA', 'teamB', 'team', 'fromTeam'];
 
 export const teamNamesOf = (record) =>
   [record.teamA, record.teamB, record.team, record.fromTeam].filter(Boolean);
 
-/** A division with what it holds, stored or planned. Entries are keyed by lasting team, and by their own name. */
-export const openDivision = (row, tournament) => ({
-  row,
-  tournament,
-  entries: new Map(),
-  entriesByName: new Map(),
-  pools: new Map(),
-  games: [],
-  newGameCount: 0,
-});
+/**
+ * A division with what it holds, stored or planned. Entries are keyed by lasting team, and stored ones also by
+ * their own name. A name means one team within a `scope`: the division's type, with its age group or level.
+ */
+export function openDivision(row, tournament) {
+  const teamClass = teamClassOf(row.name) || teamClassOf(tournament.name);
+  return {
+    row,
+    tournament,
+    key: divisionKeyOf(row.name, row.type),
+    scope: teamClass ? `${row.type}/${teamClass}` : row.type,
+    entries: new Map(),
+    entriesByName: new Map(),
+    spellings: new Map(),
+    pools: new Map(),
+    games: [],
+  };
+}
 
 /** The type under which most of these teams are already known. */
 function typeByTeams(teams, records) {
   const names = [...new Set(records.flatMap(teamNamesOf))];
-  const known = divisionType.options.map((type) => names.filter((name) => teams.isKnown(type, name)).length);
+  const known = divisionType.options.map(
+    (type) => names.filter((name) => teams.named(type, name).length > 0).length,
+  );
   const most = Math.max(...known);
   return most * 2 >= names.length ? divisionType.options[known.indexOf(most)] : 'open';
 }
 
 /** When neither the division nor the tournament says who plays in it, the admin is asked. */
 function typeFor({ draft, teams }, tournament, records) {
-  const [{ event, row }] = records;
+  const [{ event }] = records;
   const stated = event.divisionType ?? divisionTypeOf(tournament.name);
   if (stated) return stated;
   const name = event.division || event.tournament;
   const usual = event.division ? 'open' : typeByTeams(teams, records);
   const key = `division:${draft.keyOf(name)}`;
-  const chosen = draft.decide({ key, kind: 'division', name, row, choices: TYPE_CHOICES, usual });
-  return chosen in TYPE_NAMES ? chosen : usual;
+  return draft.doubts.decide({ key, kind: 'division', name, at: [records[0]], choices: TYPE_CHOICES, usual });
 }
 
-const isOnlyAGender = (name) => wordsOf(name).length === 1 && Boolean(divisionTypeOf(name));
+/** A stored division of the same kind that has most of these teams may be this one under another name. */
+function divisionWithSameTeams({ draft }, divisions, { name, type }, records) {
+  const keys = [...new Set(records.flatMap(teamNamesOf).map(draft.keyOf))];
+  const found = divisions.find(({ row, entriesByName, namedIn }) => {
+    const isAlike = !namedIn && row.type === type && teamClassOf(row.name) === teamClassOf(name);
+    const shared = isAlike ? keys.filter((key) => entriesByName.has(key)).length : 0;
+    return shared > 1 && shared * 2 > Math.min(keys.length, entriesByName.size);
+  });
+  const chosen =
+    found &&
+    draft.doubts.decide({
+      key: `sameDivision:${found.row.id}:${draft.keyOf(name)}`,
+      kind: 'sameDivision',
+      name,
+      detail: found.row.name,
+      at: [records[0]],
+      choices: choicesOf('same', 'new'),
+      usual: isShorterForm(name, found.row.name) ? 'same' : 'new',
+    });
+  return chosen === 'same' ? found : undefined;
+}
+
+const divisionNamed = ({ keyOf }, divisions, name) =>
+  divisions.find(({ row }) => keyOf(row.name) === keyOf(name));
 
 function findOrCreate(plan, tournament, divisions, records) {
   const { draft } = plan;
-  const named = (name) => divisions.find(({ row }) => draft.keyOf(row.name) === draft.keyOf(name));
-  const { division: listed } = records[0].event;
-  if (listed && named(listed)) return named(listed);
+  const [{ event, table }] = records;
+  const named = event.division && divisionNamed(draft, divisions, event.division);
+  if (named) return named;
 
   const type = typeFor(plan, tournament, records);
-  const name = listed || TYPE_NAMES[type];
-  // One file's "Men" is another's "Open".
-  const isSynonym = ({ row }) => !draft.isNew(row) && row.type === type && isOnlyAGender(row.name);
-  const found = named(name) ?? (isOnlyAGender(name) && divisions.find(isSynonym));
+  const name = event.division || TYPE_NAMES[type];
+  const key = divisionKeyOf(name, type);
+  // One source's "Men" is another's "Open", but a table that has both means two divisions.
+  const isRespelt = ({ row }) =>
+    [row.name, name].every((each) => draft.keyOf(each).includes(draft.keyOf(name).slice(0, 3)));
+  const isSynonym = (other) => other.key === key && (other.namedIn !== table || isRespelt(other));
+  const found = divisions.find(isSynonym) ?? divisionWithSameTeams(plan, divisions, { name, type }, records);
   if (found) return found;
   const row = draft.insert('divisions', { id: newId(), tournamentId: tournament.id, name, type });
   divisions.push(openDivision(row, tournament));
@@ -66,10 +104,23 @@ function divisionOfTeams(draft, divisions, record) {
   const possible = divisions.filter(({ row }) => !type || row.type === type);
   if (possible.length === 1) return possible[0];
   const keys = teamNamesOf(record).map(draft.keyOf);
-  const holds = ({ entriesByName }) => keys.map((key) => entriesByName.has(key));
+  const holds = ({ entriesByName, listed }) => keys.map((key) => entriesByName.has(key) || listed?.has(key));
   return (
     possible.find((each) => holds(each).every(Boolean)) ?? possible.find((each) => holds(each).some(Boolean))
   );
+}
+
+function placeByName(plan, tournament, divisions, records) {
+  const { draft } = plan;
+  const groups = [
+    ...groupBy(records, ({ event }) => `${draft.keyOf(event.division)} ${event.divisionType}`).values(),
+  ];
+  const isStored = ([{ event }]) => Number(Boolean(divisionNamed(draft, divisions, event.division)));
+  for (const group of groups.toSorted((a, b) => isStored(b) - isStored(a))) {
+    const division = findOrCreate(plan, tournament, divisions, group);
+    division.namedIn = group[0].table;
+    for (const record of group) record.division = division;
+  }
 }
 
 /** Sets each record's `tournament`, and its `division` if it names a team. */
@@ -80,13 +131,17 @@ export function placeInDivisions(plan, records, tournamentOf) {
 
   for (const [tournament, own] of groupBy(withTeams, (record) => record.tournament)) {
     const divisions = ensure(divisionsOf, tournament.id, () => []);
-    for (const record of own)
-      if (!record.event.division) record.division = divisionOfTeams(draft, divisions, record);
-    const unplaced = own.filter((record) => !record.division);
-    const keyOf = ({ event }) => `${draft.keyOf(event.division)} ${event.divisionType}`;
-    for (const group of groupBy(unplaced, keyOf).values()) {
-      const division = findOrCreate(plan, tournament, divisions, group);
-      for (const record of group) record.division = division;
+    const [named, unnamed] = partition(own, ({ event }) => event.division);
+    placeByName(plan, tournament, divisions, named);
+    for (const record of unnamed.length > 0 ? named : []) {
+      for (const name of teamNamesOf(record)) (record.division.listed ??= new Set()).add(draft.keyOf(name));
     }
+    for (const record of unnamed) record.division = divisionOfTeams(draft, divisions, record);
+    placeByName(
+      plan,
+      tournament,
+      divisions,
+      unnamed.filter(({ division }) => !division),
+    );
   }
 }

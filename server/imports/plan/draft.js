@@ -1,12 +1,14 @@
+import { pick } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { newId } from '../../storage/ids.js';
+import { choicesOf } from '../doubts.js';
+import { rowKey } from '../skips.js';
 import { memoized } from '../values/names.js';
 import { ensure } from './collections.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
 export const keyColumnsOf = (table) => (table === 'pool_teams' ? ['poolId', 'teamId'] : ['id']);
 
-const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
 // A remembered decision holds no name, so erasing a player leaves none behind.
 const digest = (text) => createHash('sha256').update(text).digest('base64url');
 
@@ -14,7 +16,8 @@ const digest = (text) => createHash('sha256').update(text).digest('base64url');
 export class Draft {
   inserts = new Map();
   updates = new Map();
-  doubts = new Map();
+  /** Events for the logs of stored games, as `{gameId, fields}`. */
+  appends = [];
   /** Divisions whose totals change. */
   touched = new Set();
   added = {
@@ -27,12 +30,21 @@ export class Draft {
     poolRows: 0,
     spiritScores: 0,
     awards: 0,
+    gameLines: 0,
+    clubs: 0,
+    corrections: 0,
   };
   keyOf = memoized(nameKey);
   #newRows = new Set();
 
   constructor({ organization, options, file, aliases }) {
-    Object.assign(this, { organization, options, skipped: file.skipped });
+    Object.assign(this, {
+      organization,
+      options,
+      skipped: file.skipped,
+      warnings: file.warnings,
+      doubts: file.doubts,
+    });
     this.remembered = new Map(aliases.map(({ key, targetId }) => [key, targetId]));
   }
 
@@ -68,20 +80,39 @@ export class Draft {
     return gaps.length > 0;
   }
 
-  /** Logs a row that added nothing because `stored` has these values, or others in their place. */
-  skipStored(record, stored, values) {
-    const differs = Object.entries(values).some(
-      ([column, value]) => value != null && !isSame(value, stored[column]),
-    );
-    this.skipped.add(record, differs ? 'differs' : 'already_there');
+  /** Whether the file's version replaces the archive's. By default it does not, and the rows are logged. */
+  prefersFile({ key, at, ...doubt }) {
+    const choices = choicesOf('keep', 'replace');
+    const chosen = this.doubts.decide({
+      ...doubt,
+      key: `differs:${key}`,
+      kind: 'differs',
+      at,
+      choices,
+      usual: 'keep',
+    });
+    if (chosen === 'replace') this.added.corrections += 1;
+    else for (const record of at) this.skipped.add(record, 'differs');
+    return chosen === 'replace';
   }
 
-  /** Notes a doubt for the preview, and gives the choice that the admin made, or else the `usual` one. */
-  decide({ choices, usual, ...doubt }) {
-    const wanted = this.options.decisions?.[doubt.key];
-    const chosen = wanted === 'new' || choices.some(({ value }) => value === wanted) ? wanted : usual;
-    if (!this.doubts.has(doubt.key)) this.doubts.set(doubt.key, { ...doubt, choices, chosen });
-    return chosen;
+  /**
+   * Compares a row of the file with a stored one: it fills the gaps, and asks where the two differ.
+   * Gives `filled`, `replaced`, `kept` or `same`. `name` says what is compared.
+   */
+  reconcile(table, row, values, record, name) {
+    const columns = Object.keys(values).filter((column) => values[column] != null && row[column] != null);
+    const differs = columns.some((column) => !isSame(values[column], row[column]));
+    const isFilled = this.fill(table, row, values);
+    if (!differs) return isFilled ? 'filled' : 'same';
+    const shown = (source) => columns.map((column) => Number(source[column].toFixed(2))).join(' · ');
+    const key = keyColumnsOf(table)
+      .map((column) => row[column])
+      .join(':');
+    const doubt = { name, fields: columns, detail: shown(values), stored: shown(row), at: [record] };
+    if (!this.prefersFile({ ...doubt, key: this.isNew(row) ? rowKey(record) : key })) return 'kept';
+    this.set(table, row, pick(values, columns));
+    return 'replaced';
   }
 
   recall(key) {
@@ -90,7 +121,7 @@ export class Draft {
 
   /** Keeps a decision, so that later files with the same spelling need not ask again. */
   remember(key, targetId) {
-    if (this.recall(key)) return;
+    if (this.recall(key) === targetId) return;
     this.remembered.set(digest(key), targetId);
     this.insert('import_aliases', {
       id: newId(),

@@ -3,41 +3,38 @@ import { venueTime } from '../../tournaments/venueTime.js';
 import { rowKey } from '../skips.js';
 import { startOfDay } from '../values/dates.js';
 import { memoized } from '../values/names.js';
+import { describeGame, turnedRound, winnerOf } from '../values/results.js';
 import { groupBy } from './collections.js';
 import { entryOf, poolMemberOf, poolOf } from './entries.js';
-import { Meetings, pairKey, slotOf } from './slots.js';
+import { outcomeKey, sortOutGames } from './meetings.js';
 
+const GAMES_SHOWN = 6;
 const instantOf = memoized((key) => venueTime(...key.split(' ')).startTime);
 
-function verdictOf({ result, entryA, entryB }) {
-  const teamIds = { A: entryA.row.teamId, B: entryB.row.teamId };
+/** The event that gives a game its result. `firstId` is the team on side A of the game that it goes to. */
+function verdictOf({ record: { result }, teamAId, teamBId }, firstId = teamAId) {
+  const teamIds = { A: teamAId, B: teamBId };
   if (result.forfeit) return { type: 'forfeit', teamId: teamIds[result.forfeit] ?? null };
   if (result.winner) return { type: 'result', teamId: teamIds[result.winner] };
-  return { type: 'result', scoreA: result.scoreA, scoreB: result.scoreB };
-}
-
-/** The same for a game whichever side is listed first. A win with no score may be a forfeit in another file. */
-function outcomeKey({ teamAId, teamBId, scoreA, scoreB, winnerId }) {
-  if (!scoreA && !scoreB) return `won by ${winnerId}`;
-  return teamAId < teamBId ? `${scoreA}-${scoreB}` : `${scoreB}-${scoreA}`;
+  const { scoreA, scoreB } = firstId === teamAId ? result : turnedRound(result);
+  return { type: 'result', scoreA, scoreB };
 }
 
 function listedGame(plan, record) {
   const { division, result } = record;
-  const [entryA, entryB] = [record.teamA, record.teamB].map((name) => entryOf(plan, division, name));
+  const [entryA, entryB] = [entryOf(plan, division, record.teamA), entryOf(plan, division, record.teamB)];
   const [teamAId, teamBId] = [entryA.row.teamId, entryB.row.teamId];
-  const winnerId =
-    { A: teamAId, B: teamBId }[result.winner] ?? { A: teamBId, B: teamAId }[result.forfeit] ?? null;
+  const winnerId = { A: teamAId, B: teamBId }[winnerOf(result)] ?? null;
   const outcome = outcomeKey({ teamAId, teamBId, winnerId, scoreA: result.scoreA, scoreB: result.scoreB });
-  const { poolKey, roundKey, day, time } = slotOf(plan.draft, record);
+  const { poolKey, roundKey, day, time } = plan.slotOf(record);
   // Spelt out in full, since spreading objects is most of the cost of planning a large file.
-  return { poolKey, roundKey, day, time, record, result, entryA, entryB, teamAId, teamBId, outcome };
+  return { poolKey, roundKey, day, time, record, entryA, entryB, teamAId, teamBId, winnerId, outcome };
 }
 
 /** The columns that say where and when. */
-function placeAndTime(plan, { record, entryA, entryB }) {
+function placeAndTime(plan, { record, entryA, entryB }, needsPool = true) {
   const { division, day, time } = record;
-  const pool = record.pool ? poolOf(plan, division, record.pool) : null;
+  const pool = needsPool && record.pool ? poolOf(plan, division, record.pool) : null;
   if (pool) for (const entry of [entryA, entryB]) poolMemberOf(plan, division, pool, entry);
   return {
     poolId: pool?.row.id ?? null,
@@ -52,7 +49,7 @@ function placeAndTime(plan, { record, entryA, entryB }) {
 
 function addGame(plan, game) {
   const { draft } = plan;
-  const { teamAId, teamBId, poolKey, roundKey, record } = game;
+  const { teamAId, teamBId, winnerId, poolKey, roundKey, record } = game;
   const { division } = record;
   const { poolId, stage, label, field, startTime, day, time } = placeAndTime(plan, game);
   const row = draft.insert('games', {
@@ -68,96 +65,70 @@ function addGame(plan, game) {
     startTime,
     day,
     time,
+    winnerId,
     verdict: verdictOf(game),
     // Dated in its own time, so that it neither opens a spirit form nor counts as news.
     finalAt: startOfDay(day ?? division.tournament.startDate),
   });
-  if (plan.hasSpiritSheets) division.games.push({ row, poolKey, roundKey, day, time });
-  division.newGameCount += 1;
+  division.games.push({ row, poolKey, roundKey, day, time, record, isChanged: true });
   draft.added.games += 1;
   draft.touched.add(division);
+  return 'new';
 }
 
-/** A fuller file gives an imported game the pool, time and field that the first one lacked. */
+/** A fuller file gives a stored result the pool, round, time and field that the first one lacked. */
 function completeStored(plan, stored, game) {
-  const isImported = stored.row.total === 1 && stored.row.authorId === null;
-  if (isImported && plan.draft.fill('games', stored.row, placeAndTime(plan, game))) {
-    plan.draft.touched.add(game.record.division);
-  }
-  plan.draft.skipped.add(game.record, 'already_there');
+  if (stored.row.isScoredInApp) return;
+  stored.record = game.record;
+  stored.isChanged ||= !stored.roundKey && Boolean(game.roundKey);
+  stored.roundKey ||= game.roundKey;
+  const known = placeAndTime(plan, game, !stored.row.poolId && !stored.row.stage);
+  if (plan.draft.fill('games', stored.row, known)) plan.draft.touched.add(game.record.division);
 }
 
-/** Why a row must give way to a stored game of the same teams with another result, if it must. */
-function clashWith({ row }, game) {
-  if (row.total !== 1 || row.authorId !== null) return 'scored_in_app';
-  return game.time && row.time ? 'differs' : null;
+function replaceResult(plan, stored, game) {
+  const { draft } = plan;
+  draft.appends.push({ gameId: stored.row.id, fields: verdictOf(game, stored.row.teamAId) });
+  draft.added.corrections += 1;
+  draft.touched.add(game.record.division);
+  stored.row.winnerId = game.winnerId;
+  stored.isChanged = true;
+  completeStored(plan, stored, game);
+  return 'replaced';
 }
 
-/** Marks each game that an earlier row already gave with that row's game, as `repeats`. */
-function markRepeats(games, { kept, listsBothSides }) {
-  const seen = new Meetings();
-  for (const game of games) {
-    // Where every game is listed from both sides, a third row is a rematch.
-    const pairsUp = (first) => !listsBothSides || (first.teamAId !== game.teamAId && !first.isPaired);
-    const first = seen.find(game, (other) => other.outcome === game.outcome && pairsUp(other));
-    if (first) first.isPaired = true;
-    if (first && !kept.has(rowKey(game.record))) game.repeats = first;
-    else seen.add(game);
+/** Adds a game, corrects a stored one, or logs why not. Gives what became of it. */
+function planGame(plan, game) {
+  const { record, same, repeats, rival, choice } = game;
+  const skip = (code, ...more) => {
+    plan.draft.skipped.add(record, code, ...more);
+    return code;
+  };
+  if (same) {
+    completeStored(plan, same, game);
+    return skip('already_there');
   }
-}
-
-function skipRepeat(draft, { record, repeats, teamAId }) {
-  const code = repeats.teamAId === teamAId ? 'repeated' : 'other_side';
-  draft.skipped.add(record, code, repeats.record.row, { keep: rowKey(record), label: labelOf(record) });
-}
-
-const labelOf = ({ teamA, teamB, result }) =>
-  'scoreA' in result ? `${teamA} ${result.scoreA}–${result.scoreB} ${teamB}` : `${teamA} – ${teamB}`;
-
-/** Each stored game accounts for one row at most, so a real rematch still gets in. */
-function planMeetings(plan, games, storedGames) {
-  const stored = new Meetings(storedGames);
-  const claimed = new Set();
-  function claim(game, accept) {
-    const found = stored.find(game, (other) => !claimed.has(other) && accept(other));
-    if (found) claimed.add(found);
-    return found;
+  if (repeats) {
+    const code = repeats.teamAId === game.teamAId ? 'repeated' : 'other_side';
+    return skip(code, repeats.record.row, { keep: rowKey(record), label: describeGame(record) });
   }
-  const firstsFirst = [...games.filter((game) => !game.repeats), ...games.filter((game) => game.repeats)];
-  for (const game of firstsFirst) {
-    game.same = claim(game, ({ row }) => row.outcome !== null && outcomeKey(row) === game.outcome);
-  }
-  for (const game of firstsFirst) {
-    const rival = !game.same && !game.repeats && claim(game, (other) => clashWith(other, game));
-    if (game.same) completeStored(plan, game.same, game);
-    else if (game.repeats) skipRepeat(plan.draft, game);
-    else if (rival) plan.draft.skipped.add(game.record, clashWith(rival, game));
-    else game.isNew = true;
-  }
-}
-
-function isListedFromBothSides(games) {
-  const sideOf = (teamId, otherId, { outcome }) => `${teamId} ${otherId} ${outcome}`;
-  const sides = new Set(games.map((game) => sideOf(game.teamAId, game.teamBId, game)));
-  const mirrored = games.filter((game) => sides.has(sideOf(game.teamBId, game.teamAId, game)));
-  return sides.size >= 6 && mirrored.length >= games.length * 0.9;
+  if (game.isDropped) return skip('disputed');
+  if (!rival || choice === 'both') return addGame(plan, game);
+  if (choice === 'replace') return replaceResult(plan, rival, game);
+  return skip(rival.row.isScoredInApp ? 'scored_in_app' : 'differs');
 }
 
 export function planGames(plan, records) {
-  const { draft } = plan;
-  const kept = new Set(draft.options.keepRows);
   for (const [division, own] of groupBy(records, (record) => record.division)) {
-    const listed = own.map((record) => listedGame(plan, record));
-    const games = listed.filter(({ record, teamAId, teamBId }) => {
-      if (teamAId === teamBId) draft.skipped.add(record, 'same_team', record.teamA);
-      return teamAId !== teamBId;
-    });
-    const stored = groupBy(division.games, ({ row }) => pairKey(row.teamAId, row.teamBId));
-    const listsBothSides = isListedFromBothSides(games);
-    for (const [pair, meetings] of groupBy(games, (game) => pairKey(game.teamAId, game.teamBId))) {
-      markRepeats(meetings, { kept, listsBothSides });
-      planMeetings(plan, meetings, stored.get(pair));
-    }
-    for (const game of games) if (game.isNew) addGame(plan, game);
+    const games = own
+      .map((record) => listedGame(plan, record))
+      .filter(({ record, teamAId, teamBId }) => {
+        if (teamAId === teamBId) plan.draft.skipped.add(record, 'same_team', record.teamA);
+        return teamAId !== teamBId;
+      });
+    sortOutGames(plan, division, games);
+    for (const game of games) game.status = planGame(plan, game);
+    if (plan.draft.options.dryRun)
+      division.firstGames = games.filter(({ repeats }) => !repeats).slice(0, GAMES_SHOWN);
   }
 }

@@ -1,3 +1,7 @@
+import { sql } from 'kysely';
+import { isActive } from '../../organizations/affiliations.js';
+import { selectFormerNames } from '../../tournaments/formerNames.js';
+
 const PAGE_ROWS = 1000;
 
 const page = (query, table, after) =>
@@ -6,8 +10,12 @@ const page = (query, table, after) =>
 const allOf = (table, column) => (db, keys, after) =>
   page(db.selectFrom(table).selectAll().where(column, 'in', keys), table, after);
 
-const TEAM = ['id', 'name', 'gender', 'clubId'].map((column) => `team.${column} as team_${column}`);
-const PLAYER = ['id', 'name', 'gender', 'email'].map((column) => `player.${column} as player_${column}`);
+const TEAM = ['id', 'name', 'gender', 'clubId', 'organizationId'].map(
+  (column) => `team.${column} as team_${column}`,
+);
+const PLAYER = ['id', 'name', 'sortName', 'gender', 'email'].map(
+  (column) => `player.${column} as player_${column}`,
+);
 
 /** Each row comes with the name that it was made under and the record that it has been merged into. */
 const withTeam = (query) => query.innerJoin('teams as team', 'team.id', 'teams.canonicalId').select(TEAM);
@@ -41,6 +49,10 @@ const ofPlayers = (table) => (db, keys, after) =>
     after,
   );
 
+/** Whether a game has any play in its log, or is still to be played, rather than a result alone. */
+const isScoredInApp = sql`case when outcome is null then 1 when total = 1 then 0 when exists (
+  select 1 from events where "gameId" = games.id and body like '%"type":"goal"%') then 1 else 0 end`;
+
 /** The reads that planning needs, each `(db, keys, afterId) => rows` and short enough not to hold up scoring. */
 export const LOOKUPS = {
   series: allOf('series', 'organizationId'),
@@ -51,6 +63,26 @@ export const LOOKUPS = {
   spiritSheets: allOf('spirit_scores', 'gameId'),
   organizationTeams: teamsBy('organizationId'),
   clubTeams: teamsBy('clubId'),
+  teamsById: teamsBy('id'),
+  playersById: playersBy('id'),
+  organizations: allOf('organizations', 'id'),
+  members: (db, keys) =>
+    db
+      .selectFrom('affiliations')
+      .select('memberId')
+      .where('federationId', 'in', keys)
+      .where(isActive)
+      .execute(),
+  formerNames: (db, keys) => selectFormerNames(db).where('mark', 'in', keys).execute(),
+  playerNames: (db, keys) =>
+    db
+      .selectFrom('players')
+      .select(['sortName', 'organizationId'])
+      .distinct()
+      .where('sortName', 'in', keys)
+      .execute(),
+  events: (db, keys) =>
+    db.selectFrom('events').select(['gameId', 'body']).where('gameId', 'in', keys).execute(),
   organizationPlayers: playersBy('organizationId'),
   playersByEmail: playersBy('email'),
   rosterEntries: ofPlayers('roster_entries'),
@@ -70,14 +102,7 @@ export const LOOKUPS = {
         .selectFrom('games')
         .select(['id', 'divisionId', 'poolId', 'stage', 'label', 'teamAId', 'teamBId', 'field', 'startTime'])
         .select(['day', 'time', 'scoreA', 'scoreB', 'outcome', 'winnerId', 'total'])
-        .select((game) =>
-          game
-            .selectFrom('events')
-            .select('authorId')
-            .whereRef('events.gameId', '=', 'games.id')
-            .limit(1)
-            .as('authorId'),
-        )
+        .select(isScoredInApp.as('isScoredInApp'))
         .where('divisionId', 'in', keys),
       'games',
       after,

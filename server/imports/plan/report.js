@@ -1,5 +1,8 @@
-import { namesAFinal } from '../values/words.js';
+import { uniqBy } from 'es-toolkit';
+import { describeDoubts } from '../questions.js';
+import { namesAFinal } from '../values/rounds.js';
 import { groupBy } from './collections.js';
+import { cellsFor, previewOf } from './preview.js';
 
 const MOST_NAMES = 500;
 const MOST_DOUBTS = 2000;
@@ -35,12 +38,13 @@ function listRows(log, isBrief) {
 }
 
 /** What an import does, or would do, as the admin is shown it. */
-export function reportOf({ draft, teams, players, notes }, file) {
+export function reportOf(plan, file) {
+  const { draft, teams, players, notes } = plan;
   const skipped = listRows(file.skipped, draft.options.brief);
   const tournaments = new Set(file.records.map(({ tournament }) => tournament));
   const pools = new Set(file.records.filter(({ type }) => type === 'tableRow').map(({ pool }) => pool));
   const isUnwritten = (row) => draft.options.dryRun && draft.isNew(row);
-  return {
+  const report = {
     added: draft.added,
     skipped: skipped.rows,
     skippedCounts: skipped.counts,
@@ -52,20 +56,29 @@ export function reportOf({ draft, teams, players, notes }, file) {
       (row) => ({ id: isUnwritten(row) ? null : row.id, name: row.name, season: row.season }),
     ),
     teams: newAndMatched(
-      teams.matches.values(),
-      ({ team, written }) => team.isNew && team.name === written,
-      ({ team, written, type }) => ({ name: team.name, written, type }),
+      teams.spellings.values(),
+      ({ key, match }) => match.team.ref === key,
+      ({ key, name, scope, match }) => ({
+        key,
+        name: match.team.name,
+        written: name,
+        type: scope.split('/')[0],
+      }),
     ),
     players: newAndMatched(
-      players.matches,
-      ({ isNew }) => isNew,
-      ({ name, teams: played }) => ({ name, team: played.at(-1)?.name }),
+      uniqBy([...players.matches.values()], ({ player }) => player),
+      ({ player }) => player.isNew,
+      ({ key, player, team, written }) => ({ key, name: player.name, written, team: team.name }),
     ),
-    doubts: [...draft.doubts.values()].slice(0, MOST_DOUBTS),
-    doubtCount: draft.doubts.size,
+    doubts: describeDoubts(draft.doubts.list().slice(0, MOST_DOUBTS)),
+    doubtCount: draft.doubts.count,
+    openCount: draft.doubts.open.length,
     finalPoolChoices: [...pools].filter(namesAFinal).slice(0, MOST_NAMES),
     spiritWithoutGame: notes.spiritWithoutGame,
   };
+  if (!draft.options.dryRun) return report;
+  report.preview = previewOf(plan, file.records);
+  return { ...report, cells: cellsFor(report, file.rows) };
 }
 
 /** The part of a report that is kept with the import. It names no person. */

@@ -1,135 +1,112 @@
 import { newId } from '../../storage/ids.js';
-import { ensure, groupBy } from './collections.js';
+import { addTo, ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
-import { NO_TEAM } from './players.js';
-import { addKnown } from '@ultimate-tracker/rules/figures';
-import { nameKey } from '@ultimate-tracker/rules/names';
 
 const NO_TOTALS = { importedGoals: null, importedAssists: null, importedBlocks: null, importedGames: null };
 
-/** A team's roster in a tournament, as a map from player to `{row, record}`; `record` is the row that listed it. */
-export const rosterOf = ({ rosters }, tournamentId, team) =>
-  ensure(
-    ensure(rosters, tournamentId, () => new Map()),
-    team,
-    () => new Map(),
-  );
+/** A tournament's players, each with their places on its rosters as `{team, row, record?}`. */
+export const seatsIn = ({ rosters }, tournamentId) => ensure(rosters, tournamentId, () => new Map());
 
-/** Two people of one name in a team are told apart by their numbers. */
-function pickTeammate(teammates, roster, { number = null }) {
-  const numberOf = (player) => roster.get(player)?.row.number ?? null;
-  const isSomeoneElse = (player) =>
-    roster.get(player)?.record && number !== null && numberOf(player) !== null && numberOf(player) !== number;
-  const possible = teammates.filter((player) => !isSomeoneElse(player));
-  return (
-    possible.find((player) => number !== null && numberOf(player) === number) ??
-    possible.find((player) => roster.has(player)) ??
-    possible[0]
-  );
+export function putOnRoster(plan, tournamentId, team, player, row) {
+  const seat = { team, row };
+  addTo(seatsIn(plan, tournamentId), player, seat);
+  return seat;
+}
+
+/** What a tournament's rosters say of who the person in a row can be. Namesakes are told apart by number. */
+export function seatsFor(plan, { tournament, division, number = null }, team) {
+  const all = seatsIn(plan, tournament.id);
+  const own = (player) => all.get(player)?.find((seat) => seat.team === team);
+  const rulesOut = (seat) =>
+    seat.team === team
+      ? seat.record && number !== null && seat.number !== null && seat.number !== number
+      : division?.entries.has(seat.team.id);
+  return {
+    own,
+    isInTournament: (player) => all.has(player),
+    isOnRoster: (player) => Boolean(own(player)),
+    isListed: (player) => Boolean(own(player)?.record),
+    wearsIt: (player) => number !== null && (own(player)?.number ?? own(player)?.row.number) === number,
+    isFree: (player) => (own(player) ? !rulesOut(own(player)) : !all.get(player)?.some(rulesOut)),
+  };
 }
 
 /** The roster place of the person in a row, planned if they have none. */
-function rosterPlaceOf(plan, record) {
+export function rosterPlaceOf(plan, record) {
   const { draft, players } = plan;
   const { division, tournament } = record;
   const entry = entryOf(plan, division, record.team);
-  const roster = rosterOf(plan, tournament.id, entry.team);
-  if (record.club) players.joinClub(entry.team, record.club);
-  const player = players.match(record, entry.team, {
-    pick: (teammates) => pickTeammate(teammates, roster, record),
-    isHere: (other) =>
-      other.teams.some(
-        (team) => division.entries.has(team.id) && rosterOf(plan, tournament.id, team).get(other)?.record,
-      ),
+  const seats = seatsFor(plan, record, entry.team);
+  const player = players.match(record, entry.team, seats);
+  if (seats.own(player)) return seats.own(player);
+  draft.added.rosterEntries += 1;
+  draft.touched.add(division);
+  const row = draft.insert('roster_entries', {
+    id: newId(),
+    tournamentId: tournament.id,
+    teamId: entry.row.teamId,
+    playerId: player.id,
+    number: record.number ?? null,
+    captain: Number(record.captain ?? false),
+    divisionId: division.row.id,
+    ...NO_TOTALS,
   });
-  return ensure(roster, player, () => {
-    draft.added.rosterEntries += 1;
-    draft.touched.add(division);
-    const row = draft.insert('roster_entries', {
-      id: newId(),
-      tournamentId: tournament.id,
-      teamId: entry.row.teamId,
-      playerId: player.id,
-      number: null,
-      captain: Number(record.captain ?? false),
-      divisionId: division.row.id,
-      ...NO_TOTALS,
-    });
-    return { row };
+  return putOnRoster(plan, tournament.id, entry.team, player, row);
+}
+
+/** The records that are not pointed at nobody. */
+export function withoutNobodies({ draft, players }, records, teamOf) {
+  return records.filter((record) => {
+    const key = players.keyFor(teamOf(record), record.person);
+    const isNobody = draft.doubts.decisions.get(key) === 'nobody';
+    if (isNobody) draft.skipped.add(record, 'nobody', record.person.name, { key });
+    return !isNobody;
   });
 }
 
-/** A sheet with a row for each player in each game becomes one row for each player, with their totals. */
-function withGamesAddedUp(plan, records) {
-  const personKey = ({ division, team, person, number }) =>
-    `${entryOf(plan, division, team).row.id} ${nameKey(person.name)} ${number}`;
-  const perPlayer = groupBy(
-    records.filter(({ isOneGame }) => isOneGame),
-    personKey,
+/** Gives a roster place its totals, or compares them with those that it has. */
+export function settleTotals({ draft }, seat, record, { goals, assists, blocks, played }) {
+  const totals = {
+    importedGoals: goals,
+    importedAssists: assists,
+    importedBlocks: blocks,
+    importedGames: played,
+  };
+  const gainsNumber = draft.fill('roster_entries', seat.row, { number: record.number });
+  const outcome = draft.reconcile(
+    'roster_entries',
+    seat.row,
+    totals,
+    record,
+    `${record.person.name} · ${record.team}`,
   );
-  const addedUp = [...perPlayer.values()].map((games) => {
-    const sumOf = (stat) => games.reduce((sum, { totals }) => addKnown(sum, totals[stat]), null);
-    const totals = {
-      goals: sumOf('goals'),
-      assists: sumOf('assists'),
-      blocks: sumOf('blocks'),
-      played: games.length,
-    };
-    return { ...games[0], totals };
-  });
-  return [...records.filter(({ isOneGame }) => !isOneGame), ...addedUp];
+  if (!gainsNumber && ['same', 'kept'].includes(outcome)) return outcome;
+  draft.fill('roster_entries', seat.row, { divisionId: record.division.row.id });
+  draft.touched.add(record.division);
+  return 'filled';
 }
 
-export function planRosters(plan, records) {
+function planRosterRow(plan, record) {
   const { draft } = plan;
-  for (const record of withGamesAddedUp(plan, records)) {
-    const { goals, assists, blocks, played } = record.totals;
-    const totals = {
-      importedGoals: goals,
-      importedAssists: assists,
-      importedBlocks: blocks,
-      importedGames: played,
-    };
-    const place = rosterPlaceOf(plan, record);
-    if (place.record?.sheet === record.sheet) {
-      draft.skipped.add(record, 'same_player', place.record.row);
-      continue;
-    }
-    const isFirst = !place.record && draft.isNew(place.row);
-    place.record = record;
-    if (draft.fill('roster_entries', place.row, { number: record.number, ...totals })) {
-      draft.fill('roster_entries', place.row, { divisionId: record.division.row.id });
-      draft.touched.add(record.division);
-    } else if (!isFirst) draft.skipStored(record, place.row, totals);
-  }
+  const seat = rosterPlaceOf(plan, record);
+  const earlier = seat.record;
+  seat.record ??= record;
+  seat.number ??= record.number;
+  record.seat = seat;
+  if (record.game) return;
+  if (earlier?.table === record.table) return draft.skipped.add(record, 'same_player', earlier.row);
+  const isFirst = !earlier && draft.isNew(seat.row);
+  if (settleTotals(plan, seat, record, record.totals) === 'same' && !isFirst)
+    draft.skipped.add(record, 'already_there');
 }
 
-function winnerIdOf(plan, record) {
-  if (record.team) return rosterPlaceOf(plan, record).row.playerId;
-  const rosters = [...(plan.rosters.get(record.tournament.id)?.values() ?? [])];
-  const tookPart = plan.players
-    .named(record.person.name)
-    .filter((player) => rosters.some((each) => each.has(player)));
-  if (tookPart.length === 1 && !record.person.email) return tookPart[0].id;
-  return plan.players.match(record, NO_TEAM, { pick: ([first]) => first, isHere: () => false }).id;
-}
-
-export const awardKey = (tournamentId, title, winner) => `${tournamentId} ${nameKey(title)} ${winner}`;
-
-export function planAwards(plan, records) {
-  const { draft, awards } = plan;
-  for (const record of records) {
-    const { tournament, title, medal } = record;
-    const nameAsKey = awardKey(tournament.id, title, nameKey(record.person.name));
-    const playerId = awards.has(nameAsKey) ? null : winnerIdOf(plan, record);
-    const earlier = awards.get(nameAsKey) ?? awards.get(awardKey(tournament.id, title, playerId));
-    if (earlier) {
-      draft.skipped.add(record, earlier.row ? 'repeated' : 'already_there', earlier.row);
-      continue;
-    }
-    awards.set(nameAsKey, record).set(awardKey(tournament.id, title, playerId), record);
-    draft.insert('awards', { id: newId(), tournamentId: tournament.id, playerId, title, medal });
-    draft.added.awards += 1;
-    plan.awarded.add(tournament);
+/** Tournaments go in the order that they were played, so that a career is followed from team to team. */
+export function planRosters(plan, records) {
+  const teamOf = ({ division, team }) => entryOf(plan, division, team).team;
+  const byTournament = [...groupBy(withoutNobodies(plan, records, teamOf), ({ tournament }) => tournament)];
+  for (const [, own] of byTournament.sort(([a], [b]) => a.startDate.localeCompare(b.startDate))) {
+    const bySureness = [...groupBy(own, (record) => plan.players.doubtfulness(record, teamOf(record)))];
+    for (const [, group] of bySureness.sort(([a], [b]) => a - b))
+      for (const record of group) planRosterRow(plan, record);
   }
 }

@@ -1,3 +1,5 @@
+import { memoized } from '../values/names.js';
+import { isKnockoutKey, poolKeyOf, roundKeyOf } from '../values/rounds.js';
 import { addTo } from './collections.js';
 
 const SLOT_PARTS = ['poolKey', 'roundKey', 'day', 'time'];
@@ -6,7 +8,7 @@ const MOST_COMPARED = 200;
 const slotKey = (slot) => SLOT_PARTS.map((part) => slot[part] ?? '').join('\n');
 
 /** Two games could be one unless both give a pool, round, day or time and these differ. */
-const couldBeOne = (a, b) => SLOT_PARTS.every((part) => !a[part] || !b[part] || a[part] === b[part]);
+export const couldBeOne = (a, b) => SLOT_PARTS.every((part) => !a[part] || !b[part] || a[part] === b[part]);
 
 /** Games between the same two teams, to be found by when they were played, however much of that is known. */
 export class Meetings {
@@ -46,9 +48,22 @@ export class Meetings {
 export const pairKey = (teamId, otherId) =>
   teamId < otherId ? `${teamId} ${otherId}` : `${otherId} ${teamId}`;
 
-export const slotOf = (draft, { pool, round, day, time }) => ({
-  poolKey: pool && draft.keyOf(pool),
-  roundKey: round && draft.keyOf(round),
-  day,
-  time,
-});
+/** Gives `slotOf({pool, round, day, time})`, which remembers the names that it has met. */
+export function slotReader() {
+  const [poolKey, roundKey] = [memoized(poolKeyOf), memoized(roundKeyOf)];
+  return ({ pool, round, day, time }) => ({
+    poolKey: pool && poolKey(pool),
+    roundKey: round && roundKey(round),
+    day,
+    time,
+  });
+}
+
+/** A pool game and a playoff of the same teams are a rematch, though neither says that it is not the other. */
+export const areOtherStages = (a, b) =>
+  isKnockoutKey(a.roundKey) !== isKnockoutKey(b.roundKey) &&
+  Boolean(isKnockoutKey(a.roundKey) ? b.poolKey : a.poolKey);
+
+/** Whether two games are said to be at one moment, or in one round. */
+export const shareASlot = (a, b) =>
+  Boolean((a.time && a.time === b.time) || (a.roundKey && a.roundKey === b.roundKey));

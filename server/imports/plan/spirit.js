@@ -2,8 +2,8 @@ import { newId } from '../../storage/ids.js';
 import { startOfDay } from '../values/dates.js';
 import { addTo, ensure, groupBy } from './collections.js';
 import { entryOf } from './entries.js';
-import { fillEntry } from './placings.js';
-import { Meetings, pairKey, slotOf } from './slots.js';
+import { settleSpirit } from './placings.js';
+import { Meetings, pairKey } from './slots.js';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const NO_MARKS = Object.fromEntries(SPIRIT_CATEGORIES.map((category) => [category, null]));
@@ -22,10 +22,24 @@ function addSheet({ draft }, record, game, teamIds) {
 }
 
 /** Sheets whose games are not in the archive still give their team its average. */
-function averageLooseSheets(plan, division, entry, records) {
+function averageLooseSheets(plan, entry, records) {
   const spirit = records.reduce((sum, { total }) => sum + total, 0) / records.length;
-  if (fillEntry(plan, division, entry, { spirit })) plan.notes.spiritWithoutGame += records.length;
-  else for (const record of records) plan.draft.skipStored(record, entry.row, { publishedSpirit: spirit });
+  const outcome = settleSpirit(plan, entry, { ...records[0], spirit });
+  if (outcome === 'filled') plan.notes.spiritWithoutGame += records.length;
+  if (outcome === 'same') for (const record of records) plan.draft.skipped.add(record, 'already_there');
+}
+
+function compareSheet({ draft }, record, stored) {
+  const values = { ...record.marks, total: Math.round(record.total) };
+  const outcome = draft.reconcile(
+    'spirit_scores',
+    stored,
+    values,
+    record,
+    `${record.fromTeam} → ${record.team}`,
+  );
+  if (outcome === 'same') draft.skipped.add(record, 'already_there');
+  else if (outcome !== 'kept') draft.touched.add(record.division);
 }
 
 function planDivisionSheets(plan, division, records) {
@@ -42,7 +56,7 @@ function planDivisionSheets(plan, division, records) {
     const pair = pairKey(teamIds.fromTeamId, teamIds.toTeamId);
     const meetings = ensure(meetingsOfPair, pair, () => new Meetings(gamesOfPair.get(pair)));
     const sheetKey = (game) => `${game.row.id} ${teamIds.fromTeamId}`;
-    const slot = slotOf(draft, record);
+    const slot = plan.slotOf(record);
     const game = meetings.find(slot, (each) => !listed.has(sheetKey(each))) ?? meetings.find(slot, Boolean);
 
     if (entry === fromEntry) draft.skipped.add(record, 'same_team', record.team);
@@ -53,13 +67,13 @@ function planDivisionSheets(plan, division, records) {
       listed.set(sheetKey(game), record);
       hasGames.add(entry);
       const stored = storedSheets.get(sheetKey(game));
-      if (stored) draft.skipStored(record, stored, { total: Math.round(record.total) });
+      if (stored) compareSheet(plan, record, stored);
       else addSheet(plan, record, game, teamIds);
     }
   }
   for (const [entry, sheets] of loose) {
     if (hasGames.has(entry)) for (const record of sheets) draft.skipped.add(record, 'no_game');
-    else averageLooseSheets(plan, division, entry, sheets);
+    else averageLooseSheets(plan, entry, sheets);
   }
 }
 

@@ -1,22 +1,36 @@
-import { rowsOfResult } from '../../scoring/bulk.js';
+import { partition } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { rowsOfGame } from '../../scoring/bulk.js';
 import { inChunks } from '../../storage/queries.js';
+import { importedEvent } from '../write/events.js';
 import { groupBy } from './collections.js';
 import { keyColumnsOf } from './draft.js';
 
 // Each step takes a few milliseconds, so that a transaction can end soon after its time is up.
 const ROWS_PER_STEP = 100;
 const UPDATES_PER_STEP = 25;
+const GAMES_WITH_LINES_PER_STEP = 10;
+const APPENDS_PER_STEP = 4;
 const ENTRIES_PER_STEP = 50;
 const GAMES_LIKE_AN_ENTRY = 10;
 const PLAYERS_LIKE_AN_ENTRY = 5;
 const USUAL_ROSTER = 20;
 
-const CONTAINERS = ['series', 'teams', 'players', 'tournaments', 'divisions', 'pools'];
+const CONTAINERS = [
+  'organizations',
+  'affiliations',
+  'series',
+  'teams',
+  'players',
+  'tournaments',
+  'divisions',
+  'pools',
+];
 const CONTENTS = [
   'entries',
   'pool_teams',
-  'games',
   'roster_entries',
+  'games',
   'spirit_scores',
   'awards',
   'import_aliases',
@@ -29,23 +43,52 @@ function packed(table, rows) {
   return { table, columns, values };
 }
 
-function insertStep(table, rows, now) {
-  const keys = rows.map((row) => (row.id ? row.id : keyColumnsOf(table).map((column) => row[column])));
-  const step = { action: 'insert', undo: { action: 'remove', table, keys } };
-  if (table === 'players') step.emails = rows.map(({ email }) => email).filter(Boolean);
-  if (table !== 'games') return { ...step, batches: [packed(table, rows)] };
-  const built = rows.map(({ verdict, ...game }) => rowsOfResult(game, verdict, { reason: 'Imported', now }));
-  const games = built.map(({ game }) => game);
-  return {
-    ...step,
-    batches: [
-      packed('games', games),
-      packed(
-        'events',
-        built.flatMap(({ events }) => events),
-      ),
-    ],
+function gamesStep(rows, now) {
+  const built = rows.map(({ verdict, boxScore, ...game }) => {
+    const log = [verdict, boxScore]
+      .filter(Boolean)
+      .map((fields, index) => importedEvent(fields, game.id, index + 1, now));
+    return rowsOfGame(game, log, now);
+  });
+  const tables = {
+    games: built.map(({ game }) => game),
+    events: built.flatMap(({ events }) => events),
+    game_lines: built.flatMap(({ lines }) => lines),
   };
+  return {
+    action: 'insert',
+    batches: Object.entries(tables).flatMap(([table, all]) =>
+      [...inChunks(all, ROWS_PER_STEP)].map((some) => packed(table, some)),
+    ),
+    undo: {
+      action: 'remove',
+      table: 'games',
+      keys: rows.map(({ id }) => id),
+      events: built[0].events.length,
+    },
+  };
+}
+
+function insertStep(table, rows, now) {
+  if (table === 'games') return gamesStep(rows, now);
+  const step = { action: 'insert', batches: [packed(table, rows)] };
+  // An affiliation goes with its club.
+  if (table === 'affiliations') return step;
+  const keys = rows.map((row) => (row.id ? row.id : keyColumnsOf(table).map((column) => row[column])));
+  if (table === 'players') step.emails = rows.map(({ email }) => email).filter(Boolean);
+  return { ...step, undo: { action: 'remove', table, keys } };
+}
+
+/** A step's games have logs of one length, by which undoing tells whether any has been corrected since. */
+function chunksOf(table, rows = []) {
+  const [withLines, plain] = table === 'games' ? partition(rows, ({ boxScore }) => boxScore) : [[], rows];
+  return [...inChunks(plain, ROWS_PER_STEP), ...inChunks(withLines, GAMES_WITH_LINES_PER_STEP)];
+}
+
+function appendStep(appends, now) {
+  const events = appends.map(({ gameId, fields }) => ({ gameId, fields: { ...fields, id: randomUUID() } }));
+  const keys = events.map(({ gameId, fields }) => ({ gameId, id: fields.id }));
+  return { action: 'append', events, now, undo: { action: 'retract', keys } };
 }
 
 /** The divisions whose totals change. A tournament's dates and series count in all of its divisions. */
@@ -65,10 +108,16 @@ function numberEntriesByTeam(draft) {
 
 /** A team's totals are worked out over its whole past, so its entries are refreshed together. */
 function refreshSteps({ draft, rosters }, divisions) {
-  const entries = divisions.flatMap(({ tournament, entries: own, games, newGameCount }) =>
+  const rosterSizes = new Map();
+  for (const [tournamentId, seats] of rosters) {
+    for (const { team } of [...seats.values()].flat()) {
+      rosterSizes.set(tournamentId + team.id, (rosterSizes.get(tournamentId + team.id) ?? 0) + 1);
+    }
+  }
+  const entries = divisions.flatMap(({ tournament, entries: own, games }) =>
     [...own.values()].map(({ row, team }) => {
-      const players = rosters.get(tournament.id)?.get(team)?.size ?? (draft.isNew(row) ? 0 : USUAL_ROSTER);
-      const played = (2 * (games.length + newGameCount)) / own.size;
+      const players = rosterSizes.get(tournament.id + team.id) ?? (draft.isNew(row) ? 0 : USUAL_ROSTER);
+      const played = (2 * games.length) / own.size;
       return { id: row.id, team, work: 1 + players / PLAYERS_LIKE_AN_ENTRY + played / GAMES_LIKE_AN_ENTRY };
     }),
   );
@@ -118,9 +167,7 @@ function updateStep(changes) {
 export function stepsOf(plan, now) {
   const { draft } = plan;
   const inserts = (table) =>
-    [...inChunks(draft.inserts.get(table) ?? [], ROWS_PER_STEP)].map(
-      (rows) => () => insertStep(table, rows, now),
-    );
+    chunksOf(table, draft.inserts.get(table)).map((rows) => () => insertStep(table, rows, now));
   const ready = (steps) => steps.map((step) => () => step);
   numberEntriesByTeam(draft);
   const divisions = changedDivisions(plan);
@@ -136,6 +183,7 @@ export function stepsOf(plan, now) {
     ...CONTAINERS.flatMap(inserts),
     ...ready(refreshes.map((undo) => ({ action: 'mark', undo }))),
     ...CONTENTS.flatMap(inserts),
+    ...ready([...inChunks(draft.appends, APPENDS_PER_STEP)].map((appends) => appendStep(appends, now))),
     ...ready([...inChunks([...draft.updates.values()], UPDATES_PER_STEP)].map(updateStep)),
     ...ready(
       [...inChunks(created, ROWS_PER_STEP)].map((tournamentIds) => ({ action: 'publish', tournamentIds })),

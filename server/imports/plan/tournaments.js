@@ -1,18 +1,21 @@
 import { newId } from '../../storage/ids.js';
-import { daysBetween, withoutYear, yearInName } from '../values/dates.js';
+import { choicesOf } from '../doubts.js';
+import { daysBetween, editionInName, seriesKeyOf, seriesNameOf, yearInName } from '../values/dates.js';
+import { memoized } from '../values/names.js';
 import { groupBy } from './collections.js';
 import { nameKey, foldName } from '@ultimate-tracker/rules/names';
 
 const LONGEST_WINTER_BREAK_DAYS = 60;
 const LONGEST_SEASON_DAYS = 300;
+const LONGEST_EVENT_DAYS = 10;
+const LONGEST_BREAK_DAYS = 14;
 
-const seriesKeyOf = (name) => nameKey(withoutYear(name));
 const isDay = (date) => date.length > 4;
 const yearOf = ({ name, season, startDate }) =>
   yearInName(name) ?? yearInName(season) ?? startDate.slice(0, 4);
 
 /** An event keeps its stated season. Otherwise a new year starts a new edition, unless play runs on into it. */
-function editionsOf(events) {
+function yearsOf(events) {
   let start, previous;
   const byDate = events.sort((a, b) => a.date.localeCompare(b.date));
   return groupBy(byDate, ({ tournament, season, date }) => {
@@ -36,12 +39,13 @@ function spanOf(dates) {
     : { startDate: dates[0], endDate: dates[0] };
 }
 
-function createTournament(draft, events, year, isRecurring) {
+function createTournament(draft, events, { year, edition, isRecurring }) {
   const [{ tournament: name, season }] = events;
+  const dated = (isRecurring || edition > 0) && !yearInName(name) ? `${name} ${season ?? year}` : name;
   draft.added.tournaments += 1;
   return draft.insert('tournaments', {
     id: newId(),
-    name: isRecurring && !yearInName(name) ? `${name} ${season ?? year}` : name,
+    name: edition > editionInName(name) ? `${dated} (${edition + 1})` : dated,
     country: draft.organization.country,
     ...spanOf(events.map(({ date }) => date)),
     // It is published once the whole import is in.
@@ -62,7 +66,7 @@ function widenDates(draft, tournament, events) {
 }
 
 function fileUnderSeries(draft, editions, series) {
-  const name = withoutYear(editions[0].name);
+  const name = seriesNameOf(editions[0].name);
   let seriesId = editions.find((edition) => edition.seriesId)?.seriesId ?? series?.id;
   if (!seriesId && editions.length < 2) return;
   const { id: organizationId } = draft.organization;
@@ -73,24 +77,61 @@ function fileUnderSeries(draft, editions, series) {
   }
 }
 
-/** Finds or plans the tournament of each event in the file. A tournament is its name and its year. */
+const isShort = ({ startDate, endDate }) =>
+  isDay(startDate) && daysBetween(startDate, endDate) <= LONGEST_EVENT_DAYS;
+
+/** A weekend far from the stored one of that name and year may be another edition, or a league's next round. */
+function isSameEdition(draft, tournament, events) {
+  const span = spanOf(events.map(({ date }) => date));
+  const gap = Math.max(
+    daysBetween(tournament.endDate, span.startDate),
+    daysBetween(span.endDate, tournament.startDate),
+  );
+  if (!isShort(tournament) || !isShort(span) || gap <= LONGEST_BREAK_DAYS) return true;
+  const chosen = draft.doubts.decide({
+    key: `edition:${tournament.id}`,
+    kind: 'edition',
+    name: tournament.name,
+    detail: `${tournament.startDate} – ${tournament.endDate}`,
+    choices: choicesOf('same', 'new'),
+    usual: 'same',
+  });
+  return chosen === 'same';
+}
+
+/** `{found}`, the stored tournament of these events, or else the `edition` of its year that they make. */
+function findEdition(draft, known, events, { year, edition }) {
+  const [{ date }] = events;
+  const onTheDay = known.find(
+    ({ startDate, endDate }) => isDay(date) && startDate <= date && date <= endDate,
+  );
+  const ofYear = known.filter((tournament) => yearOf(tournament) === year);
+  const found = onTheDay ?? ofYear.find(({ name }) => editionInName(name) === edition);
+  if (!found) return { edition };
+  return onTheDay || isSameEdition(draft, found, events) ? { found } : { edition: ofYear.length };
+}
+
+/** Finds or plans the tournament of each event in the file. A tournament is its name, year and edition. */
 export function planTournaments(draft, events, stored) {
   const storedEditions = groupBy(stored.tournaments, ({ name }) => seriesKeyOf(name));
   const storedSeries = new Map(stored.series.map((series) => [nameKey(series.name), series]));
   const tournamentOf = new Map();
+  const keyOf = memoized(seriesKeyOf);
 
-  for (const [seriesKey, seriesEvents] of groupBy(events, ({ tournament }) => seriesKeyOf(tournament))) {
+  for (const [seriesKey, seriesEvents] of groupBy(events, ({ tournament }) => keyOf(tournament))) {
     const known = storedEditions.get(seriesKey) ?? [];
-    const editions = editionsOf(seriesEvents);
+    const years = yearsOf(seriesEvents);
     const created = [];
-    for (const [year, editionEvents] of editions) {
-      const [{ date }] = editionEvents;
-      const found =
-        known.find(({ startDate, endDate }) => isDay(date) && startDate <= date && date <= endDate) ??
-        known.find((tournament) => yearOf(tournament) === year);
-      if (found) widenDates(draft, found, editionEvents);
-      else created.push(createTournament(draft, editionEvents, year, editions.size > 1));
-      for (const event of editionEvents) tournamentOf.set(event, found ?? created.at(-1));
+    for (const [year, ofYear] of years) {
+      for (const [listed, own] of groupBy(
+        ofYear,
+        (event) => event.edition ?? editionInName(event.tournament),
+      )) {
+        const { found, edition } = findEdition(draft, known, own, { year, edition: listed });
+        if (found) widenDates(draft, found, own);
+        else created.push(createTournament(draft, own, { year, edition, isRecurring: years.size > 1 }));
+        for (const event of own) tournamentOf.set(event, found ?? created.at(-1));
+      }
     }
     if (created.length > 0) fileUnderSeries(draft, [...known, ...created], storedSeries.get(seriesKey));
   }

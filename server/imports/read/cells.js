@@ -3,6 +3,7 @@ const MINUTE = 60_000;
 const LAST_DAY_ZERO_YEAR = 1904;
 // Longer than any name or email, and it bounds the work done on each cell.
 const LONGEST_CELL = 400;
+const FULLWIDTH = /[\uff01-\uff5e]+/g;
 const NEEDS_CLEANING = /[^\x21-\x7e ]| {2}|^ | $/;
 
 function dateText(date) {
@@ -21,8 +22,26 @@ export function cellText(cell) {
   if (!NEEDS_CLEANING.test(text)) return text;
   return text
     .normalize('NFC')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .replace(FULLWIDTH, (letters) => letters.normalize('NFKC'))
+    .replace(/[\s\p{Cc}\u200b\ufeff]+/gu, ' ')
     .trim();
 }
 
 export const isEmptyRow = (cells) => cells.every((cell) => cell === '');
+
+export const letterOf = (column) =>
+  (column >= 26 ? letterOf(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26));
+
+const MOST_SHARED = 50_000;
+
+/** Like `cellText`, but equal cells share one string, which is most of what a large file weighs. */
+export function sharingCellText() {
+  const known = new Map();
+  return (cell) => {
+    let text = known.get(cell);
+    if (text !== undefined) return text;
+    if (known.size >= MOST_SHARED) known.clear();
+    known.set(cell, (text = cellText(cell)));
+    return text;
+  };
+}

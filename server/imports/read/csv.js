@@ -1,16 +1,15 @@
-import chardet from 'chardet';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { Refusal } from '../../http/errors.js';
 import { countKnownHeaders, HEADER_SEARCH_ROWS } from '../layout/vocabulary.js';
 import { MAX_COLUMNS, MAX_ROW_LENGTH, MAX_ROWS } from '../limits.js';
 import { notATable, tooManyRows } from '../refusals.js';
-import { cellText } from './cells.js';
+import { sharingCellText } from './cells.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 128 * 1024;
-const UNPRINTABLE = /[^\P{Cc}\s]|[\p{Co}\p{Cs}\ufffd]/gu;
-const LINE_FEED = 0x0a;
+// Only those that are the same in every encoding, since the wrong one must not hide that a file is text.
+const UNPRINTABLE = /[^\P{Cc}\s\x80-\x9f]/gu;
 const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -24,17 +23,11 @@ const LENIENT = {
 
 /** Counted on the bytes, so that a file past the limit is refused before the slow steps. */
 function assertFewEnoughLines(bytes) {
-  let lines = 0;
-  for (let at = bytes.indexOf(LINE_FEED); at !== -1; at = bytes.indexOf(LINE_FEED, at + 1)) {
-    if (++lines > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
-  }
-}
-
-function decode(bytes) {
-  try {
-    return iconv.decode(bytes, chardet.detect(bytes));
-  } catch {
-    throw notATable('The file is not text.');
+  for (const ending of ['\n', '\r']) {
+    let lines = 0;
+    for (let at = bytes.indexOf(ending); at !== -1; at = bytes.indexOf(ending, at + 1)) {
+      if (++lines > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+    }
   }
 }
 
@@ -67,21 +60,22 @@ function assertOnlyLastRowIsBroken(text, error, row) {
   throw new Refusal(422, 'open_quote', message, { row });
 }
 
-export function readCsv(bytes) {
+export function readCsv(bytes, encoding) {
   assertFewEnoughLines(bytes);
-  const sample = decode(bytes.subarray(0, SAMPLE_BYTES));
+  const sample = iconv.decode(bytes.subarray(0, SAMPLE_BYTES), encoding);
   assertLooksLikeRows(sample);
-  const text = decode(bytes);
-  const sheet = { name: null, isText: true, cutRow: null };
-  sheet.rows = parse(text, {
+  const text = iconv.decode(bytes, encoding);
+  const cellText = sharingCellText();
+  const sheet = { name: null, isText: true, cutRow: null, rows: [] };
+  parse(text, {
     ...LENIENT,
     delimiter: chooseSeparator(sample),
     to: MAX_ROWS + HEADER_SEARCH_ROWS + 1,
+    on_record: (cells) => void sheet.rows.push(cells.map(cellText)),
     on_skip: (error) => {
-      sheet.cutRow = error.records + 1;
+      sheet.cutRow = sheet.rows.length + 1;
       assertOnlyLastRowIsBroken(text, error, sheet.cutRow);
     },
   });
-  sheet.rows.forEach((cells, index) => (sheet.rows[index] = cells.map(cellText)));
   return [sheet];
 }

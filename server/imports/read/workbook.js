@@ -1,9 +1,9 @@
-import { Unzip, UnzipInflate } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../../http/errors.js';
 import { MAX_SHEET_CELLS, MAX_SHEETS, MAX_UNPACKED_BYTES } from '../limits.js';
 import { notATable, unpacksTooLarge } from '../refusals.js';
-import { cellText } from './cells.js';
+import { sharingCellText } from './cells.js';
 
 // Deflate grows at most about a thousandfold, which bounds what one step can unpack.
 const STEP_BYTES = 16 * 1024;
@@ -55,10 +55,18 @@ function assertUnpacksWithinLimit(bytes) {
   }
 }
 
+const DAYS_1900_TO_1904_MS = 1462 * 86_400_000;
+
+/** The reader knows that dates count from 1904 only where the flag is "1", but the format also allows "true". */
+function missedDateShift(bytes) {
+  const [xml] = Object.values(unzipSync(bytes, { filter: ({ name }) => name === 'xl/workbook.xml' }));
+  return xml && /date1904=["']true["']/.test(strFromU8(xml)) ? DAYS_1900_TO_1904_MS : 0;
+}
+
 async function openWorkbook(bytes) {
   try {
     assertUnpacksWithinLimit(bytes);
-    return await readExcelFile(bytes);
+    return { sheets: await readExcelFile(bytes), shift: missedDateShift(bytes) };
   } catch (error) {
     throw error instanceof Refusal
       ? error
@@ -67,12 +75,14 @@ async function openWorkbook(bytes) {
 }
 
 export async function readWorkbook(bytes) {
-  const sheets = await openWorkbook(bytes);
+  const { sheets, shift } = await openWorkbook(bytes);
   if (sheets.length > MAX_SHEETS) {
     throw new Refusal(413, 'import_too_large', `The workbook has more than ${MAX_SHEETS} sheets.`);
   }
+  const cellText = sharingCellText();
+  const textOf = (cell) => cellText(cell instanceof Date ? new Date(+cell + shift) : cell);
   return sheets.map(({ sheet, data }) => {
-    data.forEach((cells, index) => (data[index] = cells.map(cellText)));
+    data.forEach((cells, index) => (data[index] = cells.map(textOf)));
     return { name: cellText(sheet), rows: data };
   });
 }

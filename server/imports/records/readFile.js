@@ -1,60 +1,61 @@
 import { Refusal } from '../../http/errors.js';
-import { findLayout } from '../layout/findLayout.js';
-import { isEmptyRow } from '../read/cells.js';
+import { checkChampions } from '../checks/champions.js';
+import { checkDates } from '../checks/strayDates.js';
+import { Doubts } from '../doubts.js';
+import { findTables } from '../layout/findTables.js';
+import { readHeading, ROLES } from '../layout/headings.js';
+import { describeTable, identify, positionOf, rowIndexesOf } from '../layout/identify.js';
+import { describeDoubts } from '../questions.js';
 import { readSheets } from '../read/readSheets.js';
 import { notATable } from '../refusals.js';
 import { createRowLog } from '../skips.js';
 import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
-import { dateOrderOf, defaultsFor, momentReader } from './context.js';
+import { dateOrderOf, momentReader } from './context.js';
+import { lacksTeam, settleDefaults } from './defaults.js';
 import { readRecords } from './readRecords.js';
+import { settleTeamCells } from './teamCells.js';
 
 const ROWS_CHECKED_FOR_DATES = 1000;
-const LONGEST_EXAMPLE = 60;
-const shortened = (cells) => cells.map((cell) => cell.slice(0, LONGEST_EXAMPLE));
+const MOST_HEADERS_NAMED = 20;
 
-const describeSheet = ({ index, name, kind, headerIndex, headers, examples, columns, missing, rows }) => ({
-  index,
-  name,
-  kind,
-  headerRow: headerIndex + 1,
-  headers: shortened(headers),
-  examples: shortened(examples),
-  columns,
-  missing,
-  rows: rows.filter((cells) => !isEmptyRow(cells)).length,
-});
-
-function columnProblem(sheets) {
-  const incomplete = sheets.find((sheet) => sheet.missing.length > 0);
+function columnProblem(tables) {
+  const incomplete = tables.find(({ missing }) => missing.length > 0);
   if (incomplete) return `No column is chosen for: ${incomplete.missing.join(', ')}.`;
-  if (sheets.some((sheet) => sheet.kind)) return null;
-  const found = shortened(sheets.flatMap((sheet) => sheet.headers.filter(Boolean)).slice(0, 20)).join(', ');
-  return `These columns do not make up games, placings, rosters, awards or spirit scores: ${found}. Say which is which in the mapping.`;
+  if (tables.some(({ kind }) => kind)) return null;
+  const found = tables.flatMap(({ headers }) => headers.filter(Boolean)).slice(0, MOST_HEADERS_NAMED);
+  const problem =
+    found.length > 0
+      ? `These columns do not make up games, placings, rosters, awards or spirit scores: ${found.join(', ')}.`
+      : 'The file has no header row.';
+  return `${problem} Say which column is which in the mapping.`;
 }
 
 /** What must be asked before the file can be read, as `[name, question]`. */
-function openQuestions(sheets, answers, ambiguous) {
-  const anySheet = (lacks) => sheets.some((sheet) => lacks((field) => field in sheet.columns, sheet));
-  const isDated = (has, { rows, columns, defaults, readMoment: read }) =>
+function openQuestions(tables, ambiguous) {
+  const anyBlock = (lacks) =>
+    tables.some((table) =>
+      table.blocks.some(
+        (block) => !block.defaults.isLeftOut && lacks((field) => field in table.columns, block),
+      ),
+    );
+  const isDated = (has, { rows, defaults, table: { sheet, columns, readMoment: read } }) =>
     has('season') ||
-    Boolean(defaults.date ?? defaults.year ?? yearInName(defaults.tournament)) ||
-    rows
-      .slice(0, ROWS_CHECKED_FOR_DATES)
-      .some(
-        (cells) =>
-          ['date', 'time'].some((field) => read(cells[columns[field]] ?? '')?.date) ||
-          yearInName(cells[columns.tournament] ?? ''),
-      );
+    Boolean(defaults.date ?? defaults.season ?? yearInName(`${defaults.tournament} | ${defaults.day}`)) ||
+    rows.slice(0, ROWS_CHECKED_FOR_DATES).some((index) => {
+      const cellOf = (field) => sheet.rows[index][columns[field]] ?? '';
+      const givesDate = (field) => read(cellOf(field))?.date;
+      return ['date', 'time'].some(givesDate) || ['tournament', 'edition'].some((f) => yearInName(cellOf(f)));
+    });
   return [
-    anySheet((has) => !has('tournament') && !has('level') && !answers.tournament) && [
+    anyBlock((has, { defaults }) => !has('tournament') && !has('level') && !defaults.tournament) && [
       'tournament',
       'The file does not name the tournament: give `tournament`.',
     ],
-    anySheet((has, sheet) => !isDated(has, sheet)) && [
+    anyBlock((has, block) => !isDated(has, block)) && [
       'date',
       'The file gives no year: give `date`, or only a year.',
     ],
-    anySheet((has, { kind, defaults }) => kind === 'rosters' && !has('team') && !defaults.team) && [
+    anyBlock((has, { table, defaults }) => lacksTeam(table) && !defaults.team) && [
       'team',
       'The roster does not name its team: give `team`.',
     ],
@@ -74,42 +75,82 @@ function givenDate(text, order) {
   });
 }
 
+function tablesOf(sheets, { mapping = {}, team }, doubts) {
+  const hasNamedTabs = sheets.filter(({ name }) => name && readHeading(name).name).length > 1;
+  return sheets.flatMap((sheet) => {
+    sheet.hasNamedSiblings = hasNamedTabs;
+    const tables = findTables(sheet, mapping[sheet.index]).map((table) =>
+      identify(table, mapping[table.key], doubts),
+    );
+    // A list of people with no team, beside the sheet's main table, is a leaderboard and not a roster.
+    const isAside = (table) =>
+      lacksTeam(table) && tables.some((other) => other.kind && other.kind !== 'rosters');
+    for (const table of tables.filter(isAside)) {
+      if (!team && !mapping[table.key]?.kind) Object.assign(table, { kind: null, columns: {} });
+    }
+    return tables;
+  });
+}
+
+/** Lists the headings that say nothing of their rows, and the tables and rows that could not be read. */
+function logUnread(tables, sheets, { skipped, warnings }) {
+  for (const table of tables) {
+    const { kind, headings, headers, isIgnored, isNotes } = table;
+    const [first] = rowIndexesOf(table);
+    if (!kind && !isIgnored && !isNotes && first !== undefined) {
+      const title = [headings.at(-1)?.text, headers.filter(Boolean).join(', ')].filter(Boolean).join(': ');
+      warnings.add(positionOf(table, first), 'unread_table', title || table.sheet.rows[first].join(', '));
+    }
+    for (const heading of kind ? headings : []) {
+      const isUsed = heading.isUsed || ROLES.some((role) => heading[role]);
+      if (!isUsed) skipped.add(positionOf(table, heading.index), 'not_data', heading.text);
+    }
+  }
+  for (const { index, cutRow } of sheets) {
+    if (cutRow) skipped.add({ sheet: index, table: `${index}`, row: cutRow }, 'cut_short');
+  }
+}
+
 /** Reads a file into records. It is refused, with the questions to answer, when it cannot be read for certain. */
 export async function readFile(bytes, options) {
-  const sheets = (await readSheets(bytes)).map((sheet, index) => {
-    const layout = findLayout(sheet.rows, options.mapping?.[index]);
-    sheet.rows.splice(0, layout.headerIndex + 1);
-    return { ...sheet, ...layout, index };
-  });
-  const described = sheets.map(describeSheet);
-  if (!described.some((sheet) => sheet.headers.length > 0)) throw notATable('The file has no columns.');
-  if (!described.some((sheet) => sheet.rows > 0)) throw notATable('The file has no rows under its header.');
-  const problem = columnProblem(sheets);
-  if (problem)
-    throw new Refusal(422, 'needs_columns', problem, { sheets: described, questions: ['columns'] });
+  const doubts = new Doubts(options.decisions);
+  const sheets = await readSheets(bytes, options, doubts);
+  const tables = tablesOf(sheets, options, doubts);
+  if (tables.every(({ isNotes }) => isNotes)) throw notATable('The file has no columns.');
+  if (!tables.some(({ blocks, isNotes }) => blocks.length > 0 && !isNotes))
+    throw notATable('The file has no rows under its header.');
+  const ask = (code, message, details) =>
+    new Refusal(422, code, message, {
+      sheets: tables.map(describeTable),
+      doubts: describeDoubts(doubts.list()),
+      ...details,
+    });
+  const problem = columnProblem(tables);
+  if (problem) throw ask('needs_columns', problem, { questions: ['columns'] });
 
-  const used = sheets.filter((sheet) => sheet.kind);
+  const used = tables.filter(({ kind }) => kind);
+  settleDefaults(used, { ...options, date: givenDate(options.date, options.dateOrder) }, doubts);
   const found = options.dateOrder ? { order: options.dateOrder } : dateOrderOf(used);
   const ambiguous =
     found.ambiguous ?? (options.dateOrder ? undefined : findDateOrder([options.date ?? '']).ambiguous);
-  const answers = { ...options, date: givenDate(options.date, options.dateOrder) };
-  for (const sheet of used) {
-    const hasSiblings = used.some((other) => other !== sheet && other.kind === sheet.kind);
-    Object.assign(sheet, {
-      defaults: defaultsFor(sheet, answers, hasSiblings),
-      readMoment: momentReader(found.order),
-    });
-  }
+  for (const table of used) table.readMoment = momentReader(found.order);
 
-  const questions = openQuestions(used, answers, ambiguous);
+  const questions = openQuestions(used, ambiguous);
   if (questions.length > 0) {
-    const details = {
-      sheets: described,
-      questions: questions.map(([name]) => name),
-      ambiguousDate: ambiguous,
-    };
-    throw new Refusal(422, 'needs_answers', questions.map(([, question]) => question).join(' '), details);
+    const details = { questions: questions.map(([name]) => name), ambiguousDate: ambiguous };
+    throw ask('needs_answers', questions.map(([, question]) => question).join(' '), details);
   }
-  const logs = { skipped: createRowLog(), warnings: createRowLog() };
-  return { sheets: described, records: used.flatMap((sheet) => readRecords(sheet, logs)), ...logs };
+  const file = { options, doubts, skipped: createRowLog(), warnings: createRowLog() };
+  logUnread(tables, sheets, file);
+  const records = settleTeamCells(
+    used.flatMap((table) => readRecords(table, file)),
+    doubts,
+  );
+  return {
+    ...file,
+    sheets: tables.map(describeTable),
+    records: checkDates(checkChampions(records, file), file),
+    // Only a preview shows cells, and a large file should not be held twice while it is written.
+    rows: options.dryRun ? sheets.map(({ rows }) => rows) : [],
+  };
 }

@@ -1,31 +1,19 @@
-import { isEmptyRow } from '../read/cells.js';
-import { Skip } from '../skips.js';
+import { uniq } from 'es-toolkit';
+import { choicesOf } from '../doubts.js';
+import { positionOf, rowIndexesOf } from '../layout/identify.js';
+import { rowKey, Skip } from '../skips.js';
 import { memoized } from '../values/names.js';
 import { contextOf } from './context.js';
+import { fillerFor } from './fillDown.js';
+import { gameConventions } from './gameRow.js';
 import { holdsSpiritSums, READERS } from './readers.js';
 import { Row } from './row.js';
 
-const GROUPING_FIELDS = ['tournament', 'season', 'date', 'division', 'level', 'pool'];
-
-/** A merged cell, or a value typed once for the rows under it, leaves most of its column blank. */
-function fillDownGroups(rows, { kind, columns }) {
-  const filled = rows.filter((cells) => cells.filter(Boolean).length > 1);
-  const fields = kind === 'rosters' ? [...GROUPING_FIELDS, 'team'] : GROUPING_FIELDS;
-  for (const column of fields.map((field) => columns[field]).filter((index) => index !== undefined)) {
-    const written = filled.filter((cells) => cells[column]).length;
-    const repeats = filled.some(
-      (cells, index) => cells[column] && cells[column] === filled[index - 1]?.[column],
-    );
-    if (repeats || !filled[0]?.[column] || written * 2 > filled.length) continue;
-    filled.forEach((cells, index) => (cells[column] ||= filled[index - 1][column]));
-  }
-}
-
-function assertIsData(cells, { headers, isText, width }) {
-  if (isText && cells.findLastIndex(Boolean) >= width) throw new Skip('extra_cells');
-  const isHeading = cells.findIndex(Boolean) === cells.findLastIndex(Boolean) && headers.length > 2;
-  const repeatsHeader = cells.every((cell, column) => cell === (headers[column] ?? ''));
-  if (isHeading || repeatsHeader) throw new Skip('not_data');
+function assertIsData({ cells, position }, { sheet, headers, span, width, leftOut }) {
+  if (leftOut.size > 0 && leftOut.has(rowKey(position))) throw new Skip('by_admin');
+  if (sheet.isText && cells.length > width && cells.findLastIndex(Boolean) >= width)
+    throw new Skip('extra_cells');
+  if (span.every((column) => (cells[column] ?? '') === headers[column])) throw new Skip('not_data');
 }
 
 function rememberingReaders() {
@@ -33,40 +21,70 @@ function rememberingReaders() {
   return (read) => readers.get(read) ?? readers.set(read, memoized(read)).get(read);
 }
 
-/**
- * Turns the rows under a sheet's header into records, and logs the rest in `skipped`.
- * `source` is the sheet with its layout, `defaults` and `readMoment`.
- */
-export function readRecords(source, { skipped, warnings }) {
-  const { rows, headerIndex, kind, columns, cutRow } = source;
-  const spiritIsSummed = holdsSpiritSums(rows, columns);
-  const width = source.headers.length;
-  const sheet = {
-    ...source,
-    width,
+/** A table with all that its rows are read by. */
+function prepared(table, { options, doubts, warnings }) {
+  const { sheet, columns, kind, headerIndex, isHeadless, span } = table;
+  const indexes = rowIndexesOf(table);
+  const cellAt = (index, field) => sheet.rows[index][columns[field]] ?? '';
+  const cellsOf = (field) => (field in columns ? uniq(indexes.map((index) => cellAt(index, field))) : []);
+  const positionsWhere = (field, test) =>
+    indexes.filter((index) => test(cellAt(index, field))).map((index) => positionOf(table, index));
+  // Only the last table of a row can have run over, and only past a header.
+  const width = isHeadless ? Infinity : sheet.rows[headerIndex].length;
+  return {
+    ...table,
+    width: span.at(-1) >= width ? width : Infinity,
+    doubts,
     warnings,
-    spiritIsSummed,
-    events: new Map(),
+    kept: new Set(options.keepRows),
+    leftOut: new Set(options.skipRows),
+    spiritIsSummed: holdsSpiritSums(columns, cellsOf),
+    games: kind === 'games' && gameConventions(table, cellsOf, positionsWhere, doubts),
     remembered: rememberingReaders(),
   };
-  fillDownGroups(rows, source);
+}
 
+/** A table of games in which hardly any has a score has probably had its scores missed. */
+function keepsScoreless(table, records, doubts) {
+  const scoreless = records.filter(({ result }) => result.winner);
+  if (scoreless.length * 2 <= records.length) return true;
+  const doubt = {
+    key: `noScores:${table.key}`,
+    kind: 'noScores',
+    name: table.headers.filter(Boolean).join(', '),
+  };
+  return (
+    doubts.decide({ ...doubt, at: scoreless, choices: choicesOf('keep', 'skip'), usual: 'keep' }) === 'keep'
+  );
+}
+
+/** Turns a table's rows into records, and logs the rest in `file.skipped`. */
+export function readRecords(source, file) {
+  const table = prepared(source, file);
+  const filled = fillerFor(source, file.doubts);
   const records = [];
-  rows.forEach((cells, offset) => {
-    // A large file is not held twice, as cells and as records.
-    rows[offset] = null;
-    if (isEmptyRow(cells)) return;
-    const row = new Row(sheet, cells, headerIndex + offset + 2);
-    try {
-      assertIsData(cells, sheet);
-      const found = [READERS[kind](row)].flat();
-      const context = contextOf(row);
-      for (const record of found) records.push(Object.assign(record, row.position, context));
-    } catch (problem) {
-      if (!(problem instanceof Skip)) throw problem;
-      skipped.add(row.position, problem.code, problem.value);
+  for (const { rows, defaults } of table.blocks) {
+    const block = { defaults, events: new Map() };
+    let above;
+    for (const index of rows) {
+      above = filled(table.sheet.rows[index], above);
+      const row = new Row(table, block, above, positionOf(table, index));
+      try {
+        if (defaults.isLeftOut) throw new Skip('by_admin');
+        assertIsData(row, table);
+        const found = READERS[table.kind](row);
+        const context = contextOf(row);
+        if (row.noted) context.noted = row.noted;
+        if (row.renames) context.renames = row.renames;
+        for (const record of Array.isArray(found) ? found : [found])
+          records.push(Object.assign(record, context));
+      } catch (problem) {
+        if (!(problem instanceof Skip)) throw problem;
+        file.skipped.add(row.position, problem.code, problem.value, problem.more);
+      }
     }
-  });
-  if (cutRow) skipped.add({ sheet: source.index, row: cutRow }, 'cut_short');
-  return records;
+  }
+  if (table.kind !== 'games' || keepsScoreless(table, records, file.doubts)) return records;
+  for (const record of records) if (record.result.winner) file.skipped.add(record, 'by_admin');
+  return records.filter(({ result }) => !result.winner);
 }

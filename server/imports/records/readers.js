@@ -1,21 +1,24 @@
-import { namesTheWinner } from '../layout/vocabulary.js';
+import { namesNotes, namesSeveralTeams } from '../layout/vocabulary.js';
 import { Skip } from '../skips.js';
 import { countryCodeOf } from '../values/countries.js';
 import { personName } from '../values/names.js';
-import { readCount, readDecimal, readPlace } from '../values/numbers.js';
-import { readSide, resultOf, splitScore } from '../values/results.js';
-import { genderOf, isNotPlayed, isTotal, isYes, MEDAL_ORDER, medalOf, verdictOf } from '../values/words.js';
+import { isSharedPlace, readCount, readDecimal, readPlace } from '../values/numbers.js';
+import { formerNameIn, nameProblemOf, readTeamName, withoutNotes } from '../values/teamNames.js';
+import { genderOf, isYes, MEDAL_ORDER, medalOf } from '../values/words.js';
+import { game } from './gameRow.js';
 import { checkedName } from './row.js';
 import { email } from '@ultimate-tracker/rules/fields';
+import { readShirt, toStoredShirt } from '@ultimate-tracker/rules/shirts';
 import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const MAX_CATEGORY = 4;
 const MAX_SPIRIT = 20;
-const LONGEST_FIELD_NAME = 60;
+const CAPTAIN_MARK = / ?\((?:c|capt?\.?|captain)\)$/i;
+const OPPONENT_MARK = /^(?:vs?\.?|@|at|gegen|contra|contre) /i;
 const PLACE_PROBLEMS = { missing: 'no_place', unreadable: 'bad_place' };
 
 const atMost = (limit, read) => (text) => (read(text) <= limit ? read(text) : undefined);
-const readNumber = atMost(999, readCount);
+const readNumber = (text) => toStoredShirt(readShirt(text) ?? atMost(999, readCount)(text));
 const readCategory = atMost(MAX_CATEGORY, readCount);
 const readCategoryAverage = atMost(MAX_CATEGORY, readDecimal);
 const readSpiritTotal = atMost(MAX_SPIRIT, readDecimal);
@@ -23,31 +26,9 @@ const readEmail = (text) => email.safeParse(text).data;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const counts = (row, fields) => Object.fromEntries(fields.map((f) => [f, row.optional(f, readCount)]));
 
-function sidesOf(row) {
-  const { remembered, headers, columns } = row.sheet;
-  const listsWinnerFirst = remembered(namesTheWinner)(headers[columns.teamA]);
-  const verdict = listsWinnerFirst ? 'win' : remembered(verdictOf)(row.text('outcome'));
-  const [a, b, both] = ['scoreA', 'scoreB', 'score'].map((field) => row.text(field));
-  if (a || b || !both || isNotPlayed(both)) {
-    return { a: remembered(readSide)(a), b: remembered(readSide)(b), verdict };
-  }
-  const sides = remembered(splitScore)(both) ?? {};
-  return { a: sides.a, b: sides.b, verdict: sides.verdict ?? verdict };
-}
-
-function game(row) {
-  const [teamA, teamB] = [row.team('teamA'), row.team('teamB')];
-  const result = resultOf(sidesOf(row));
-  if (!result)
-    throw new Skip('bad_score', row.text('score') || `${row.text('scoreA')}–${row.text('scoreB')}`);
-  if (result.unplayed) throw new Skip('unplayed');
-  const field = row.label('field').slice(0, LONGEST_FIELD_NAME);
-  return { type: 'game', teamA, teamB, result, pool: row.label('pool'), round: row.label('round'), field };
-}
-
 /** A team's average over the tournament, given outright, as a sum over its games, or by category. */
 function spiritAverage(row) {
-  if (row.sheet.spiritIsSummed) {
+  if (row.table.spiritIsSummed) {
     const [total, played] = [row.optional('spirit', readDecimal), row.optional('played', readCount)];
     return total && played && total / played <= MAX_SPIRIT ? total / played : null;
   }
@@ -57,63 +38,88 @@ function spiritAverage(row) {
   return categories.includes(null) ? null : sum(categories);
 }
 
+/** A "Formerly" column holds the name alone; a column of notes has to say that it is one. */
+function noteRenames(row, name) {
+  const { headers, columns } = row.table;
+  const text = row.label('formerly');
+  const former = formerNameIn(text) ?? (namesNotes(headers[columns.formerly]) ? '' : text);
+  if (former && !nameProblemOf(former)) row.rename(withoutNotes(former), name);
+  if (row.label('renamedTo')) row.rename(name, withoutNotes(row.label('renamedTo')));
+  return name;
+}
+
 const team = (row) => ({
   type: 'entry',
-  team: row.team('team'),
+  team: noteRenames(row, row.team('team')),
   club: row.label('club'),
   country: row.optional('country', countryCodeOf),
-  pool: row.label('pool'),
+  pool: row.pool(),
   spirit: spiritAverage(row),
   place: null,
 });
 
 function placing(row) {
+  if (row.defaults.pool) return tableRow(row);
   const record = team(row);
-  const canDoWithout = record.spirit !== null && !row.text('place');
-  return canDoWithout ? record : { ...record, place: row.required('place', readPlace, PLACE_PROBLEMS) };
+  if (record.spirit !== null && !row.text('place')) return record;
+  record.place = row.required('place', readPlace, PLACE_PROBLEMS);
+  record.isShared = row.table.remembered(isSharedPlace)(row.text('place'));
+  return record;
 }
 
-const PODIUM_PLACES = { gold: 1, silver: 2, bronze: 3, sharedBronze: 3 };
+const PODIUM_PLACES = { gold: 1, silver: 2, bronze: 3, sharedBronze: 3, fourth: 4 };
 
+/** A step that nobody is known to have stood on costs only its own cell. */
 function podium(row) {
-  const steps = Object.entries(PODIUM_PLACES).filter(([field]) => row.text(field));
-  if (steps.length === 0) throw new Skip('no_team');
-  return steps.flatMap(([field, place]) => {
-    // Both losing semi-finalists often share the bronze cell.
-    const names = field === 'bronze' ? row.team(field).split(/ \/ |; /) : [row.team(field)];
-    return names.map((name) => ({ type: 'entry', team: name, place, spirit: null }));
-  });
+  const { headers, columns, warnings } = row.table;
+  const filled = Object.keys(PODIUM_PLACES).filter((field) => row.text(field));
+  const named = filled.filter((field) => !row.problemWith(row.text(field)));
+  if (named.length === 0) row.team(filled[0]);
+  for (const field of filled)
+    if (!named.includes(field)) warnings.add(row.position, 'no_name', row.text(field));
+  return named.map((field) => ({
+    type: 'entry',
+    team: field === 'gold' ? noteRenames(row, row.team(field)) : row.team(field),
+    place: PODIUM_PLACES[field],
+    spirit: null,
+    isOnPodium: true,
+    maybeSeveral: namesSeveralTeams(headers[columns[field]]),
+  }));
 }
 
 function tableRow(row) {
-  const [name, pool] = [row.team('team'), row.label('pool')];
+  const [name, pool] = [row.team('team'), row.pool()];
   if (!pool) throw new Skip('no_pool');
   const figures = counts(row, ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst']);
-  return {
-    type: 'tableRow',
-    team: name,
-    pool,
-    rank: row.required('place', readPlace, PLACE_PROBLEMS),
-    figures,
-  };
+  const rank = row.required('place', readPlace, PLACE_PROBLEMS);
+  return { type: 'tableRow', team: name, pool, rank, figures };
 }
 
 function person(row) {
   const [firstName, lastName, player] = ['firstName', 'lastName', 'player'].map((field) => row.text(field));
-  const name = checkedName(personName({ firstName, lastName, player }));
+  const written = personName({ firstName, lastName, player: player.replace(CAPTAIN_MARK, '') });
+  const name = checkedName(withoutNotes(written));
   if (!name) throw new Skip('no_player');
-  if (isTotal(name)) throw new Skip('not_data');
-  return { name, email: row.optional('email', readEmail), gender: genderOf(row.text('gender')) ?? null };
+  row.assertNames(name);
+  const gender = row.table.remembered(genderOf)(row.text('gender')) ?? null;
+  return { name, email: row.optional('email', readEmail), gender };
+}
+
+/** The game that a player's line is from, as far as the row says. */
+function gameOfLine(row) {
+  if (row.has('played') || !['opponent', 'game'].some((field) => row.text(field))) return null;
+  const opponent = readTeamName(row.label('opponent').replace(OPPONENT_MARK, '')).name;
+  return { opponent, label: row.label('game') || row.defaults.round };
 }
 
 const rosterEntry = (row) => ({
   type: 'rosterEntry',
   person: person(row),
-  team: row.team('team', row.sheet.defaults.team),
+  team: row.team('team', row.defaults.team),
   club: row.label('club'),
   number: row.optional('number', readNumber),
-  captain: row.sheet.remembered(isYes)(row.text('captain')),
-  isOneGame: row.has('game') && !row.has('played'),
+  captain: row.table.remembered(isYes)(row.text('captain')) || CAPTAIN_MARK.test(row.text('player')),
+  game: gameOfLine(row),
   totals: counts(row, ['goals', 'assists', 'blocks', 'played']),
 });
 
@@ -121,13 +127,13 @@ function award(row) {
   const title = row.label('award');
   if (!title) throw new Skip('no_award');
   const medal = medalOf(row.text('medal')) ?? MEDAL_ORDER[readPlace(row.text('medal')) - 1] ?? 'special';
-  return { type: 'award', person: person(row), team: row.label('team'), title, medal };
+  return { type: 'award', person: person(row), team: withoutNotes(row.label('team')), title, medal };
 }
 
 function spiritSheet(row) {
   const problems = { missing: 'no_spirit', unreadable: 'bad_spirit' };
   const sides = { team: row.team('team'), fromTeam: row.team('fromTeam') };
-  const record = { type: 'spiritSheet', ...sides, pool: row.label('pool'), round: row.label('round') };
+  const record = { type: 'spiritSheet', ...sides, pool: row.pool(), round: row.round() };
   if (!SPIRIT_CATEGORIES.every((category) => row.text(category))) {
     return { ...record, marks: null, total: row.required('spirit', readSpiritTotal, problems) };
   }
@@ -151,5 +157,5 @@ export const READERS = {
 };
 
 /** Only sums over several games can pass 20. */
-export const holdsSpiritSums = (rows, columns) =>
-  'played' in columns && rows.some((cells) => readDecimal(cells[columns.spirit] ?? '') > MAX_SPIRIT);
+export const holdsSpiritSums = (columns, cellsOf) =>
+  'played' in columns && cellsOf('spirit').some((cell) => readDecimal(cell) > MAX_SPIRIT);

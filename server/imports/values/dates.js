@@ -1,5 +1,5 @@
 import { LANGUAGES, memoized } from './names.js';
-import { foldName } from '@ultimate-tracker/rules/names';
+import { foldName, nameKey } from '@ultimate-tracker/rules/names';
 
 const LEAP_YEAR = 2000;
 const FIRST_YEAR = 1950;
@@ -99,7 +99,7 @@ function readDay(text, order) {
  * A day with no year gives `monthDay` in place of `date`. `order` (`dmy` or `mdy`) settles `03/04/2019`.
  */
 export function readMoment(cell, order) {
-  const text = foldName(cell);
+  const text = foldName(cell).replace(/(?<=\d{4}|:\d\d|[-/]\d\d)\.$/, '');
   if (SERIAL.test(text) || DAY_FRACTION.test(text)) return spreadsheetMoment(text);
   const clock = CLOCK.exec(text) ?? DOTTED_CLOCK.exec(text);
   if (!clock) return readDay(text, order);
@@ -129,7 +129,7 @@ export function findDateOrder(cells) {
   return { order: proofs.mdy > proofs.dmy ? 'mdy' : 'dmy' };
 }
 
-const YEAR_IN_NAME = /(?<!\d)((?:19[5-9]|20\d)\d)(?: ?[-–/] ?(\d{4}|\d{2}))?(?!\d)/;
+export const YEAR_IN_NAME = /(?<!\d)((?:19[5-9]|20\d)\d)(?: ?[-–/] ?(\d{4}|\d{2}))?(?!\d)/;
 
 /** "2018/19" is the season of 2018, but "1979-2019" is no one year. */
 export function yearInName(name) {
@@ -149,3 +149,21 @@ export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(e
 
 /** The first instant of a day or year. Remembered, so that a day's games share one string. */
 export const startOfDay = memoized((date) => new Date(date).toISOString());
+
+/** The two numbers of a score that a spreadsheet took for a date, as `{day, month}`: 15-11 becomes 15 November. */
+export function scoreInDate(cell) {
+  const { date = '', monthDay = date.slice(5) } = /[a-z]{3}|\d{4}/i.test(cell)
+    ? (readMoment(cell) ?? {})
+    : {};
+  const [month, day] = monthDay.split('-').map(Number);
+  // 11-15 can also become the first of November 2015.
+  return day ? { month, day: day === 1 && date ? Number(date.slice(2, 4)) : day } : undefined;
+}
+
+const EDITION_MARK = / \((\d)\)$/;
+
+/** "Harbour Cup 2019 (2)" is that year's second edition, which is number 1. */
+export const editionInName = (name) => Number(EDITION_MARK.exec(name)?.[1] ?? 1) - 1;
+
+export const seriesNameOf = (name) => withoutYear(name.replace(EDITION_MARK, ''));
+export const seriesKeyOf = (name) => nameKey(seriesNameOf(name));

@@ -1,6 +1,7 @@
 import { claimPlayer } from '../../accounts/users.js';
 import { insertMany, prepared, preparedVariants } from '../../storage/queries.js';
 import { touch, touchAll } from '../../storage/touched.js';
+import { appendEvents, retractEvents } from './events.js';
 
 const STEPS_AT_ONCE = 60;
 
@@ -33,7 +34,7 @@ async function claimByEmail(tx, emails) {
   for (const { email } of accounts) await claimPlayer(tx, email);
 }
 
-/** What each kind of step does. `update`, `refresh` and `settle` also serve to undo. */
+/** What each kind of step does. `retract` undoes, and `update`, `refresh` and `settle` serve for both. */
 export const ACTIONS = {
   mark() {},
 
@@ -66,6 +67,9 @@ export const ACTIONS = {
       await updateIfUnchanged(shape)(tx, { ...key, ...from, ...newValues });
     }
   },
+
+  append: appendEvents,
+  retract: retractEvents,
 
   publish: (tx, { tournamentIds }) =>
     tx.updateTable('tournaments').set({ status: 'finished' }).where('id', 'in', tournamentIds).execute(),

@@ -22,12 +22,9 @@ const hasLine = sql`exists (select 1 from game_lines where "gameId" = other.id
 
 /** Why an imported row must stay: something made since, in the app or by another import, relies on it. */
 const REASONS_TO_KEEP = {
-  games: [
-    sql`games.total > 1`,
-    ...['spirit_scores', 'bracket_slots', 'refused_events'].map((table) =>
-      usedBy(table, { gameId: 'games.id' }),
-    ),
-  ],
+  games: ['spirit_scores', 'bracket_slots', 'refused_events'].map((table) =>
+    usedBy(table, { gameId: 'games.id' }),
+  ),
   roster_entries: [
     usedBy('awards', { playerId: 'roster_entries.playerId', tournamentId: 'roster_entries.tournamentId' }),
     ...playsIn('roster_entries.teamId', { tournamentId: 'roster_entries.tournamentId' }, hasLine),
@@ -66,6 +63,12 @@ const REASONS_TO_KEEP = {
     ...playsIn('teams.id', {}),
     ...isMerged('teams'),
   ],
+  organizations: [
+    ...['teams', 'entries'].map((table) => usedBy(table, { clubId: 'organizations.id' })),
+    ...['organization_admins', 'tournaments', 'teams', 'players'].map((table) =>
+      usedBy(table, { organizationId: 'organizations.id' }),
+    ),
+  ],
   series: [sql`(select count(*) from tournaments where "seriesId" = series.id) > 1`],
 };
 
@@ -93,11 +96,13 @@ async function removePoolMembers(tx, keys) {
 }
 
 /** Deletes the rows with these keys that nothing relies on, and gives the ids of those that stay. */
-export async function removeUnused(tx, { table, keys }) {
+export async function removeUnused(tx, { table, keys, events = 1 }) {
   if (table === 'pool_teams') return removePoolMembers(tx, keys);
+  // A game with more events than it was imported with has been corrected.
+  const stays = table === 'games' ? sql`(games.total > ${events} or ${mustStay(table)})` : mustStay(table);
   const rows = await tx
     .selectFrom(table)
-    .select(['id', mustStay(table).as('stays')])
+    .select(['id', stays.as('stays')])
     .where('id', 'in', keys)
     .execute();
   const unused = rows.filter(({ stays }) => !stays).map(({ id }) => id);

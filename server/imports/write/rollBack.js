@@ -3,7 +3,7 @@ import { removeUnused } from './remove.js';
 
 const LAST_POSITION = 2 ** 31 - 1;
 /** Other imports share these, so those that stay remain in the journal, to go with the last import that uses them. */
-const SHARED_TABLES = new Set(['series', 'teams', 'players']);
+const SHARED_TABLES = new Set(['organizations', 'series', 'teams', 'players']);
 
 const stepBefore = (tx, importId, position) =>
   tx

@@ -143,7 +143,7 @@ test('spirit scores join their games, or give an average when there are none', a
 
 test('a published pool table keeps its order, and can be taken as the final places', async (t) => {
   const archive = await openArchive(t);
-  await archive.upload(csv(`${HEADER},Pool`, 'Otters,Condors,15,12,Finals', 'Lynx,Otters,1,15,A'), CUP);
+  await archive.upload(csv(`${HEADER},Pool`, 'Otters,Condors,15,12,Finals', 'Lynx,Otters,1,15,Finals'), CUP);
   const table = csv('Pool,Standing,Team,Wins', 'Finals,1,Condors,1', 'Finals,2,Otters,0');
   assert.deepEqual((await archive.preview(table, CUP)).finalPoolChoices, ['Finals']);
   await archive.upload(table, { ...CUP, finalPools: ['Finals'] });

@@ -1,4 +1,5 @@
 import { startTestServer } from '../support/testServer.js';
+import { inBrief, storedHistory } from './storedHistory.js';
 
 /** An organization, with calls that import into it as `admin` and read it back. */
 export async function setUpArchive(admin, name = 'Harbour Federation') {
@@ -44,10 +45,24 @@ export async function setUpArchive(admin, name = 'Harbour Federation') {
 export async function openArchive(t) {
   const server = await startTestServer();
   t.after(() => server.close());
-  return { server, ...(await setUpArchive(await server.signIn('archivist@example.com'))) };
+  const archive = await setUpArchive(await server.signIn('archivist@example.com'));
+  return {
+    server,
+    ...archive,
+    history: async () => inBrief(await storedHistory(server.store.db, archive.id)),
+  };
 }
 
-const BOOKKEEPING = new Set(['audit', 'imports', 'sessions', 'users', 'rate_windows', 'sign_in_codes']);
+const BOOKKEEPING = new Set([
+  'audit',
+  'imports',
+  'sessions',
+  'users',
+  'rate_windows',
+  'sign_in_codes',
+  'revisions',
+  'duplicate_backlog',
+]);
 
 /** Every row of every table that an import may write, in an order that can be compared. */
 export async function snapshot(db) {

@@ -5,7 +5,7 @@ import { findDateOrder, readMoment, withoutYear } from '../../imports/values/dat
 import { personName } from '../../imports/values/names.js';
 import { readCount, readPlace } from '../../imports/values/numbers.js';
 import { readSide, resultOf, splitScore } from '../../imports/values/results.js';
-import { divisionTypeOf } from '../../imports/values/words.js';
+import { divisionTypeOf } from '../../imports/values/divisions.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
 const SEEDED = { seed: 4, numRuns: 200 };
