@@ -3,8 +3,11 @@ import { administeredOrganization, mustFind } from '../access/rights.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
 import { runImport } from './runImport.js';
+import { publishedTotalsOf, setPublishedTotals } from './totals.js';
 import { recoverAbandoned, undoImport } from './undo.js';
 import { readUpload } from './upload.js';
+import { id as recordId } from '@ultimate-tracker/rules/fields';
+import { importedTotals } from '@ultimate-tracker/rules/imports';
 
 const RECOVERY_INTERVAL_MS = 30_000;
 
@@ -115,5 +118,19 @@ export default async function importRoutes(app) {
       await (request.query.background ? inBackground(undo) : track(undo()));
       return reply.code(request.query.background ? 202 : 200).send(await viewOf(id));
     },
+  );
+
+  app.get(
+    '/admin/tournaments/:id/imported-totals',
+    described('A tournament’s teams, and one team’s players with their imported totals', {
+      querystring: pageQuery.extend({ teamId: recordId.optional() }),
+    }),
+    ({ actor, params, query }) => publishedTotalsOf(app.db, actor, params.id, query),
+  );
+
+  app.put(
+    '/admin/roster-entries/:id/totals',
+    described('Correct a player’s imported totals. Null is unknown', { body: importedTotals }),
+    ({ actor, params, body }) => app.write((tx) => setPublishedTotals(tx, actor, params.id, body)),
   );
 }

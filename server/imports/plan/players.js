@@ -121,6 +121,7 @@ export class Players {
     const chosen = this.draft.doubts.decide({
       key,
       kind: 'player',
+      nameKey: this.keyFor(team, record.person),
       name: record.person.name,
       team: team.name,
       at: [record],

@@ -152,7 +152,7 @@ test('a published pool table keeps its order, and can be taken as the final plac
   const { rows } = await archive.admin.get(`/pools/${poolId}/standings`);
   assert.deepEqual(
     rows.map(({ name }) => name),
-    ['Condors', 'Otters'],
+    ['Condors', 'Otters', 'Lynx'],
   );
   assert.equal((await archive.medals()).find(({ gold }) => gold === 1).name, 'Condors');
 });
