@@ -1,0 +1,2 @@
+export { default as ImportResultScreen } from './ImportResultScreen';
+export { default as ImportScreen } from './ImportScreen';
