@@ -5,6 +5,7 @@ import { newId } from '../storage/ids.js';
 import { insertRow, prepared, toFlag, updateRow } from '../storage/queries.js';
 import { giveToOrganization } from './owners.js';
 import { createPlayer } from './players.js';
+import { repeatFinder } from './rosterMatches.js';
 import { touchEntries } from './touches.js';
 import { MAX_ROSTER } from '@ultimate-tracker/rules/records';
 import { fromStoredShirt, toStoredShirt } from '@ultimate-tracker/rules/shirts';
@@ -61,16 +62,21 @@ export async function addToRoster(tx, actor, { tournamentId, teamId, players }) 
   const roster = await rosterOf(tx, tournamentId, teamId);
   const entryIdByPlayer = new Map(roster.map((player) => [player.canonicalId, player.rosterEntryId]));
 
+  const findRepeat = await repeatFinder(tx, actor, tournamentId, teamId);
+
   const entries = [];
   for (const player of players) {
-    const playerId = player.playerId ?? (await createPlayer(tx, actor, player, tournament)).id;
+    const playerId =
+      player.playerId ??
+      ((await findRepeat(player)) ?? (await createPlayer(tx, actor, player, tournament))).id;
     const { canonicalId } = await mustFind(tx, 'players', playerId);
     const listing = listingColumns(player);
-    const entry = entryIdByPlayer.has(canonicalId)
+    const alreadyListed = entryIdByPlayer.has(canonicalId);
+    const entry = alreadyListed
       ? await updateRow(tx, 'roster_entries', entryIdByPlayer.get(canonicalId), listing)
       : await insertRow(tx, 'roster_entries', { id: newId(), tournamentId, teamId, playerId, ...listing });
     entryIdByPlayer.set(canonicalId, entry.id);
-    entries.push(rosterEntryView(entry));
+    entries.push({ ...rosterEntryView(entry), alreadyListed });
   }
   if (entryIdByPlayer.size > MAX_ROSTER)
     throw conflict('roster_full', `A roster holds ${MAX_ROSTER} players at most.`);
