@@ -189,7 +189,7 @@ test('an organizer takes a mistaken tournament apart, and is told what stands in
 
   await tapRow('14 players');
   await tapRow('Change name or logo');
-  await remove('Withdraw team');
+  await remove('Remove from tournament');
   await phone.sees('No teams in this division yet');
   await tapRow('game to 15');
   await remove('Delete division');

@@ -24,9 +24,11 @@ function exitsOf(slots) {
     const hasTwoSides = !sidesOf(slot).some(({ bye }) => bye);
     const decides =
       loserPlace === place + 1 && hasTwoSides && !goesOn('winner') && !overtaken && !slot.calledOff;
-    const exit = ({ teamId, bye, doubtful }, level, unbeaten) => {
+    const exit = ({ teamId, bye, moot, doubtful }, level, unbeaten) => {
       const forfeited = !doubtful && forfeitedIds.includes(teamId);
-      return bye ? [] : [{ slot, teamId: doubtful ? null : teamId, level, unbeaten, decides, forfeited }];
+      return bye || moot
+        ? []
+        : [{ slot, teamId: doubtful ? null : teamId, level, unbeaten, decides, forfeited }];
     };
 
     if (slot.calledOff) return sidesOf(slot).flatMap((side) => exit(side, loserPlace - ABOVE_LOSERS, true));

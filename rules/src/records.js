@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LONGEST_GAME_MINUTES } from './bookings.js';
 import * as field from './fields.js';
+import { limitFields } from './formatInput.js';
 import { shirt } from './shirts.js';
 
 export const MAX_ROSTER = 200;
@@ -52,8 +53,7 @@ export const divisionInput = z.object({
   tournamentId: id,
   name,
   type: field.divisionType,
-  pointCap: field.pointCount.optional(),
-  halfAt: field.pointCount.optional(),
+  ...limitFields((limit) => limit.optional()),
   tiebreak: z.enum(['default', 'wfdf']).optional(),
 });
 export const divisionChange = divisionInput.omit({ tournamentId: true }).partial();

@@ -4,6 +4,8 @@ import { hasStarted, isFromSlot, isPlayed, slotKey, sourceKey, sourcesOf } from 
 // It is `doubtful` when it comes through a flagged game, and `withdrawn` when its team will not turn up.
 const UNKNOWN = Object.freeze({ teamId: null, bye: false });
 const NOBODY = Object.freeze({ teamId: null, bye: true });
+// From a game that the bracket has overtaken, but that is not cancelled and so may yet be played.
+const MOOT = Object.freeze({ ...UNKNOWN, moot: true });
 const sideOf = (teamId) => (teamId ? { teamId, bye: false } : UNKNOWN);
 const isEmpty = (side) => Boolean(side.bye || side.withdrawn);
 
@@ -23,15 +25,16 @@ function decideUnplayed(sides) {
   return { winner, loser, forfeitedIds: withdrawn.map(({ teamId }) => teamId) };
 }
 
+const neitherOf = (side, forfeitedIds = []) => ({ winner: side, loser: side, forfeitedIds });
+
 function decide(game, sides) {
   if (!isPlayed(game) && sides.some(isEmpty)) return decideUnplayed(sides);
-  if (game?.outcome == null) return { winner: UNKNOWN, loser: UNKNOWN, forfeitedIds: [] };
+  if (game?.outcome == null) return neitherOf(UNKNOWN);
   const beatenIds = [game.teamAId, game.teamBId].filter((teamId) => teamId && teamId !== game.winnerId);
   const forfeitedIds = game.outcome === 'forfeit' ? beatenIds : [];
   if (game.winnerId != null)
     return { winner: sideOf(game.winnerId), loser: sideOf(beatenIds[0]), forfeitedIds };
-  const neither = game.outcome === 'forfeit' ? NOBODY : UNKNOWN;
-  return { winner: neither, loser: neither, forfeitedIds };
+  return neitherOf(game.outcome === 'forfeit' ? NOBODY : UNKNOWN, forfeitedIds);
 }
 
 /** A started game keeps its teams, so it is flagged unless the results still give it exactly those. */
@@ -87,7 +90,8 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
 
     const flagged = isMiscast(slot.game, sides);
     const doubt = (flagged || sides.some(({ doubtful }) => doubtful)) && { doubtful: true };
-    const result = decide(...(calledOff.has(slot) ? [null, [NOBODY, NOBODY]] : [slot.game, sides]));
+    const isOff = calledOff.has(slot) || (!isPlayed(slot.game) && sides.every(({ moot }) => moot));
+    const result = isOff ? neitherOf(slot.game?.cancelled ? NOBODY : MOOT) : decide(slot.game, sides);
     resolved.set(slotKey(slot), {
       ...slot,
       sideA,
@@ -95,7 +99,7 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
       winner: { ...result.winner, ...doubt },
       loser: { ...result.loser, ...doubt },
       forfeitedIds: result.forfeitedIds,
-      calledOff: calledOff.has(slot),
+      calledOff: isOff,
       walkover: Boolean(slot.game) && !hasStarted(slot.game) && sides.some(isEmpty),
       flagged,
     });

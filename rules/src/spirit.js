@@ -1,5 +1,3 @@
-import { z } from 'zod';
-import { id } from './fields.js';
 import { groupByMeasure, rankAround } from './ranking.js';
 
 export const SPIRIT_CATEGORIES = ['rules', 'fouls', 'fairness', 'attitude', 'communication'];
@@ -40,15 +38,3 @@ export function rankSpirit(rows, measure = 'average') {
     rank: ranks.get(row.teamId) ?? null,
   }));
 }
-
-/** A sheet with no `comment` keeps the one that it has. */
-export const spiritSheetSchema = z.object({
-  fromTeamId: id,
-  ...Object.fromEntries(SPIRIT_CATEGORIES.map((name) => [name, z.int().min(0).max(MAX_SPIRIT_MARK)])),
-  comment: z
-    .string()
-    .trim()
-    .max(2000)
-    .refine((text) => !text.includes('\0'), 'Cannot contain a NUL character')
-    .nullish(),
-});

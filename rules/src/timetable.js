@@ -39,7 +39,7 @@ export const lateTeamSchema = roundRobinSchema
   })
   .refine(({ teamId, name }) => Boolean(teamId) !== Boolean(name), {
     path: ['name'],
-    message: 'Choose a team or name a new one',
+    message: 'Choose a team or type a name',
   });
 
 export const delaySchema = z

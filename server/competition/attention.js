@@ -1,11 +1,12 @@
 import { selectAwaitingOrganizer } from '../scoring/refusedEvents.js';
+import { selectWaitingCredits } from '../scoring/waitingCredits.js';
 import { prepared } from '../storage/queries.js';
 import { divisionsOf } from './divisions.js';
 import { stalledAmong } from './placings.js';
 import { resolvedSlots } from './slots.js';
 import { divisionTables } from './tables.js';
 import { clashesOf } from './timetable.js';
-import { spiritWindow } from '@ultimate-tracker/rules/spirit';
+import { SPIRIT_WINDOW_MS, spiritWindow } from '@ultimate-tracker/rules/spirit';
 
 // Each list holds its most pressing items, and the rest follow as those are dealt with.
 const MAX_LISTED = 100;
@@ -38,6 +39,13 @@ const findUnassigned = prepared((db, $) =>
       ),
     )
     .$call(soonestIds),
+);
+
+const findWaitingCredits = prepared((db, $) =>
+  selectWaitingCredits(db)
+    .where('games.tournamentId', '=', $.tournamentId)
+    .orderBy('games.id')
+    .limit(MAX_LISTED),
 );
 
 const countRefused = prepared((db, $) =>
@@ -74,7 +82,12 @@ const findUnrated = prepared((db, $) =>
         .unionAll(selectUnrated(db, $, 'teamBId'))
         .as('unrated'),
     )
-    .select((row) => ['gameId', 'fromTeamId', 'finalAt', row.fn.countAll().over().as('total')])
+    .select((row) => [
+      'gameId',
+      'fromTeamId',
+      'finalAt',
+      row.fn.countAll().filterWhere('finalAt', '<=', $.closedBefore).over().as('lapsed'),
+    ])
     .orderBy('finalAt', 'desc')
     .orderBy('gameId')
     .orderBy('fromTeamId')
@@ -82,13 +95,14 @@ const findUnrated = prepared((db, $) =>
 );
 
 async function spiritDue(db, tournamentId, now) {
-  const rows = await findUnrated(db, { tournamentId });
+  const closedBefore = new Date(Date.parse(now) - SPIRIT_WINDOW_MS).toISOString();
+  const rows = await findUnrated(db, { tournamentId, closedBefore });
   const missingSpirit = rows.map(({ gameId, fromTeamId, finalAt }) => ({
     gameId,
     fromTeamId,
     ...spiritWindow({ status: 'final', finalAt }, Date.parse(now)),
   }));
-  return { missingSpirit, missingSpiritCount: rows[0]?.total ?? 0 };
+  return { missingSpirit, lapsedSheets: rows[0]?.lapsed ?? 0 };
 }
 
 async function openDecisions(db, tournamentId) {
@@ -118,6 +132,7 @@ export async function attentionOf(db, tournamentId, now) {
     needsReview: await idsFrom(findNeedingReview),
     unassigned: await idsFrom(findUnassigned),
     refusedEvents: await countRefused(db, { tournamentId }),
+    waitingCredits: await idsFrom(findWaitingCredits),
     clashes: clashes.slice(0, MAX_LISTED),
     clashCount: clashes.length,
     ...(await spiritDue(db, tournamentId, now)),
@@ -128,6 +143,7 @@ export async function attentionOf(db, tournamentId, now) {
 /** The games that an organizer is shown by name. */
 export const gameIdsIn = ({
   needsReview,
+  waitingCredits,
   refusedEvents,
   clashes,
   missingSpirit,
@@ -135,6 +151,7 @@ export const gameIdsIn = ({
   stalledSlots,
 }) => [
   ...needsReview,
+  ...waitingCredits,
   ...clashes.map(({ otherGameId }) => otherGameId),
   ...[refusedEvents, clashes, missingSpirit.filter(({ open }) => open), flaggedSlots, stalledSlots]
     .flat()

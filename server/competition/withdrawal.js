@@ -43,6 +43,11 @@ async function giveUpRanks(tx, { divisionId, teamId }) {
   }
 }
 
+async function watchTeam(tx, { tournamentId, divisionId, teamId }) {
+  const readEffects = await watchEffects(tx, tournamentId, divisionId);
+  return async () => ({ ...(await readEffects()), teamId });
+}
+
 async function markWithdrawn(tx, actor, { id, divisionId, name, tournament }, withdrawn) {
   await updateRow(tx, 'entries', id, { withdrawn: Number(withdrawn) });
   touch(tx, 'entry', id);
@@ -54,7 +59,7 @@ async function markWithdrawn(tx, actor, { id, divisionId, name, tournament }, wi
 /** Its results stand. Its bracket games need no verdict, since the bracket passes over a withdrawn team. */
 export async function withdrawTeam(tx, actor, entryId, { unplayed }) {
   const entry = await organizedRow(tx, actor, 'entries', entryId);
-  const readEffects = await watchEffects(tx, entry.tournamentId, entry.divisionId);
+  const readEffects = await watchTeam(tx, entry);
   if (entry.withdrawn) return readEffects;
 
   const games = await gamesOfTeam(tx, entry);
@@ -80,7 +85,7 @@ export async function withdrawTeam(tx, actor, entryId, { unplayed }) {
 export async function reinstateTeam(tx, actor, entryId) {
   const entry = await organizedRow(tx, actor, 'entries', entryId);
   const { divisionId, teamId } = entry;
-  const readEffects = await watchEffects(tx, entry.tournamentId, divisionId);
+  const readEffects = await watchTeam(tx, entry);
   if (!entry.withdrawn) return readEffects;
 
   const withdrawnIds = await withdrawnIn(tx, divisionId);

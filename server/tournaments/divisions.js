@@ -5,14 +5,11 @@ import { newId } from '../storage/ids.js';
 import { insertRow, updateRow } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
 import { touchEntries } from './touches.js';
-
-const DEFAULT_POINT_CAP = 15;
-const halfOf = (pointCap) => Math.ceil(pointCap / 2);
+import { limitsOf } from '@ultimate-tracker/rules/format';
 
 export async function createDivision(tx, actor, input) {
   const tournament = await organizedTournament(tx, actor, input.tournamentId);
-  const { pointCap = DEFAULT_POINT_CAP, halfAt = halfOf(pointCap) } = input;
-  const division = await insertRow(tx, 'divisions', { id: newId(), ...input, pointCap, halfAt });
+  const division = await insertRow(tx, 'divisions', { id: newId(), ...input, ...limitsOf(input) });
   const details = { name: division.name };
   await recordChange(tx, actor, { action: 'division.create', subjectId: division.id, tournament, details });
   return division;
@@ -37,7 +34,7 @@ export async function updateDivision(tx, actor, id, changes) {
   // A game keeps the caps that it started with.
   await tx
     .updateTable('games')
-    .set({ pointCap: division.pointCap, halfAt: division.halfAt })
+    .set(limitsOf(division))
     .where('divisionId', '=', id)
     .where('status', '=', 'scheduled')
     .execute();

@@ -11,6 +11,7 @@ import { assignScorekeepers } from './scorekeepers.js';
 import { pinRecastSides } from './slotSources.js';
 import { touchEntriesOfGame } from './touches.js';
 import { venueTime } from './venueTime.js';
+import { limitsOf } from '@ultimate-tracker/rules/format';
 
 export const teamWithdrawn = (name) =>
   conflict('team_withdrawn', `${name} has withdrawn. Bring it back first.`);
@@ -43,8 +44,7 @@ export async function scheduleGame(tx, actor, division, input) {
     ...columns,
     tournamentId: division.tournamentId,
     divisionId: division.id,
-    pointCap: division.pointCap,
-    halfAt: division.halfAt,
+    ...limitsOf(division),
     ...venueTime(startTime, division.tournament.timeZone),
   });
   await assignScorekeepers(tx, game.id, input, actor.now);

@@ -3,14 +3,18 @@
  * `pool` that it is about, and the `screen` and `params` where it is dealt with.
  */
 export function attentionItems(tournamentId, dashboard) {
-  const games = new Map(dashboard.games.map((game) => [game.id, game]));
+  const games = new Map([...dashboard.otherGames, ...dashboard.games].map((game) => [game.id, game]));
   const about = (kind, gameId, screen, params = { gameId }) => ({
     kind,
     game: games.get(gameId),
     screen,
     params,
   });
-  const reviews = dashboard.games.filter(({ needsReview }) => needsReview);
+  const reviews = [...games.values()].filter(({ needsReview }) => needsReview);
+  const inBracket =
+    (kind) =>
+    ({ gameId, divisionId }) =>
+      about(kind, gameId, 'ManageBracket', { tournamentId, divisionId });
 
   function missingSheet({ gameId, fromTeamId }) {
     const { teamA, teamB } = games.get(gameId);
@@ -24,15 +28,20 @@ export function attentionItems(tournamentId, dashboard) {
       ...about('refused', gameId, 'GameCorrections'),
       count,
     })),
-    ...dashboard.flaggedSlots.map(({ gameId, divisionId }) =>
-      about('flagged', gameId, 'ManageBracket', { tournamentId, divisionId }),
-    ),
+    ...dashboard.flaggedSlots.map(inBracket('flagged')),
+    ...dashboard.stalledSlots.map(inBracket('stalled')),
+    ...dashboard.clashes.map(({ kind, gameId, otherGameId }) => ({
+      ...about('clash', gameId, 'EditGame', { tournamentId, gameId }),
+      clash: kind,
+      otherGame: games.get(otherGameId),
+    })),
     ...dashboard.unsettledPools.map(({ poolId, name }) => ({
       kind: 'tie',
       name,
       screen: 'SettleRanks',
       params: { tournamentId, poolId },
     })),
+    ...dashboard.waitingCredits.map((gameId) => about('credit', gameId, 'GameCorrections')),
     ...dashboard.missingSpirit.filter(({ open }) => open).map(missingSheet),
   ];
 }

@@ -45,3 +45,10 @@ const shirtName = ({ number, name }) => (number == null ? name : `#${number} ${n
 
 export const playerOptions = (roster) =>
   roster.map((player) => ({ value: player.playerId, label: shirtName(player) }));
+
+export const linkToRoster = (tournament) => (team) => ({
+  to: 'ManageRoster',
+  params: { tournamentId: tournament.id, teamId: team.id },
+});
+
+export const stayingTeams = ({ teams }) => teams.filter(({ withdrawn }) => !withdrawn);

@@ -7,11 +7,11 @@ const isSamePerson = (pasted, listed) =>
 
 /** Sorts a paste into new `players`, those `listed` on the roster already, and lines with `problems`. */
 export function readPastedRoster({ text, defaultGender }, roster) {
-  const { players, problems } = parseRosterText(text, { defaultGender });
+  const { players, ...unread } = parseRosterText(text, { defaultGender });
   const isListed = (pasted) => roster.some((listed) => isSamePerson(pasted, listed));
   return {
     players: players.filter((player) => !isListed(player)),
     listed: players.filter(isListed),
-    problems,
+    ...unread,
   };
 }

@@ -1,5 +1,3 @@
-import { roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
-
 const TEAMS_FOR_A_GAME = 2;
 
 /**
@@ -29,15 +27,15 @@ export function setupSteps({ divisions }, { games, unassigned }) {
     { name: 'game', done: games.length > 0, screen: 'EditGame', params: { divisionId: divisions[0]?.id } },
     {
       name: 'scorekeeper',
-      done: games.length > unassigned.length,
+      done:
+        games.some(({ scorekeeperIds }) => scorekeeperIds.length > 0) ||
+        (games.length > 0 && unassigned.length === 0),
       screen: 'EditGame',
       params: { gameId: unassigned[0] },
     },
   ];
 }
 
-/** How many games a pool lacks for everyone to have met. */
-export function missingPairings(pool, games) {
-  const scheduled = games.filter(({ poolId, cancelled }) => poolId === pool.id && !cancelled);
-  return roundRobinRounds(pool.teamIds, scheduled).flat().length;
-}
+/** How many games a pool lacks for everyone to have met once, and twice. */
+export const gamesLacking = (pool, dashboard) =>
+  dashboard.pools.find(({ poolId }) => poolId === pool.id) ?? { missing: 0, missingWithReturns: 0 };

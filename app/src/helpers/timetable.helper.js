@@ -1,20 +1,11 @@
-import { isOverOn, openingGame } from '@ultimate-tracker/rules/tournamentDays';
+import { isOverOn } from '@ultimate-tracker/rules/tournamentDays';
 import { venueDate } from './calendar.helper';
-
-export const UNDATED = 'undated';
 
 const naturally = new Intl.Collator(undefined, { numeric: true }).compare;
 
 export const isOver = (tournament) => isOverOn(tournament, venueDate(Date.now(), tournament.timeZone));
 
 const isLive = ({ status }) => status === 'live';
-
-export const dayOf = (game) => game.day ?? UNDATED;
-
-/** The days of games that come in schedule order, where the undated are last. */
-export const daysOf = (games) => [...new Set(games.map(dayOf))];
-
-export const openingDay = (games, venueToday) => dayOf(openingGame(games, venueToday) ?? {});
 
 /**
  * Splits games by `field` or `time`, after a `live` group of those in play.

@@ -12,8 +12,10 @@ export function useRecordForm({ kind, id, alwaysSent = () => ({}), prepare = (ra
   const [before] = useState(() => prepare(options.defaultValues));
   return useSchemaForm({
     prepare,
-    save: (values) =>
-      saveRecord(kind, id, id ? { ...editedFields(before, values), ...alwaysSent(values) } : values),
+    save: (values) => {
+      const edited = editedFields(before, values);
+      return saveRecord(kind, id, id ? { ...edited, ...alwaysSent(values, edited) } : values);
+    },
     // A new record shows in the list that opens next.
     done: id && t('common.saved'),
     onSaved: goBack,

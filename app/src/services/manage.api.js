@@ -43,6 +43,10 @@ export const manageApi = {
   },
 
   scheduleRoundRobin: (poolId, timetable) => send('post', `/admin/pools/${poolId}/round-robin`, timetable),
+  addLateTeam: (poolId, input) => send('post', `/admin/pools/${poolId}/late-team`, input),
+  withdraw: (entryId, input) => send('post', `/admin/entries/${entryId}/withdrawal`, input),
+  reinstate: (entryId) => send('delete', `/admin/entries/${entryId}/withdrawal`),
+  delay: (tournamentId, input) => send('post', `/admin/tournaments/${tournamentId}/delay`, input),
   publishRanks: (poolId, input) => send('put', `/admin/pools/${poolId}/ranks`, input),
   publishPlaces: (divisionId, input) => send('put', `/admin/divisions/${divisionId}/placings`, input),
   seedBracket: (tournamentId, input) => send('post', `/tournaments/${tournamentId}/bracket/seed`, input),

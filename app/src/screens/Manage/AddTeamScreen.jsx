@@ -5,13 +5,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, OptionSheet, Page, Section, TeamLogo } from '../../components';
 import { CountryField, LogoField, TextField, useSchemaForm } from '../../components/form';
+import { linkToRoster } from '../../helpers/manageForms.helper';
 import { useManageQuery } from '../../hooks/useManageQuery';
-import { useOpenManaged } from '../../hooks/useOpenManaged';
 import { useSave } from '../../hooks/useSave';
 import { saveRecord } from '../../services/manage.api';
-import { TeamRows } from '../Tournament/TeamsTab';
+import { TeamRows } from '../../components/tournament/TeamRows';
 import { AddAnotherFooter } from './AddAnotherFooter';
 import { ForDivision } from './ForDivision';
+import { IndexButton } from './IndexButton';
 
 /** The teams that this organizer knows and has not entered yet, and the way to enter one. */
 function useKnownTeams(tournament, division, onEntered) {
@@ -62,7 +63,6 @@ function NamesakeHint({ form, division, teams, entering }) {
 
 function AddTeamForm({ tournament, division }) {
   const { t } = useTranslation();
-  const open = useOpenManaged(tournament);
   const blank = { divisionId: division.id, name: '', country: tournament.country, logoUrl: null };
   const form = useSchemaForm({
     schema: teamInput,
@@ -79,6 +79,7 @@ function AddTeamForm({ tournament, division }) {
       footer={<AddAnotherFooter form={form} label={t('manage.team.add')} />}
     >
       {known.teams.length > 0 && <KnownTeamPicker {...known} />}
+      <IndexButton kind="teams" tournament={tournament} onPick={({ id }) => known.entering.mutate(id)} />
       <TextField
         form={form}
         name="name"
@@ -91,7 +92,7 @@ function AddTeamForm({ tournament, division }) {
       <LogoField form={form} name="logoUrl" label={t('manage.team.logo')} />
       {division.teams.length > 0 && (
         <Section title={t('manage.team.entered', { count: division.teams.length })}>
-          <TeamRows division={division} onPress={({ id }) => open('ManageRoster', { teamId: id })} />
+          <TeamRows division={division} linkOf={linkToRoster(tournament)} showsConfirmation />
         </Section>
       )}
     </Page>

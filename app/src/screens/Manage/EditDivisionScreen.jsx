@@ -1,4 +1,5 @@
 import { divisionType } from '@ultimate-tracker/rules/fields';
+import { LIMITS, limitsOf } from '@ultimate-tracker/rules/format';
 import { divisionInput } from '@ultimate-tracker/rules/records';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,23 +12,23 @@ import { FieldPair } from './FieldPair';
 import { ForOrganizer } from './ForOrganizer';
 import { RemoveButton } from './RemoveButton';
 
-const NEW_DIVISION = { name: '', type: 'mixed', pointCap: 15, halfAt: 8, tiebreak: 'default' };
+const NEW_DIVISION = { name: '', type: 'mixed', ...limitsOf(), tiebreak: 'default' };
 const TIEBREAKS = divisionInput.shape.tiebreak.unwrap().options;
 
 function DivisionForm({ title, tournament, division }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { id, name, type, pointCap, halfAt, tiebreak } = division;
+  const { id, name, type, tiebreak } = division;
   const typeName = (value) => t(`enums.divisionType.${value}`);
   const form = useRecordForm({
     kind: 'divisions',
     id,
     schema: divisionInput,
-    defaultValues: { tournamentId: tournament.id, name, type, pointCap, halfAt, tiebreak },
+    defaultValues: { tournamentId: tournament.id, name, type, tiebreak, ...limitsOf(division) },
     prepare: (raw) => ({ ...raw, name: raw.name.trim() || typeName(raw.type) }),
   });
   useFieldChange(form, ['pointCap'], (values) => {
-    if (values.pointCap > 0) form.setValue('halfAt', Math.ceil(values.pointCap / 2));
+    if (values.pointCap > 0) form.setValue('halfAt', limitsOf({ pointCap: values.pointCap }).halfAt);
   });
   const chosen = useWatch({ control: form.control });
 
@@ -48,8 +49,9 @@ function DivisionForm({ title, tournament, division }) {
         hint={t('manage.division.nameHint')}
       />
       <FieldPair>
-        <NumberField form={form} name="pointCap" label={t('manage.division.pointCap')} />
-        <NumberField form={form} name="halfAt" label={t('manage.division.halfAt')} />
+        {LIMITS.map((limit) => (
+          <NumberField key={limit} form={form} name={limit} label={t(`manage.division.${limit}`)} />
+        ))}
       </FieldPair>
       <ChoiceField
         form={form}

@@ -1,8 +1,14 @@
 import { gameInput } from '@ultimate-tracker/rules/records';
 import { useTranslation } from 'react-i18next';
 import { Callout, TeamLogo } from '../../components';
-import { FormPage, SelectField, TextField } from '../../components/form';
-import { matchupName, recordOptions, splitEmails, venueClock } from '../../helpers/manageForms.helper';
+import { ChoiceField, FormPage, NumberField, SelectField, TextField } from '../../components/form';
+import {
+  matchupName,
+  recordOptions,
+  splitEmails,
+  stayingTeams,
+  venueClock,
+} from '../../helpers/manageForms.helper';
 import { useFieldChange } from '../../hooks/useFieldChange';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useManageQuery } from '../../hooks/useManageQuery';
@@ -11,7 +17,7 @@ import { FieldPair } from './FieldPair';
 import { ForDivision } from './ForDivision';
 import { ForOrganizer } from './ForOrganizer';
 import { RemoveButton } from './RemoveButton';
-import { FieldClashWarning, ScorekeeperField, startDefaults, StartFields } from './scheduleFields';
+import { ClashWarning, ScorekeeperField, startDefaults, StartFields } from './scheduleFields';
 
 const sharedPoolId = (pools, ...teamIds) =>
   pools.find((pool) => teamIds.every((teamId) => pool.teamIds.includes(teamId)))?.id ?? null;
@@ -26,10 +32,14 @@ function newGameValues(tournament, { id, teams, pools }) {
     poolId,
     field: '1',
     label: '',
+    minutes: '',
     scorekeeperEmails: '',
     ...startDefaults(tournament),
   };
 }
+
+/** Those who were assigned by id, whose address is not this organizer's to see. */
+const withoutEmail = (scorekeepers) => scorekeepers.filter(({ email }) => !email);
 
 const savedGameValues = ({
   divisionId,
@@ -40,6 +50,7 @@ const savedGameValues = ({
   label,
   day,
   time,
+  minutes,
   scorekeepers,
 }) => ({
   divisionId,
@@ -48,7 +59,9 @@ const savedGameValues = ({
   poolId,
   field: field ?? '',
   label: label ?? '',
-  scorekeeperEmails: scorekeepers.map(({ email }) => email).join(', '),
+  scorekeeperEmails: scorekeepers.flatMap(({ email }) => email ?? []).join(', '),
+  scorekeeperIds: withoutEmail(scorekeepers).map(({ id }) => id),
+  minutes: minutes ?? '',
   date: time ? day : '',
   startTime: time ?? '',
 });
@@ -59,15 +72,20 @@ const prepareGame = (raw) => ({
   scorekeeperEmails: splitEmails(raw.scorekeeperEmails),
 });
 
-function TeamFields({ form, division: { teams, pools } }) {
+function TeamFields({ form, division }) {
   const { t } = useTranslation();
+  const { pools } = division;
   // Left out of its pool by oversight, a game would be missing from the standings.
   useFieldChange(form, ['teamAId', 'teamBId'], ({ teamAId, teamBId }) =>
     form.setValue('poolId', sharedPoolId(pools, teamAId, teamBId)),
   );
 
   const options = [
-    ...teams.map((team) => ({ value: team.id, label: team.name, left: <TeamLogo team={team} size={24} /> })),
+    ...stayingTeams(division).map((team) => ({
+      value: team.id,
+      label: team.name,
+      left: <TeamLogo team={team} size={24} />,
+    })),
     { value: null, label: t('gameCard.undecided') },
   ];
   return (
@@ -87,7 +105,11 @@ function GameForm({ title, tournament, division, game }) {
     schema: gameInput,
     defaultValues: game ? savedGameValues(game) : newGameValues(tournament, division),
     prepare: prepareGame,
+    // The two lists together replace a game's scorekeepers, so one is never sent alone.
+    alwaysSent: ({ scorekeeperIds, scorekeeperEmails }, edited) =>
+      (edited.scorekeeperIds || edited.scorekeeperEmails) && { scorekeeperIds, scorekeeperEmails },
   });
+  const unnamed = withoutEmail(game?.scorekeepers ?? []);
   const inBracket = game?.stage === 'bracket';
   const started = Boolean(game) && game.status !== 'scheduled';
 
@@ -112,13 +134,26 @@ function GameForm({ title, tournament, division, game }) {
         <TextField form={form} name="field" label={t('manage.game.field')} />
         <TextField form={form} name="label" label={t('manage.game.label')} />
       </FieldPair>
-      <FieldClashWarning
+      <NumberField
         form={form}
-        name="field"
-        tournament={tournament}
-        ignores={({ id }) => id === game?.id}
+        name="minutes"
+        label={t('manage.game.minutes')}
+        hint={t('manage.game.minutesHint')}
       />
+      <ClashWarning form={form} tournament={tournament} gameId={game?.id} />
       <ScorekeeperField form={form} />
+      {unnamed.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="scorekeeperIds"
+          multiple
+          label={t('manage.game.otherScorekeepers')}
+          options={unnamed.map(({ id, displayName }) => ({
+            value: id,
+            label: displayName ?? t('manage.game.unnamedScorekeeper'),
+          }))}
+        />
+      )}
       {game?.total === 0 && !inBracket && (
         <RemoveButton kind="games" id={game.id} name={matchupName(game, t)} form={form} onRemoved={goBack} />
       )}

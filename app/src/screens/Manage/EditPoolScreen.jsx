@@ -1,8 +1,10 @@
 import { poolInput } from '@ultimate-tracker/rules/records';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
 import { ChoiceField, FormPage, TextField } from '../../components/form';
 import { recordOptions } from '../../helpers/manageForms.helper';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useOpenManaged } from '../../hooks/useOpenManaged';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { ForDivision } from './ForDivision';
 import { RemoveButton } from './RemoveButton';
@@ -14,9 +16,10 @@ function nextPool({ pools }, t) {
   return { name: names.find((name) => !pools.some((pool) => pool.name === name)) ?? '', teamIds: [] };
 }
 
-function PoolForm({ title, division, pool: { id, name, teamIds } }) {
+function PoolForm({ title, tournament, division, pool: { id, name, teamIds } }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const open = useOpenManaged(tournament);
   const form = useRecordForm({
     kind: 'pools',
     id,
@@ -40,6 +43,15 @@ function PoolForm({ title, division, pool: { id, name, teamIds } }) {
         hint={t(options.length > 0 ? 'manage.pool.teamsHint' : 'manage.pool.noTeams')}
         options={options}
       />
+      {id && teamIds.length > 1 && (
+        <Button
+          kind="secondary"
+          icon="calendar-sync-outline"
+          onPress={() => open('RoundRobin', { divisionId: division.id, poolId: id })}
+        >
+          {t('manage.roundRobin.more')}
+        </Button>
+      )}
       {id && <RemoveButton kind="pools" id={id} name={name} form={form} onRemoved={goBack} />}
     </FormPage>
   );
@@ -51,9 +63,9 @@ export default function EditPoolScreen({ route }) {
   const title = t(poolId ? 'manage.pool.edit' : 'manage.pool.new');
   return (
     <ForDivision title={title}>
-      {(_, division) => {
+      {(tournament, division) => {
         const pool = poolId ? division.pools.find(({ id }) => id === poolId) : nextPool(division, t);
-        return pool && <PoolForm title={title} division={division} pool={pool} />;
+        return pool && <PoolForm title={title} tournament={tournament} division={division} pool={pool} />;
       }}
     </ForDivision>
   );

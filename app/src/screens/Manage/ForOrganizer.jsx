@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useSession } from '../../context/Session.context';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
 import { tournamentRead } from '../../hooks/useTournamentQuery';
-import { PageOnceLoaded } from '../Tournament/PageOnceLoaded';
+import { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
 
 const FORBIDDEN = { error: { status: 403, code: 'forbidden' } };
 

@@ -7,7 +7,7 @@ import { today } from '../../helpers/calendar.helper';
 import { likelyTimeZone } from '../../helpers/timeZones.helper';
 import { useManageQuery } from '../../hooks/useManageQuery';
 import { saveRecord } from '../../services/manage.api';
-import { PageOnceLoaded } from '../Tournament/PageOnceLoaded';
+import { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
 import { TournamentFields, withoutStraySeries } from './TournamentFields';
 
 // The server falls back on UTC, which would put every game at the wrong hour.

@@ -1,30 +1,32 @@
 import { roundRobinSchema } from '@ultimate-tracker/rules/timetable';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
-import { FormPage, useSchemaForm } from '../../components/form';
+import { FormPage, SwitchField, useSchemaForm } from '../../components/form';
 import { useFeedback } from '../../context/Feedback.context';
-import { missingPairings } from '../../helpers/setupSteps.helper';
+import { gamesLacking } from '../../helpers/setupSteps.helper';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useTournamentQuery } from '../../hooks/useTournamentQuery';
 import { manageApi } from '../../services/manage.api';
-import { ForDivision } from './ForDivision';
+import { ForPool } from './ForPool';
 import { prepareTimetable, timetableDefaults, TimetableFields } from './scheduleFields';
 
-function RoundRobinForm({ tournament, pool, games }) {
+function RoundRobinForm({ tournament, pool, lacking: { missing, missingWithReturns } }) {
   const { t } = useTranslation();
   const { notify } = useFeedback();
   const goBack = useGoBack();
   const form = useSchemaForm({
     schema: roundRobinSchema,
-    defaultValues: timetableDefaults(tournament),
-    prepare: prepareTimetable,
+    defaultValues: { ...timetableDefaults(tournament), returns: missing === 0 },
+    prepare: (raw) => ({ ...prepareTimetable(raw), legs: raw.returns ? 2 : 1 }),
     save: (timetable) => manageApi.scheduleRoundRobin(pool.id, timetable),
-    onSaved(reply) {
-      notify(t('manage.roundRobin.scheduled', { count: reply.games.length }));
+    onSaved({ games, movedIds }) {
+      const moved = movedIds.length > 0 && t('manage.roundRobin.moved', { count: movedIds.length });
+      notify([t('manage.roundRobin.scheduled', { count: games.length }), moved].filter(Boolean).join('. '));
       goBack();
     },
   });
-  const count = missingPairings(pool, games);
+  const count = useWatch({ control: form.control, name: 'returns' }) ? missingWithReturns : missing;
 
   return (
     <FormPage
@@ -34,6 +36,7 @@ function RoundRobinForm({ tournament, pool, games }) {
       submitLabel={t('manage.roundRobin.submit', { count })}
     >
       <Text color="muted">{t('manage.roundRobin.intro')}</Text>
+      <SwitchField form={form} name="returns" label={t('manage.roundRobin.returns')} />
       <TimetableFields form={form} tournament={tournament} />
     </FormPage>
   );
@@ -41,14 +44,10 @@ function RoundRobinForm({ tournament, pool, games }) {
 
 export default function RoundRobinScreen({ route }) {
   const { t } = useTranslation();
-  const { tournamentId, poolId } = route.params;
-  const schedule = useTournamentQuery(tournamentId, 'schedule');
+  const query = useTournamentQuery(route.params.tournamentId, 'dashboard');
   return (
-    <ForDivision title={t('manage.roundRobin.title')} queries={[schedule]}>
-      {(tournament, { pools }, games) => {
-        const pool = pools.find(({ id }) => id === poolId);
-        return pool && <RoundRobinForm tournament={tournament} pool={pool} games={games} />;
-      }}
-    </ForDivision>
+    <ForPool title={t('manage.roundRobin.title')} queries={[query]}>
+      {(found, dashboard) => <RoundRobinForm {...found} lacking={gamesLacking(found.pool, dashboard)} />}
+    </ForPool>
   );
 }

@@ -1,6 +1,7 @@
 // Each screen under the name of its route.
 export { default as AddPlayer } from './roster/AddPlayerScreen';
 export { default as AddTeam } from './AddTeamScreen';
+export { default as Delay } from './changes/DelayScreen';
 export { default as EditAward } from './EditAwardScreen';
 export { default as EditDivision } from './EditDivisionScreen';
 export { default as EditEntry } from './EditEntryScreen';
@@ -12,6 +13,7 @@ export { default as EditSlot } from './bracket/EditSlotScreen';
 export { default as EditTournament } from './EditTournamentScreen';
 export { default as GameCorrections } from './corrections/GameCorrectionsScreen';
 export { default as KnownPlayers } from './roster/KnownPlayersScreen';
+export { default as LateTeam } from './changes/LateTeamScreen';
 export { default as ManageBracket } from './bracket/ManageBracketScreen';
 export { default as ManageRoster } from './roster/RosterScreen';
 export { default as ManageTournament } from './hub/ManageTournamentScreen';
@@ -21,3 +23,4 @@ export { default as PastePlayers } from './roster/PastePlayersScreen';
 export { default as RoundRobin } from './RoundRobinScreen';
 export { default as SeedBracket } from './bracket/SeedBracketScreen';
 export { default as SettleRanks } from './SettleRanksScreen';
+export { default as WithdrawTeam } from './changes/WithdrawTeamScreen';

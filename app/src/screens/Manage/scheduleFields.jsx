@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { bookingOf, holdsSlot, needsOf, overlap, usualMinutes } from '@ultimate-tracker/rules/bookings';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Callout, Text } from '../../components';
@@ -10,7 +12,7 @@ import {
   splitList,
   venueClock,
 } from '../../helpers/manageForms.helper';
-import { useTournamentQuery } from '../../hooks/useTournamentQuery';
+import { tournamentRead } from '../../hooks/useTournamentQuery';
 import { FieldPair } from './FieldPair';
 
 export const startDefaults = (tournament, usualDay) => ({
@@ -32,26 +34,35 @@ export function StartFields({ form, tournament: { timeZone } }) {
   );
 }
 
-/** Warns, without refusing, when another game starts on one of the fields named in `name` at the same time. */
-export function FieldClashWarning({ form, name, tournament, ignores = () => false }) {
+// Both games are on one day, so their clock times compare as they are.
+const onTheClock = (game, minutes) => bookingOf({ ...game, startTime: `${game.day}T${game.time}Z` }, minutes);
+
+/** Warns, without refusing, when the game in the form overlaps another on its field or of one of its teams. */
+export function ClashWarning({ form, tournament, gameId }) {
   const { t } = useTranslation();
-  const { data: games = [] } = useTournamentQuery(tournament.id, 'schedule');
-  const [date, time, typed] = useWatch({ control: form.control, name: ['date', 'startTime', name] });
-  const fields = splitList(typed);
-  const clash = games.find(
-    (game) =>
-      game.day === date &&
-      game.time === time &&
-      fields.includes(game.field) &&
-      !game.cancelled &&
-      !ignores(game),
-  );
-  if (!clash) return null;
-  return (
-    <Callout tone="warning">
-      {t('manage.game.clash', { field: clash.field, game: matchupName(clash, t) })}
-    </Callout>
-  );
+  const { date: day, startTime: time, ...typed } = useWatch({ control: form.control });
+  const { data: games = [] } = useQuery({
+    ...tournamentRead(tournament.id, 'schedule', day),
+    enabled: Boolean(day && time),
+  });
+  const minutes = usualMinutes(games);
+  const wanted = onTheClock({ ...typed, day, time, minutes: Number(typed.minutes) || null }, minutes);
+  const sharedWith = (other) =>
+    needsOf(other).find(({ key }) => needsOf(wanted).some((need) => need.key === key));
+
+  for (const game of games.filter(
+    (other) => other.id !== gameId && other.time && holdsSlot(other) && !other.walkover,
+  )) {
+    const booking = onTheClock(game, minutes);
+    const shared = overlap(booking, wanted) && sharedWith(booking);
+    if (shared)
+      return (
+        <Callout tone="warning">
+          {t(`manage.game.clash.${shared.kind}`, { game: matchupName(game, t) })}
+        </Callout>
+      );
+  }
+  return null;
 }
 
 export function ScorekeeperField({ form }) {
@@ -97,7 +108,7 @@ export const prepareTimetable = (raw) => ({
 });
 
 /** When and where a batch of generated games is played. */
-export function TimetableFields({ form, tournament, ignores }) {
+export function TimetableFields({ form, tournament }) {
   const { t } = useTranslation();
   return (
     <>
@@ -109,9 +120,14 @@ export function TimetableFields({ form, tournament, ignores }) {
           label={t('manage.timetable.fields')}
           hint={t('manage.timetable.fieldsHint')}
         />
-        <NumberField form={form} name="roundMinutes" label={t('manage.timetable.roundMinutes')} />
+        <NumberField
+          form={form}
+          name="roundMinutes"
+          label={t('manage.timetable.roundMinutes')}
+          hint={t('manage.timetable.roundMinutesHint')}
+        />
       </FieldPair>
-      <FieldClashWarning form={form} name="fields" tournament={tournament} ignores={ignores} />
+      <Text variant="caption">{t('manage.timetable.freeSlots')}</Text>
       <ScorekeeperField form={form} />
     </>
   );

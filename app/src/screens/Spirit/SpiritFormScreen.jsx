@@ -16,7 +16,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { spiritRead } from '../../hooks/useSpiritQuery';
 import { scoringApi } from '../../services/scoring.api';
 import { spiritApi } from '../../services/spirit.api';
-import { PageOnceLoaded } from '../Tournament/PageOnceLoaded';
+import { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
 import { BEST_TOTAL, RateButtons } from './SpiritCard';
 
 const MARKS = Array.from({ length: MAX_SPIRIT_MARK + 1 }, (_, mark) => ({
@@ -64,13 +64,17 @@ function SheetForm({ game, fromTeamId, sent }) {
           />
         </Card>
       ))}
-      <TextField
-        form={form}
-        name="comment"
-        label={t('spirit.comment')}
-        hint={t('spirit.commentHint')}
-        multiline
-      />
+      {sent?.commentHidden ? (
+        <Callout icon="lock-outline">{t('spirit.commentHidden')}</Callout>
+      ) : (
+        <TextField
+          form={form}
+          name="comment"
+          label={t('spirit.comment')}
+          hint={t('spirit.commentHint')}
+          multiline
+        />
+      )}
     </Page>
   );
 }

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { BracketTrees } from './BracketTrees';
+import { BracketTrees } from '../../components/tournament/BracketTrees';
 import { DivisionPart } from './DivisionPart';
 
+const linkToGame = ({ gameId }) => ({ to: 'Game', params: { gameId } });
+
 export function BracketTab({ tournament, division }) {
-  const navigation = useNavigation();
-  const openGame = ({ gameId }) => navigation.navigate('Game', { gameId });
   return (
     <DivisionPart tournament={tournament} division={division} part="bracket">
-      {(slots) => <BracketTrees slots={slots} timeZone={tournament.timeZone} onSlotPress={openGame} />}
+      {(slots) => <BracketTrees slots={slots} timeZone={tournament.timeZone} actionOf={linkToGame} />}
     </DivisionPart>
   );
 }

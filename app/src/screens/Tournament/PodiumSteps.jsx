@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { Box, Card, Tappable, TeamLogo, Text } from '../../components';
+import { linkToTeam } from './tableColumns';
 
 const STEPS = [
   { place: 2, color: 'silver', height: 56 },
@@ -11,7 +11,6 @@ export const PODIUM_PLACES = STEPS.length;
 
 /** A step holds every team that shares its place. */
 export function PodiumSteps({ rows }) {
-  const navigation = useNavigation();
   return (
     <Card flexDirection="row" alignItems="flex-end" gap="s">
       {STEPS.map(({ place, color, height }) => {
@@ -21,9 +20,8 @@ export function PodiumSteps({ rows }) {
             {teams.map((team) => (
               <Tappable
                 key={team.teamId}
-                role="link"
                 label={`${place}. ${team.name}`}
-                onPress={() => navigation.navigate('Team', { teamId: team.teamId })}
+                {...linkToTeam(team)}
                 alignItems="center"
                 gap="xs"
               >

@@ -1,33 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Loadable, RowGroup, Section, Table } from '../../components';
+import { Callout, ListRow, Loadable, RowGroup, Section, Table } from '../../components';
 import { useDates } from '../../hooks/useDates';
+import { useIsLaptop } from '../../hooks/useLayout';
 import { useTournamentQuery } from '../../hooks/useTournamentQuery';
-import { AwardRows } from './AwardRows';
+import { AwardRows } from '../../components/tournament/AwardRows';
 import { NothingYet } from './NothingYet';
 import { PODIUM_PLACES, PodiumSteps } from './PodiumSteps';
-import { ReportActions } from './ReportActions';
-import { figureColumn, teamColumn } from './tableColumns';
+import { ReportActions } from '../../components/tournament/ReportActions';
+import { figureColumn, linkToTeam, teamColumn } from './tableColumns';
 
 const EDITION_ICONS = { previous: 'arrow-left', next: 'arrow-right' };
 
-function Placings({ tournament, rows }) {
+function Placings({ tournament, rows = [], provisional }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const wide = useIsLaptop();
   const placed = rows.filter(({ place }) => place !== null);
   if (placed.length === 0) {
     return <NothingYet tournament={tournament} part="results" compact />;
   }
   const belowPodium = placed.filter(({ place }) => place > PODIUM_PLACES);
+  // On a laptop the table is copied and printed, so it holds the podium too.
+  const listed = wide ? placed : belowPodium;
   return (
     <>
+      {provisional && <Callout>{t('tournament.provisional')}</Callout>}
       {belowPodium.length < placed.length && <PodiumSteps rows={placed} />}
-      {belowPodium.length > 0 && (
+      {listed.length > 0 && (
         <Table
           columns={[figureColumn(t, 'place'), teamColumn(t)]}
-          rows={belowPodium}
+          rows={listed}
           keyOf={({ teamId }) => teamId}
-          onRowPress={({ teamId }) => navigation.navigate('Team', { teamId })}
+          linkOf={linkToTeam}
         />
       )}
     </>
@@ -36,12 +39,11 @@ function Placings({ tournament, rows }) {
 
 function Awards({ tournamentId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: awards } = useTournamentQuery(tournamentId, 'awards');
   if (!awards?.length) return null;
   return (
     <Section title={t('tournament.awards')}>
-      <AwardRows awards={awards} onPress={({ playerId }) => navigation.navigate('Player', { playerId })} />
+      <AwardRows awards={awards} linkOf={({ playerId }) => ({ to: 'Player', params: { playerId } })} />
     </Section>
   );
 }
@@ -49,13 +51,12 @@ function Awards({ tournamentId }) {
 function Editions({ tournamentId }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const navigation = useNavigation();
   const { data: editions } = useTournamentQuery(tournamentId, 'editions');
   const directions = Object.keys(EDITION_ICONS).filter((direction) => editions?.[direction]);
   if (directions.length === 0) return null;
   const { id: seriesId, name, organizationId } = editions.series;
   return (
-    <Section title={name} onSeeAll={() => navigation.navigate('Series', { organizationId, seriesId })}>
+    <Section title={name} seeAll={{ to: 'Series', params: { organizationId, seriesId } }}>
       <RowGroup>
         {directions.map((direction) => (
           <ListRow
@@ -65,7 +66,8 @@ function Editions({ tournamentId }) {
             subtitle={t(`tournament.edition.${direction}`, {
               date: dates.date(editions[direction].startDate),
             })}
-            onPress={() => navigation.push('Tournament', { tournamentId: editions[direction].id })}
+            to="Tournament"
+            params={{ tournamentId: editions[direction].id }}
           />
         ))}
       </RowGroup>
@@ -79,10 +81,7 @@ export function ResultsTab({ tournament, division }) {
     <Loadable query={query}>
       {(divisions) => (
         <>
-          <Placings
-            tournament={tournament}
-            rows={divisions.find(({ id }) => id === division?.id)?.rows ?? []}
-          />
+          <Placings tournament={tournament} {...divisions.find(({ id }) => id === division?.id)} />
           <Awards tournamentId={tournament.id} />
           <Editions tournamentId={tournament.id} />
           <ReportActions tournament={tournament} />

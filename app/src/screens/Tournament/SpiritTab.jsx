@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
+import { rankSpirit, SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pills, Table, Text } from '../../components';
 import { DivisionPart } from './DivisionPart';
-import { figureColumn, teamColumn } from './tableColumns';
+import { figureColumn, linkToTeam, teamColumn } from './tableColumns';
 
 const OVERALL = 'average';
 const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
 
 function SpiritRanking({ rows }) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
   const [measure, setMeasure] = useState(OVERALL);
   const options = [
     { value: OVERALL, label: t('spirit.overall') },
@@ -33,9 +31,9 @@ function SpiritRanking({ rows }) {
       <Pills options={options} value={measure} onChange={setMeasure} />
       <Table
         columns={columns}
-        rows={rows}
+        rows={rankSpirit(rows, measure)}
         keyOf={({ teamId }) => teamId}
-        onRowPress={({ teamId }) => navigation.navigate('Team', { teamId })}
+        linkOf={linkToTeam}
       />
       <Text variant="caption">{t('spirit.rankingRule')}</Text>
     </>

@@ -33,8 +33,10 @@ export const teamColumn = (t, noteOf) => ({
 
 /** Spells out the short headings of a table. */
 export function ColumnKey({ columns }) {
-  const abbreviated = columns.filter(({ key, label }) => label && key !== 'rank');
+  const abbreviated = columns.filter(({ key, label, wideOnly }) => label && !wideOnly && key !== 'rank');
   return (
     <Text variant="caption">{abbreviated.map(({ title, label }) => `${title}: ${label}`).join(' · ')}</Text>
   );
 }
+
+export const linkToTeam = ({ teamId }) => ({ to: 'Team', params: { teamId } });

@@ -28,7 +28,7 @@ function open(replies) {
 
 test('a goal shows on the schedule with no further read', async () => {
   const game = { ...GAME_TO_THREE, status: 'scheduled', day: '2999-06-01', time: '09:00', field: '1' };
-  await open({ detail: TOURNAMENT, schedule: [game] });
+  await open({ detail: TOURNAMENT, calendar: [{ day: game.day, divisionIds: ['mixed'] }], schedule: [game] });
   await screen.findByText('Condors');
   expect(screen.queryByText('Admin')).toBeNull();
 

@@ -9,15 +9,19 @@ import { useLiveTournament } from '../../../hooks/useLiveTournament';
 import { useOpenManaged } from '../../../hooks/useOpenManaged';
 import { useSave } from '../../../hooks/useSave';
 import { manageApi } from '../../../services/manage.api';
-import { BracketTrees } from '../../Tournament/BracketTrees';
+import { BracketTrees } from '../../../components/tournament/BracketTrees';
 import { ForBracket } from './ForBracket';
+
+// A game that follows a flagged one is settled by what becomes of that one.
+const ACTIONS = { flagged: ['keep', 'replay'], follows: [], cancelled: ['replay'] };
 
 /** A game that started with a team that has since lost its spot, or one that was cancelled. */
 function OpenQuestion({ slot }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const resolving = useSave((action) => manageApi.resolveSlot(slot.id, action));
-  const actions = slot.flagged ? ['keep', 'replay'] : ['replay'];
+  const follows = slot.flagged && (slot.sideA.doubtful || slot.sideB.doubtful);
+  const situation = (follows && 'follows') || (slot.flagged ? 'flagged' : 'cancelled');
 
   async function resolve(action) {
     const label = t(`manage.bracket.${action}`);
@@ -33,12 +37,12 @@ function OpenQuestion({ slot }) {
     <Card bg="warningSoft" gap="s">
       <Text variant="subheading">{`${slotCode(slot)} · ${matchupName(slot.game, t)}`}</Text>
       <Text>
-        {t(slot.flagged ? 'manage.bracket.flagged' : 'manage.bracket.cancelled', {
+        {t(`manage.bracket.${situation}`, {
           teamA: sideName(slot.sideA, t),
           teamB: sideName(slot.sideB, t),
         })}
       </Text>
-      {actions.map((action) => (
+      {ACTIONS[situation].map((action) => (
         <Button key={action} disabled={resolving.isPending} onPress={() => resolve(action)}>
           {t(`manage.bracket.${action}`)}
         </Button>
@@ -94,7 +98,11 @@ function BracketDesk({ tournament, division, slots }) {
           <OpenQuestion key={slot.id} slot={slot} />
         ))}
       <Text color="muted">{t('manage.bracket.intro')}</Text>
-      <BracketTrees slots={slots} timeZone={tournament.timeZone} onSlotPress={setChosen} />
+      <BracketTrees
+        slots={slots}
+        timeZone={tournament.timeZone}
+        actionOf={(slot) => ({ onPress: () => setChosen(slot) })}
+      />
       <RowGroup>
         <ListRow icon="plus" title={t('manage.slot.new')} onPress={() => open('EditSlot', { divisionId })} />
         <ListRow

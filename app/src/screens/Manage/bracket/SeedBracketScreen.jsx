@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasStarted } from '@ultimate-tracker/rules/bracket';
+import { isPlayed } from '@ultimate-tracker/rules/bracket';
 import { bracketSeedSchema, PLACEMENTS } from '@ultimate-tracker/rules/bracketInput';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { ChoiceField, FormPage, NumberField, useSchemaForm } from '../../../components/form';
-import { enumOptions } from '../../../helpers/manageForms.helper';
+import { enumOptions, stayingTeams } from '../../../helpers/manageForms.helper';
 import { manageApi } from '../../../services/manage.api';
 import { prepareTimetable, timetableDefaults, TimetableFields } from '../scheduleFields';
 import { ForBracket } from './ForBracket';
@@ -37,7 +37,7 @@ function SeedOrderField({ form, teams }) {
 function SeedForm({ tournament, division, slots }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const underWay = slots.some(({ game }) => hasStarted(game));
+  const underWay = slots.some(({ game }) => isPlayed(game));
   const poolsCanSeed = division.pools.length > 0 && !underWay;
   const form = useSchemaForm({
     schema: bracketSeedSchema,
@@ -56,7 +56,6 @@ function SeedForm({ tournament, division, slots }) {
       navigation.popTo('ManageBracket', { tournamentId: tournament.id, divisionId: division.id }),
   });
   const from = useWatch({ control: form.control, name: 'from' });
-  const isReplaced = (game) => game.stage === 'bracket' && game.divisionId === division.id;
 
   return (
     <FormPage
@@ -85,7 +84,7 @@ function SeedForm({ tournament, division, slots }) {
           hint={t('manage.seed.advanceHint')}
         />
       ) : (
-        <SeedOrderField form={form} teams={division.teams} />
+        <SeedOrderField form={form} teams={stayingTeams(division)} />
       )}
       <ChoiceField
         form={form}
@@ -93,7 +92,7 @@ function SeedForm({ tournament, division, slots }) {
         label={t('manage.seed.placement')}
         options={enumOptions(PLACEMENTS, (value) => t(`manage.seed.placements.${value}`))}
       />
-      <TimetableFields form={form} tournament={tournament} ignores={isReplaced} />
+      <TimetableFields form={form} tournament={tournament} />
     </FormPage>
   );
 }

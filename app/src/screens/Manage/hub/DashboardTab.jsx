@@ -1,10 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, EmptyView, GameCard, StatCards } from '../../../components';
+import {
+  Box,
+  Button,
+  EmptyView,
+  GameCard,
+  IconAction,
+  ListRow,
+  RowGroup,
+  StatCards,
+  Text,
+} from '../../../components';
 import { matchupName } from '../../../helpers/manageForms.helper';
 import { useGameCaption } from '../../../hooks/useGameCaption';
-import { DivisionPills, useChosenDivision } from '../../Tournament/DivisionPills';
-import { GameTimetable } from '../../Tournament/GameTimetable';
+import { useShownDay } from '../../../hooks/useShownDay';
+import { DivisionPills, useChosenDivision } from '../../../components/tournament/DivisionPills';
+import { GameTimetable } from '../../../components/tournament/GameTimetable';
 import { NeedsAttention } from './NeedsAttention';
 import { NextStep } from './NextStep';
 
@@ -33,7 +45,32 @@ function GameActions({ game }) {
   );
 }
 
-export function DashboardTab({ tournament, dashboard, onRefresh }) {
+/** A long league comes a few hundred games at a time. */
+function WindowButtons({ offset, size, total, onOffset }) {
+  const { t } = useTranslation();
+  if (total <= size) return null;
+  return (
+    <Box flexDirection="row" alignItems="center" gap="s">
+      <IconAction
+        icon="chevron-left"
+        label={t('manage.dashboard.earlier')}
+        disabled={offset === 0}
+        onPress={() => onOffset(Math.max(0, offset - size))}
+      />
+      <Text variant="caption" flex={1} textAlign="center">
+        {t('manage.dashboard.window', { from: offset + 1, to: Math.min(total, offset + size), total })}
+      </Text>
+      <IconAction
+        icon="chevron-right"
+        label={t('manage.dashboard.later')}
+        disabled={offset + size >= total}
+        onPress={() => onOffset(offset + size)}
+      />
+    </Box>
+  );
+}
+
+export function DashboardTab({ tournament, dashboard, onRefresh, onOffset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choice = useChosenDivision(tournament, { allowAll: true });
@@ -42,22 +79,37 @@ export function DashboardTab({ tournament, dashboard, onRefresh }) {
   const games = dashboard.games.filter(
     ({ divisionId }) => !choice.division || divisionId === choice.division.id,
   );
+  const shown = useShownDay(games, timeZone);
+  // A goal patches its game alone, so a whole schedule is counted here.
+  const isWhole = dashboard.games.length === dashboard.window.total;
+  const isIn = (status) => (game) => game.status === status && !game.cancelled && !game.walkover;
   const counts = STATUSES.map((status) => ({
     label: t(`manage.dashboard.counts.${status}`),
-    value: dashboard.games.filter((game) => game.status === status && !game.cancelled).length,
+    value: isWhole ? dashboard.games.filter(isIn(status)).length : dashboard.counts[status],
   }));
 
   return (
     <GameTimetable
-      games={games}
-      timeZone={timeZone}
+      {...shown}
       onRefresh={onRefresh}
       header={
         <>
           <NextStep tournament={tournament} dashboard={dashboard} />
           {dashboard.games.length > 0 && <StatCards stats={counts} />}
           <NeedsAttention tournament={tournament} dashboard={dashboard} />
+          {dashboard.counts.scheduled > 0 && (
+            <RowGroup>
+              <ListRow
+                icon="weather-pouring"
+                title={t('manage.delay.title')}
+                subtitle={t('manage.delay.hint')}
+                to="Delay"
+                params={{ tournamentId: tournament.id, ...(shown.day !== UNDATED && { day: shown.day }) }}
+              />
+            </RowGroup>
+          )}
           <DivisionPills {...choice} />
+          <WindowButtons {...dashboard.window} onOffset={onOffset} />
         </>
       }
       renderGame={(game) => (
@@ -65,7 +117,7 @@ export function DashboardTab({ tournament, dashboard, onRefresh }) {
           game={game}
           timeZone={timeZone}
           caption={captionOf(game)}
-          footer={<GameActions game={game} />}
+          footer={!game.walkover && <GameActions game={game} />}
         />
       )}
       empty={

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopTabs } from '../../../components';
 import { enumOptions } from '../../../helpers/manageForms.helper';
 import { useLiveTournament } from '../../../hooks/useLiveTournament';
-import { useTournamentQuery } from '../../../hooks/useTournamentQuery';
+import { tournamentRead } from '../../../hooks/useTournamentQuery';
 import { ForOrganizer } from '../ForOrganizer';
 import { DashboardTab } from './DashboardTab';
 import { SetupTab } from './SetupTab';
@@ -12,7 +13,7 @@ import { WrapUpTab } from './WrapUpTab';
 
 const ADMIN_TABS = { setup: SetupTab, games: DashboardTab, results: WrapUpTab };
 
-function AdminTabs({ tournament, dashboard, tab }) {
+function AdminTabs({ tournament, dashboard, tab, onOffset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reload } = useLiveTournament(tournament.id);
@@ -42,7 +43,7 @@ function AdminTabs({ tournament, dashboard, tab }) {
         />
       }
     >
-      <Content tournament={tournament} dashboard={dashboard} onRefresh={reload} />
+      <Content tournament={tournament} dashboard={dashboard} onRefresh={reload} onOffset={onOffset} />
     </Page>
   );
 }
@@ -50,10 +51,16 @@ function AdminTabs({ tournament, dashboard, tab }) {
 export default function ManageTournamentScreen({ route }) {
   const { t } = useTranslation();
   const { tournamentId, tab } = route.params;
-  const query = useTournamentQuery(tournamentId, 'dashboard');
+  const [offset, setOffset] = useState(null);
+  const query = useQuery({
+    ...tournamentRead(tournamentId, 'dashboard', ...(offset === null ? [] : [offset])),
+    placeholderData: keepPreviousData,
+  });
   return (
     <ForOrganizer title={t('tournament.admin')} queries={[query]}>
-      {(tournament, dashboard) => <AdminTabs tournament={tournament} dashboard={dashboard} tab={tab} />}
+      {(tournament, dashboard) => (
+        <AdminTabs tournament={tournament} dashboard={dashboard} tab={tab} onOffset={setOffset} />
+      )}
     </ForOrganizer>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListRow, RowGroup, Section, Text } from '../../../components';
@@ -11,16 +10,18 @@ const ICONS = {
   review: 'cellphone-information',
   refused: 'tray-alert',
   flagged: 'tournament',
+  stalled: 'tournament',
+  clash: 'calendar-alert',
+  credit: 'account-question-outline',
   tie: 'scale-balance',
   spirit: 'handshake-outline',
 };
 
 export function NeedsAttention({ tournament, dashboard }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
   const items = attentionItems(tournament.id, dashboard);
-  const lapsed = dashboard.missingSpirit.filter(({ open }) => !open).length;
+  const lapsed = dashboard.lapsedSheets;
   if (items.length + lapsed === 0) return null;
   const toggle = items.length > SHOWN_AT_FIRST && {
     label: showsAll ? t('manage.attention.fewer') : t('manage.attention.all', { total: items.length }),
@@ -32,13 +33,21 @@ export function NeedsAttention({ tournament, dashboard }) {
       <RowGroup>
         {items
           .slice(0, showsAll ? undefined : SHOWN_AT_FIRST)
-          .map(({ kind, game, name, count, screen, params }) => (
+          .map(({ kind, game, name, count, clash, otherGame, screen, params }) => (
             <ListRow
-              key={`${kind} ${game?.id} ${JSON.stringify(params)}`}
+              key={`${kind} ${game?.id} ${otherGame?.id} ${JSON.stringify(params)}`}
               left={<Icon name={ICONS[kind]} color="warning" />}
               title={t(`manage.attention.${kind}`, { name, count })}
-              subtitle={game && matchupName(game, t)}
-              onPress={() => navigation.navigate(screen, params)}
+              subtitle={
+                clash
+                  ? t(`manage.clash.${clash}`, {
+                      game: matchupName(game, t),
+                      other: matchupName(otherGame, t),
+                    })
+                  : game && matchupName(game, t)
+              }
+              to={screen}
+              params={params}
             />
           ))}
       </RowGroup>

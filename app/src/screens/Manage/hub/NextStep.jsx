@@ -9,8 +9,7 @@ export function NextStep({ tournament, dashboard }) {
   const open = useOpenManaged(tournament);
   const steps = setupSteps(tournament, dashboard);
   const next = steps.find(({ done }) => !done);
-  const begun =
-    tournament.status === 'finished' || dashboard.games.some(({ status }) => status !== 'scheduled');
+  const begun = tournament.status === 'finished' || dashboard.counts.final + dashboard.counts.live > 0;
   if (!next || begun) return null;
 
   return (

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Section, Text } from '../../../components';
-import { missingPairings } from '../../../helpers/setupSteps.helper';
+import { Columns } from '../../../components/Columns';
+import { linkToRoster } from '../../../helpers/manageForms.helper';
+import { gamesLacking } from '../../../helpers/setupSteps.helper';
 import { useDates } from '../../../hooks/useDates';
 import { useOpenManaged } from '../../../hooks/useOpenManaged';
-import { DivisionPills, useChosenDivision } from '../../Tournament/DivisionPills';
-import { TeamRows } from '../../Tournament/TeamsTab';
+import { DivisionPills, useChosenDivision } from '../../../components/tournament/DivisionPills';
+import { TeamRows } from '../../../components/tournament/TeamRows';
 import { NextStep } from './NextStep';
 
-function PoolRows({ division, games, open }) {
+function PoolRows({ division, dashboard, open }) {
   const { t } = useTranslation();
   if (division.pools.length === 0) return <Text color="muted">{t('manage.pool.none')}</Text>;
   const namesOf = ({ teamIds }) =>
@@ -18,7 +20,7 @@ function PoolRows({ division, games, open }) {
 
   return division.pools.map((pool) => {
     const params = { divisionId: division.id, poolId: pool.id };
-    const count = missingPairings(pool, games);
+    const count = gamesLacking(pool, dashboard).missing;
     return (
       <RowGroup key={pool.id}>
         <ListRow title={pool.name} subtitle={namesOf(pool)} onPress={() => open('EditPool', params)} />
@@ -30,12 +32,20 @@ function PoolRows({ division, games, open }) {
             onPress={() => open('RoundRobin', params)}
           />
         )}
+        {count === 0 && pool.teamIds.length > 1 && (
+          <ListRow
+            icon="account-multiple-plus-outline"
+            title={t('manage.late.title')}
+            label={`${t('manage.late.title')}: ${pool.name}`}
+            onPress={() => open('LateTeam', params)}
+          />
+        )}
       </RowGroup>
     );
   });
 }
 
-function DivisionSetup({ division, games, open }) {
+function DivisionSetup({ tournament, division, dashboard, open }) {
   const { t } = useTranslation();
   const params = { divisionId: division.id };
   const rules = { ...division, type: t(`enums.divisionType.${division.type}`) };
@@ -49,22 +59,24 @@ function DivisionSetup({ division, games, open }) {
           onPress={() => open('EditDivision', params)}
         />
       </RowGroup>
-      <Section
-        title={t('tournament.tabs.teams')}
-        action={{ label: t('manage.team.add'), onPress: () => open('AddTeam', params) }}
-      >
-        {division.teams.length > 0 ? (
-          <TeamRows division={division} onPress={({ id }) => open('ManageRoster', { teamId: id })} />
-        ) : (
-          <Text color="muted">{t('manage.team.none')}</Text>
-        )}
-      </Section>
-      <Section
-        title={t('tournament.tabs.pools')}
-        action={{ label: t('manage.pool.add'), onPress: () => open('EditPool', params) }}
-      >
-        <PoolRows division={division} games={games} open={open} />
-      </Section>
+      <Columns>
+        <Section
+          title={t('tournament.tabs.teams')}
+          action={{ label: t('manage.team.add'), onPress: () => open('AddTeam', params) }}
+        >
+          {division.teams.length > 0 ? (
+            <TeamRows division={division} linkOf={linkToRoster(tournament)} showsConfirmation />
+          ) : (
+            <Text color="muted">{t('manage.team.none')}</Text>
+          )}
+        </Section>
+        <Section
+          title={t('tournament.tabs.pools')}
+          action={{ label: t('manage.pool.add'), onPress: () => open('EditPool', params) }}
+        >
+          <PoolRows division={division} dashboard={dashboard} open={open} />
+        </Section>
+      </Columns>
       <Button kind="secondary" icon="calendar-plus" onPress={() => open('EditGame', params)}>
         {t('manage.game.add')}
       </Button>
@@ -86,7 +98,9 @@ export function SetupTab({ tournament, dashboard }) {
     <>
       <NextStep tournament={tournament} dashboard={dashboard} />
       <DivisionPills {...choice} />
-      {choice.division && <DivisionSetup division={choice.division} games={dashboard.games} open={open} />}
+      {choice.division && (
+        <DivisionSetup tournament={tournament} division={choice.division} dashboard={dashboard} open={open} />
+      )}
       <Section title={t('tournament.title')}>
         <RowGroup>
           <ListRow
@@ -105,6 +119,14 @@ export function SetupTab({ tournament, dashboard }) {
             title={t('manage.organizers.title')}
             onPress={() => open('Organizers')}
           />
+          {!tournament.organizationId && (
+            <ListRow
+              icon="domain"
+              title={t('manage.handOver')}
+              to="HandOver"
+              params={{ kind: 'tournament', id: tournament.id }}
+            />
+          )}
           <ListRow icon="history" title={t('manage.auditTrail')} onPress={() => open('TournamentAudit')} />
         </RowGroup>
       </Section>

@@ -5,14 +5,14 @@ import { useOpenManaged } from '../../../hooks/useOpenManaged';
 import { useSave } from '../../../hooks/useSave';
 import { useTournamentQuery } from '../../../hooks/useTournamentQuery';
 import { saveRecord } from '../../../services/manage.api';
-import { AwardRows } from '../../Tournament/AwardRows';
-import { DivisionPills, useChosenDivision } from '../../Tournament/DivisionPills';
-import { ReportActions } from '../../Tournament/ReportActions';
+import { AwardRows } from '../../../components/tournament/AwardRows';
+import { DivisionPills, useChosenDivision } from '../../../components/tournament/DivisionPills';
+import { ReportActions } from '../../../components/tournament/ReportActions';
 
 function DivisionResults({ division, dashboard, open }) {
   const { t } = useTranslation();
   const divisionId = division.id;
-  const seeded = dashboard.games.some((game) => game.divisionId === divisionId && game.stage === 'bracket');
+  const seeded = dashboard.seededDivisionIds.includes(divisionId);
   const isTied = (pool) => dashboard.unsettledPools.some(({ poolId }) => poolId === pool.id);
   return (
     <RowGroup>
@@ -41,7 +41,7 @@ function DivisionResults({ division, dashboard, open }) {
   );
 }
 
-function FinishButton({ tournament, games }) {
+function FinishButton({ tournament, counts }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const finishing = useSave(() => saveRecord('tournaments', tournament.id, { status: 'finished' }), {
@@ -49,7 +49,7 @@ function FinishButton({ tournament, games }) {
   });
 
   async function finish() {
-    const count = games.filter(({ status }) => status !== 'final').length;
+    const count = counts.scheduled + counts.live;
     const message = [count > 0 && t('manage.wrapUp.unplayed', { count }), t('manage.wrapUp.finishHint')];
     const question = { title: t('manage.wrapUp.finish'), message: message.filter(Boolean).join(' ') };
     if (await confirm({ ...question, confirmLabel: t('common.confirm') })) finishing.mutate();
@@ -79,7 +79,13 @@ export function WrapUpTab({ tournament, dashboard }) {
         <Loadable query={awardsQuery} skeleton={<Skeleton rows={1} />}>
           {(awards) =>
             awards.length > 0 ? (
-              <AwardRows awards={awards} onPress={({ id }) => open('EditAward', { awardId: id })} />
+              <AwardRows
+                awards={awards}
+                linkOf={({ id }) => ({
+                  to: 'EditAward',
+                  params: { tournamentId: tournament.id, awardId: id },
+                })}
+              />
             ) : (
               <Text color="muted">{t('manage.award.none')}</Text>
             )
@@ -87,7 +93,7 @@ export function WrapUpTab({ tournament, dashboard }) {
         </Loadable>
       </Section>
       <ReportActions tournament={tournament} />
-      {tournament.status === 'live' && <FinishButton tournament={tournament} games={dashboard.games} />}
+      {tournament.status === 'live' && <FinishButton tournament={tournament} counts={dashboard.counts} />}
     </>
   );
 }

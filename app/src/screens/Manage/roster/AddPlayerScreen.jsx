@@ -17,8 +17,8 @@ function AddPlayerForm({ tournament, division, team, roster }) {
     defaultValues: { ...BLANK, gender: usualGender(division) },
     save: (player) =>
       manageApi.addToRoster({ tournamentId: tournament.id, teamId: team.id, players: [player] }),
-    onSaved(_, { name, gender, hidden }) {
-      notify(t('manage.player.added', { name }));
+    onSaved({ entries: [entry] }, { name, gender, hidden }) {
+      notify(t(entry.alreadyListed ? 'manage.player.alreadyListed' : 'manage.player.added', { name }));
       form.reset({ ...BLANK, gender, hidden });
       form.setFocus('name');
     },

@@ -8,6 +8,7 @@ import { useManageQuery } from '../../../hooks/useManageQuery';
 import { useSave } from '../../../hooks/useSave';
 import { manageApi } from '../../../services/manage.api';
 import { CheckRow } from '../CheckRow';
+import { IndexButton } from '../IndexButton';
 import { ForRoster } from './ForRoster';
 import { addPlayersLabel } from './playerFields';
 import { PlayerRow } from './PlayerRow';
@@ -103,6 +104,11 @@ function KnownPlayers({ tournament, team, roster, suggestions: { lastRoster, clu
       }
     >
       <EmailLookup isListed={isListed} onFound={chooseFound} />
+      <IndexButton
+        kind="players"
+        tournament={tournament}
+        onPick={({ id, name }) => chooseFound({ playerId: id, name })}
+      />
       <PlayerChecklist title={t('manage.known.found')} players={found} {...checklist} />
       <PlayerChecklist
         title={t('manage.known.last', { name: lastRoster?.tournamentName })}

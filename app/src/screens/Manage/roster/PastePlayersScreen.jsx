@@ -21,7 +21,7 @@ const schema = z
   .refine(({ players }) => players.length <= MAX_ROSTER, { path: ['text'], message: 'roster_full' })
   .pipe(rosterInput.pick({ players: true }));
 
-function PastePreview({ players, listed, problems }) {
+function PastePreview({ players, listed, problems, unreadColumns }) {
   const { t } = useTranslation();
   const unreadable = problems
     .slice(0, PROBLEMS_SHOWN)
@@ -32,6 +32,9 @@ function PastePreview({ players, listed, problems }) {
   return (
     <>
       {problems.length > 0 && <Callout tone="warning">{unreadable.join('\n')}</Callout>}
+      {unreadColumns.length > 0 && (
+        <Callout>{t('manage.paste.unreadColumns', { names: unreadColumns.join(', ') })}</Callout>
+      )}
       {listed.length > 0 && (
         <Callout>
           {t('manage.paste.alreadyListed', { names: listed.map(({ name }) => name).join(', ') })}

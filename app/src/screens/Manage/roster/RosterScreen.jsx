@@ -3,6 +3,7 @@ import { Callout, ListRow, Page, RowGroup, Section, TeamLogo, Text } from '../..
 import { useOpenManaged } from '../../../hooks/useOpenManaged';
 import { ForRoster } from './ForRoster';
 import { PlayerRow } from './PlayerRow';
+import { WithdrawalRow } from './WithdrawalRow';
 
 const WAYS_TO_ADD = [
   { name: 'paste', icon: 'clipboard-text-outline', screen: 'PastePlayers' },
@@ -25,6 +26,7 @@ function Roster({ tournament, division, team, roster }) {
           left={<TeamLogo team={team} size={44} />}
           onPress={() => open('EditEntry', { teamId })}
         />
+        <WithdrawalRow tournament={tournament} team={team} />
       </RowGroup>
       <Section title={t('manage.roster.add')}>
         <RowGroup>

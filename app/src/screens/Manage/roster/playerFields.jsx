@@ -1,5 +1,6 @@
 import { gender } from '@ultimate-tracker/rules/fields';
 import { playerInput, rosterEntryChange } from '@ultimate-tracker/rules/records';
+import { readShirt } from '@ultimate-tracker/rules/shirts';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, EmailField, NumberField, SwitchField, TextField } from '../../../components/form';
 import { enumOptions } from '../../../helpers/manageForms.helper';
@@ -53,7 +54,12 @@ export function ListingFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <NumberField form={form} name="number" label={t('manage.player.number')} />
+      <NumberField
+        form={form}
+        name="number"
+        parse={(text) => readShirt(text) ?? text}
+        label={t('manage.player.number')}
+      />
       <SwitchField
         form={form}
         name="captain"

@@ -1,6 +1,6 @@
-import { ListRow, Medal, RowGroup } from '../../components';
+import { ListRow, Medal, RowGroup } from '..';
 
-export const AwardRows = ({ awards, onPress }) => (
+export const AwardRows = ({ awards, linkOf }) => (
   <RowGroup>
     {awards.map((award) => (
       <ListRow
@@ -8,7 +8,7 @@ export const AwardRows = ({ awards, onPress }) => (
         title={award.playerName}
         subtitle={[award.title, award.teamName].filter(Boolean).join(' · ')}
         left={<Medal medal={award.medal} size={32} />}
-        onPress={() => onPress(award)}
+        {...linkOf(award)}
       />
     ))}
   </RowGroup>

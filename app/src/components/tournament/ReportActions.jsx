@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-import { ListRow, RowGroup, Section } from '../../components';
+import { ListRow, RowGroup, Section } from '..';
 import { printFromServer, saveFromServer } from '../../helpers/files.helper';
 import { useSave } from '../../hooks/useSave';
 import { reportPath } from '../../services/tournament.api';

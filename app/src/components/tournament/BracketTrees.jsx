@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Box, Text } from '../../components';
+import { Box, Text } from '..';
 import { layOutBracket } from '../../helpers/bracketLayout.helper';
 import { roundName } from '../../helpers/bracketText.helper';
 import { useAppTheme } from '../../theme';
@@ -42,7 +42,7 @@ function useGeometry({ columns, rowCount }) {
   return { match: { width, height }, canvas, cornerOf, connector };
 }
 
-function BracketTree({ tree, timeZone, onSlotPress }) {
+function BracketTree({ tree, timeZone, actionOf }) {
   const { t } = useTranslation();
   const { spacing } = useAppTheme();
   const { match, canvas, cornerOf, connector } = useGeometry(tree);
@@ -66,7 +66,11 @@ function BracketTree({ tree, timeZone, onSlotPress }) {
             ))}
             {tree.nodes.map((node) => (
               <Box key={node.slot.id} position="absolute" {...cornerOf(node)} {...match}>
-                <BracketMatch slot={node.slot} timeZone={timeZone} onPress={onSlotPress} />
+                <BracketMatch
+                  slot={node.slot}
+                  timeZone={timeZone}
+                  action={node.slot.game && actionOf?.(node.slot)}
+                />
               </Box>
             ))}
           </Box>
@@ -76,6 +80,6 @@ function BracketTree({ tree, timeZone, onSlotPress }) {
   );
 }
 
-/** The title tree, then one for each other place that is played for. */
+/** The title tree, then one for each other place that is played for. `actionOf(slot)` makes a game pressable. */
 export const BracketTrees = ({ slots, ...shared }) =>
   layOutBracket(slots).map((tree) => <BracketTree key={tree.place} tree={tree} {...shared} />);

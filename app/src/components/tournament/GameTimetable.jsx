@@ -1,11 +1,12 @@
+import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
-import { Box, Button, Pills, Text } from '../../components';
-import { venueDate } from '../../helpers/calendar.helper';
-import { dayOf, daysOf, groupGames, openingDay, UNDATED } from '../../helpers/timetable.helper';
+import { Box, Button, Pills, Text } from '..';
+import { groupGames } from '../../helpers/timetable.helper';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useDates } from '../../hooks/useDates';
+import { useIsLaptop } from '../../hooks/useLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
 function useGroupTitle(groupBy) {
@@ -42,25 +43,20 @@ function TimetableControls({ days, day, onDay, groupBy, onGroupBy, timeZone }) {
 }
 
 /** One venue day of games at a time, by field or by time. It fills a page that does not scroll. */
-export function GameTimetable({ games, timeZone, renderGame, header, empty, onRefresh }) {
-  const [chosenDay, setChosenDay] = useState();
+export function GameTimetable({ games, days, day, onDay, timeZone, renderGame, header, empty, onRefresh }) {
   const [groupBy, setGroupBy] = useState('field');
-  const [openedOn] = useState(() => venueDate(Date.now(), timeZone));
   const titleOf = useGroupTitle(groupBy);
   const refreshControl = usePullToRefresh(onRefresh);
   const clearance = useBottomClearance();
-
-  const days = daysOf(games);
-  // Fixed once chosen, so that a game ending elsewhere does not turn the page.
-  if (days.length > 0 && !days.includes(chosenDay)) setChosenDay(openingDay(games, openedOn));
-  const gamesOfDay = games.filter((game) => dayOf(game) === chosenDay);
+  // A laptop prints only the rows that are drawn.
+  const drawnAtOnce = useIsLaptop() ? Math.max(24, games.length * 3) : 24;
 
   return (
     <SectionList
-      sections={groupGames(gamesOfDay, groupBy)}
+      sections={groupGames(games, groupBy)}
       keyExtractor={({ id }) => id}
       tabIndex={0}
-      initialNumToRender={24}
+      initialNumToRender={drawnAtOnce}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       ListHeaderComponent={
@@ -69,8 +65,8 @@ export function GameTimetable({ games, timeZone, renderGame, header, empty, onRe
           {days.length > 0 && (
             <TimetableControls
               days={days}
-              day={chosenDay}
-              onDay={setChosenDay}
+              day={day}
+              onDay={onDay}
               groupBy={groupBy}
               onGroupBy={setGroupBy}
               timeZone={timeZone}

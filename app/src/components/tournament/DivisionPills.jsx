@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../../components';
+import { Pills } from '..';
 
 const ALL = 'all';
 

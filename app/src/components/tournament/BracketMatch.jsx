@@ -1,6 +1,6 @@
 import { hasStarted } from '@ultimate-tracker/rules/bracket';
 import { useTranslation } from 'react-i18next';
-import { Box, Icon, Tappable, TeamLogo, Text } from '../../components';
+import { Box, Icon, Tappable, TeamLogo, Text } from '..';
 import { sideName, slotCode } from '../../helpers/bracketText.helper';
 import { useDates } from '../../hooks/useDates';
 
@@ -18,15 +18,17 @@ function linesOf({ game, sideA, sideB }, t) {
       name: team?.name ?? sideName(side, t),
       score: scored ? game[`score${letter}`] : null,
       won: started && game.winnerId === team?.id,
-      lost: started && game.outcome !== null && game.winnerId !== team?.id,
+      lost: side.withdrawn || (started && game.outcome !== null && game.winnerId !== team?.id),
     };
   });
 }
 
-function statusOf({ game, flagged }, t, when) {
+function statusOf({ game, flagged, sideA, sideB }, t, when) {
+  if (sideA.withdrawn || sideB.withdrawn) return { text: t('tournament.withdrawn') };
   if (!game) return { text: '' };
   if (flagged || game.needsReview) return { text: t('enums.gameStatus.needsReview'), color: 'warning' };
   if (game.cancelled) return { text: t('enums.gameStatus.cancelled') };
+  if (game.walkover) return { text: t('tournament.walkover') };
   if (game.outcome === 'forfeit') return { text: t('enums.gameStatus.forfeit') };
   if (game.status === 'scheduled') return { text: when(game.startTime) };
   return { text: t(`enums.gameStatus.${game.status}`), color: game.status === 'live' ? 'live' : 'muted' };
@@ -52,17 +54,17 @@ function MatchLine({ team, name, score, won, lost }) {
   );
 }
 
-export function BracketMatch({ slot, timeZone, onPress }) {
+export function BracketMatch({ slot, timeZone, action }) {
   const { t } = useTranslation();
   const dates = useDates();
   const when = (instant) =>
     instant ? `${dates.monthDay(instant, timeZone)}, ${dates.time(instant, timeZone)}` : '';
   const status = statusOf(slot, t, when);
-  const Frame = slot.game ? Tappable : Box;
+  const Frame = action ? Tappable : Box;
 
   return (
     <Frame
-      {...(slot.game && { onPress: () => onPress(slot) })}
+      {...action}
       flex={1}
       px="s"
       py="s"
