@@ -1,9 +1,12 @@
+import { playThrough } from '@ultimate-tracker/rules/play';
 import { replay } from '@ultimate-tracker/rules/replay';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openWorld } from '../app/tests/simulation/support/world.js';
+import { playOut } from '../app/tests/simulation/trueGame/playOut.js';
 import { seesPossession, seesScore, thumbOn } from '../journeys/support/console.js';
 import { openStage } from '../journeys/support/stage.js';
+import { createRandom } from '../server/sample/random.js';
 import {
   leagueFiles,
   readLeagueGame,
@@ -12,6 +15,7 @@ import {
   scheduleLeagueGame,
   skip,
 } from './support/leagueGames.js';
+import { truthOf } from './support/leagueTruth.js';
 
 const EVENTS_A_STRETCH = 25;
 const TAPPED_GAME = 'week07-game3.json';
@@ -72,6 +76,60 @@ test(
         ({ holder }, index) => holder && holderAfter(index) === match.ids[holder],
       ).length;
     }
+    assert.deepEqual(matched, { scores: 16, possessions: 1356, playerLines: 345 });
+  },
+);
+
+/** How many of a record's possessions a scoresheet gives, event by event. Lines change none. */
+function possessionsMatched(record, { ids, game }, standing) {
+  const movesDisc = (event) => record.events.some(({ type, holder }) => holder && type === event.type);
+  const recorded = standing.filter(movesDisc);
+  const holderAfter = (index) => playThrough(recorded.slice(0, index + 1), game).possession;
+  return record.events
+    .filter(movesDisc)
+    .filter(({ holder }, index) => holder && holderAfter(index) === ids[holder]).length;
+}
+
+test(
+  'recorded with mistakes on up to three phones and then mended, they give the same figures',
+  { skip },
+  async (t) => {
+    const world = await openWorld({ inMemory: true });
+    t.after(world.close);
+    const matched = { scores: 0, possessions: 0, playerLines: 0 };
+    const work = { mends: 0, reviews: 0 };
+
+    for (const [index, file] of leagueFiles().entries()) {
+      const record = readLeagueGame(file);
+      const organizer = await world.signIn(`league-${index}@example.org`);
+      const match = await scheduleLeagueGame(organizer, record);
+      const { ids, game } = match;
+      const squads = [game.teamA, game.teamB].map(({ roster }) => roster);
+      const ledger = await playOut({
+        world,
+        organizer,
+        game,
+        random: createRandom(index + 1),
+        truth: truthOf(record, ids),
+        teamIds: { A: ids.A, B: ids.B },
+        shirts: new Map(squads.flat().map((player) => [player.playerId, player])),
+        alike: (player) =>
+          squads
+            .map((squad) => squad.map(({ playerId }) => playerId))
+            .find((squad) => squad.includes(player)),
+      });
+      assert.deepEqual(await resultOnServer(organizer, match, record), recordedResult(record), file);
+      matched.scores += 1;
+      matched.playerLines += Object.keys(record.totals).length;
+      matched.possessions += possessionsMatched(
+        record,
+        match,
+        replay(await world.serverLog(game.id), game).standing,
+      );
+      work.mends += ledger.mends;
+      work.reviews += ledger.reviews.shown;
+    }
+    t.diagnostic(`${work.mends} mends and ${work.reviews} reviews`);
     assert.deepEqual(matched, { scores: 16, possessions: 1356, playerLines: 345 });
   },
 );

@@ -53,6 +53,9 @@ export async function seesScore(page, score) {
 export const seesPossession = (page, team) =>
   page.getByRole('img', { name: `Possession: ${team}` }).waitFor();
 
+/** Takes the room of a status bar and a home bar, which Chromium does not have, off a small phone. */
+export const withSafeAreas = ({ page }) => page.setViewportSize({ width: 360, height: 640 - 47 - 34 });
+
 export async function assertNoScrolling(page) {
   const hidden = await page
     .getByTestId('console-step')

@@ -25,6 +25,13 @@ export function startOfPoint(state, number) {
   return events[events.findLastIndex((event) => OPENS_A_HALF.has(event.type)) + 1]?.id;
 }
 
+/** The drafts that start the second half with point `number`, wherever it was recorded before. */
+export function halfMend(state, number) {
+  const recorded = state.standing.filter((event) => event.type === 'half');
+  const first = eventsOfPoint(state, number).find((event) => !OPENS_A_HALF.has(event.type));
+  return [...recorded.map(removalOf), { type: 'half', beforeEventId: first?.id }];
+}
+
 const ofTeam = (events, teamId, type) =>
   events.filter((event) => event.teamId === teamId && event.type === type);
 

@@ -1,5 +1,5 @@
 import { isAboutPlayer, isCorrection, isVoiding, MAX_DEVICES } from './events.js';
-import { collisionsIn, reachOf } from './reviews.js';
+import { collisionsIn, settledBy } from './reviews.js';
 
 /** Made on a phone, even if an organizer adopted it later. */
 const isRecorded = (event) => !isCorrection(event) || Boolean(event.seen);
@@ -20,8 +20,8 @@ export const seenBy = (deviceId, log) =>
  * An event without `seen` is judged by its number. Two devices that cannot see each other use the same
  * `seq`, and each stays blind through its unbroken run of numbers from there.
  */
-function sightIn(recorded, isReviewed) {
-  const open = collisionsIn(recorded).filter((pair) => !pair.every(isReviewed));
+function sightIn(recorded, isSettled) {
+  const open = collisionsIn(recorded).filter((pair) => !isSettled(...pair));
   const contested = new Set(open.map(([{ seq }]) => seq));
   const runs = new Map();
   const blindFrom = new Map();
@@ -59,7 +59,7 @@ function firstContestedSeq(rivals, conflict) {
   let fromSeq = Infinity;
   for (const event of rivals) {
     for (const earlier of earlierByDevice.values()) {
-      if (!conflict.apart(event, earlier.at(-1))) continue;
+      if (conflict.saw(event, earlier.at(-1))) continue;
       const other = earlier.find((one) => one.seq >= fromSeq || conflict.between(event, one));
       fromSeq = Math.min(fromSeq, other?.seq ?? Infinity);
     }
@@ -76,21 +76,20 @@ function firstContestedSeq(rivals, conflict) {
  * The stretch to review runs from `fromSeq` to the end of the log. `heldIds` are its contested undos, which
  * wait for the review. `saw(a, b)` and `apart(a, b)` tell how two of its events stand to each other.
  */
-export function findOverlap(log, inForce, { reviews, rulings }) {
+export function findOverlap(log, inForce, rulings) {
   const firstDeviceId = log.find(isRecorded)?.deviceId;
   if (log.every((event) => event.deviceId === firstDeviceId || !isRecorded(event))) return null;
 
-  const isReviewed = reachOf(reviews);
-  const saw = sightIn(log.filter(isRecorded), isReviewed);
+  const isSettled = settledBy(rulings.map(({ review }) => review));
+  const saw = sightIn(log.filter(isRecorded), isSettled);
   const rivals = inForce.filter(
     (event) => isRecorded(event) && event.type !== 'amend' && !isAboutPlayer(event),
   );
   const clash = clashesIn(log, rivals, saw);
-  const apart = (a, b) =>
-    a.deviceId !== b.deviceId && !(isReviewed(a) && isReviewed(b)) && !saw(a, b) && !saw(b, a);
+  const apart = (a, b) => a.deviceId !== b.deviceId && !saw(a, b) && !saw(b, a) && !isSettled(a, b);
   const between = (a, b) => apart(a, b) && clash(a, b);
 
-  const contestedSeq = firstContestedSeq(rivals, { apart, between });
+  const contestedSeq = firstContestedSeq(rivals, { saw, between });
   if (contestedSeq === Infinity) return null;
 
   // A review states the whole outcome, so it takes in any earlier one that it touches.

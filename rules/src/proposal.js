@@ -1,6 +1,6 @@
 import { playersNamedBy } from './events.js';
 import { stretchOf } from './reviews.js';
-import { isGoal, pointsOfStrands, strandsOf } from './strands.js';
+import { isGoal, keepsTime, pointsOfStrands, repeatsGoal, strandsOf } from './strands.js';
 
 /** A point as each strand has it. The version that names the most players is chosen. */
 function pointRow(items) {
@@ -11,6 +11,16 @@ function pointRow(items) {
   const worth = ({ goal, items: own }) => (goal ? 1000 * (1 + playersNamedBy(goal).length) : 0) + own.length;
   const best = versions.reduce((a, b) => (worth(b) > worth(a) ? b : a));
   return { id: (best.goal ?? items[0].event).id, versions, chosen: best.strand };
+}
+
+/** A goal that was tapped twice is shown, and left unticked. */
+function pointRows(points, timed) {
+  const filled = points.filter((items) => items.length > 0);
+  return filled.map((items, index) => {
+    const [goal, earlier] = [items, filled[index - 1]].map((point) => point?.find(isGoal));
+    const isDouble = timed && goal && earlier && repeatsGoal(goal, earlier);
+    return { ...pointRow(items), ...(isDouble && { chosen: null }) };
+  });
 }
 
 /** An undo, an `end` or an event put in earlier: kept or dropped whole, wherever it was recorded. */
@@ -30,6 +40,25 @@ function undoRows(log, play, { heldIds, apart }) {
   return [...new Set(held.map(actionOf))]
     .map((action) => held.filter((undo) => actionOf(undo) === action))
     .map((undos) => changeRow(undos, undos[0].mend || wentOn(undos[0])));
+}
+
+/**
+ * A phone that was put down in mid-point and picked up points later changes what it takes for the line in play.
+ * That is no word on the old point, which another phone had finished by then.
+ */
+function staleLineChanges({ standing, overlap: { saw, apart } }, stretch) {
+  const goals = standing.filter((event) => event.type === 'goal');
+  return standing.filter((change) => {
+    const line =
+      change.type === 'amend' &&
+      stretch.has(change.id) &&
+      standing.find(({ id }) => id === change.targetEventId);
+    if (line?.type !== 'line' || goals.some((goal) => saw(change, goal) && saw(goal, line))) return false;
+    const isBetween = ({ createdAt }) =>
+      Date.parse(line.createdAt) < Date.parse(createdAt) &&
+      Date.parse(createdAt) < Date.parse(change.createdAt);
+    return goals.some((goal) => apart(change, goal) && isBetween(goal));
+  });
 }
 
 /** Whether an event was put in before the stretch began, itself or through those that it was put before. */
@@ -54,7 +83,8 @@ export function proposeReview(log, state) {
   const putEarlier = events.filter((event) => isPutEarlier(event, stretch));
   const play = events.filter((event) => !putEarlier.includes(event));
 
-  const points = pointsOfStrands(strandsOf(play, overlap), overlap);
+  const strands = strandsOf(play, overlap);
+  const points = pointsOfStrands(strands, overlap);
   const isEnd = ({ event }) => event.type === 'end';
   const endRows = points.flatMap((items) =>
     items.filter(isEnd).map(({ event }) => changeRow([event], items === points.at(-1))),
@@ -63,13 +93,14 @@ export function proposeReview(log, state) {
     overlap.apart(a, b) && ['type', 'teamId', 'beforeEventId'].every((field) => a[field] === b[field]);
   return [
     ...undoRows(log, play, overlap),
+    ...staleLineChanges(state, stretch).map((change) => changeRow([change], false)),
     ...putEarlier.map((event, index) =>
       changeRow([event], !putEarlier.slice(0, index).some((other) => repeats(other, event))),
     ),
-    ...points
-      .map((items) => items.filter((item) => !isEnd(item)))
-      .filter((items) => items.length > 0)
-      .map(pointRow),
+    ...pointRows(
+      points.map((items) => items.filter((item) => !isEnd(item))),
+      keepsTime(strands),
+    ),
     ...endRows,
   ];
 }

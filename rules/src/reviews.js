@@ -15,6 +15,18 @@ export function reachOf(reviews) {
   return (event) => event.seq <= (lastSeqs.get(event.deviceId) ?? 0);
 }
 
+/** Makes `isSettled(a, b)`: whether some review had both events before it, and so has ruled between them. */
+export function settledBy(reviews) {
+  const isReached = reachOf(reviews);
+  const stretches = reviews.map((review) => {
+    const reaches = reachOf([review]);
+    return (event) => reaches(event) && event.seq >= (review.fromSeq ?? 0);
+  });
+  // With no `seen`, reviews name only the devices that collided, and are read together.
+  return (a, b) =>
+    isReached(a) && isReached(b) && (!(a.seen && b.seen) || stretches.some((holds) => holds(a) && holds(b)));
+}
+
 /** Each two neighbours in an ordered log that different devices gave the same number. */
 export const collisionsIn = (events) =>
   events.flatMap((event, index) => {
@@ -35,8 +47,8 @@ function startOf(reached, earlierReviews) {
 }
 
 /**
- * The rulings of these standing reviews, as `{fromSeq, covered, keep}`, where `covered` holds the ids in
- * the stretch. Of two reviews of one stretch, only the later rules.
+ * The rulings of these standing reviews, as `{review, fromSeq, covered, keep}`, where `covered` holds the ids
+ * that it keeps or drops. Of two reviews of one stretch, only the later rules.
  */
 export function rulingsOf(reviews, log) {
   const reviewable = log.filter(isReviewable);
@@ -48,8 +60,8 @@ export function rulingsOf(reviews, log) {
     const stretch = reached.filter((event) => event.seq >= fromSeq || kept.has(event.id));
     const covered = new Set(stretch.map((event) => event.id));
     rulings = rulings.filter((earlier) => !stretch.some((event) => earlier.covered.has(event.id)));
-    if (!review.keep || stretch.length === 0) continue;
-    rulings.push({ fromSeq: stretch[0].seq, covered, keep: [...kept].filter((id) => covered.has(id)) });
+    const keep = [...kept].filter((id) => covered.has(id));
+    rulings.push({ review, fromSeq: stretch[0]?.seq, covered: review.keep ? covered : new Set(), keep });
   }
   return rulings;
 }
@@ -65,6 +77,7 @@ export function inRuledOrder(log, rulings) {
   const byId = new Map(log.map((event) => [event.id, event]));
   return rulings.reduce((events, { covered, keep }) => {
     const start = events.findIndex((event) => covered.has(event.id));
+    if (start < 0) return events;
     const stretch = [...new Set([...keep, ...covered])].map((id) => byId.get(id));
     const rest = events.slice(start).filter((event) => !covered.has(event.id));
     return [...events.slice(0, start), ...stretch, ...rest];

@@ -46,13 +46,19 @@ function eventsOfRow({ versions, chosen }) {
 /** The `review` that makes these rows the game. */
 export function reviewOf(log, state, rows) {
   const stretch = stretchOf(log, state.overlap);
-  const chosen = rows.flatMap(eventsOfRow);
+  const events = rows.flatMap(eventsOfRow);
+  // The first pull stays first, wherever its row was moved.
+  const chosen = [...new Set([...events.filter(({ type }) => type === 'pullStart'), ...events])];
   const isRepeat = (event) =>
     ONCE_A_GAME.has(event.type) && chosen.find(({ type }) => type === event.type) !== event;
+  const shown = new Set(
+    rows.flatMap(({ versions }) => versions.flatMap(({ items }) => items.map(({ event }) => event.id))),
+  );
   // What a phone took back of its own in the stretch is simply left out.
   const uncontested = state.inForce.filter(
     (event) =>
       stretch.has(event.id) &&
+      !shown.has(event.id) &&
       (event.type === 'amend' || (isVoiding(event) && !stretch.has(event.targetEventId))),
   );
   const { fromSeq, through } = state.overlap;

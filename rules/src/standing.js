@@ -82,7 +82,7 @@ export function readLog(log) {
   const rulings = reviews.length > 0 ? rulingsOf(reviews, log) : [];
   const droppedIds = [...idsDroppedBy(rulings)];
   const ruled = droppedIds.length > 0 ? withoutVoided(log, droppedIds) : unvoided;
-  const overlap = findOverlap(log, ruled, { reviews, rulings });
+  const overlap = findOverlap(log, ruled, rulings);
   const inForce = overlap ? withoutVoided(log, [...droppedIds, ...overlap.heldIds]) : ruled;
 
   let played = inForce;

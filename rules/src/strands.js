@@ -2,9 +2,22 @@ import { align, weave } from './align.js';
 
 const SAME_MOMENT_MS = 20_000;
 const NEAR_MS = 45_000;
+const LONGER_THAN_A_GAME_MS = 3 * 3_600_000;
 const MAX_CLOCK_GUESSES = 24;
-/** How much each sign speaks for two goals being one. A wrong clock is rare, so it takes two points to show one. */
-const EVIDENCE = { sameName: 3, otherName: -2.5, sameMoment: 4, apart: -7, noClock: 1, wrongClock: -11 };
+/**
+ * How much each sign speaks for two goals being one.
+ * A wrong clock is rare, so it takes two points to show one,
+ * or a single point if the two phones' times could not be of one game.
+ */
+const EVIDENCE = {
+  sameName: 3,
+  otherName: -2.5,
+  sameMoment: 4,
+  apart: -7,
+  noClock: 1,
+  wrongClock: -15,
+  impossibleClock: -8,
+};
 
 /**
  * Sorts standing events into strands: accounts of the game that do not contradict themselves. A strand is
@@ -34,7 +47,7 @@ export function strandsOf(events, { apart }) {
 export const isGoal = ({ event }) => event.type === 'goal';
 
 /** Goals that come faster than play allows were copied from paper, so their times say nothing. */
-function keepsTime(strands) {
+export function keepsTime(strands) {
   const gaps = strands
     .map((strand) => strand.filter((item) => isGoal(item) && !item.event.beforeEventId))
     .flatMap((goals) => goals.slice(1).map((goal, index) => goal.at - goals[index].at));
@@ -51,6 +64,14 @@ function timeEvidence(distance) {
   // The nearer of two candidates wins.
   return (distance <= SAME_MOMENT_MS ? EVIDENCE.sameMoment : EVIDENCE.noClock) - distance / NEAR_MS / 2;
 }
+
+/** Whether a goal comes too soon after another of its team to be a point of its own. */
+export const repeatsGoal = (goal, earlier) =>
+  goal.event.teamId === earlier.event.teamId &&
+  !goal.event.beforeEventId &&
+  !earlier.event.beforeEventId &&
+  nameEvidence(goal.event, earlier.event) >= 0 &&
+  Math.abs(goal.at - earlier.at) < SAME_MOMENT_MS;
 
 /** Finds which of a strand's goals are in `rows` already, and by how much its clock is ahead of theirs. */
 function matchGoals(rows, goals, { apart, timed }) {
@@ -70,7 +91,8 @@ function matchGoals(rows, goals, { apart, timed }) {
   return [0, ...guesses.slice(0, MAX_CLOCK_GUESSES)]
     .map((offset) => {
       const { total, pairs } = align(rows, goals, likeness(offset));
-      return { offset, pairs, total: total + (offset === 0 ? 0 : EVIDENCE.wrongClock) };
+      const doubt = Math.abs(offset) > LONGER_THAN_A_GAME_MS ? EVIDENCE.impossibleClock : EVIDENCE.wrongClock;
+      return { offset, pairs, total: total + (offset === 0 ? 0 : doubt) };
     })
     .reduce((best, guess) => (guess.total > best.total ? guess : best));
 }

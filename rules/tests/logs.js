@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { completeEvent } from '../src/events.js';
+import { seenBy } from '../src/overlap.js';
 
 export const GAME = { teamAId: 'A', teamBId: 'B', divisionType: 'mixed', pointCap: 15, halfAt: 8 };
 
@@ -23,3 +24,14 @@ export const followedBy = (log, steps, deviceId) => [
   ...recorded(steps, { deviceId, after: log.at(-1).seq }),
 ];
 export const idsOf = (events) => events.map(({ id }) => id);
+
+/** A log once a console has recorded one action on top of it, `second`s into the game. */
+export function act(log, drafts, { deviceId = 'one', second = 0 } = {}) {
+  const shared = {
+    createdAt: new Date(Date.UTC(2026, 5, 1, 10, 0, second)).toISOString(),
+    seen: seenBy(deviceId, log),
+    actionId: randomUUID(),
+  };
+  const steps = drafts.map((draft) => [draft.type, { ...shared, ...draft }]);
+  return [...log, ...recorded(steps, { deviceId, after: log.at(-1)?.seq })];
+}

@@ -50,6 +50,28 @@ export const askCallahan = (teamId, choice) => ({
   answer: (scorerId) => [blockBy(teamId, scorerId), { type: 'goal', teamId, scorerId }],
 });
 
+/** Those who could take a player's place without breaking the rules of a line. */
+function replacementsFor(game, teamId, line, playerId) {
+  const { roster } = teamOf(game, teamId);
+  const rest = line.filter((id) => id !== playerId);
+  const fits = (id) => !line.includes(id) && !checkLine(gendersOf(roster, [...rest, id]), game).refusal;
+  return roster.map((player) => player.playerId).filter(fits);
+}
+
+/** Who went off, and then who came on, in a substitution that was missed. `line` is the one before it. */
+export const askSubstitution = (game, teamId, line, place) => ({
+  asks: 'leaving',
+  teamId,
+  among: line,
+  answer: (leavingId) => ({
+    asks: 'joining',
+    teamId,
+    among: replacementsFor(game, teamId, line ?? [leavingId], leavingId),
+    about: leavingId,
+    answer: (joiningId) => [{ type: 'sub', teamId, playerIds: [leavingId, joiningId], ...place }],
+  }),
+});
+
 const credited = (event, role, answer) =>
   answer === NO_ASSIST ? { ...event, assistId: null, assistUnknown: false } : withCredit(event, role, answer);
 
@@ -81,20 +103,16 @@ function askOrphans({ drafts, played, orphans: [orphan, ...rest] }, changed = ne
 /** Sets a team's line among a point's `events`, first asking whose were the plays of anyone it takes off. */
 export const changeLine = (events, teamId, playerIds) => askOrphans(lineMend(events, teamId, playerIds));
 
-/** Who was listed on a line by mistake, and then who played instead. A swap that breaks the rules is not offered. */
+/** Who was listed on a line by mistake, and then who played instead. */
 export function askSwap(game, events, teamId) {
   const line = lineAfter(events, teamId);
-  const { roster } = teamOf(game, teamId);
-  function askInstead(absentId) {
-    const rest = line.filter((id) => id !== absentId);
-    const fits = (id) => !line.includes(id) && !checkLine(gendersOf(roster, [...rest, id]), game).refusal;
-    return {
-      asks: 'instead',
-      teamId,
-      among: roster.map(({ playerId }) => playerId).filter(fits),
-      about: absentId,
-      answer: (playerId) => changeLine(events, teamId, playerId ? [...rest, playerId] : rest),
-    };
-  }
+  const askInstead = (absentId) => ({
+    asks: 'instead',
+    teamId,
+    among: replacementsFor(game, teamId, line, absentId),
+    about: absentId,
+    answer: (playerId) =>
+      changeLine(events, teamId, [...line.filter((id) => id !== absentId), playerId].filter(Boolean)),
+  });
   return { asks: 'absent', teamId, among: line, answer: askInstead };
 }

@@ -29,7 +29,7 @@ function GenderColumns({ roster, cellOf, extraCells, verdict, ratio }) {
   }
   const longest = Math.max(...sides.map(({ cells }) => cells.length));
   return (
-    <Box flexGrow={1} flexDirection="row" gap="s">
+    <Box flexGrow={1} flexDirection="row" gap="m">
       {sides.map(({ gender, cells, chosen }) => {
         const wanted = WANTED[ratio]?.[gender];
         return (

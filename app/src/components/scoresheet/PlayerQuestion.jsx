@@ -48,7 +48,7 @@ export function PlayerQuestion({ game, question, addPlayer, onAnswer, onCancel, 
   );
   const wording = about && !TAKES_NEWCOMER.has(asks) ? `scoring.pick.orphan.${asks}` : `scoring.pick.${asks}`;
   return (
-    <Step title={t(wording, { team: team.name, player })} keys={keys}>
+    <Step key={asks} title={t(wording, { team: team.name, player })} keys={keys}>
       {children}
       <PlayerGrid cells={cells} columns={columnsFor(cells.length)} />
       {addSheet}

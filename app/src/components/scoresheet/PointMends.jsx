@@ -1,12 +1,15 @@
-import { lineAfter, removalOf, startOfPoint } from '@ultimate-tracker/rules/mends';
+import { halfMend, lineAfter, removalOf, startOfPoint } from '@ultimate-tracker/rules/mends';
 import { useTranslation } from 'react-i18next';
-import { askBlock, askCredit, askGoal, askSwap } from '../../helpers/questions.helper';
+import { askBlock, askCredit, askGoal, askSubstitution, askSwap } from '../../helpers/questions.helper';
 import { playersById, teamsOf } from '../../helpers/sides.helper';
 import { useEventText } from '../../hooks/useEventText';
+import { Text } from '../primitives';
 import { Key, KeyRow } from './Key';
 import { Step } from './Step';
 
 const ROW = { leading: true, size: 'small' };
+
+const Heading = (props) => <Text variant="label" px="xs" pt="xs" {...props} />;
 
 /** One key for each team, under its score. */
 function TeamKeys({ game, icon, label, onPress }) {
@@ -72,12 +75,14 @@ export function PointMends({ game, state, number, events, follow, onPickLine, on
         </KeyRow>
       )}
       <TeamKeys game={game} icon="account-group-outline" label={t('scoring.more.line')} onPress={mendLine} />
+      <Heading>{t('scoring.mend.pointBefore')}</Heading>
       <TeamKeys
         game={game}
         icon="plus"
-        label={t('scoring.mend.goalBefore')}
+        label={t('scoring.mend.missedGoal')}
         onPress={(teamId) => follow(askGoal(teamId, {}, { beforeEventId: startOfPoint(state, number) }))}
       />
+      {events.length > 0 && <Heading>{t('scoring.mend.during')}</Heading>}
       {goal && (
         <TeamKeys
           game={game}
@@ -99,6 +104,14 @@ export function PointMends({ game, state, number, events, follow, onPickLine, on
             onPress={() => onOpenEvent(event)}
           />
         ))}
+      {number > 1 && events[0]?.type !== 'half' && (
+        <Key
+          {...ROW}
+          icon="circle-half-full"
+          label={t('scoring.mend.halfHere')}
+          onPress={() => follow(halfMend(state, number))}
+        />
+      )}
     </Step>
   );
 }
@@ -107,6 +120,14 @@ export function PointMends({ game, state, number, events, follow, onPickLine, on
 export function EventMends({ game, event, events, follow, onBack }) {
   const { t } = useTranslation();
   const describe = useEventText(game);
+  const place = { beforeEventId: event.id };
+  const lineOf = (teamId) => lineAfter(events.slice(0, events.indexOf(event)), teamId);
+  const missed = {
+    'scoring.play.goal': (teamId) => askGoal(teamId, { likely: lineOf(teamId) }, place),
+    'scoring.play.block': (teamId) => askBlock(teamId, { likely: lineOf(teamId) }, place),
+    'scoring.play.turnover': (teamId) => [{ type: 'turnover', teamId, ...place }],
+    'scoring.more.sub': (teamId) => askSubstitution(game, teamId, lineOf(teamId), place),
+  };
   return (
     <Step title={describe(event)} keys={<BackKey onPress={onBack} />}>
       {event.type === 'block' && (
@@ -124,12 +145,16 @@ export function EventMends({ game, event, events, follow, onBack }) {
         label={t('scoring.mend.remove')}
         onPress={() => follow([removalOf(event)])}
       />
-      <TeamKeys
-        game={game}
-        icon="plus"
-        label={t('scoring.mend.goalBefore')}
-        onPress={(teamId) => follow(askGoal(teamId, {}, { beforeEventId: event.id }))}
-      />
+      <Heading>{t('scoring.mend.missedBefore')}</Heading>
+      {Object.entries(missed).map(([label, ask]) => (
+        <TeamKeys
+          key={label}
+          game={game}
+          icon="plus"
+          label={t(label)}
+          onPress={(teamId) => follow(ask(teamId))}
+        />
+      ))}
     </Step>
   );
 }

@@ -53,8 +53,11 @@ function AssignedGame({ game, navigation }) {
   return <GameCard game={game} showDate caption={game.tournamentName} onPress={open} footer={footer} />;
 }
 
-function TournamentWatch({ tournamentId, onChange }) {
-  useTournamentChanges(tournamentId, ['schedule', 'rosters'], onChange);
+function TournamentWatch({ tournamentId, games, onChange }) {
+  // A cancellation or a result from paper comes as a score, and not as a change to the schedule.
+  const hearScore = ({ gameId, status }) =>
+    games.some((game) => game.id === gameId && game.status !== status) && onChange();
+  useTournamentChanges(tournamentId, ['schedule', 'rosters'], onChange, hearScore);
   return null;
 }
 
@@ -89,7 +92,7 @@ function AssignedGames({ navigation }) {
   return (
     <>
       {tournamentIds.map((id) => (
-        <TournamentWatch key={id} tournamentId={id} onChange={() => refetch()} />
+        <TournamentWatch key={id} tournamentId={id} games={query.items} onChange={() => refetch()} />
       ))}
       <PagedList
         query={query}

@@ -184,3 +184,56 @@ test('an event that the phone could not save is shown as such', async () => {
   await tap('Turnover');
   expect(await screen.findByText('1 not saved on this phone')).toBeOnTheScreen();
 });
+
+test('a slow frame does not let the second half of a double tap through', async () => {
+  const { recorded } = await openConsole(POINT_IN_PLAY);
+  for (const timestamp of [clock + 1000, clock + 1200]) {
+    await fireEventAsync.press(screen.getByLabelText('Turnover'), {
+      nativeEvent: { timestamp },
+      timeStamp: (clock += 1000),
+    });
+  }
+  expect(recorded()).toHaveLength(1);
+});
+
+test('Undo takes back a whole Callahan, and the key beside it puts it back', async () => {
+  const { sheet } = await openConsole(POINT_IN_PLAY);
+  await tap('More', 'Callahan: Otters', 'Jon Otters', /^Undo/);
+  expect(sheet.snapshot().state.standing).toHaveLength(POINT_IN_PLAY.length);
+  await tap(/^Put back/);
+  expect(sheet.snapshot().state.points).toMatchObject([{ callahan: true }]);
+});
+
+test('a goal from “Not sure” after the scorer’s own block is no Callahan', async () => {
+  const { sheet } = await openConsole(POINT_IN_PLAY);
+  await tap('Block: Bea Otters', 'Goal: Bea Otters', 'Assist: Unknown player');
+  expect(sheet.snapshot().state.points).toMatchObject([{ scorerId: 'b-Bea', callahan: false }]);
+});
+
+test('a change of line asks whose the block was, and one Undo takes back both', async () => {
+  const { sheet } = await openConsole(POINT_IN_PLAY);
+  const shown = () => [
+    sheet.snapshot().state.lines.b.includes('b-Bea'),
+    sheet.snapshot().state.pointEvents.at(-1).playerIds,
+  ];
+  await tap('Block: Bea Otters', 'More', 'Change line: Otters', 'Bea Otters', 'Eva Otters', 'Confirm line');
+  expect(screen.getByText('Bea Otters was not on. Whose block was it?')).toBeOnTheScreen();
+  await tap('Eva Otters');
+  expect(shown()).toEqual([false, ['b-Eva']]);
+  await tap(/^Undo/);
+  expect(shown()).toEqual([true, ['b-Bea']]);
+});
+
+test('half time stays on offer after “Not now”', async () => {
+  const { sheet } = await openConsole([PULL, GOAL, GOAL]);
+  await tap('Not now', 'Turnover', 'Half time is due', 'Start second half');
+  expect(sheet.snapshot().state.halfAfterPoint).toBe(2);
+});
+
+test('a missed goal that wins the game waits for confirmation, and playing on releases it', async () => {
+  const { sheet } = await openConsole([PULL, GOAL, GOAL, { type: 'half' }]);
+  await tap('Point by point', /^Point 1/, 'Missed goal: Condors', 'Ana Condors', 'No assist', 'Done');
+  expect(sheet.snapshot().heldUntil).not.toBeNull();
+  await tap('Play to 4');
+  expect(sheet.snapshot()).toMatchObject({ heldUntil: null, state: { status: 'live', scoreA: 3 } });
+});

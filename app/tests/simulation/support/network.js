@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { setImmediate as settleCallbacks } from 'node:timers/promises';
 import WebSocket from 'ws';
-import { apiClient } from '../../../../server/tests/support/api.js';
 
 const failure = (status, body) => Object.assign(new Error(`Status ${status}`), { status, body });
 
@@ -43,13 +42,12 @@ function createPumpedSocket(serverUrl, onGone) {
 }
 
 /** Carries requests and sockets between devices and a real server, when and how a test says. */
-export function createNetwork(serverUrl) {
+export function createNetwork(serverUrl, send) {
   const requests = [];
   const replies = [];
   const sockets = new Set();
 
-  const perform = ({ link, method, path, body }) =>
-    apiClient(serverUrl(), link.token).send(method, path, body);
+  const perform = ({ link, method, path, body }) => send(link.token, method, path, body);
   const answer = (request, { status, body }) =>
     status < 400 ? request.resolve(body) : request.reject(failure(status, body));
 

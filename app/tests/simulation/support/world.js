@@ -15,13 +15,24 @@ const SOCKET_GATHERING_MS = 100;
 
 export const idsOf = (events) => events.map((event) => event.id);
 
-/** The real server and the app's real queue, joined by a network and a clock that the test controls. */
-export async function openWorld({ newId = randomUUID } = {}) {
-  const folders = [await scratchFolder()];
+/**
+ * The real server and the app's real queue, joined by a network and a clock that the test controls.
+ * One that is `inMemory` is quicker, and its server cannot restart.
+ */
+export async function openWorld({ newId = randomUUID, inMemory } = {}) {
+  const folders = [inMemory ? { remove() {} } : await scratchFolder()];
   let server = await startTestServer({ database: folders[0] });
   const time = createVirtualTime();
   const { timers } = time;
-  const network = createNetwork(() => server.url);
+  const network = createNetwork(() => server.url, send);
+
+  async function send(token, method, url, payload) {
+    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    const reply = await server.app.inject({ method, url, payload, headers });
+    return { status: reply.statusCode, body: reply.json() };
+  }
+
+  const read = async (path) => (await send(null, 'GET', path)).body;
 
   async function whileServerIsDown(work) {
     for (const socket of [...network.sockets]) socket.cut();
@@ -45,7 +56,7 @@ export async function openWorld({ newId = randomUUID } = {}) {
   }
 
   /** A phone, or with another's `disk` a second tab. `launch()` kills the app and starts it again. */
-  async function addPhone(account, { disk = createDisk(), skewMs = 0, online = true } = {}) {
+  async function addPhone(account, { disk = createDisk(), skewMs = 0, online = true, ids = newId } = {}) {
     const link = Object.assign(network.link(account.token), { online });
     let closers = [];
     const phone = { link, disk, launch, open, kill };
@@ -69,7 +80,7 @@ export async function openWorld({ newId = randomUUID } = {}) {
         live: phone.live,
         timers,
         now: () => time.now() + skewMs,
-        newId,
+        newId: ids,
       });
       closers.push(phone.storage.watchOthers(phone.sync.takeWriteFromOtherTab));
     }
@@ -89,7 +100,8 @@ export async function openWorld({ newId = randomUUID } = {}) {
     const fan = { link, log: [], live: createLiveSocket({ openSocket: link.openSocket, timers }) };
     const write = (log) => (fan.log = log);
     const mirror = createLogMirror({ gameId, transport: link.transport, timers, read: () => fan.log, write });
-    followGame({ gameId, live: fan.live, mirror, onConnection() {} });
+    const unfollow = followGame({ gameId, live: fan.live, mirror, onConnection() {} });
+    fan.leave = () => [unfollow, mirror.stop].forEach((stop) => stop());
     return fan;
   }
 
@@ -109,8 +121,9 @@ export async function openWorld({ newId = randomUUID } = {}) {
     addPhone,
     addFan,
     settle,
-    serverGame: (gameId) => client().get(`/games/${gameId}`),
-    serverLog: async (gameId) => (await client().get(`/games/${gameId}/events`)).events,
+    read,
+    serverGame: (gameId) => read(`/games/${gameId}`),
+    serverLog: async (gameId) => (await read(`/games/${gameId}/events`)).events,
     restartServer: () => whileServerIsDown(),
     /** Returns the way to put the server back as it is now. */
     async backUpServer() {
