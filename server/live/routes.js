@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { described } from '../http/route.js';
+import { LOGS_REWRITTEN } from '../scoring/log.js';
 import { createAudiences } from './audiences.js';
 import { Follower } from './follower.js';
 import { createGreeter } from './greetings.js';
@@ -45,6 +46,8 @@ export default async function liveRoutes(app) {
   }, HEARTBEAT_MS).unref();
   app.addHook('onClose', async () => clearInterval(heartbeat));
 
+  // The notice can come just after its revision, under which a remembered log may have been served.
+  app.hub.subscribe(LOGS_REWRITTEN, app.revisions.lapseAll);
   // Clients catch up when they reconnect.
   app.hub.onGap(() => pulses.forEach((_, socket) => socket.close(SERVICE_RESTART)));
 }

@@ -29,7 +29,12 @@ const findTournaments = preparedVariants((db, $, { byCountry, when, mine }) => {
 
 /** Published tournaments, or with `mine` all that the actor runs. Upcoming ones come soonest first. */
 export async function listTournaments(db, actor, { country, when, mine, ...page }) {
-  const values = { country, userId: actor.userId, today: earliestToday(actor.now), ...pageWindow(page) };
+  const values = {
+    country,
+    userId: mine && actor.userId,
+    today: earliestToday(actor.now),
+    ...pageWindow(page),
+  };
   const rows = await findTournaments({ byCountry: Boolean(country), when, mine })(db, values);
   return toPage('tournaments', rows, page);
 }

@@ -36,7 +36,7 @@ before(async () => {
   server = await startTestServer();
   const { store, app } = server;
   uncached = await buildServer({
-    store: { ...store, revisions: { of: async () => newId() } },
+    store: { ...store, revisions: { ...store.revisions, of: async () => newId() } },
     clock: app.clock,
   });
   const scene = await stageFederation(server);
