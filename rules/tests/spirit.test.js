@@ -48,3 +48,19 @@ test('73 over 7 sheets beats 83 over 8, equal averages share, and no sheet is no
     ],
   );
 });
+
+test('one category has ranks of its own', () => {
+  const rows = [
+    { teamId: 'best overall', average: 12, fouls: 2 },
+    { teamId: 'imported', average: 11, fouls: null },
+    { teamId: 'cleanest', average: 10, fouls: 3 },
+  ];
+  assert.deepEqual(
+    rankSpirit(rows, 'fouls').map(({ teamId, rank }) => [teamId, rank]),
+    [
+      ['cleanest', 1],
+      ['best overall', 2],
+      ['imported', null],
+    ],
+  );
+});

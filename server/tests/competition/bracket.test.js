@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { recorder } from '../support/fixtures.js';
 import {
   correct,
+  dashboardOf,
   enterResult,
   enterResults,
   pairing,
@@ -18,14 +19,13 @@ const { server, organizer, fan } = await serverWithOrganizer();
 const seed = (tournament, options) => organizer.post(`/tournaments/${tournament.id}/bracket/seed`, options);
 const pairingsOf = async (tournament) =>
   (await slotsOf(fan, tournament)).filter(({ game }) => game).map(pairing);
-const dashboardOf = (tournament) => organizer.get(`/admin/tournaments/${tournament.id}/dashboard`);
 const isReady = ({ game }) => game?.status === 'scheduled' && game.teamAId && game.teamBId;
 const pull = (game) =>
   organizer.post(`/games/${game.id}/events`, {
     events: [recorder()('pullStart', { teamId: game.teamAId, ratio: 'W4' })],
   });
 
-async function playOut(tournament) {
+async function playTopSidesThrough(tournament) {
   for (let ready; (ready = (await slotsOf(fan, tournament)).filter(isReady)).length > 0;) {
     for (const { game } of ready) await enterResult(organizer, game, 15, 10);
   }
@@ -53,11 +53,11 @@ test('brackets of 2 to 32 teams each play out to one champion', async () => {
     const names = Array.from({ length: size }, (_, index) => `Seed ${index + 1}`);
     const { tournament } = await setUpEntrants(organizer, names);
     await seed(tournament);
-    await playOut(tournament);
+    await playTopSidesThrough(tournament);
     const places = await placesOf(fan, tournament);
     assert.equal(places.length, size);
     assert.deepEqual(places.slice(0, 2), ['1 Seed 1', '2 Seed 2']);
-    assert.equal((await dashboardOf(tournament)).counts.final, size - 1);
+    assert.equal((await dashboardOf(organizer, tournament)).counts.final, size - 1);
   }
 });
 
@@ -94,7 +94,7 @@ test('a corrected winner moves into an unstarted game and flags a started one', 
   const { tournament, final } = await setUpFlaggedFinal();
   assert.deepEqual((await pairingsOf(tournament)).slice(2), ['A v B', 'C v A']);
   assert.deepEqual(
-    (await dashboardOf(tournament)).flaggedSlots.map(({ slotId }) => slotId),
+    (await dashboardOf(organizer, tournament)).flaggedSlots.map(({ slotId }) => slotId),
     [final.id],
   );
   await enterResult(organizer, final.game, 15, 3);
@@ -107,16 +107,16 @@ test('a flagged game can be replayed with the right teams', async () => {
   assert.equal((await fan.get(`/games/${final.gameId}`)).cancelled, true);
   assert.equal((await organizer.get(`/games/${slots[2].gameId}`)).canScore, true);
   await assert.rejects(resolve('replay'), { code: 'nothing_to_resolve' });
-  await playOut(tournament);
+  await playTopSidesThrough(tournament);
   assert.deepEqual(await placesOf(fan, tournament), ['1 D', '2 B', '3 C', '4 A']);
 });
 
 test('a flagged game can be kept, and the displaced team takes the other game', async () => {
   const { tournament, final, resolve } = await setUpFlaggedFinal();
   await resolve('keep');
-  assert.deepEqual((await dashboardOf(tournament)).flaggedSlots, []);
+  assert.deepEqual((await dashboardOf(organizer, tournament)).flaggedSlots, []);
   await enterResult(organizer, final.game, 15, 3);
-  await playOut(tournament);
+  await playTopSidesThrough(tournament);
   assert.deepEqual(await placesOf(fan, tournament), ['1 A', '2 B', '3 C', '4 D']);
 });
 
@@ -139,9 +139,14 @@ test('mid-event, the unplayed games are replaced and the played ones stay', asyn
 
   await seed(tournament, { replace: true, divisionId: division.id, teamIds: [ids.D, ids.A, ids.B, ids.C] });
   assert.deepEqual((await pairingsOf(tournament)).slice(4), ['D v C', 'A v B', 'Winner R2-1 v Winner R2-2']);
-  await playOut(tournament);
+  await playTopSidesThrough(tournament);
   assert.deepEqual(await placesOf(fan, tournament), ['1 D', '2 A', '3 B', '3 C', '5 E', '5 F', '5 G', '5 H']);
-  assert.deepEqual((await dashboardOf(tournament)).counts, { scheduled: 0, live: 0, final: 7, cancelled: 0 });
+  assert.deepEqual((await dashboardOf(organizer, tournament)).counts, {
+    scheduled: 0,
+    live: 0,
+    final: 7,
+    cancelled: 0,
+  });
 });
 
 test('an organizer adds and removes a placement game, swaps seeds, and is refused an unsound bracket', async () => {
@@ -169,7 +174,7 @@ test('an organizer adds and removes a placement game, swaps seeds, and is refuse
     'Loser R1-1 v Loser R1-2',
   ]);
 
-  await playOut(tournament);
+  await playTopSidesThrough(tournament);
   assert.deepEqual(await placesOf(fan, tournament), ['1 A', '2 B', '3 C', '4 D']);
   await assert.rejects(change(slots[0], { sourceB: { kind: 'team', teamId: ids.D } }), {
     code: 'game_started',
@@ -179,7 +184,7 @@ test('an organizer adds and removes a placement game, swaps seeds, and is refuse
 test('a team put into a bracket game by hand stays there', async () => {
   const { tournament, ids, slots } = await setUpFour('none');
   await organizer.patch(`/admin/games/${slots[2].gameId}`, { teamAId: ids.D });
-  await playOut(tournament);
+  await playTopSidesThrough(tournament);
   assert.equal((await pairingsOf(tournament)).at(-1), 'D v B');
 });
 

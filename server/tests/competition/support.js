@@ -65,3 +65,22 @@ export async function joinRoster(
   await organizer.post('/admin/roster-entries', { tournamentId, teamId, playerId: player.id, captain });
   return server.signIn(email);
 }
+
+export const dashboardOf = (organizer, tournament) =>
+  organizer.get(`/admin/tournaments/${tournament.id}/dashboard`);
+
+export const scheduleOf = async (client, tournament) =>
+  (await client.get(`/tournaments/${tournament.id}/games?limit=200`)).games;
+
+export const entryIdOf = async (client, tournament, name) =>
+  (await client.get(`/tournaments/${tournament.id}`)).divisions[0].teams.find((team) => team.name === name)
+    .entryId;
+
+/** Enters a result on every game that is ready, until none is. The team that comes first from A to Z wins. */
+export async function playOut(organizer, tournament, isWanted = () => true) {
+  const isReady = (game) => game.status === 'scheduled' && game.teamA && game.teamB && isWanted(game);
+  for (let ready; (ready = (await scheduleOf(organizer, tournament)).filter(isReady)).length > 0;) {
+    for (const game of ready)
+      await enterResult(organizer, game, ...(game.teamA.name < game.teamB.name ? [15, 10] : [10, 15]));
+  }
+}

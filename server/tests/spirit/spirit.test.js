@@ -107,3 +107,26 @@ test('the ranking averages the sheets received, leaving out missing ones and can
   await correct(organizer, games[0], { type: 'cancel' });
   assert.deepEqual((await ranking())[0], [1, 'Otters', 1, 12, 3]);
 });
+
+test('a scorekeeper who edits a sheet neither reads nor erases its comment', async () => {
+  const { game, teamA, path, rate } = await setUp();
+  await playGame(scorekeeper, game, 15, 9);
+  await rate(organizer, teamA, { comment: 'Late on the pulls' });
+
+  for (const comment of ['', null, undefined]) {
+    const sheet = await rate(scorekeeper, teamA, { rules: 4, comment });
+    assert.deepEqual([sheet.total, sheet.comment, sheet.commentHidden], [13, undefined, true]);
+  }
+  await assert.rejects(rate(scorekeeper, teamA, { comment: 'Mine' }), { code: 'comment_hidden' });
+  assert.equal((await organizer.get(path)).scores[0].comment, 'Late on the pulls');
+  assert.equal((await rate(organizer, teamA, { comment: '' })).comment, '');
+});
+
+test('spirit is open after a game that was cancelled, reinstated a day later and played', async () => {
+  const { game, teamA, captainA, rate } = await setUp();
+  const { accepted } = await correct(organizer, game, { type: 'cancel' });
+  server.advanceClock(25 * HOUR_MS);
+  await correct(organizer, game, { type: 'undo', targetEventId: accepted[0] });
+  await enterResult(organizer, game, 15, 9);
+  assert.equal((await rate(captainA, teamA)).total, 11);
+});

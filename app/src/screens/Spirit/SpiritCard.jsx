@@ -7,7 +7,7 @@ import { useSession } from '../../context/Session.context';
 import { teamOf, teamsOf } from '../../helpers/sides.helper';
 import { useDates } from '../../hooks/useDates';
 import { useSpiritQuery } from '../../hooks/useSpiritQuery';
-import { useTournamentChannel } from '../../hooks/useTournamentChannel';
+import { useTournamentChanges } from '../../hooks/useTournamentChanges';
 
 export const BEST_TOTAL = SPIRIT_CATEGORIES.length * MAX_SPIRIT_MARK;
 
@@ -62,7 +62,7 @@ function GameSpirit({ game }) {
   const navigation = useNavigation();
   const { isSignedIn } = useSession();
   const query = useSpiritQuery(game.id);
-  useTournamentChannel(game.tournamentId, ({ type }) => type === 'changed' && query.refetch());
+  useTournamentChanges(game.tournamentId, ['spirit'], () => query.refetch());
   const openForm = (fromTeamId) => navigation.navigate('SpiritForm', { gameId: game.id, fromTeamId });
 
   // An old or imported game that was never rated has nothing to show.

@@ -23,7 +23,9 @@ function Placings({ tournament, rows = [], provisional }) {
   const listed = wide ? placed : belowPodium;
   return (
     <>
-      {provisional && <Callout>{t('tournament.provisional')}</Callout>}
+      {provisional && placed.some(({ published }) => !published) && (
+        <Callout>{t('tournament.provisional')}</Callout>
+      )}
       {belowPodium.length < placed.length && <PodiumSteps rows={placed} />}
       {listed.length > 0 && (
         <Table
