@@ -35,18 +35,18 @@ export default function OrganizationScreen({ route, navigation }) {
   const { organizationId } = route.params;
   const sources = organizationSources(organizationId);
   const embed = useEmbedAction({ organizationId });
-  const manage = {
+  const manage = () => ({
     icon: 'cog-outline',
     label: t('curate.manage'),
     onPress: () => navigation.navigate('CurateOrganization', { organizationId }),
-  };
+  });
   return (
     <RecordPage
       source={sources.page}
       panelProps={{ sources }}
       describe={(organization) => ({
         title: organization.name,
-        actions: [organization.counts.tournaments > 0 && embed, organization.canEdit && manage],
+        actions: [organization.counts.tournaments > 0 && embed, organization.canEdit && manage()],
         panels: panelsFor(organization),
       })}
     />
