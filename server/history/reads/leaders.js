@@ -2,8 +2,16 @@ import { sql } from 'kysely';
 import { prepared } from '../../storage/queries.js';
 import { aboveZero, listIn } from '../../storage/sql.js';
 import { scopeOf } from '../projection/scopes.js';
+import { contendersIn, resultsOfPlayers } from './contenders.js';
 import { daysOf, hasYears, resultsInView, shapeOfView, withinYears } from './narrowing.js';
-import { asFigures, fromResults, fromTotals, liveLinesOfTeam, sumByPlayer } from './playerFigures.js';
+import {
+  asFigures,
+  fromResults,
+  fromTotals,
+  liveLinesOfTeam,
+  sumByPlayer,
+  sumResults,
+} from './playerFigures.js';
 import { rankedTable } from './ranking.js';
 import { resultsOfTeam } from './teamResults.js';
 import { yearOf } from '@ultimate-tracker/rules/figures';
@@ -33,10 +41,21 @@ const summedLeaders = playerTable((db, $, shape) =>
   leadersAmong(db, fromResults(resultsInView(db, $, shape)), shape.stat),
 );
 
-export function organizationLeaders(db, view, { stat, ...page }) {
-  if (hasYears(view) || (view.seriesId && view.season))
-    return summedLeaders(db, { stat, ...shapeOfView(view) }, { ...view, ...daysOf(view) }, page);
-  return storedLeaders(db, { stat }, { scope: scopeOf(view) }, page);
+const leadersAmongContenders = playerTable((db, $, shape) =>
+  leadersAmong(db, sumResults(resultsOfPlayers(db, $, shape)), shape.stat),
+);
+
+export async function organizationLeaders(db, view, { stat, ...page }) {
+  const shape = { stat, ...shapeOfView(view) };
+  const values = { ...view, ...daysOf(view) };
+  // Part of a series, or of a season, is few enough tournaments to add up.
+  if ([shape.bySeries, shape.bySeason, shape.byYears].filter(Boolean).length > 1) {
+    return summedLeaders(db, shape, values, page);
+  }
+  if (!shape.byYears) return storedLeaders(db, { stat }, { scope: scopeOf(view) }, page);
+
+  const playerIds = JSON.stringify(await contendersIn(db, view, stat, page.offset + page.limit + 1));
+  return leadersAmongContenders(db, shape, { ...values, playerIds }, page);
 }
 
 const leadersOfTeam = playerTable((db, $, shape) => {

@@ -28,20 +28,22 @@ export const shapeOfView = (view) => ({
   byYears: hasYears(view),
 });
 
-/** The rows of `team_results` in a view, for one that has no stored totals. */
-export function resultsInView(db, $, shape) {
+export function editionsInView(db, $, shape) {
   const owner = shape.bySeries ? 'seriesId' : 'organizationId';
-  const editions = db
+  return db
     .selectFrom('tournaments')
     .select('tournaments.id')
     .where(`tournaments.${owner}`, '=', $[owner])
     .$if(shape.bySeason, (query) => query.where('tournaments.season', '=', $.season))
     .$call(withinYears($, shape, 'tournaments'));
-  return db
-    .selectFrom('team_results')
-    .where('team_results.tournamentId', 'in', editions)
-    .$if(shape.byDivision, (query) => query.where('team_results.division', '=', $.division));
 }
+
+/** The rows of `team_results` in a view, for one that has no stored totals. */
+export const resultsInView = (db, $, shape) =>
+  db
+    .selectFrom('team_results')
+    .where('team_results.tournamentId', 'in', editionsInView(db, $, shape))
+    .$if(shape.byDivision, (query) => query.where('team_results.division', '=', $.division));
 
 // An imported game has no slot in a bracket, and is known only by the name of its round.
 const FINAL_NAMES = [

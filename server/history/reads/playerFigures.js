@@ -18,14 +18,18 @@ export const fromTotals = (db, table, scope) =>
     )
     .where('scope', '=', scope);
 
-/** Each player's sums over the entries that a query of `team_results` finds. */
-export const fromResults = (results) =>
+/** Each player's sums over a query that joins `player_results as result` to `team_results`. */
+export const sumResults = (results) =>
   results
-    .crossJoin('player_results as result')
-    .whereRef('result.entryId', '=', 'team_results.entryId')
     .select(['result.playerId', tournamentCount])
     .select(sumsOf(columnsOf('result', ['imported', ...PLAYER_FIGURES])))
     .groupBy('result.playerId');
+
+/** The same over the entries that a query of `team_results` finds. */
+export const fromResults = (entries) =>
+  sumResults(
+    entries.crossJoin('player_results as result').whereRef('result.entryId', '=', 'team_results.entryId'),
+  );
 
 /** Cross joins fix the order in SQLite: from the few lines outwards, never from a team's whole past. */
 export const linesWithEntries = (db) =>

@@ -8,6 +8,8 @@ import { daysOf, hasYears, resultsInView, shapeOfView, withinYears } from './nar
 import { medalTable } from './teamTables.js';
 
 const MAX_PLACES = 25;
+const TEAMS_TRIED_A_PLACE = 2;
+const EVERY_TEAM = 1_000_000_000;
 const WHERE_IT_HAPPENED = columnsOf('team_results', ['tournamentId', 'tournamentName', 'startDate']);
 
 /** The head of an index. `ties` are the rest of its columns, so that equal rows come in one order. */
@@ -53,19 +55,35 @@ const findBestTournaments = preparedVariants((db, $, shape) =>
 const findStoredRuns = prepared((db, $) =>
   best(db, $, 'winning_runs', 'wins', ['teamId']).select(['teamId', 'firstDate', 'lastDate']),
 );
-const findRunsInView = preparedVariants((db, $, shape) => forRuns(resultsInView(db, $, shape)));
+const findResultsOfRunners = prepared((db, $) => {
+  const runners = db
+    .selectFrom('winning_runs')
+    .select('teamId')
+    .where('organizationId', '=', $.organizationId)
+    .where('wins', '>=', $.least)
+    .orderBy('wins', 'desc')
+    .limit($.teams);
+  return forRuns(db.selectFrom('team_results'))
+    .where('teamId', 'in', runners)
+    .where('organizationId', '=', $.organizationId)
+    .$call(withinYears($, { byYears: true }, 'team_results'));
+});
 const findTeams = prepared((db, $) =>
   db.selectFrom('teams').select(['id as teamId', 'name', 'logoUrl']).where('id', 'in', listIn(db, $.ids)),
 );
 
-async function runsWithinYears(db, shape, values) {
-  const runs = longestRunsIn(await findRunsInView(shape)(db, values));
-  const longest = orderBy(runs, ['wins', 'teamId'], ['desc', 'desc']).slice(0, values.limit);
-  return longest.map((run) => ({ ...run, value: run.wins }));
+/** A team's run in some years is at most its best ever, so the few best teams show which others need a look. */
+async function runsWithinYears(db, values) {
+  async function longestOf(least, teams) {
+    const runs = longestRunsIn(await findResultsOfRunners(db, { ...values, least, teams }));
+    return orderBy(runs, ['wins', 'teamId'], ['desc', 'desc']).slice(0, values.limit);
+  }
+  const least = (await longestOf(1, values.limit * TEAMS_TRIED_A_PLACE))[values.limit - 1]?.wins ?? 1;
+  return (await longestOf(least, EVERY_TEAM)).map((run) => ({ ...run, value: run.wins }));
 }
 
 async function longestRuns(db, shape, values) {
-  const runs = shape.byYears ? await runsWithinYears(db, shape, values) : await findStoredRuns(db, values);
+  const runs = shape.byYears ? await runsWithinYears(db, values) : await findStoredRuns(db, values);
   const teams = await findTeams(db, { ids: JSON.stringify(runs.map(({ teamId }) => teamId)) });
   return runs.map(({ value, teamId, firstDate, lastDate }) => ({
     value,

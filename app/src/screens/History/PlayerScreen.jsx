@@ -21,17 +21,15 @@ export default function PlayerScreen({ route, navigation }) {
     onPress: () => navigation.navigate('EditPlayer', { playerId }),
   });
   return (
-    <>
-      <LiveRefresh sources={sources} />
-      <RecordPage
-        source={sources.page}
-        panelProps={{ sources }}
-        describe={(player) => ({
-          title: player.name,
-          actions: [player.canEdit && edit(player.id)],
-          panels: { overview: Overview, ...(player.tournaments > 0 && TABLES) },
-        })}
-      />
-    </>
+    <RecordPage
+      source={sources.page}
+      panelProps={{ sources }}
+      describe={(player) => ({
+        title: player.name,
+        above: <LiveRefresh sources={sources} />,
+        actions: [player.canEdit && edit(player.id)],
+        panels: { overview: Overview, ...(player.tournaments > 0 && TABLES) },
+      })}
+    />
   );
 }

@@ -21,17 +21,15 @@ export default function TeamScreen({ route, navigation }) {
     onPress: () => navigation.navigate('EditTeam', { teamId }),
   });
   return (
-    <>
-      <LiveRefresh sources={sources} />
-      <RecordPage
-        source={sources.page}
-        panelProps={{ sources }}
-        describe={(team) => ({
-          title: team.name,
-          actions: [team.canEdit && edit(team.id)],
-          panels: panelsFor(team),
-        })}
-      />
-    </>
+    <RecordPage
+      source={sources.page}
+      panelProps={{ sources }}
+      describe={(team) => ({
+        title: team.name,
+        above: <LiveRefresh sources={sources} />,
+        actions: [team.canEdit && edit(team.id)],
+        panels: panelsFor(team),
+      })}
+    />
   );
 }

@@ -115,6 +115,8 @@ export async function checkHost(read, { id }, everyEntry, { stat, type, ...filte
     { ...cup, season: seasons[0] },
     { season: seasons.at(-1), division: type },
     { fromYear, toYear },
+    { fromYear: 2016 },
+    { fromYear: 2019, toYear: 2021, division: type },
     { ...cup, toYear, division: type },
   ];
   const isIn = (view) => (entry) => {
@@ -128,11 +130,9 @@ export async function checkHost(read, { id }, everyEntry, { stat, type, ...filte
   };
   for (const view of views) {
     await read.table(`${path}/medals`, view, medalTable(entries.filter(isIn(view))));
-    await read.table(
-      `${path}/leaders`,
-      { ...view, stat },
-      leadersAmong(entries.filter(isIn(view)), stat, FINISHED),
-    );
+    const leaders = leadersAmong(entries.filter(isIn(view)), stat, FINISHED);
+    await read.table(`${path}/leaders`, { ...view, stat }, leaders);
+    await read.ranks(`${path}/leaders`, { ...view, stat }, leaders);
   }
   for (const season of seasons)
     await read.table(`${path}/season-table`, { season }, seasonTable(entries.filter(isIn({ season }))));

@@ -51,6 +51,14 @@ export function readerOf(fan) {
       return reply;
     },
 
+    /** A short page from the middle of a ranked table, whose ranks must be those of the whole. */
+    async ranks(path, filters, truth) {
+      const url = address(path, { ...filters, offset: 1, limit: 2 });
+      const best = truth.toSorted((a, b) => a.rank - b.rank).slice(1, 3);
+      const keys = ['rank', filters.stat];
+      same(inAnyOrder((await fan.get(url)).rows, keys, field), inAnyOrder(best, keys, field), url);
+    },
+
     /** A table as JSON, whose rows `rowsIn` finds, and as CSV. */
     async table(path, filters, truth, rowsIn = (reply) => reply.rows) {
       const url = address(path, { limit: 200, ...filters });

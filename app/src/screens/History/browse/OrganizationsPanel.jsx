@@ -85,11 +85,14 @@ export function OrganizationsPanel({ country }) {
     icon: 'bank-outline',
     title: t(country ? 'history.browse.noOrganizationsHere' : 'history.browse.noOrganizations'),
     message: t('history.browse.noOrganizationsMessage'),
-    action: { label: t('curate.organization.new'), onPress: () => navigation.navigate('NewOrganization') },
+    action: {
+      label: t('history.browse.newOrganization'),
+      onPress: () => navigation.navigate('NewOrganization'),
+    },
   };
   return (
     <>
-      <Pills label={t('curate.organization.kind')} options={options} value={kind} onChange={setKind} />
+      <Pills label={t('history.columns.kind.long')} options={options} value={kind} onChange={setKind} />
       {kind ? (
         <LinkedNameIndex
           sourceFor={(filters) => directory.organizations({ ...filters, country, kind })}

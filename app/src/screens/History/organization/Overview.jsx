@@ -144,7 +144,7 @@ function AsClub({ sources, openTab }) {
 function NothingYet({ organization: { id, kind, canEdit } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const start = {
+  const start = canEdit && {
     label: t(kind === 'club' ? 'curate.team.add' : 'history.organization.start'),
     onPress: () =>
       navigation.navigate(kind === 'club' ? 'CurateTeams' : 'CurateOrganization', { organizationId: id }),
@@ -154,7 +154,7 @@ function NothingYet({ organization: { id, kind, canEdit } }) {
       icon="book-open-blank-variant-outline"
       title={t('history.organization.emptyTitle')}
       message={t(kind === 'club' ? 'history.club.emptyMessage' : 'history.organization.emptyMessage')}
-      action={canEdit && start}
+      action={start}
     />
   );
 }

@@ -13,5 +13,3 @@ export const FinishRow = ({ finish, ...row }) => (
     {...row}
   />
 );
-
-export { editionName };

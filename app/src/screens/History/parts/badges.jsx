@@ -66,5 +66,3 @@ export function MedalShelf({ medals }) {
     </Card>
   );
 }
-
-export { Monogram } from '../../../components/Monogram';

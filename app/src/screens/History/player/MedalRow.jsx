@@ -1,9 +1,9 @@
 import { ScrollView } from 'react-native';
 import { Box, Medal, Text } from '../../../components';
 import { LinkArea } from '../../../components/recordLinks';
+import { editionName } from '../../../helpers/figures.helper';
 import { kitStyles } from '../../../styles/kit.styles';
 import { shadows } from '../../../theme';
-import { editionName } from '../parts/FinishRow';
 
 /** A player's own awards: what, where and when. */
 export const MedalRow = ({ awards }) => (

@@ -1,2 +1,0 @@
-export { Footnote } from '../../../components/Footnote';
-export * from '../../../components/Listing';

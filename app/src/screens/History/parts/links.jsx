@@ -1,2 +1,0 @@
-export { ListRow as LinkRow } from '../../../components';
-export * from '../../../components/recordLinks';
