@@ -95,7 +95,7 @@ test('two profiles with 10 and 5 goals merge to 15, and unmerge again', async (t
   await follow('Possible duplicates');
   const pair = page.getByTestId('duplicate-pair').filter({ hasText: 'Lucía Peña' });
 
-  await pair.getByRole('button', { name: 'Review merge' }).click();
+  await pair.getByRole('button', { name: 'Preview' }).click();
   await page.getByRole('row', { name: /^Goals (10 5|5 10) 15$/ }).waitFor();
   await admin.shot('merge-preview');
   await press('Merge');
