@@ -16,9 +16,11 @@ function everyPairing(teamIds) {
   });
 }
 
+/** A game can stand for `count` meetings. */
 function countMeetings(games) {
   const meetings = new Map();
-  for (const game of games) meetings.set(pairKey(game), (meetings.get(pairKey(game)) ?? 0) + 1);
+  for (const game of games)
+    meetings.set(pairKey(game), (meetings.get(pairKey(game)) ?? 0) + (game.count ?? 1));
   return meetings;
 }
 

@@ -1,25 +1,31 @@
 import { groupByMeasure, rankAround, sharedAmong } from './ranking.js';
 import { ranksInForce, tiesSettledBy } from './typedRanks.js';
 
-/** A game as one of its teams saw it. Only a game played to a known score has points. */
+/**
+ * A game as one of its teams saw it. Only a game played to a known score has points.
+ * It can stand for `count` games that ended alike, with their scores added up, which keeps a long league quick.
+ */
 function resultFor(teamId, game) {
+  const { count = 1 } = game;
   const isA = game.teamAId === teamId;
   const scored = game.outcome === 'played';
   const [own, other] = isA ? [game.scoreA, game.scoreB] : [game.scoreB, game.scoreA];
   const won = game.winnerId === teamId;
+  const byForfeit = game.outcome === 'forfeit';
   return {
     opponentId: isA ? game.teamBId : game.teamAId,
-    won,
-    drawn: game.winnerId == null && game.outcome !== 'forfeit',
-    forfeited: game.outcome === 'forfeit' && !won,
-    byForfeit: game.outcome === 'forfeit',
-    scored,
+    byForfeit,
+    count,
+    won: won ? count : 0,
+    drawn: game.winnerId == null && !byForfeit ? count : 0,
+    forfeited: byForfeit && !won ? count : 0,
+    scored: scored ? count : 0,
     pointsFor: scored ? own : 0,
     pointsAgainst: scored ? other : 0,
   };
 }
 
-const sum = (results, field) => results.reduce((total, result) => total + Number(result[field]), 0);
+const sum = (results, field) => results.reduce((total, result) => total + result[field], 0);
 const wins = (results) => sum(results, 'won');
 const pointsFor = (results) => sum(results, 'pointsFor');
 const differential = (results) => pointsFor(results) - sum(results, 'pointsAgainst');
@@ -131,10 +137,10 @@ export function findSettledTies(pool, typed) {
 function recordOf(results) {
   const draws = sum(results, 'drawn');
   return {
-    played: results.length,
+    played: sum(results, 'count'),
     wins: wins(results),
     draws,
-    losses: results.length - wins(results) - draws,
+    losses: sum(results, 'count') - wins(results) - draws,
     pointsFor: pointsFor(results),
     pointsAgainst: sum(results, 'pointsAgainst'),
     differential: differential(results),

@@ -62,7 +62,7 @@ const countBefore = preparedRow((db, $) =>
 /** All of a tournament's games, in the order of its schedule. */
 export const gamesOf = async (db, tournamentId) => (await findGames(db, { tournamentId })).map(toGameCard);
 
-async function cardsOf(db, gameIds) {
+export async function cardsOf(db, gameIds) {
   const values = { ids: JSON.stringify(gameIds) };
   const cards = (await findCards(db, values)).map((row) => ({ ...toGameCard(row), scorekeeperIds: [] }));
   const byId = new Map(cards.map((card) => [card.id, card]));

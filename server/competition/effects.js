@@ -1,11 +1,42 @@
 import { createHash } from 'node:crypto';
 import { conflict } from '../http/errors.js';
-import { gamesOf } from './dashboard.js';
+import { prepared } from '../storage/queries.js';
+import { cardsOf } from './dashboard.js';
 import { bracketOf } from './slots.js';
 import { divisionTables } from './tables.js';
 import { clashesOf } from './timetable.js';
 
 const MAX_LISTED = 200;
+
+const findUnplayed = prepared((db, $) =>
+  db
+    .selectFrom('games')
+    .select('id')
+    .where('tournamentId', '=', $.tournamentId)
+    .where((row) => row('outcome', 'is', null).or('outcome', '=', 'forfeit')),
+);
+
+const byId = (games) => new Map(games.map((game) => [game.id, game]));
+
+/** No change that is previewed touches a game that was played. */
+async function unplayedGames(db, tournamentId) {
+  const ids = (await findUnplayed(db, { tournamentId })).map(({ id }) => id);
+  return cardsOf(db, ids);
+}
+
+async function withGames(db, clashes) {
+  const games = byId(
+    await cardsOf(
+      db,
+      clashes.flatMap(({ gameId, otherGameId }) => [gameId, otherGameId]),
+    ),
+  );
+  return clashes.map(({ kind, gameId, otherGameId }) => ({
+    kind,
+    game: games.get(gameId),
+    otherGame: games.get(otherGameId),
+  }));
+}
 
 function changeOf(before, game) {
   const differs = (...columns) => columns.some((column) => before[column] !== game[column]);
@@ -37,12 +68,11 @@ const basisOf = (games) =>
  */
 export async function watchEffects(tx, tournamentId, divisionId) {
   const pairOf = ({ gameId, otherGameId }) => [gameId, otherGameId].sort().join();
-  const before = new Map((await gamesOf(tx, tournamentId)).map((game) => [game.id, game]));
+  const before = byId(await unplayedGames(tx, tournamentId));
   const oldClashes = new Set((await clashesOf(tx, tournamentId)).map(pairOf));
 
   return async () => {
-    const after = new Map((await gamesOf(tx, tournamentId)).map((game) => [game.id, game]));
-    const games = [...after.values()]
+    const games = (await unplayedGames(tx, tournamentId))
       .map((game) => ({ ...game, change: changeOf(before.get(game.id), game), was: before.get(game.id) }))
       .filter(({ change }) => change);
     const clashes = (await clashesOf(tx, tournamentId)).filter((clash) => !oldClashes.has(pairOf(clash)));
@@ -51,11 +81,7 @@ export async function watchEffects(tx, tournamentId, divisionId) {
       gameCount: games.length,
       games: games.slice(0, MAX_LISTED),
       clashCount: clashes.length,
-      clashes: clashes.slice(0, MAX_LISTED).map(({ kind, gameId, otherGameId }) => ({
-        kind,
-        game: after.get(gameId),
-        otherGame: after.get(otherGameId),
-      })),
+      clashes: await withGames(tx, clashes.slice(0, MAX_LISTED)),
       ...(divisionId && {
         pools: await divisionTables(tx, divisionId),
         slots: await bracketOf(tx, divisionId),

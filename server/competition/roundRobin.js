@@ -10,7 +10,12 @@ import { minutesOfRound } from '@ultimate-tracker/rules/bookings';
 import { MAX_ROUND_ROBIN_TEAMS, roundRobinRounds } from '@ultimate-tracker/rules/roundRobin';
 
 export const meetingsIn = (db, poolId) =>
-  db.selectFrom('games').select(['teamAId', 'teamBId']).where('poolId', '=', poolId).execute();
+  db
+    .selectFrom('games')
+    .select(({ fn }) => ['teamAId', 'teamBId', fn.countAll().as('count')])
+    .where('poolId', '=', poolId)
+    .groupBy(['teamAId', 'teamBId'])
+    .execute();
 
 /** The teams of a pool that a round robin takes. */
 export async function playingTeamIds(db, { id, divisionId }) {

@@ -40,11 +40,19 @@ const findMembers = prepared((db, $) =>
     .where('divisionId', '=', $.divisionId),
 );
 
+const ALIKE = ['teamAId', 'teamBId', 'outcome', 'winnerId', 'cancelled'];
+
 const findGames = prepared((db, $) =>
   db
     .selectFrom('games')
-    .select(['teamAId', 'teamBId', 'scoreA', 'scoreB', 'outcome', 'winnerId', 'cancelled'])
-    .where('poolId', '=', $.id),
+    .select(ALIKE)
+    .select(({ fn }) => [
+      fn.countAll().as('count'),
+      fn.sum('scoreA').as('scoreA'),
+      fn.sum('scoreB').as('scoreB'),
+    ])
+    .where('poolId', '=', $.id)
+    .groupBy(ALIKE),
 );
 
 /** Teams that nothing else separates are listed from A to Z. */

@@ -1,4 +1,4 @@
-import { prepared, updateRow } from '../storage/queries.js';
+import { prepared, preparedRow, updateRow } from '../storage/queries.js';
 import { clockAfter, venueTime } from '../tournaments/venueTime.js';
 import { divisionsOf } from './divisions.js';
 import { resolvedSlots } from './slots.js';
@@ -7,6 +7,7 @@ import {
   feedersOf,
   findClashes,
   holdsSlot,
+  LONGEST_GAME_MINUTES,
   MINUTE_MS,
   usualMinutes,
 } from '@ultimate-tracker/rules/bookings';
@@ -19,13 +20,28 @@ const findGames = prepared((db, $) =>
     .select(['id', 'divisionId', 'poolId', 'teamAId', 'teamBId', 'field', 'startTime', 'minutes'])
     .select(['status', 'outcome', 'cancelled'])
     .where('tournamentId', '=', $.tournamentId)
+    .where((row) => row('status', '!=', 'final').or('startTime', '>=', $.since))
     .orderBy('id'),
 );
 
-/** Every game that holds a slot, across pools and divisions. Bracket games come last, in round order. */
-async function bookingsOf(db, tournamentId, atLeastMinutes = 0) {
-  const games = await findGames(db, { tournamentId });
-  const assumed = Math.max(usualMinutes(games), atLeastMinutes);
+const findBounds = preparedRow((db, $) =>
+  db
+    .selectFrom('games')
+    .select(({ fn }) => [
+      fn.min('minutes').as('minutes'),
+      fn.min('startTime').filterWhere('status', '!=', 'final').as('firstUnfinished'),
+    ])
+    .where('tournamentId', '=', $.tournamentId),
+);
+
+const instantOf = (milliseconds) => new Date(milliseconds).toISOString();
+
+/**
+ * The games that hold a slot, across pools and divisions, less those that were over before `since`.
+ * Bracket games come last, in round order.
+ */
+async function bookingsOf(db, tournamentId, assumed, since = '') {
+  const games = await findGames(db, { tournamentId, since });
   const bookings = new Map(games.filter(holdsSlot).map((game) => [game.id, bookingOf(game, assumed)]));
   for (const { id } of await divisionsOf(db, tournamentId)) {
     const slots = await resolvedSlots(db, id);
@@ -42,8 +58,13 @@ async function bookingsOf(db, tournamentId, atLeastMinutes = 0) {
   return [...bookings.values()];
 }
 
-export const clashesOf = async (db, tournamentId) =>
-  findClashes((await bookingsOf(db, tournamentId)).filter(({ walkover }) => !walkover));
+export async function clashesOf(db, tournamentId) {
+  const bounds = await findBounds(db, { tournamentId });
+  if (!bounds.firstUnfinished) return [];
+  const since = instantOf(Date.parse(bounds.firstUnfinished) - LONGEST_GAME_MINUTES * MINUTE_MS);
+  const bookings = await bookingsOf(db, tournamentId, usualMinutes([bounds]), since);
+  return findClashes(bookings.filter(({ walkover }) => !walkover));
+}
 
 /** Slots step along the venue's clock, so a round a day keeps its hour across a clock change. */
 const gridFrom = (startTime, timeZone, fields, minutes) => ({
@@ -52,7 +73,6 @@ const gridFrom = (startTime, timeZone, fields, minutes) => ({
   startOf: (slot) => Date.parse(clockAfter(startTime, timeZone, { minutes: slot * minutes })),
 });
 
-const instantOf = (milliseconds) => new Date(milliseconds).toISOString();
 const ownGrid = ({ start, field, length }, timeZone) =>
   gridFrom(instantOf(start), timeZone, [field], length / MINUTE_MS);
 
@@ -60,10 +80,9 @@ const ownGrid = ({ start, field, length }, timeZone) =>
  * Has `placeAll(timetable, bookingFor)` place these games around the rest. Unstarted bracket games that they
  * feed then move later on their own fields, as far as they must. Gives the ids of those that moved.
  */
-async function fitIn(tx, { id, timeZone }, gameIds, placeAll, { atLeastMinutes, freedId }) {
-  const bookings = new Map(
-    (await bookingsOf(tx, id, atLeastMinutes)).map((booking) => [booking.id, booking]),
-  );
+async function fitIn(tx, { id, timeZone }, gameIds, placeAll, { atLeastMinutes = 0, freedId }) {
+  const assumed = Math.max(usualMinutes([await findBounds(tx, { tournamentId: id })]), atLeastMinutes);
+  const bookings = new Map((await bookingsOf(tx, id, assumed)).map((booking) => [booking.id, booking]));
   bookings.delete(freedId);
   const placing = new Set(gameIds);
   const mayMove = ({ id: gameId, start, started, afterIds }) =>
