@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesTyped } from '../helpers/names.helper';
+import { optionsMatching } from '../helpers/options.helper';
 import { useIsLaptop } from '../hooks/useLayout';
 import { Icon } from './Icon';
 import { Input } from './Input';
@@ -14,7 +14,7 @@ function Options({ options, value, onChoose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const hasKeyboard = useIsLaptop();
-  const matching = options.filter(({ label }) => matchesTyped(label, typed));
+  const matching = optionsMatching(options, typed);
   return (
     <>
       {options.length >= FILTER_FROM && (

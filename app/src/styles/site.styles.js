@@ -46,7 +46,13 @@ export const siteStyles = ({ line, sunken, accent }) => `
   tr > :first-child { padding-left: ${spacing.m}px; }
   tr > :last-child { padding-right: ${spacing.m}px; }
   tr[role='button'] { cursor: pointer; }
-  @media (hover: hover) {
+  @media (min-width: ${sizes.laptop}px) {
+    th, td { padding-inline: ${spacing.xxs}px; }
+    :is(th, td) > * { min-width: 0 !important; }
+  }
+  @media (hover: hover) and (pointer: fine) {
+    td { height: 40px; }
+    td a[href] { min-height: 28px; }
     tbody tr:hover { background: ${sunken}; }
     a[dir]:hover, td a:hover [dir]:first-child:not([aria-hidden='true'] *) { text-decoration: underline; }
   }

@@ -1,1 +1,0 @@
-export { TournamentCard } from '../../components/TournamentCard';
