@@ -74,7 +74,7 @@ const byId = (row, index) => row.id ?? index;
  * A column is `{key, title, label?, width?, grow?, strong?, wideOnly?, render?}`, where `label` is its full name.
  * `linkOf(row)` gives the `{to, params}` that the row's name, in the first column that grows, links to.
  */
-export function Table({ columns: all, rows, keyOf = byId, linkOf, onRowPress, label }) {
+export function Table({ columns: all, rows, keyOf = byId, linkOf, label }) {
   const wide = useIsWide();
   const columns = fitted(all, wide);
   const nameColumn = columns.find(({ grow }) => grow);
@@ -82,7 +82,7 @@ export function Table({ columns: all, rows, keyOf = byId, linkOf, onRowPress, la
   return (
     <TableFrame label={label} headings={headings}>
       {rows.map((row, index) => (
-        <TableRow key={keyOf(row, index)} onPress={onRowPress && (() => onRowPress(row))}>
+        <TableRow key={keyOf(row, index)}>
           {columns.map((column) => (
             <Cell
               key={column.key}

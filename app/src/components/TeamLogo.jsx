@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { memo, useEffect, useState } from 'react';
-import { initialsOf, pickFor } from '../helpers/names.helper';
+import { initialsOf, pickFor } from '@ultimate-tracker/rules/crests';
 import { serverUrl } from '../services/http';
 import { onComeback } from '../services/live/connection';
 import { kitStyles } from '../styles/kit.styles';

@@ -1,7 +1,6 @@
 import { sizes } from '../theme';
 import { Card } from './Card';
 import { Box } from './primitives';
-import { Tappable } from './Tappable';
 
 const LINE = { flexDirection: 'row', alignItems: 'center', px: 'm', gap: 'xxs' };
 
@@ -14,22 +13,11 @@ export const TableFrame = ({ label, headings, children }) => (
   </Card>
 );
 
-export function TableRow({ onPress, children }) {
-  const Row = onPress ? Tappable : Box;
-  return (
-    <Row
-      role={onPress ? 'button' : 'row'}
-      onPress={onPress}
-      {...LINE}
-      minHeight={sizes.control}
-      py="xs"
-      borderTopWidth={1}
-      borderColor="line"
-    >
-      {children}
-    </Row>
-  );
-}
+export const TableRow = ({ children }) => (
+  <Box role="row" {...LINE} minHeight={sizes.control} py="xs" borderTopWidth={1} borderColor="line">
+    {children}
+  </Box>
+);
 
 export const TableCell = ({ heading, label, grow, width, children }) => (
   <Box

@@ -14,15 +14,7 @@ export const TableFrame = ({ label, headings, children }) => (
   </Card>
 );
 
-export function TableRow({ onPress, children }) {
-  const pressable = onPress && {
-    role: 'button',
-    tabIndex: 0,
-    onClick: () => getSelection().isCollapsed && onPress(),
-    onKeyDown: ({ key }) => key === 'Enter' && onPress(),
-  };
-  return <tr {...pressable}>{children}</tr>;
-}
+export const TableRow = 'tr';
 
 export function TableCell({ heading, label, grow, width, children }) {
   const Cell = heading ? 'th' : 'td';

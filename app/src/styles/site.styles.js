@@ -45,7 +45,6 @@ export const siteStyles = ({ line, sunken, accent }) => `
   td { height: ${sizes.control}px; border-top: 1px solid ${line}; }
   tr > :first-child { padding-left: ${spacing.m}px; }
   tr > :last-child { padding-right: ${spacing.m}px; }
-  tr[role='button'] { cursor: pointer; }
   @media (min-width: ${sizes.laptop}px) {
     th, td { padding-inline: ${spacing.xxs}px; }
     :is(th, td) > * { min-width: 0 !important; }
