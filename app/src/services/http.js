@@ -64,7 +64,7 @@ export const revisionWatch = createRevisionWatch();
 export async function getJson(url, params) {
   try {
     const { data, headers } = await http.get(url, { params });
-    revisionWatch.note(headers?.['x-revision']);
+    if (headers?.['x-revision']) revisionWatch.note(headers['x-revision']);
     return data;
   } catch (error) {
     revisionWatch.note(undefined);
