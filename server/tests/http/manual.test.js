@@ -53,10 +53,11 @@ test('a socket follows at most 50 things, and an unsub makes room', async () => 
 
 test('a token lasts a year', async (t) => {
   const day = 24 * 3600_000;
-  const account = await server.signIn('patient@example.org');
-  t.after(() => server.advanceClock(-366 * day));
-  server.advanceClock(364 * day);
+  const ageing = await startTestServer();
+  t.after(ageing.close);
+  const account = await ageing.signIn('patient@example.org');
+  ageing.advanceClock(364 * day);
   assert.equal((await account.send('GET', '/me')).status, 200);
-  server.advanceClock(2 * day);
+  ageing.advanceClock(2 * day);
   assert.equal((await account.send('GET', '/me')).status, 401);
 });
