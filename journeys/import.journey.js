@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inBrief, storedHistory } from '../server/tests/imports/storedHistory.js';
 import { csv, setUpArchive } from '../server/tests/imports/support.js';
 import { openStage } from './support/stage.js';
 
@@ -9,7 +10,13 @@ async function chooseFile({ page }, button, name, content) {
   await (await choosing).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-const press = ({ page }, name) => page.getByRole('button', { name }).filter({ visible: true }).last().click();
+const press = ({ page }, name) =>
+  page
+    .getByRole('button', { name })
+    .or(page.getByRole('link', { name }))
+    .filter({ visible: true })
+    .last()
+    .click();
 
 test('an archivist uploads a file, fixes a doubtful name, imports, reads the result and undoes it', async (t) => {
   const stage = await openStage(t);
@@ -43,13 +50,13 @@ test('an archivist uploads a file, fixes a doubtful name, imports, reads the res
   await shot('import-questions');
   await press(phone, 'Continue');
 
-  await sees('1 name to check');
+  await sees('1 thing to check');
   await shot('import-preview');
+  await page.getByText('How it will look').evaluate((heading) => heading.scrollIntoView());
+  await shot('import-outcome');
   await press(phone, /Unreadable place/);
   await sees('Row 7');
   await press(phone, 'Close');
-  await press(phone, /Condros/);
-  await shot('import-doubt');
   await page.getByRole('radio', { name: /Same as Condors/ }).click();
   await sees('2 matched · 2 new');
   assert.deepEqual(await golds(), ['Condors 1', 'Otters 0']);
@@ -94,7 +101,7 @@ test('in Spanish, an archivist is refused a PDF, maps unknown columns and keeps 
     'copa.csv',
     csv('Torneo,Fecha,Local,Vieras,Resultado', game, game),
   );
-  await press(phone, /La hoja contiene/);
+  await press(phone, /La tabla contiene/);
   await choose('Resultados de partidos');
   await sees('Falta la columna de: Segundo equipo.');
   await shot('import-es-columns');
@@ -107,7 +114,7 @@ test('in Spanish, an archivist is refused a PDF, maps unknown columns and keeps 
   await press(phone, /Repite otra fila/);
   await shot('import-es-repeats');
   await press(phone, 'Conservar ambos');
-  await sees('Se conserva como otro partido');
+  await sees('Se conserva tal cual');
   await shot('import-es-preview');
   await press(phone, /^Importar$/);
   await sees('El archivo ya está en el historial.');
@@ -116,4 +123,84 @@ test('in Spanish, an archivist is refused a PDF, maps unknown columns and keeps 
     games.map(({ day }) => day),
     ['2019-04-03', '2019-04-03'],
   );
+});
+
+test('on a laptop, an archivist settles an untidy sheet against the archive, and then edits a total', async (t) => {
+  const stage = await openStage(t);
+  const laptop = await stage.device({ email: 'archivist@example.com', laptop: true });
+  const { page, sees, shot } = laptop;
+  const archive = await setUpArchive(laptop.api);
+  const cup = { tournament: 'Harbour Cup', division: 'Open' };
+  await archive.upload(csv('Place,Team', '1,Riverjacks'), { ...cup, date: '2018' });
+  await archive.upload(csv('Home,Away,Score,Pool', 'Otters,Herons,15-10,A', 'Otters,Lynx,15-7,A'), {
+    ...cup,
+    date: '2019',
+  });
+  const choose = (name) => page.getByRole('radio', { name }).click();
+
+  await laptop.open(`/app/organizations/${archive.id}/import`);
+  const sheet = csv(
+    'Harbour Cup 2019 - Open,,,,,,',
+    'Pool A,,,,Pool B,,',
+    'Home,Away,Score,,Home,Away,Score',
+    'Otters,Herons,15-11,,Jacks,Puffins,15-9',
+    'Otters,Lynx,15-7,,Jacks,Egrets,fifteen',
+    'Final,,,,,,',
+    'Otters,Jacks,12-13,,,,',
+    ',,,,,,',
+    'Place,Team,,,,,',
+    '1,Otters,,,,,',
+    '2,Jacks,,,,,',
+    '3,Visitors,,,,,',
+    ',,,,,,',
+    'Team,Player,Goals,,,,',
+    'Otters,Ana Ruiz,9,,,,',
+  );
+  await chooseFile(laptop, 'Choose a file', 'harbour-2019.csv', sheet);
+  await sees('Answer 1 question first');
+  await shot('import-laptop-questions');
+  await choose('The final');
+  await choose('Use the file’s');
+  await sees('Corrects it');
+
+  await press(laptop, /^Jacks$/);
+  await shot('import-laptop-point');
+  await press(laptop, 'A team in the archive');
+  await page.getByRole('dialog').getByRole('radio', { name: /^R/ }).click();
+  await press(laptop, /Riverjacks/);
+  await press(laptop, /^Visitors$/);
+  await press(laptop, /Nobody/);
+  await press(laptop, /Unreadable score/);
+  await press(laptop, /^Row 5/);
+  await page.getByRole('textbox', { name: 'Score' }).fill('15-4');
+  await shot('import-laptop-fix');
+  await press(laptop, 'Use these cells');
+  await sees('15–4');
+  await page.getByText('How it will look').evaluate((heading) => heading.scrollIntoView());
+  await shot('import-laptop-outcome');
+  await page.getByText('Tables and columns').scrollIntoViewIfNeeded();
+  await shot('import-laptop-tables');
+  await press(laptop, /^Import$/);
+  await sees(/The file is in the history/);
+
+  const { games, places, teams } = inBrief(await storedHistory(stage.server.store.db, archive.id));
+  assert.deepEqual(places.at(-1), 'Harbour Cup 2019 Open: 1 Jacks, 2 Otters');
+  assert.deepEqual(teams, ['Egrets', 'Herons', 'Lynx', 'Otters', 'Puffins', 'Riverjacks/Jacks']);
+  assert.deepEqual(games, [
+    'Jacks 15-4 Egrets (Pool B)',
+    'Jacks 15-9 Puffins (Pool B)',
+    'Otters 12-13 Jacks',
+    'Otters 15-11 Herons (A)',
+    'Otters 15-7 Lynx (A)',
+  ]);
+
+  await press(laptop, 'Edit totals');
+  await press(laptop, /Ana Ruiz/);
+  await page.getByRole('textbox', { name: 'Goals' }).fill('11');
+  await shot('import-totals-edit');
+  await press(laptop, 'Save');
+  await sees('Goals 11');
+  await shot('import-totals');
+  const [leader] = await archive.everyRow(`/organizations/${archive.id}/leaders?stat=goals`);
+  assert.deepEqual([leader.goals, leader.assists], [11, null]);
 });

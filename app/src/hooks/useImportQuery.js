@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { cacheKey } from '../constants/cacheKeys.constants';
-import { fetchImport, fetchImports, previewImport } from '../services/imports.api';
+import { fetchImport, fetchImportedTotals, fetchImports, previewImport } from '../services/imports.api';
 import { usePagedQuery } from './usePagedQuery';
 
 const POLL_MS = 700;
@@ -14,6 +14,14 @@ export const useImportsQuery = (organizationId) =>
     cacheKey('organization', organizationId, 'imports'),
     (offset) => fetchImports(organizationId, offset),
     'imports',
+  );
+
+export const useImportedTotalsQuery = (tournamentId, teamId) =>
+  usePagedQuery(
+    cacheKey('importedTotals', tournamentId, teamId),
+    (offset) => fetchImportedTotals(tournamentId, teamId, offset),
+    'rows',
+    { placeholderData: keepPreviousData, meta: { persist: false } },
   );
 
 /** Follows an import while it is under way. Its end changes history, so all that was read is then refreshed. */

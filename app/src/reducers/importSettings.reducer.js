@@ -1,6 +1,8 @@
+import { omit } from 'es-toolkit/object/omit';
+
 export const NO_IMPORT_SETTINGS = {
   answers: {},
-  choices: { mapping: {}, decisions: {}, keepRows: [], finalPools: [] },
+  choices: { mapping: {}, decisions: {}, edits: {}, keepRows: [], skipRows: [], finalPools: [] },
 };
 
 const toggled = (list, item) =>
@@ -12,8 +14,8 @@ function withColumn(columns, column, field) {
   return { ...Object.fromEntries(others), ...(field && { [field]: column }) };
 }
 
-const remapped = (mapping, { index }, changes) => ({
-  mapping: { ...mapping, [index]: { ...mapping[index], ...changes } },
+const remapped = (mapping, { key }, changes) => ({
+  mapping: { ...mapping, [key]: { ...mapping[key], ...changes } },
 });
 
 const CHANGES = {
@@ -22,12 +24,18 @@ const CHANGES = {
   setHeaderRow: ({ mapping }, { sheet, headerRow }) =>
     remapped(mapping, sheet, { headerRow, columns: undefined }),
   setColumn({ mapping }, { sheet, column, field }) {
-    const columns = withColumn(mapping[sheet.index]?.columns ?? sheet.columns, column, field);
+    const columns = withColumn(mapping[sheet.key]?.columns ?? sheet.columns, column, field);
     return remapped(mapping, sheet, { kind: sheet.kind, columns });
   },
+  // No value takes the decision back.
   decide: ({ decisions }, { keys, value }) => ({
-    decisions: { ...decisions, ...Object.fromEntries(keys.map((key) => [key, value])) },
+    decisions: {
+      ...omit(decisions, keys),
+      ...(value && Object.fromEntries(keys.map((key) => [key, value]))),
+    },
   }),
+  edit: ({ edits }, action) => ({ edits: { ...edits, ...action.edits } }),
+  toggleSkip: ({ skipRows }, { row }) => ({ skipRows: toggled(skipRows, row) }),
   toggleKeep: ({ keepRows }, { row }) => ({ keepRows: toggled(keepRows, row) }),
   toggleFinalPool: ({ finalPools }, { pool }) => ({ finalPools: toggled(finalPools, pool) }),
 };

@@ -27,3 +27,9 @@ export const fetchImport = (importId) => getJson(`/admin/imports/${importId}`);
 
 export const beginUndo = async (importId) =>
   (await http.post(`/admin/imports/${importId}/undo`, {}, { params: { background: true } })).data;
+
+export const fetchImportedTotals = (tournamentId, teamId, offset) =>
+  getJson(`/admin/tournaments/${tournamentId}/imported-totals`, { teamId, offset });
+
+export const saveImportedTotals = async (rosterEntryId, totals) =>
+  (await http.put(`/admin/roster-entries/${rosterEntryId}/totals`, totals)).data;

@@ -36,7 +36,8 @@ const gameOf = ({ record, entryA, entryB, status }) => ({
   source: sourceOf(record),
 });
 
-const playerOf = ({ person, team, totals, game, ...record }) => ({
+const playerOf = ({ players }, { person, seat, team, totals, game, ...record }) => ({
+  key: players.keyFor(seat.team, person),
   name: person.name,
   team,
   opponent: game?.opponent,
@@ -60,7 +61,7 @@ function divisionOf(plan, [division, records]) {
     players: records
       .filter(({ seat }) => seat)
       .slice(0, MOST_PLAYERS)
-      .map(playerOf),
+      .map((record) => playerOf(plan, record)),
   };
 }
 

@@ -4,7 +4,7 @@ import { namesAFinal } from '../values/rounds.js';
 import { groupBy } from './collections.js';
 import { cellsFor, previewOf } from './preview.js';
 
-const MOST_NAMES = 500;
+const MOST_NAMES = 2000;
 const MOST_DOUBTS = 2000;
 const MOST_TOURNAMENTS_KEPT = 30;
 const MOST_BRIEF_ROWS = 300;
@@ -41,6 +41,7 @@ function listRows(log, isBrief) {
 export function reportOf(plan, file) {
   const { draft, teams, players, notes } = plan;
   const skipped = listRows(file.skipped, draft.options.brief);
+  const warnings = listRows(file.warnings, draft.options.brief);
   const tournaments = new Set(file.records.map(({ tournament }) => tournament));
   const pools = new Set(file.records.filter(({ type }) => type === 'tableRow').map(({ pool }) => pool));
   const isUnwritten = (row) => draft.options.dryRun && draft.isNew(row);
@@ -48,7 +49,8 @@ export function reportOf(plan, file) {
     added: draft.added,
     skipped: skipped.rows,
     skippedCounts: skipped.counts,
-    warnings: listRows(file.warnings, draft.options.brief).rows,
+    warnings: warnings.rows,
+    warningCounts: warnings.counts,
     sheets: file.sheets,
     tournaments: newAndMatched(
       tournaments,

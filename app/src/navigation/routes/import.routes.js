@@ -13,4 +13,10 @@ export default [
     load: memberScreen('ImportResultScreen'),
     needsAccount: true,
   },
+  {
+    name: 'ImportedTotals',
+    path: 'tournaments/:tournamentId/imported-totals',
+    load: memberScreen('ImportedTotalsScreen'),
+    needsAccount: true,
+  },
 ];

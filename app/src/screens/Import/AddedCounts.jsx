@@ -11,6 +11,9 @@ const COUNTS = [
   'rosterEntries',
   'spiritScores',
   'awards',
+  'gameLines',
+  'clubs',
+  'corrections',
 ];
 
 export function AddedCounts({ added }) {

@@ -1,6 +1,7 @@
-import { useReducer } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Callout, EmptyView, Page, Section, Skeleton, Text } from '../../components';
+import { Columns } from '../../components/Columns';
 import { describeFailure } from '../../helpers/failure.helper';
 import { useImportPreviewQuery } from '../../hooks/useImportQuery';
 import { useConfirmDiscard, useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -8,34 +9,57 @@ import { useSave } from '../../hooks/useSave';
 import { importSettingsReducer, NO_IMPORT_SETTINGS } from '../../reducers/importSettings.reducer';
 import { beginImport } from '../../services/imports.api';
 import { AddedCounts } from './AddedCounts';
-import { DoubtList } from './DoubtList';
+import { Doubts } from './Doubts';
 import { FileAnswers } from './FileAnswers';
 import { FinalPools } from './FinalPools';
+import { FixRowSheet } from './FixRowSheet';
+import { HistoryPreview } from './HistoryPreview';
 import { MatchedNames } from './MatchedNames';
+import { PointNameSheet } from './PointNameSheet';
+import { ReviewContext, useReview } from './review';
 import { SheetColumns } from './SheetColumns';
 import { SkippedRows } from './SkippedRows';
 
 // A trial run that failed for one of these reasons may work the next time; any other needs another file.
 const PASSING_STATUSES = [0, 401, 408, 429];
 
-function Findings({ report, choices, dispatch }) {
+function Findings() {
   const { t } = useTranslation();
+  const { report, choices, dispatch } = useReview();
+  const { already_there: same = 0, differs = 0 } = report.skippedCounts;
   return (
     <>
+      <HistoryPreview />
+      <FinalPools pools={report.finalPoolChoices} chosen={choices.finalPools} dispatch={dispatch} />
       <Section title={t('import.willAdd')}>
         <AddedCounts added={report.added} />
         {!Object.values(report.added).some(Boolean) && <Callout>{t('import.nothingNew')}</Callout>}
+        {same + differs > 0 && <Text color="muted">{t('import.compared', { same, differs })}</Text>}
         {report.spiritWithoutGame > 0 && (
           <Callout tone="warning">
             {t('import.spiritWithoutGame', { count: report.spiritWithoutGame })}
           </Callout>
         )}
       </Section>
-      <DoubtList report={report} decisions={choices.decisions} dispatch={dispatch} />
-      <FinalPools pools={report.finalPoolChoices} chosen={choices.finalPools} dispatch={dispatch} />
-      <SkippedRows report={report} keepRows={choices.keepRows} dispatch={dispatch} />
-      <MatchedNames report={report} />
+      <Columns>
+        <MatchedNames />
+        <SkippedRows />
+      </Columns>
     </>
+  );
+}
+
+function Tables({ isAsked }) {
+  const { t } = useTranslation();
+  const { report, dispatch } = useReview();
+  return (
+    <Section title={t('import.columns')}>
+      {report.sheets
+        .filter(({ rows }) => rows > 0)
+        .map((sheet) => (
+          <SheetColumns key={sheet.key} sheet={sheet} isAsked={isAsked} dispatch={dispatch} />
+        ))}
+    </Section>
   );
 }
 
@@ -48,6 +72,8 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
     quiet: true,
     onSuccess: onStarted,
   });
+  const [fixing, fixRow] = useState(null);
+  const [pointing, pointName] = useState(null);
   const hasChoices = settings !== NO_IMPORT_SETTINGS;
   const confirmDiscard = useConfirmDiscard();
   useLeaveGuard(hasChoices);
@@ -67,8 +93,21 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
   const footer = hasReport && (
     <>
       {start.error && <Callout tone="danger">{describeFailure(start.error)}</Callout>}
-      <Button loading={start.isPending || preview.isFetching} onPress={() => start.mutate()}>
-        {t(preview.isFetching ? 'import.checking' : 'import.start')}
+      <Button
+        loading={start.isPending || preview.isFetching}
+        disabled={reply.openCount > 0}
+        onPress={() => start.mutate()}
+      >
+        {t(
+          preview.isFetching
+            ? 'import.checking'
+            : reply.openCount > 0
+              ? 'import.answerFirst'
+              : 'import.start',
+          {
+            count: reply.openCount,
+          },
+        )}
       </Button>
     </>
   );
@@ -79,6 +118,7 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
       subtitle={file.name}
       actions={[{ icon: 'close', ...anotherFile }]}
       footer={footer}
+      narrow={!hasReport}
     >
       {error && (
         <EmptyView
@@ -105,20 +145,23 @@ export function ImportPreview({ organizationId, file, onStarted, onDiscard }) {
           onAnswer={(answers) => dispatch({ type: 'answer', answers })}
         />
       )}
-      {hasReport && <Findings report={reply} choices={settings.choices} dispatch={dispatch} />}
       {reply && (
-        <Section title={t('import.columns')}>
-          {reply.sheets
-            .filter(({ headers }) => headers.length > 0)
-            .map((sheet) => (
-              <SheetColumns
-                key={sheet.index}
-                sheet={sheet}
-                isAsked={questions.includes('columns')}
-                dispatch={dispatch}
-              />
+        <ReviewContext value={{ report: reply, choices: settings.choices, dispatch, fixRow, pointName }}>
+          {reply.warnings
+            ?.filter(({ code }) => code === 'unread_table')
+            .map(({ table, value }) => (
+              <Callout key={table} tone="warning">
+                {t('import.unreadTable', { name: value })}
+              </Callout>
             ))}
-        </Section>
+          <Doubts />
+          {hasReport && <Findings />}
+          <Tables isAsked={questions.includes('columns')} />
+          {fixing && hasReport && <FixRowSheet source={fixing} onClose={() => fixRow(null)} />}
+          {pointing && hasReport && (
+            <PointNameSheet name={pointing} organizationId={organizationId} onClose={() => pointName(null)} />
+          )}
+        </ReviewContext>
       )}
     </Page>
   );

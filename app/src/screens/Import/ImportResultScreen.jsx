@@ -61,7 +61,19 @@ function Imported({ record, navigation }) {
                 key={id}
                 title={name}
                 subtitle={season}
-                onPress={() => navigation.navigate('Tournament', { tournamentId: id })}
+                to="Tournament"
+                params={{ tournamentId: id }}
+                right={
+                  added.rosterEntries > 0 && (
+                    <Button
+                      kind="quiet"
+                      compact
+                      onPress={() => navigation.navigate('ImportedTotals', { tournamentId: id })}
+                    >
+                      {t('import.totals.edit')}
+                    </Button>
+                  )
+                }
               />
             )}
           />
@@ -133,7 +145,7 @@ export default function ImportResultScreen({ route, navigation }) {
   }
 
   return (
-    <Page title={t('import.resultTitle')} subtitle={query.data?.fileName} onRefresh={query.refetch}>
+    <Page narrow title={t('import.resultTitle')} subtitle={query.data?.fileName} onRefresh={query.refetch}>
       <Loadable query={query}>{renderRecord}</Loadable>
     </Page>
   );

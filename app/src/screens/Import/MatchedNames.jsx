@@ -2,22 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Pills, RowGroup, Section, Sheet } from '../../components';
 import { GrowingRows } from './GrowingRows';
+import { useReview } from './review';
 
 const SUBJECTS = ['tournaments', 'teams', 'players'];
 
-function NameSheet({ title, names, onClose }) {
+function NameSheet({ title, names, onPoint, onClose }) {
   const { t } = useTranslation();
   const groups = ['matched', 'new'].filter((group) => names[`${group}Count`] > 0);
   const [group, setGroup] = useState(groups[0]);
 
-  function renderName({ name, written, type, team, season }, index) {
+  function renderName({ key, name, written, type, team, season }, index) {
     const details = [
       season,
       team,
       type && t(`enums.divisionType.${type}`),
       written && written !== name && t('import.writtenAs', { name: written }),
     ];
-    return <ListRow key={index} title={name} subtitle={details.filter(Boolean).join(' · ')} />;
+    const onPress = key && (() => onPoint({ key, name: written }));
+    return (
+      <ListRow key={index} title={name} subtitle={details.filter(Boolean).join(' · ')} onPress={onPress} />
+    );
   }
   return (
     <Sheet visible tall title={title} onClose={onClose}>
@@ -35,12 +39,18 @@ function NameSheet({ title, names, onClose }) {
   );
 }
 
-/** Which of the file's tournaments, teams and players the archive already has. */
-export function MatchedNames({ report }) {
+/** Which of the file's tournaments, teams and players the archive already has. Any can be pointed elsewhere. */
+export function MatchedNames() {
   const { t } = useTranslation();
+  const { report, pointName } = useReview();
   const [open, setOpen] = useState(null);
   const subjects = SUBJECTS.filter((subject) => report[subject].matchedCount + report[subject].newCount > 0);
   if (subjects.length === 0) return null;
+
+  function point(name) {
+    pointName({ ...name, kind: open === 'teams' ? 'team' : 'player' });
+    setOpen(null);
+  }
   return (
     <Section title={t('import.names.title')}>
       <RowGroup>
@@ -56,7 +66,12 @@ export function MatchedNames({ report }) {
         ))}
       </RowGroup>
       {open && (
-        <NameSheet title={t(`import.names.${open}`)} names={report[open]} onClose={() => setOpen(null)} />
+        <NameSheet
+          title={t(`import.names.${open}`)}
+          names={report[open]}
+          onPoint={point}
+          onClose={() => setOpen(null)}
+        />
       )}
     </Section>
   );

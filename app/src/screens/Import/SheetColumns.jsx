@@ -6,12 +6,13 @@ import { Callout, ListRow, OptionSheet, RowGroup } from '../../components';
 const UNUSED = '';
 const HEADER_ROWS = Array.from({ length: 11 }, (_, row) => row);
 
-/** How one sheet is read: its kind, and the field in each column. Both can be changed. */
+/** How one table is read: its kind, and the field in each column. Both can be changed. */
 export function SheetColumns({ sheet, isAsked, dispatch }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(isAsked);
   const [picking, setPicking] = useState(null);
-  const { name, kind, headers, examples, columns, missing } = sheet;
+  const { key, name, title, range, kind, span, headers, examples, columns, missing } = sheet;
+  const shownColumns = span.filter((column) => headers[column] || examples[column]);
 
   const fieldLabel = (field) => (field ? t(`import.field.${field}`) : t('import.unused'));
   const kindLabel = (value) => t(`import.kind.${value ?? 'ignore'}`);
@@ -51,17 +52,17 @@ export function SheetColumns({ sheet, isAsked, dispatch }) {
       <RowGroup>
         <ListRow
           icon="table"
-          title={[name, kindLabel(kind)].filter(Boolean).join(' · ')}
+          title={[name ?? title, range, kindLabel(kind)].filter(Boolean).join(' · ')}
           subtitle={t('import.sheetSize', {
             count: sheet.rows,
             used: Object.keys(columns).length,
-            all: headers.length,
+            all: shownColumns.length,
           })}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
         {isExpanded && <ListRow title={t('import.holds')} value={kindLabel(kind)} onPress={pickKind} />}
-        {isExpanded && (
+        {isExpanded && !key.includes('.') && (
           <ListRow
             title={t('import.headerRow')}
             value={headerLabel(sheet.headerRow)}
@@ -69,7 +70,7 @@ export function SheetColumns({ sheet, isAsked, dispatch }) {
           />
         )}
         {isExpanded &&
-          headers.map((_, column) => (
+          shownColumns.map((column) => (
             <ListRow
               key={column}
               title={headerOf(column)}
