@@ -166,7 +166,7 @@ test('on a laptop, an archivist settles an untidy sheet against the archive, and
   await press(laptop, /^Jacks$/);
   await shot('import-laptop-point');
   await press(laptop, 'A team in the archive');
-  await page.getByRole('dialog').getByRole('radio', { name: /^R/ }).click();
+  await shot('import-laptop-pick');
   await press(laptop, /Riverjacks/);
   await press(laptop, /^Visitors$/);
   await press(laptop, /Nobody/);

@@ -52,10 +52,13 @@ function readPart(text) {
   const year = STAMP.test(text) ? undefined : yearInName(text);
   const season = year && YEAR_IN_NAME.exec(text)[0];
   const label = season === text ? '' : year ? withoutYear(text) : text;
-  const isTitleOfResults = label.includes(' ') && label.split(' ').every(isFiller);
-  if (namesARound(label) && !isTitleOfResults) return { season, round: label };
-
   const all = label.split(' ').filter(Boolean);
+  const round = [...all];
+  const divisionOfRound = takeDivision(round);
+  const isTitleOfResults = round.length > 1 && round.every(isFiller);
+  if (namesARound(round.join(' ')) && !isTitleOfResults)
+    return { season, division: divisionOfRound, round: round.join(' ') };
+
   const pool = takePool(all);
   const words = trimFillers(all);
   const name = words.join(' ');

@@ -117,6 +117,7 @@ function askAbout({ draft, teams }, division, stranger, field) {
   const found = offered.find(({ known }) => refOf(known) === chosen)?.known;
   if (found?.team && draft.doubts.decisions.has(key) && !stranger.namesake)
     draft.remember(key, found.team.id);
+  if (found && !stranger.namesake) teams.assumed.set(key, chosen);
   return found;
 }
 

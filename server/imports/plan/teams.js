@@ -15,6 +15,8 @@ const typeOf = (scope) => scope.split('/')[0];
 export class Teams {
   /** The file's spellings by key, each with its `match` once that is known. */
   spellings = new Map();
+  /** What a name was taken for in one tournament, and so means in the others too. */
+  assumed = new Map();
   #byId = new Map();
   #byName = new Map();
   #similar = new Map();
@@ -145,7 +147,7 @@ export class Teams {
 
   /** The team that the admin pointed a name at: a stored one, or another of the file's names. */
   #pointedAt({ key }) {
-    const wanted = this.draft.doubts.decisions.get(key);
+    const wanted = this.draft.doubts.decisions.get(key) ?? this.assumed.get(key);
     const other = wanted !== key && this.spellings.get(wanted);
     return this.#byId.get(wanted) ?? (other && !other.isBeingMatched ? this.match(other).team : undefined);
   }
@@ -155,7 +157,8 @@ export class Teams {
     const { doubts } = this.draft;
     const { sure, candidates = [], usual = 'new' } = entered ? { sure: entered } : this.#search(spelling);
     const pointed = this.#pointedAt(spelling);
-    if (pointed && pointed !== sure && pointed.ref !== usual) this.draft.remember(key, pointed.id);
+    if (pointed && doubts.decisions.has(key) && pointed !== sure && pointed.ref !== usual)
+      this.draft.remember(key, pointed.id);
     const offered = [...new Set(candidates)];
     const choices = [...offered.map(asChoice), { value: 'new' }];
     const doubt = { key, kind: 'team', name, type: typeOf(scope), at: [record], choices };

@@ -59,7 +59,10 @@ function roleOfNames(blocks, slot, answers, doubts) {
   }
   if (lacksTeam(blocks[0].table)) return { role: 'team' };
 
-  const ofKinds = Object.values(groupBy(blocks, ({ table }) => table.kind));
+  // One name among blocks that a year or division already tells apart is a title.
+  const contestOf = ({ context: { season, division, tab } }) =>
+    names.length > 1 ? '' : [season, division, slot === 'label' && tab.rest];
+  const ofKinds = Object.values(groupBy(blocks, (block) => `${block.table.kind} ${contestOf(block)}`));
   const differ = ofKinds.some((same) => uniqBy(same, identity).length > 1);
   const usual = usualRole(groups, headings, answers);
   const isFootnote = usual === 'note' && blocks.every(({ table }) => table.kind === 'placings');

@@ -102,7 +102,8 @@ function logUnread(tables, sheets, { skipped, warnings }) {
       warnings.add(positionOf(table, first), 'unread_table', title || table.sheet.rows[first].join(', '));
     }
     for (const heading of kind ? headings : []) {
-      const isUsed = heading.isUsed || ROLES.some((role) => heading[role]);
+      const isUsed =
+        heading.isUsed || ROLES.some((role) => heading[role]) || (heading.endsPools && !heading.name);
       if (!isUsed) skipped.add(positionOf(table, heading.index), 'not_data', heading.text);
     }
   }

@@ -30,6 +30,7 @@ export async function storedHistory(db, organizationId) {
     .execute();
   const lines = await inDivision('games')
     .innerJoin('game_lines', 'game_lines.gameId', 'games.id')
+    .innerJoin('players', 'players.id', 'playerId')
     .select(['gameId', 'teamId', 'playerId', 'goals', 'assists', 'blocks'])
     .execute();
   return {

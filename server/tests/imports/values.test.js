@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findDateOrder, readMoment, withoutYear } from '../../imports/values/dates.js';
+import { divisionTypeOf } from '../../imports/values/divisions.js';
 import { personName } from '../../imports/values/names.js';
 import { readCount, readPlace } from '../../imports/values/numbers.js';
 import { readSide, resultOf, splitScore } from '../../imports/values/results.js';
-import { divisionTypeOf } from '../../imports/values/divisions.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
 const SEEDED = { seed: 4, numRuns: 200 };
