@@ -60,19 +60,31 @@ function findCalledOff(slots) {
   return calledOff;
 }
 
-function lastRoundsPlayed(slots) {
+/** A bye or a walkover that a team had before it withdrew stands, since it played on from there. */
+function withdrawalMarker(slots, withdrawnIds) {
   const played = slots.filter(({ game }) => isPlayed(game));
-  return new Map(played.flatMap(({ game, round }) => [game.teamAId, game.teamBId].map((id) => [id, round])));
+  const lastRound = new Map(
+    played.flatMap(({ game, round }) => [game.teamAId, game.teamBId].map((id) => [id, round])),
+  );
+  return (sides, round) => {
+    const playedOn = ({ teamId }) => lastRound.get(teamId) > round;
+    const stayedAway = (side) => side.bye || (withdrawnIds.has(side.teamId) && !playedOn(side));
+    const wentThrough = (side, index) => playedOn(side) && stayedAway(sides[1 - index]);
+    return sides.map((side, index) =>
+      withdrawnIds.has(side.teamId) && !wentThrough(side, index) ? { ...side, withdrawn: true } : side,
+    );
+  };
 }
 
 /**
  * Follows pool tables and results through a bracket. `slots` come in round order, each with its `game` or null.
- * They return with `sideA`, `sideB`, `winner`, `loser`, `forfeitedIds`, `calledOff`, `walkover` and `flagged`.
+ * They return with `sideA`, `sideB`, `winner`, `loser`, `forfeitedIds`, `calledOff`, `walkover`, `flagged`
+ * and `meetsItself`.
  */
 export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
   const resolved = new Map();
   const calledOff = findCalledOff(slots);
-  const lastPlayed = lastRoundsPlayed(slots);
+  const markWithdrawn = withdrawalMarker(slots, withdrawnIds);
   const follow = (source) => {
     if (source.kind === 'pool') return poolSide(source, tables);
     if (isFromSlot(source)) return resolved.get(slotKey(source))?.[source.kind] ?? UNKNOWN;
@@ -80,18 +92,18 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
   };
 
   for (const slot of slots) {
-    const hasLeft = ({ teamId }) => withdrawnIds.has(teamId) && (lastPlayed.get(teamId) ?? 0) < slot.round;
-    const [sideA, rival] = sourcesOf(slot)
-      .map(follow)
-      .map((side) => (hasLeft(side) && !isPlayed(slot.game) ? { ...side, withdrawn: true } : side));
-    // Until a flagged game is settled, one team can arrive by both routes.
+    const arriving = sourcesOf(slot).map(follow);
+    const [sideA, rival] = isPlayed(slot.game) ? arriving : markWithdrawn(arriving, slot.round);
+    // One team can arrive by both routes, after an edit by hand or until a flagged game is settled.
     const isTwice = rival.teamId !== null && rival.teamId === sideA.teamId;
     const sides = [sideA, isTwice ? { ...UNKNOWN, doubtful: rival.doubtful } : rival];
 
     const flagged = isMiscast(slot.game, sides);
     const doubt = (flagged || sides.some(({ doubtful }) => doubtful)) && { doubtful: true };
     const isOff = calledOff.has(slot) || (!isPlayed(slot.game) && sides.every(({ moot }) => moot));
-    const result = isOff ? neitherOf(slot.game?.cancelled ? NOBODY : MOOT) : decide(slot.game, sides);
+    const result = isOff
+      ? neitherOf(slot.game?.cancelled || sides.some(isEmpty) ? NOBODY : MOOT)
+      : decide(slot.game, sides);
     resolved.set(slotKey(slot), {
       ...slot,
       sideA,
@@ -102,6 +114,7 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
       calledOff: isOff,
       walkover: Boolean(slot.game) && !hasStarted(slot.game) && sides.some(isEmpty),
       flagged,
+      meetsItself: isTwice && !doubt,
     });
   }
   return [...resolved.values()];

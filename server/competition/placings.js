@@ -33,15 +33,13 @@ const findAwaitedGame = preparedRow((db, $) =>
     .limit(1),
 );
 
-/** The cancelled games that a bracket waits for: one that a later game needs, or a final with no champion named. */
+function awaitsReplay({ game, calledOff, sideA, sideB }) {
+  return game?.cancelled && !calledOff && ![sideA, sideB].some(({ bye, withdrawn }) => bye || withdrawn);
+}
+
+/** The slots that cannot go on without an organizer. A cancelled final is one until places are typed. */
 export async function stalledAmong(db, divisionId, slots) {
-  const stalled = slots.filter(
-    ({ game, calledOff, winner, sideA, sideB }) =>
-      game?.cancelled &&
-      !calledOff &&
-      !winner.teamId &&
-      ![sideA, sideB].some(({ bye, withdrawn }) => bye || withdrawn),
-  );
+  const stalled = slots.filter((slot) => awaitsReplay(slot) || (slot.meetsItself && !slot.calledOff));
   const finals = slots.filter(isFinal);
   if (finals.length === 0 || !finals.every(({ calledOff }) => calledOff)) return stalled;
   const named = (await entriesOf(db, divisionId)).some(({ place }) => place !== null);

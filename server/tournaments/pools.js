@@ -39,10 +39,10 @@ async function setPoolTeams(tx, actor, division, poolId, listedIds) {
     await tx.deleteFrom('pool_teams').where('poolId', '=', poolId).where('teamId', '=', teamId).execute();
   }
   for (const [position, teamId] of teamIds.entries()) {
-    await enterTeam(tx, division, teamId, actor);
+    const { withdrawn } = await enterTeam(tx, division, teamId, actor);
     await tx
       .insertInto('pool_teams')
-      .values({ poolId, teamId, position })
+      .values({ poolId, teamId, position, withdrawn })
       .onConflict((clash) => clash.columns(['poolId', 'teamId']).doUpdateSet({ position }))
       .execute();
   }

@@ -107,6 +107,18 @@ test('a cancelled final gives no title, and waits for the organizer', async () =
   assert.equal(await isProvisional(tournament), false);
 });
 
+test('a team that is due on both sides of a game is listed, and wins nothing by it', async () => {
+  const { tournament, ids, slots } = await setUpEight(isQuarterFinal);
+  await organizer.patch(`/admin/games/${slots[6].gameId}`, { teamAId: ids.B });
+  await playOut(organizer, tournament);
+  const { stalledSlots } = await dashboardOf(organizer, tournament);
+  assert.deepEqual(
+    stalledSlots.map(({ slotId }) => slotId),
+    [slots[6].id],
+  );
+  assert.ok(!(await placesOf(fan, tournament)).includes('1 B'));
+});
+
 test('ranks that settle a tie go with it, and ranks that overrule the results stay', async () => {
   const { division, ids } = await setUpEntrants(organizer, [...'ABCD']);
   const pool = await setUpPool(organizer, division, 'Pool', Object.values(ids));

@@ -87,6 +87,18 @@ test('a team that leaves once the bracket has started flags nothing, and shares 
   assert.deepEqual(await placesOf(fan, tournament), ['1 B', '2 A', '3 D', '4 C', '5 E', '5 F']);
 });
 
+test('a replay does not bring a withdrawn team back, though it played a later game', async () => {
+  const { tournament, north, withdraw } = await setUpSix();
+  await playOut(organizer, tournament);
+  await withdraw('B');
+  await enterResults(organizer, north.games, [['E', 15, 3, 'C']]);
+  const semifinal = (await slotsOf(fan, tournament))[1];
+  const { slots } = await organizer.post(`/admin/bracket-slots/${semifinal.id}/resolve`, {
+    action: 'replay',
+  });
+  assert.equal(pairing(slots[1]), 'Bye v E');
+});
+
 test('a withdrawal can be taken back, and waits for a game in play', async () => {
   const { tournament, north, pathOf, withdraw } = await setUpSix();
   const states = async () =>

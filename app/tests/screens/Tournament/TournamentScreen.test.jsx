@@ -20,10 +20,10 @@ const TOURNAMENT = {
   divisions: [{ id: 'mixed', name: 'Mixed', teams: [], pools: [] }],
 };
 
-function open(replies) {
+function open(replies, tab) {
   for (const [part, reply] of Object.entries(replies))
     jest.spyOn(tournamentApi, part).mockResolvedValue(reply);
-  return renderScreen(<TournamentScreen />, { params: { tournamentId: 'open' } });
+  return renderScreen(<TournamentScreen />, { params: { tournamentId: 'open', tab } });
 }
 
 test('a goal shows on the schedule with no further read', async () => {
@@ -59,4 +59,17 @@ test('an old tournament opens on its podium, prints its report and leads to the 
     name: 'Tournament',
     params: { tournamentId: 'later' },
   });
+});
+
+test('a spirit category has its own order', async () => {
+  const row = (name, average, fouls) => ({ teamId: name, name, sheets: 1, average, fouls });
+  await open(
+    { detail: TOURNAMENT, spirit: [{ id: 'mixed', rows: [row('Condors', 12, 2), row('Otters', 10, 3)] }] },
+    'spirit',
+  );
+  const order = async () =>
+    (await screen.findAllByText(/^(Condors|Otters)$/)).map(({ props }) => props.children);
+  expect(await order()).toEqual(['Condors', 'Otters']);
+  await fireEventAsync.press(screen.getByText('Fouls'));
+  expect(await order()).toEqual(['Otters', 'Condors']);
 });

@@ -171,17 +171,28 @@ export async function settleTie({ desk, truth }, { dashboard, pools }) {
   return { did: `settled a tie in ${pool.name}` };
 }
 
+/** A game that was kept has brought one team to both sides, so a team that is free that round stands in. */
+async function recast({ desk, truth }, { slots }, { id, round, position }) {
+  const seatedIds = slots
+    .filter((slot) => slot.round === round)
+    .flatMap(({ sideA, sideB }) => [sideA.team?.teamId, sideB.team?.teamId]);
+  const teamId = truth.teamIds().find((other) => !seatedIds.includes(other));
+  await desk.attempt('PATCH', `/admin/bracket-slots/${id}`, { sourceB: { kind: 'team', teamId } });
+  return { did: `recast R${round}-${position}` };
+}
+
 export async function settleFlag(weekend, seen) {
   const { desk, random, truth } = weekend;
   const { flaggedSlots, stalledSlots } = seen.dashboard;
   const waiting = [...flaggedSlots, ...stalledSlots];
   const item = random.chance(0.8) ? waiting[0] : random.pick(waiting);
   if (!item) return null;
+  const slot = seen.slots.find(({ id }) => id === item.slotId);
+  if (slot.meetsItself && slot.game.status === 'scheduled') return recast(weekend, seen, slot);
   const action = flaggedSlots.includes(item) && random.chance(0.3) ? 'keep' : 'replay';
   await desk.post(`/admin/bracket-slots/${item.slotId}/resolve`, { action });
   const game = mainGames(weekend, seen).find(({ id }) => id === item.gameId);
   if (action === 'keep') truth.keptAWrongGame = true;
   else truth.sheets.set(game.id, { teamIds: [game.teamAId, game.teamBId], kind: 'cancel', winnerId: null });
-  const { round, position } = seen.slots.find(({ id }) => id === item.slotId);
-  return { did: `${action} R${round}-${position} ${nameOf(game)}`, generated: action === 'replay' };
+  return { did: `${action} R${slot.round}-${slot.position} ${nameOf(game)}`, generated: action === 'replay' };
 }

@@ -13,15 +13,19 @@ import { BracketTrees } from '../../../components/tournament/BracketTrees';
 import { ForBracket } from './ForBracket';
 
 // A game that follows a flagged one is settled by what becomes of that one.
-const ACTIONS = { flagged: ['keep', 'replay'], follows: [], cancelled: ['replay'] };
+const ACTIONS = { flagged: ['keep', 'replay'], follows: [], cancelled: ['replay'], meetsItself: [] };
 
-/** A game that started with a team that has since lost its spot, or one that was cancelled. */
+function situationOf({ flagged, meetsItself, calledOff, game, sideA, sideB }) {
+  if (flagged) return sideA.doubtful || sideB.doubtful ? 'follows' : 'flagged';
+  if (game?.cancelled) return 'cancelled';
+  return meetsItself && !calledOff ? 'meetsItself' : null;
+}
+
 function OpenQuestion({ slot }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const resolving = useSave((action) => manageApi.resolveSlot(slot.id, action));
-  const follows = slot.flagged && (slot.sideA.doubtful || slot.sideB.doubtful);
-  const situation = (follows && 'follows') || (slot.flagged ? 'flagged' : 'cancelled');
+  const situation = situationOf(slot);
 
   async function resolve(action) {
     const label = t(`manage.bracket.${action}`);
@@ -92,11 +96,9 @@ function BracketDesk({ tournament, division, slots }) {
 
   return (
     <Page title={t('tournament.tabs.bracket')} subtitle={division.name} onRefresh={reload}>
-      {slots
-        .filter(({ flagged, game }) => flagged || game?.cancelled)
-        .map((slot) => (
-          <OpenQuestion key={slot.id} slot={slot} />
-        ))}
+      {slots.filter(situationOf).map((slot) => (
+        <OpenQuestion key={slot.id} slot={slot} />
+      ))}
       <Text color="muted">{t('manage.bracket.intro')}</Text>
       <BracketTrees
         slots={slots}
