@@ -4,7 +4,7 @@ import { conflict } from '../http/errors.js';
 import { updateRow } from '../storage/queries.js';
 import { movedColumns } from '../tournaments/gameMoves.js';
 import { isPastLastDay } from '../tournaments/lastDay.js';
-import { touchDivisions } from '../tournaments/touches.js';
+import { touchResults } from '../tournaments/touches.js';
 import { daysBetween } from '../tournaments/venueTime.js';
 import { watchEffects } from './effects.js';
 import { foldName } from '@ultimate-tracker/rules/names';
@@ -26,7 +26,7 @@ async function gamesToMove(tx, tournamentId, { day, fromTime, laterDays, field }
 async function extendTo(tx, actor, tournament, endDate) {
   const pastLastDay = Number(isPastLastDay({ ...tournament, endDate }, actor.now));
   await updateRow(tx, 'tournaments', tournament.id, { endDate, pastLastDay });
-  await touchDivisions(tx, tournament.id);
+  await touchResults(tx, tournament.id);
 }
 
 /** Moves the unplayed games of a day, from a time or on a field, by minutes or to another day or field. */

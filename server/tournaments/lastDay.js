@@ -1,6 +1,6 @@
 import { inChunks } from '../storage/queries.js';
 import { touch } from '../storage/touched.js';
-import { touchDivisions } from './touches.js';
+import { touchResults } from './touches.js';
 import { venueTime } from './venueTime.js';
 import { isPastEnd } from '@ultimate-tracker/rules/tournamentDays';
 
@@ -29,7 +29,7 @@ async function markOverdue({ db, write }, now) {
       // Their dates may have been edited while this write waited its turn.
       for (const id of await findOverdue(tx, now, ids)) {
         await tx.updateTable('tournaments').set({ pastLastDay: 1 }).where('id', '=', id).execute();
-        await touchDivisions(tx, id);
+        await touchResults(tx, id);
         touch(tx, 'tournament', id);
       }
     });

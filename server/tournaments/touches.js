@@ -23,11 +23,13 @@ export function touchEntriesAndTournaments(tx, entries) {
   }
 }
 
-export async function touchDivisions(tx, tournamentId) {
+/** For a change to a tournament that its places and its history depend on, such as its being over. */
+export async function touchResults(tx, tournamentId) {
   const divisions = await tx
     .selectFrom('divisions')
     .select('id')
     .where('tournamentId', '=', tournamentId)
     .execute();
   for (const { id } of divisions) touch(tx, 'division', id);
+  await touchEntries(tx, { tournamentId });
 }

@@ -8,7 +8,7 @@ import { takeGamesAlong } from './gameMoves.js';
 import { isPastLastDay } from './lastDay.js';
 import { addOrganizer, organizerIdsOf } from './organizers.js';
 import { giveToOrganization } from './owners.js';
-import { touchDivisions, touchEntries } from './touches.js';
+import { touchResults } from './touches.js';
 import { foldName } from '@ultimate-tracker/rules/names';
 import { DATES_OUT_OF_ORDER, datesInOrder } from '@ultimate-tracker/rules/records';
 
@@ -87,9 +87,8 @@ export async function updateTournament(tx, actor, id, input) {
   if (details.organizationId && !tournament.organizationId) await addOrganizer(tx, id, actor.userId);
   if (details.organizationId) await giveToOrganization(tx, actor, tournament);
   if (details.timeZone || details.startDate || details.endDate) await takeGamesAlong(tx, before, tournament);
-  if (details.status || pastLastDay) await touchDivisions(tx, id);
   if (details.status || details.organizationId) touch(tx, 'access', id);
-  await touchEntries(tx, { tournamentId: id });
+  await touchResults(tx, id);
   const organizationId = tournament.organizationId ?? before.organizationId;
   await recordChange(tx, actor, {
     action: 'tournament.update',

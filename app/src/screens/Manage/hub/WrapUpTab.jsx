@@ -92,6 +92,16 @@ export function WrapUpTab({ tournament, dashboard }) {
           }
         </Loadable>
       </Section>
+      {tournament.organizationId && (
+        <RowGroup>
+          <ListRow
+            icon="table-edit"
+            title={t('import.totals.title')}
+            to="ImportedTotals"
+            params={{ tournamentId: tournament.id }}
+          />
+        </RowGroup>
+      )}
       <ReportActions tournament={tournament} />
       {tournament.status === 'live' && <FinishButton tournament={tournament} counts={dashboard.counts} />}
     </>
