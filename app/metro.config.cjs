@@ -17,4 +17,11 @@ config.resolver.resolveRequest = (context, request, platform) => {
   return context.resolveRequest(context, isCut ? join(CUT_ICONS_DIR, basename(request)) : request, platform);
 };
 
+// On the web a module runs when it is first used, so a slow phone skips the many that a page never needs.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform } = await getTransformOptions(entries, options, ...rest);
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
+
 module.exports = config;

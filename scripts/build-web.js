@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { generateSW } from 'workbox-build';
 import { writeCompressedCopies } from './web/compress.js';
+import { compileWhileLoading } from './web/compileHints.js';
 import { cutIcons, cutTypefaces } from './web/fonts.js';
 import { writeLook } from './web/look.js';
 
@@ -60,6 +61,7 @@ const { fast } = parseArgs({ options: { fast: { type: 'boolean' } } }).values;
 console.log('Building the web app…');
 await cutIcons(join(APP, 'src'), CUT_ICONS_DIR);
 await exportBundles();
+await compileWhileLoading(DRAFT);
 const fontFaces = await cutTypefaces(DRAFT);
 await declareTypefaces(fontFaces);
 await writeLook(DRAFT, fontFaces);

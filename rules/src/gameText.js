@@ -1,7 +1,8 @@
 import { opponentOf } from './play.js';
 
 /** The tag that a game carries in a list; a game still to be played has none. */
-export function gameState({ status, cancelled, needsReview, outcome }) {
+export function gameState({ status, cancelled, needsReview, outcome, walkover }) {
+  if (walkover) return { tone: 'neutral', label: 'tournament.walkover' };
   if (cancelled) return { tone: 'neutral', label: 'enums.gameStatus.cancelled' };
   if (needsReview) return { tone: 'warning', label: 'enums.gameStatus.needsReview' };
   if (outcome === 'forfeit') return { tone: 'neutral', label: 'enums.gameStatus.forfeit' };
@@ -24,6 +25,7 @@ export const describeField = (field, t) =>
 export function describeSource(source, t) {
   const [, kind, slot] = /^(Winner|Loser) (.+)$/.exec(source ?? '') ?? [];
   if (kind) return t(kind === 'Winner' ? 'gameCard.winnerOf' : 'gameCard.loserOf', { slot });
+  if (source === 'Bye') return t('tournament.source.bye');
   return source ?? t('gameCard.undecided');
 }
 

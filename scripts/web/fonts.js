@@ -16,6 +16,13 @@ const ALPHABETS = {
   'greek-cyrillic': ['370-52F'],
 };
 
+// Kerning, tabular figures and the placing of accents. Inter's many other features would double its size.
+const CUT = {
+  targetFormat: 'woff2',
+  noHinting: true,
+  keepFeatures: ['kern', 'tnum', 'ccmp', 'mark', 'mkmk'],
+};
+
 function charactersOf(range) {
   const [first, last = first] = range.split('-').map((hex) => parseInt(hex, 16));
   return String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
@@ -28,7 +35,7 @@ export async function cutTypefaces(build) {
   for (const [family, weight] of Object.entries(WEIGHTS)) {
     const whole = await readFile(resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
     for (const [alphabet, ranges] of Object.entries(ALPHABETS)) {
-      const cut = await subsetFont(whole, ranges.map(charactersOf).join(''), { targetFormat: 'woff2' });
+      const cut = await subsetFont(whole, ranges.map(charactersOf).join(''), CUT);
       const url = `/fonts/${family}-${alphabet}.${createHash('md5').update(cut).digest('hex')}.woff2`;
       await writeFile(join(build, url), cut);
       const unicodeRange = ranges.map((range) => `U+${range}`).join();

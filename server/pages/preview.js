@@ -32,7 +32,8 @@ async function lettering(words, { size, color, weight = REGULAR, width, height }
       .raw()
       .toBuffer({ resolveWithObject: true });
   const natural = await draw();
-  return natural.info.width <= width ? natural : draw({ width, height, wrap: 'word-char' });
+  const fits = natural.info.width <= width && natural.info.height <= height;
+  return fits ? natural : draw({ width, height, wrap: 'word-char' });
 }
 
 /** A layer whose text is centred on the box's height, and starts at its left or, with `toRight`, ends at its right. */

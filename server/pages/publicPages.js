@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { documentOf } from './document.js';
 import { linkTo, pathOf } from './links.js';
 import { createPreviews } from './preview.js';
@@ -34,7 +35,11 @@ export default async function publicPageRoutes(app, { currentBuild }) {
     app.get(`/app${path}`, sharedLike(path, { errorHandler }), async (request, reply) => {
       const visit = visitOf(app, request);
       const page = await describe(visit, pathOf(kind, request.params.id));
-      const addresses = { path: pathOf(kind, page.id), link: linkTo(kind, page.id) };
+      const addresses = {
+        path: pathOf(kind, page.id),
+        link: linkTo(kind, page.id),
+        screen: capitalize(kind),
+      };
       return reply.type(HTML).send(documentOf({ ...page, ...addresses }, visit, await currentBuild()));
     });
 

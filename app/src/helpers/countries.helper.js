@@ -4,9 +4,13 @@ import spanish from 'i18n-iso-countries/langs/es.json';
 // Hermes has no Intl.DisplayNames, so the names are bundled.
 const NAMES = { en: english.countries, es: spanish.countries };
 
+// Two countries go by this name.
+const AMBIGUOUS = 'Congo';
+
 /** Of a country's names, the shortest that is not an abbreviation: "Russia", not "Russian Federation". */
 function everydayName(names) {
-  const spelledOut = [names].flat().filter((name) => name !== name.toUpperCase());
+  if (typeof names === 'string') return names;
+  const spelledOut = names.filter((name) => name !== name.toUpperCase() && name !== AMBIGUOUS);
   return spelledOut.reduce((best, name) => (name.length < best.length ? name : best));
 }
 

@@ -2,9 +2,8 @@
 // the first one, so a form in a download of its own would cost every fan the form libraries.
 export * from '../screens/Account';
 export * from '../screens/Curate';
+export * from '../screens/Import';
 export * from '../screens/Manage';
-export { default as ImportResultScreen } from '../screens/Import/ImportResultScreen';
-export { default as ImportScreen } from '../screens/Import/ImportScreen';
 export { default as ConsoleScreen } from '../screens/Scoring/ConsoleScreen';
 export { default as MyGamesScreen } from '../screens/Scoring/MyGamesScreen';
 export { default as SignInScreen } from '../screens/SignIn/SignInScreen';

@@ -3,7 +3,7 @@ import { Empty, Section } from '../view/parts.js';
 import { Table } from '../view/table.js';
 import { column, count, PLACE, RANK, TEAM } from '@ultimate-tracker/rules/tables/columns';
 import { STANDINGS_COLUMNS } from '@ultimate-tracker/rules/tables/games';
-import { dotted } from '@ultimate-tracker/rules/tables/phrases';
+import { dotted, editionName } from '@ultimate-tracker/rules/tables/phrases';
 
 /** Tables under their titles, each `{title, rows, note?}`, or the words for having none of a tournament's `part`. */
 function Tables({ part, tables, columns }) {
@@ -23,6 +23,16 @@ export function Standings({ divisions }) {
   const tables = divisions.flatMap(({ name, pools }) =>
     pools.map((pool) => ({ title: dotted(divisions.length > 1 && name, pool.name), rows: pool.rows })),
   );
+  return html`<${Tables} part="standings" tables=${tables} columns=${STANDINGS_COLUMNS} />`;
+}
+
+/** The tables of the pools that a league is playing, or played last. */
+export async function leagueStandings({ read }, path, most) {
+  const { pools } = await read(`${path}/standings`);
+  const tables = pools.slice(0, most).map((pool) => ({
+    title: dotted(editionName(pool), pools.length > 1 && dotted(pool.divisionName, pool.name)),
+    rows: pool.rows,
+  }));
   return html`<${Tables} part="standings" tables=${tables} columns=${STANDINGS_COLUMNS} />`;
 }
 

@@ -1,5 +1,6 @@
 import { mapValues, pick } from 'es-toolkit';
 import { linkTo } from '../links.js';
+import { leagueStandings } from './divisionTables.js';
 import { recordPage } from './recordPage.js';
 import { organizationFigures, playerFigures, teamFigures } from '@ultimate-tracker/rules/tables/headlines';
 import { ORGANIZATION_TABLES } from '@ultimate-tracker/rules/tables/organization';
@@ -34,18 +35,18 @@ export async function teamPage(visit, path) {
       ...(totals.games > 0 && tabsOf(TEAM_TABLES, 'opponents', 'games')),
       ...(totals.goals != null && { leaders: { table: TEAM_TABLES.leaders, filters: BY_GOALS } }),
     },
-    excerpts: ['results', 'games', 'leaders'],
+    excerpts: ['results', 'opponents', 'games', 'leaders'],
   });
 }
 
 export async function playerPage(visit, path) {
   const { read, t } = visit;
   const player = await read(path);
-  const { teams, tournaments, imported, unknown } = player;
+  const { teams, tournaments, imported, unknown, span } = player;
   return recordPage(visit, player, {
     lines: [
       teams.length > 0 && lineTo('team', teams[0].teamId, teams[0].name),
-      { text: t('history.count.tournaments', { count: tournaments }) },
+      { text: dotted(span && yearSpan(span), t('history.count.tournaments', { count: tournaments })) },
     ],
     figures: playerFigures(player, visit),
     notes: [
@@ -58,7 +59,7 @@ export async function playerPage(visit, path) {
         ...tabsOf(PLAYER_TABLES, 'games', 'seasons', 'partners'),
       }),
     },
-    excerpts: ['tournaments'],
+    excerpts: ['tournaments', 'partners'],
   });
 }
 
@@ -73,6 +74,11 @@ export async function organizationPage(visit, path) {
     ],
     figures: organizationFigures(organization, visit),
     tabs: {
+      ...(kind === 'league' &&
+        counts.tournaments > 0 && {
+          standings: { draw: (most) => leagueStandings(visit, path, most) },
+          ...tabsOf(ORGANIZATION_TABLES, 'fixtures', 'results'),
+        }),
       ...(kind === 'club' && counts.teams > 0 && tabsOf(ORGANIZATION_TABLES, 'teams')),
       ...(kind === 'club' && tabsOf(ORGANIZATION_TABLES, 'trophies', 'players')),
       ...(counts.tournaments > 0 && {
@@ -83,6 +89,16 @@ export async function organizationPage(visit, path) {
       }),
       ...(counts.members > 0 && tabsOf(ORGANIZATION_TABLES, 'members')),
     },
-    excerpts: ['teams', 'trophies', 'seasons', 'medals', 'members'],
+    excerpts: [
+      'standings',
+      'fixtures',
+      'results',
+      'teams',
+      'trophies',
+      'seasons',
+      'medals',
+      'leaders',
+      'members',
+    ],
   });
 }

@@ -5,9 +5,11 @@ import { readLines, readTable } from './readTable.js';
 import { dotted } from '@ultimate-tracker/rules/tables/phrases';
 
 const EXCERPT_ROWS = 5;
+const MOST_POOLS = 2;
 const NARROWS_NOTHING = /^(tab|lang|utm_.*|.*clid|igsh.*)$/;
 
-async function excerpt(visit, id, [name, { table, filters, only = () => true }]) {
+async function excerpt(visit, id, [name, { table, filters, only = () => true, draw }]) {
+  if (draw) return draw(MOST_POOLS);
   const rows = (await readLines(visit, table, id, filters)).rows.filter(only).slice(0, EXCERPT_ROWS);
   if (rows.length === 0) return null;
   return html`<${Section} title=${visit.t(table.title)} seeAll="?tab=${name}">
@@ -17,7 +19,7 @@ async function excerpt(visit, id, [name, { table, filters, only = () => true }])
 
 /**
  * The page of a team, a player or an organization. `lines` go under its name. `tabs` maps each tab's name to
- * `{table, filters?, only?}`, and the overview shows the top of those named in `excerpts`.
+ * `{table, filters?, only?}` or to `{draw(mostTables?)}`, and the overview shows the top of those named in `excerpts`.
  */
 export async function recordPage(visit, record, { lines, figures, tabs, excerpts, notes = [] }) {
   const { t, query } = visit;
@@ -35,6 +37,8 @@ export async function recordPage(visit, record, { lines, figures, tabs, excerpts
       ${await Promise.all(shown.map((one) => excerpt(visit, id, one)))}`;
   }
 
+  const table = () => tabs[tab].draw?.() ?? readTable(visit, tabs[tab].table, id, tabs[tab]);
+
   return {
     id,
     title: name,
@@ -44,6 +48,6 @@ export async function recordPage(visit, record, { lines, figures, tabs, excerpts
     heading: name,
     tabs: ['overview', ...Object.keys(tabs)].map((one) => ({ name: one, label: t(`history.tabs.${one}`) })),
     tab,
-    body: await (tab === 'overview' ? overview() : readTable(visit, tabs[tab].table, id, tabs[tab])),
+    body: await (tab === 'overview' ? overview() : table()),
   };
 }

@@ -14,7 +14,7 @@ function Tabs({ page: { link, tabs, tab } }) {
 export function Frame({ page }) {
   const { t } = useSetting();
   const { heading, subheading, top, body } = page;
-  return html`<div id="first-view" class="view">
+  return html`<div id="first-view" class="view" data-screen=${page.screen}>
     <nav class="side-bar" aria-label=${t('tabs.label')}>
       <b>${SITE_NAME}</b>
       ${Object.entries(MAIN_LINKS).map(([name, href]) => html`<a href=${href}>${t(`tabs.${name}`)}</a>`)}

@@ -348,6 +348,11 @@ img.crest {
   padding: 4px 0;
   overflow-wrap: break-word;
 }
+.view :is(.game, section) {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 120px;
+  overflow-clip-margin: 12px;
+}
 .game {
   display: flex;
   gap: 12px;

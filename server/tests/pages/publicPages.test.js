@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { playGame, recorder, setUpGame } from '../support/fixtures.js';
+import { playGame, recorder, scheduleGame, setUpGame } from '../support/fixtures.js';
 import { enterPodium, foundOrganization } from '../support/history.js';
 import { carriedBy, metaOf, startPageServer, wordsOf } from './support.js';
 
@@ -45,6 +45,7 @@ test('a forfeit is shown with no score', async (t) => {
   const page = await server.open(`/app/games/${game.id}`);
   assert.equal(metaOf(page, 'og:title'), 'Condors vs Otters');
   assert.match(wordsOf(page), /Condors win: Otters forfeited/);
+  assert.doesNotMatch(page.text, /Missed the bus/);
 });
 
 test('a past tournament opens on its podium, which its organization and its teams count', async (t) => {
@@ -72,6 +73,19 @@ test('a past tournament opens on its podium, which its organization and its team
   );
   const tracked = await server.open(`/app/organizations/${federation.id}?tab=medals&fbclid=x`);
   assert.match(tracked.text, /tab=medals" aria-current/);
+});
+
+test('a league opens on its table, its next games and its last results', async (t) => {
+  const server = await startPageServer(t);
+  const organizer = await server.signIn('organizer@example.com');
+  const { id: organizationId } = await foundOrganization(organizer, 'league', 'City League');
+  const { division, teamA, teamB } = await setUpGame(organizer, { tournament: { organizationId } });
+  const teamIds = [teamA.id, teamB.id];
+  const pool = await organizer.post('/admin/pools', { divisionId: division.id, name: 'Pool A', teamIds });
+  await playGame(organizer, await scheduleGame(organizer, division, teamA, teamB, { poolId: pool.id }), 2, 5);
+
+  const words = wordsOf(await server.open(`/app/organizations/${organizationId}`));
+  assert.match(words, /1 OT Otters 1 1 0 0 5 2 \+3 2 CO Condors .*Condors – – Otters.*Condors 2 5 Otters/);
 });
 
 test('a page carries the API’s own replies, and speaks the visitor’s language', async (t) => {

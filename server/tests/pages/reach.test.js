@@ -87,7 +87,7 @@ test('a tournament that goes back to draft leaves every page, picture, embed and
 test('a name stays text, whatever it holds', async (t) => {
   const server = await startPageServer(t);
   const organizer = await server.signIn('organizer@example.com');
-  const name = `</script><u x="1">$& $' </head> {{t}} &amp; <!-- 東京 ‮`;
+  const name = `</script><u x="1">$& $' </head> {{t}} &amp; <!-- 東京 \u202e a${'\u0301'.repeat(20)}`;
   const { id: organizationId } = await foundOrganization(organizer, 'federation', name);
   const scene = await setUpGame(organizer, { tournament: { name, organizationId }, division: { name } });
   const { tournament, division, game, teamA, teamB } = scene;

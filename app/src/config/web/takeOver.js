@@ -1,3 +1,5 @@
+import { routes } from '../../navigation/routes';
+
 // The server draws a public page itself. That first view stays in front while the app loads behind it.
 const LOOK_EVERY_MS = 30;
 const STILL_FOR_MS = 500;
@@ -6,9 +8,13 @@ const SKELETONS_SHOW_AFTER_MS = 5000;
 const firstView = () => document.getElementById('first-view');
 let lastUsedAt = -Infinity;
 
+/** Notes the visitor's use of the first view, and sends for its screen's code while the app starts. */
 export function watchFirstView() {
   const view = firstView();
   if (!view) return;
+  const route = routes.find(({ name }) => name === view.dataset.screen);
+  // The screen asks again, and says so if that fails too.
+  route?.load().catch(() => {});
   const noteUse = () => (lastUsedAt = performance.now());
   for (const type of ['pointerdown', 'pointerup', 'keydown']) view.addEventListener(type, noteUse);
   document.addEventListener('scroll', noteUse, { passive: true });
