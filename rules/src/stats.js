@@ -52,12 +52,19 @@ function addPoint(line, { offenceId, teamId: scoredId }) {
   if (scoredId === line.teamId) line[onOffence ? 'holds' : 'breaks'] += 1;
 }
 
+// With fewer lines than this, a player's count would say more about the scorekeeper than about her.
+const LEAST_SHARE_WITH_LINES = 0.8;
+
 /** A team's points need only the first pull. Its players' also need the lines. */
 function addPoints({ team, players, lineOf }, points) {
-  for (const line of [team, ...(team.played ? players.values() : [])]) Object.assign(line, NO_POINTS);
-  for (const point of points) {
-    addPoint(team, point);
-    for (const playerId of point.players[team.teamId] ?? []) addPoint(lineOf(playerId), point);
+  Object.assign(team, NO_POINTS);
+  for (const point of points) addPoint(team, point);
+
+  const withLines = points.filter((point) => point.players[team.teamId]);
+  if (withLines.length / points.length < LEAST_SHARE_WITH_LINES) return;
+  for (const line of players.values()) Object.assign(line, NO_POINTS);
+  for (const point of withLines) {
+    for (const playerId of point.players[team.teamId]) addPoint(lineOf(playerId), point);
   }
 }
 

@@ -12,7 +12,17 @@ import { TeamLogo } from './TeamLogo';
 import { MEDALS, POINT_STATS } from '@ultimate-tracker/rules/figures';
 import { cellText, columnsFor, holdsWords, linesFrom } from '@ultimate-tracker/rules/tables/cells';
 
-const WIDTHS = { rank: 26, number: 26, record: 62, spirit: 56, differential: 42, bestPlace: 46, points: 36 };
+const WIDTHS = {
+  rank: 26,
+  number: 26,
+  record: 62,
+  spirit: 56,
+  differential: 42,
+  bestPlace: 46,
+  points: 36,
+  holds: 38,
+  breaks: 38,
+};
 const USUAL_WIDTH = 32;
 const DATE_WIDTH = 112;
 const LONGEST_ABBREVIATION = 4;

@@ -17,7 +17,7 @@ export function useFigures() {
     t,
     date,
     place: (place) => (place == null ? UNKNOWN : t('history.place', { count: place, ordinal: true })),
-    /** "Offence: held 6 of 8 · Defence: broke 2 of 7", or nothing where points were not recorded. */
+    /** "Held 6 of 8 · Broke 2 of 7", or nothing where points were not recorded. */
     pointsPhrase: (row) =>
       row.offencePoints == null ? null : t('history.figures.summary', { replace: row }),
     /** "12 goals" for each of `stats` that the row knows. */

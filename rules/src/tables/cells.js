@@ -17,14 +17,14 @@ export function figuresIn(language) {
 
 const asIs = (value) => value;
 const translated = (value, { t }, { terms }) => t(`${terms}.${value}`);
-const yesOrNothing = (value, { t }) => (value ? t('history.yes') : '');
+const yes = (_, { t }) => t('history.yes');
 
 // How each kind of value reads on a page, and in a file where that differs from the bare value.
 const KINDS = {
   text: { shown: String, isWords: true },
   term: { shown: translated, filed: translated, isWords: true },
   date: { shown: (value, { date = asIs }) => date(value), isWords: true },
-  flag: { shown: yesOrNothing, filed: yesOrNothing },
+  flag: { shown: yes, filed: yes },
   score: { shown: asIs },
   count: { shown: (value, { whole }) => whole(value) },
   signed: { shown: (value, { signed }) => signed(value) },
@@ -40,7 +40,7 @@ export const valueOf = (column, row) => (column.value ? column.value(row) : row[
 /** What a page shows. `formats` is `{t, ...figuresIn(language)}`, and may have a `date` formatter. */
 export function cellText(column, row, formats) {
   const value = valueOf(column, row);
-  if (value === null) return holdsWords(column) ? '' : UNKNOWN;
+  if (value === null) return holdsWords(column) || column.kind === 'flag' ? '' : UNKNOWN;
   const shown = KINDS[column.kind].shown(value, formats, column);
   return column.marked && row.imported ? `${shown}*` : shown;
 }

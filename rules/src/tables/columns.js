@@ -1,4 +1,4 @@
-import { MEDALS, PLAYER_STATS, POINT_STATS } from '../figures.js';
+import { MATCH_RECORD, MEDALS, PLAYER_STATS, POINT_STATS } from '../figures.js';
 
 /*
  * A table is `{path, field, title, columns, lines?}`: the API path that serves it, the field of the reply that
@@ -57,7 +57,7 @@ export const recordOf = ({ games, wins, losses, draws }) =>
 
 export const RECORD = [
   column('record', 'score', { value: recordOf, only: 'narrow' }),
-  ...wide(...['games', 'wins', 'draws', 'losses', 'pointsFor', 'pointsAgainst'].map((key) => count(key))),
+  ...wide(...MATCH_RECORD.map((key) => count(key, { value: (row) => (row.games ? row[key] : null) }))),
 ];
 
 export const DIFFERENTIAL = column('differential', 'signed', {

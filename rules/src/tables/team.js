@@ -29,7 +29,16 @@ const table = (name, columns, more) => ({
 
 export const LEADER_COLUMNS = [RANK, PLAYER, ...wide(count('tournaments')), ...FIGURES];
 
-const toMeetings = (row, { teamId }) => ({ to: 'Meetings', params: { teamId, opponentId: row.teamId } });
+const toMeetings = (row, { teamId, stage, fromYear, toYear }) => ({
+  to: 'Meetings',
+  params: {
+    teamId,
+    opponentId: row.teamId,
+    ...(stage && { stage }),
+    ...(fromYear && { fromYear }),
+    ...(toYear && { toYear }),
+  },
+});
 
 export const TEAM_TABLES = {
   tournaments: table('tournaments', [...FINISH, ...RECORD, ...wide(SPIRIT), ...POINTS_PLAYED], {

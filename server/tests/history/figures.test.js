@@ -151,15 +151,23 @@ test('holds and breaks follow the pull and half time, and are unknown for player
   await listOnRoster(admin, division, otters, bea);
   await play(({ record, line, goal }) => [
     ...[record('pullStart', { teamId: otters.id }), line(condors, ana), goal(condors)],
-    ...[line(condors, ana), goal(condors), goal(otters, bea), record('half')],
+    ...[line(condors, ana), goal(condors), line(condors, ana), goal(otters, bea), record('half')],
     ...[line(condors, ana), goal(otters)],
   ]);
   const points = ['offencePoints', 'holds', 'defencePoints', 'breaks'];
   const inOrder = (figures) => Object.values(pick(figures, points));
   assert.deepEqual(inOrder(await totalsOf(condors)), [1, 1, 3, 1]);
   assert.deepEqual(inOrder(await totalsOf(otters)), [3, 2, 1, 0]);
-  assert.deepEqual(inOrder((await careerOf(ana)).pointsPlayed), [1, 1, 2, 1]);
+  assert.deepEqual(inOrder((await careerOf(ana)).pointsPlayed), [1, 1, 3, 1]);
   assert.deepEqual(inOrder((await careerOf(bea)).pointsPlayed), [null, null, null, null]);
+
+  await play(({ record, line, goal }) => [
+    record('pullStart', { teamId: otters.id }),
+    line(condors, ana),
+    goal(condors),
+    goal(condors, ana),
+  ]);
+  assert.deepEqual(await rowsAt(`/players/${ana.id}/games?limit=1`, 'goals', 'offencePoints'), ['1 ']);
 });
 
 test('box scores give a game log, and a tournament’s imported totals are not added to them', async () => {

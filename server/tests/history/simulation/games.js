@@ -12,13 +12,14 @@ function inventPoint(random, game, offence) {
   const side = random.between(0, 1);
   const block = game.namesKept &&
     random.chance(0.4) && { side, seat: random.pick([...lines[side], undefined]) };
-  return { offence, by, lines, scorer, thrower, block, hasSub: random.chance(0.3) };
+  const isLined = game.linesKept.map((kept) => kept && (game.points.length === 0 || random.chance(0.9)));
+  return { isLined, offence, by, lines, scorer, thrower, block, hasSub: random.chance(0.3) };
 }
 
 function eventsOfPoint(record, game, point) {
   const teamIds = game.sides.map(({ team }) => team.id);
   const lineEvents = point.lines.flatMap((line, side) => {
-    if (!game.linesKept[side]) return [];
+    if (!point.isLined[side]) return [];
     const [teamId, [first, second, third]] = [teamIds[side], line.map(idOf)];
     if (!point.hasSub) return [record('line', { teamId, playerIds: [first, second, third] })];
     return [

@@ -36,6 +36,9 @@ const HEADINGS = {
 const inAnyOrder = (rows, keys, cellOf) =>
   rows.map((row) => keys.map((key) => `${key}=${cellOf(row, key) ?? ''}`).join(' ')).sort();
 const field = (row, key) => row[key];
+// A team with no games on file has an unknown record, and not one of zeros.
+const RECORD = ['games', 'wins', 'losses', 'pointsFor', 'pointsAgainst'];
+const asFiled = (row, key) => (row.games === 0 && RECORD.includes(key) ? null : row[key]);
 
 /** Compares what a fan reads with the truth. Only the fields that the truth names are looked at. */
 export function readerOf(fan) {
@@ -68,7 +71,7 @@ export function readerOf(fan) {
       const [headings, ...lines] = parse(await fan.get(`${url}&format=csv`), { bom: true });
       const filed = keys.filter((key) => headings.includes(HEADINGS[key]));
       const cellOf = (line, key) => line[headings.indexOf(HEADINGS[key])];
-      same(inAnyOrder(lines, filed, cellOf), inAnyOrder(truth, filed, field), `${url}&format=csv`);
+      same(inAnyOrder(lines, filed, cellOf), inAnyOrder(truth, filed, asFiled), `${url}&format=csv`);
     },
   };
 }

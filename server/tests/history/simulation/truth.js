@@ -88,9 +88,9 @@ function pointsPlayed({ side, pullKept, live }, points) {
 
 /** What the scoresheet of one side says of the seats that pass `isMeant`, and whether it `names` any of them. */
 function sheetOf(game, isMeant) {
-  const { side, points, linesKept } = game;
+  const { side, points } = game;
   const is = (seat) => Boolean(seat) && isMeant(seat);
-  const onLine = linesKept[side] ? points.filter(({ lines }) => lines[side].some(is)) : [];
+  const onLine = points.filter(({ lines, isLined }) => isLined[side] && lines[side].some(is));
   const credits = {
     goals: count(points, ({ by, scorer }) => by === side && is(scorer)),
     assists: count(points, ({ by, thrower }) => by === side && is(thrower)),
@@ -132,7 +132,9 @@ export function personInGame(person, game) {
     game,
     ...credits,
     named: names,
-    ...(hasLines && { gamesPlayed: Number(onLine.length > 0), ...pointsPlayed(game, onLine) }),
+    ...(hasLines && { gamesPlayed: Number(onLine.length > 0) }),
+    ...(5 * count(game.points, ({ isLined }) => isLined[game.side]) >= 4 * game.points.length &&
+      pointsPlayed(game, onLine)),
   };
 }
 
@@ -167,10 +169,14 @@ export function scoringRateOf(person, entries) {
   const rated = entries.filter((entry) => {
     const lines = linesOf(person, entry, { withLive: false });
     const hasEveryLine = lines.every(({ game }) => game.kind !== 'points' || game.linesKept[game.side]);
+    const isCreditedOffLine = lines.some(({ named, gamesPlayed, twice }) => named && !gamesPlayed && !twice);
     const mixesSources =
       lines.some(({ game }) => namesAnyone(game)) && lines.some(({ game, named }) => named && game.box);
     return (
-      hasEveryLine && !mixesSources && careerOf(person, [entry], { withLive: false }).figures.gamesPlayed > 0
+      hasEveryLine &&
+      !isCreditedOffLine &&
+      !mixesSources &&
+      careerOf(person, [entry], { withLive: false }).figures.gamesPlayed > 0
     );
   });
   const { goals, gamesPlayed } = careerOf(person, rated, { withLive: false }).figures;

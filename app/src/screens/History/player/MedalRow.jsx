@@ -2,18 +2,27 @@ import { ScrollView } from 'react-native';
 import { Box, Medal, Text } from '../../../components';
 import { LinkArea } from '../../../components/recordLinks';
 import { editionName } from '../../../helpers/figures.helper';
+import { useIsWide } from '../../../hooks/useLayout';
 import { kitStyles } from '../../../styles/kit.styles';
 import { shadows } from '../../../theme';
 
+/** A row that slides on a phone. A mouse cannot turn one and a printer cuts it, so on a laptop it wraps. */
+function Rail(props) {
+  if (useIsWide()) return <Box flexDirection="row" flexWrap="wrap" gap="m" {...props} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={kitStyles.cardRail}
+      contentContainerStyle={kitStyles.cardRailContent}
+      {...props}
+    />
+  );
+}
+
 /** A player's own awards: what, where and when. */
 export const MedalRow = ({ awards }) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    style={kitStyles.cardRail}
-    contentContainerStyle={kitStyles.cardRailContent}
-    testID="medal-row"
-  >
+  <Rail testID="medal-row">
     {awards.map(({ id, title, medal, tournamentId, tournamentName, year }) => (
       <LinkArea
         key={id}
@@ -37,5 +46,5 @@ export const MedalRow = ({ awards }) => (
         </Box>
       </LinkArea>
     ))}
-  </ScrollView>
+  </Rail>
 );

@@ -120,7 +120,6 @@ export function Overview({ record: player, sources, openTab }) {
           <MedalRow awards={awards} />
         </Section>
       )}
-      <PointsPlayed figures={player.pointsPlayed} />
       <Columns>
         <>
           <BySeason seasons={player.seasons} onSeeAll={openTab('seasons')} />
@@ -152,6 +151,7 @@ export function Overview({ record: player, sources, openTab }) {
           </Excerpt>
         </>
       </Columns>
+      <PointsPlayed figures={player.pointsPlayed} />
       <Corrections player={player} />
     </>
   );

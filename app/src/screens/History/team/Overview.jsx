@@ -92,7 +92,6 @@ export function Overview({ record: team, sources, openTab }) {
         />
       )}
       <FigureCards figures={totals} stats={SCORING_STATS} />
-      <PointsPlayed figures={totals} />
       <Columns>
         <>
           {placings.length > 1 && (
@@ -126,6 +125,7 @@ export function Overview({ record: team, sources, openTab }) {
           )}
         </>
       </Columns>
+      <PointsPlayed figures={totals} />
     </>
   );
 }
