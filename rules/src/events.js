@@ -1,6 +1,7 @@
 export const MAX_BATCH = 500;
 export const MAX_EVENTS_PER_GAME = 10_000;
 export const MAX_DEVICES = 50;
+export const MAX_REVIEWS = 100;
 /** The `deviceId` of what an organizer enters. */
 export const ORGANIZER = 'organizer';
 

@@ -1,9 +1,11 @@
-import { isCorrection, isVoiding, playersNamedBy } from './events.js';
+import { isCorrection, isVoiding, MAX_REVIEWS, playersNamedBy } from './events.js';
 import { checkLine, lineAfterSub } from './lines.js';
 import { mergeLogs } from './order.js';
 import { playThrough } from './play.js';
 import { AMENDABLE, amended, readLog } from './standing.js';
 
+// Checking a substitution replays the log, which a batch of them must not do to one of any length.
+const LONGEST_REAL_GAME = 1000;
 const PLAYERS_NAMED = { block: [0, 1], sub: [2] };
 
 function lineRefusal(playerIds, teamId, { game, rosters }) {
@@ -12,6 +14,7 @@ function lineRefusal(playerIds, teamId, { game, rosters }) {
 }
 
 function subRefusal(event, context) {
+  if (context.known.size > LONGEST_REAL_GAME) return null;
   const { standing } = readLog(mergeLogs(context.known.values(), [event]));
   const place = standing.findIndex(({ id }) => id === event.id);
   const line = playThrough(standing.slice(0, Math.max(place, 0)), context.game).lines[event.teamId];
@@ -67,6 +70,10 @@ function rosterRefusal(listings, { rosters }) {
 }
 
 const OWN_CHECKS = {
+  review: (event, { known }) =>
+    [...known.values()].filter(({ type }) => type === 'review').length >= MAX_REVIEWS
+      ? 'too_many_reviews'
+      : null,
   result: resultRefusal,
   boxScore: (event, context) => rosterRefusal(event.lines, context),
   link: (event, context) => rosterRefusal([event], context),

@@ -38,9 +38,17 @@ function sightIn(recorded, isSettled) {
   };
 }
 
-/** Makes `clash(a, b)`: whether two events, each made without knowing of the other, need a person's word. */
-function clashesIn(log, rivals, saw) {
+/** The events that can be contested, and `clash(a, b)`: whether two made blind to each other need a person's word. */
+function rivalsIn(log, inForce, saw) {
   const byId = new Map(log.map((event) => [event.id, event]));
+  const latest = [...new Map(log.filter(isRecorded).map((event) => [event.deviceId, event])).values()];
+  const isKnownElsewhere = (target, { deviceId }) =>
+    Boolean(target) && latest.some((other) => other.deviceId !== deviceId && saw(other, target));
+  const isContestable = (event) =>
+    isVoiding(event)
+      ? isKnownElsewhere(byId.get(event.targetEventId), event)
+      : event.type !== 'amend' && !isAboutPlayer(event);
+  const rivals = inForce.filter((event) => isRecorded(event) && isContestable(event));
   const voidings = new Set(rivals.filter(isVoiding).map((undo) => `${undo.targetEventId} ${undo.deviceId}`));
 
   function matters(event, other) {
@@ -49,9 +57,9 @@ function clashesIn(log, rivals, saw) {
     if (!isVoiding(event)) return true;
     // Taking back what the other phone never had, or took back as well, is no disagreement.
     const target = byId.get(event.targetEventId);
-    return Boolean(target) && saw(other, target) && !voidings.has(`${target.id} ${other.deviceId}`);
+    return saw(other, target) && !voidings.has(`${target.id} ${other.deviceId}`);
   }
-  return (a, b) => matters(a, b) && matters(b, a);
+  return { rivals, clash: (a, b) => matters(a, b) && matters(b, a) };
 }
 
 function firstContestedSeq(rivals, conflict) {
@@ -59,7 +67,7 @@ function firstContestedSeq(rivals, conflict) {
   let fromSeq = Infinity;
   for (const event of rivals) {
     for (const earlier of earlierByDevice.values()) {
-      if (conflict.saw(event, earlier.at(-1))) continue;
+      if (!conflict.apart(event, earlier.at(-1))) continue;
       const other = earlier.find((one) => one.seq >= fromSeq || conflict.between(event, one));
       fromSeq = Math.min(fromSeq, other?.seq ?? Infinity);
     }
@@ -82,14 +90,11 @@ export function findOverlap(log, inForce, rulings) {
 
   const isSettled = settledBy(rulings.map(({ review }) => review));
   const saw = sightIn(log.filter(isRecorded), isSettled);
-  const rivals = inForce.filter(
-    (event) => isRecorded(event) && event.type !== 'amend' && !isAboutPlayer(event),
-  );
-  const clash = clashesIn(log, rivals, saw);
+  const { rivals, clash } = rivalsIn(log, inForce, saw);
   const apart = (a, b) => a.deviceId !== b.deviceId && !saw(a, b) && !saw(b, a) && !isSettled(a, b);
   const between = (a, b) => apart(a, b) && clash(a, b);
 
-  const contestedSeq = firstContestedSeq(rivals, { saw, between });
+  const contestedSeq = firstContestedSeq(rivals, { apart, between });
   if (contestedSeq === Infinity) return null;
 
   // A review states the whole outcome, so it takes in any earlier one that it touches.

@@ -34,7 +34,8 @@ function inPlayedOrder(events, rulings) {
   const waiting = [];
   for (const event of events) {
     if (!isMoved(event)) waiting.push(event);
-    else placedBefore.set(event.beforeEventId, [...(placedBefore.get(event.beforeEventId) ?? []), event]);
+    else if (placedBefore.has(event.beforeEventId)) placedBefore.get(event.beforeEventId).push(event);
+    else placedBefore.set(event.beforeEventId, [event]);
   }
   const latestFirst = [];
   while (waiting.length > 0) {

@@ -1,4 +1,4 @@
-import { MAX_EVENTS_PER_GAME } from '@ultimate-tracker/rules/events';
+import { MAX_EVENTS_PER_GAME, MAX_REVIEWS } from '@ultimate-tracker/rules/events';
 import { LINE_SIZE } from '@ultimate-tracker/rules/lines';
 
 export const REFUSAL_MESSAGES = {
@@ -18,5 +18,6 @@ export const REFUSAL_MESSAGES = {
   nameless_player: 'An added player needs a number or a name.',
   incomplete_result: 'A result needs both scores, or only the winner.',
   needs_winner: 'A bracket game needs a winner.',
+  too_many_reviews: `A game holds at most ${MAX_REVIEWS} reviews.`,
   too_many_events: `A game holds at most ${MAX_EVENTS_PER_GAME} events.`,
 };

@@ -32,7 +32,7 @@ export const consoleStyles = StyleSheet.create({
 });
 
 export const boardStyles = StyleSheet.create({
-  board: { paddingHorizontal: KEY_GAP + EDGE, paddingBottom: spacing.xs, gap: spacing.xs },
+  board: { paddingHorizontal: KEY_GAP + EDGE, paddingVertical: spacing.xxs, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   mirrored: { flexDirection: 'row-reverse' },
   spread: { justifyContent: 'space-between', paddingHorizontal: spacing.xs },
@@ -86,7 +86,7 @@ export const keyStyles = StyleSheet.create({
   fills: { flexGrow: 1, maxHeight: KEY_SIZE + spacing.l },
   spaced: { gap: KEY_GAP + EDGE },
   besideKey: { paddingRight: KEY_SIZE + KEY_GAP },
-  version: { flex: 1, paddingVertical: spacing.xs },
+  version: { flex: 1, flexDirection: 'row', paddingVertical: spacing.xxs },
   share: { flex: 1, minWidth: 0, minHeight: DENSE_KEY_SIZE },
   // As wide as a key, whose edge and padding count towards its share of the row.
   gap: { flex: 1, minHeight: DENSE_KEY_SIZE, paddingHorizontal: spacing.xxs + EDGE },

@@ -50,12 +50,14 @@ function Version({ words: [headline, detail], phone, selected, onPress }) {
           color={selected ? 'onSky' : 'muted'}
         />
       )}
-      <KeyText tone={tone} lines={4} style={keyStyles.name}>
-        {headline}
-      </KeyText>
-      <KeyText tone={tone} lines={3} style={[keyStyles.detail, keyStyles.centred]}>
-        {detail}
-      </KeyText>
+      <Box flex={1}>
+        <KeyText tone={tone} lines={4} style={keyStyles.name}>
+          {headline}
+        </KeyText>
+        <KeyText tone={tone} lines={3} style={[keyStyles.detail, keyStyles.centred]}>
+          {detail}
+        </KeyText>
+      </Box>
     </KeyFrame>
   );
 }
