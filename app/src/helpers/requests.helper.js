@@ -2,7 +2,11 @@ const WORDS = {
   claim: ({ ownProfile }) => ({ context: ownProfile ? 'merging' : undefined }),
   merge: ({ keep, merge }) => ({ kept: keep.name, merged: merge.name }),
   team: ({ organization }) => ({ organization: organization.name }),
-  tournament: ({ organization, brings }) => ({ organization: organization.name, ...brings }),
+  tournament: ({ organization, brings }, t) => ({
+    organization: organization.name,
+    teams: t('curate.inbox.teams', { count: brings.teams }),
+    players: t('curate.inbox.players', { count: brings.players }),
+  }),
   affiliation: ({ federation, member }) => ({ federation: federation.name, member: member.name }),
   entry: ({ entry }) => ({ ...entry, context: entry.place ? 'placed' : undefined }),
 };
@@ -13,7 +17,7 @@ export function describeRequest(request, t) {
   const values = {
     who: asker ?? t('curate.audit.someone'),
     subject: subject?.name ?? t('curate.audit.removedRecord'),
-    ...WORDS[kind](request),
+    ...WORDS[kind](request, t),
   };
   return {
     title: t(`curate.inbox.kinds.${kind}.title`, values),

@@ -52,7 +52,7 @@ function Split({ player: { id, name, tournaments, splits }, title }) {
   );
   const takesAll = tournamentIds.length === tournaments.length;
   const isReady = tournamentIds.length > 0 && !takesAll;
-  const footer = (
+  const footer = tournaments.length > 1 && (
     <Button icon="call-split" disabled={!isReady} loading={save.isPending} onPress={() => save.mutate()}>
       {t('curate.split.confirm')}
     </Button>

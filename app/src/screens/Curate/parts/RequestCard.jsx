@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, NameLink, Text } from '../../../components';
+import { editionName } from '../../../helpers/figures.helper';
 import { describeRequest } from '../../../helpers/requests.helper';
 import { useFeedback } from '../../../context/Feedback.context';
 import { useSave } from '../../../hooks/useSave';
@@ -14,7 +15,7 @@ function Subjects({ request }) {
     return (
       <Text>
         <NameLink to="Tournament" params={{ tournamentId: tournament.id }}>
-          {`${tournament.name} · ${tournament.startDate}`}
+          {editionName({ tournamentName: tournament.name, startDate: tournament.startDate })}
         </NameLink>
       </Text>
     );
