@@ -1,6 +1,6 @@
+import { Migrator } from 'kysely';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Migrator } from 'kysely';
 import { createHub } from '../../storage/hub.js';
 import * as released from '../../storage/migrations/001/index.js';
 import { openPostgres } from '../../storage/postgres.js';

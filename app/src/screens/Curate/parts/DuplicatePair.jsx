@@ -5,7 +5,7 @@ import { dismissDuplicate, merge } from '../../../services/curate.api';
 import { Choices } from './Choices';
 import { MergeSide } from './MergeSide';
 
-const AGAINST = new Set(['same_tournament', 'other_namesakes', 'other_club']);
+const AGAINST = new Set(['same_tournament', 'rival_teams', 'other_namesakes', 'other_club']);
 
 export function DuplicatePair({
   organizationId,
