@@ -3,7 +3,7 @@ import { overloaded } from './errors.js';
 const RETRY_AFTER_S = 3;
 // A few who waited out one long write are not an overload.
 const NEVER_REFUSED = 50;
-const GIVES_WAY_FOR_MS = 10;
+const GIVES_WAY_FOR_MS = 8;
 
 /**
  * A queue for work that can wait. It lets `perTurn` through on each turn of the event loop, so an upload, which

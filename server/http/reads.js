@@ -4,8 +4,8 @@ import { pack, RecordedReply, sendPacked, sizeOf } from './packing.js';
 import { createSharedWork } from './sharedWork.js';
 
 const CACHE_BYTES = 64 * 1024 * 1024;
-const PATIENCE_MS = 3000;
-const READY_REPLIES_PER_TURN = 8;
+const PATIENCE_MS = 5000;
+const READY_REPLIES_PER_TURN = 16;
 const ONE_AT_A_TIME = { perTurn: 1, rests: true };
 // Play lapses a table many times a second. Before a crowd, it rests between computations, once as long as it
 // took for every 25 connections. Those who ask meanwhile wait, and nobody gets an old one.

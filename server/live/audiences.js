@@ -1,4 +1,9 @@
 const SPREAD_MS = { perFollower: 0.75, longest: 3000 };
+// A round costs a packet for each follower however much it says, so a large audience gets fewer, fuller ones.
+const ROUND_GAP_MS = { perFollower: 0.06, longest: 500 };
+
+const scaled = ({ perFollower, longest }, followers) =>
+  Math.min(longest, Math.floor(followers * perFollower));
 
 /** Groups a channel's listeners, so that a message is made ready once however many hear it. */
 export function createAudiences(hub) {
@@ -9,22 +14,37 @@ export function createAudiences(hub) {
   function encode(channel, message) {
     if (!message?.tournamentId) return Buffer.from(JSON.stringify(message));
     const followers = audiences.get(channel)?.listeners.size ?? 0;
-    const spreadMs = Math.min(SPREAD_MS.longest, Math.floor(followers * SPREAD_MS.perFollower));
-    return Buffer.from(JSON.stringify({ ...message, spreadMs }));
+    return Buffer.from(JSON.stringify({ ...message, spreadMs: scaled(SPREAD_MS, followers) }));
   }
 
-  function gather(channel) {
+  function gather(channel, isPaced) {
     const listeners = new Set();
-    const stop = hub.subscribe(channel, (texts) => {
-      const parcel = { channel, messages: texts.map((text) => encode(channel, JSON.parse(text))) };
+    const waiting = [];
+    let isResting = false;
+
+    function sendRound() {
+      isResting = false;
+      if (waiting.length === 0) return;
+      const parcel = {
+        channel,
+        messages: waiting.splice(0).map((text) => encode(channel, JSON.parse(text))),
+      };
       for (const listener of listeners) listener(parcel);
+      const gapMs = isPaced ? scaled(ROUND_GAP_MS, listeners.size) : 0;
+      isResting = gapMs > 0;
+      if (isResting) setTimeout(sendRound, gapMs).unref();
+    }
+
+    const stop = hub.subscribe(channel, (texts) => {
+      waiting.push(...texts);
+      if (!isResting) sendRound();
     });
     return audiences.set(channel, { listeners, stop }).get(channel);
   }
 
   /** `listener` gets `{channel, messages}`. Returns the way out. */
-  function join(channel, listener) {
-    const { listeners, stop } = audiences.get(channel) ?? gather(channel);
+  function join(channel, listener, { isPaced = true } = {}) {
+    const { listeners, stop } = audiences.get(channel) ?? gather(channel, isPaced);
     listeners.add(listener);
     return function leave() {
       if (!listeners.delete(listener) || listeners.size > 0) return;

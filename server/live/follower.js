@@ -74,7 +74,7 @@ export class Follower {
     };
     this.#subscriptions.set(channel, [
       audiences.join(channel, this.outbox.add),
-      audiences.join(accessChannel(tournamentId), checkAgain),
+      audiences.join(accessChannel(tournamentId), checkAgain, { isPaced: false }),
     ]);
     // Read after subscribing, so that nothing falls between the greeting and the first message.
     await this.#greet(channel, message).finally(this.outbox.hold());

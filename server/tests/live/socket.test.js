@@ -62,13 +62,22 @@ test('a result names the tables, and an edit only what it can have changed', asy
   assert.deepEqual([parts.includes('rosters'), parts.includes('schedule')], [true, false]);
 });
 
-test('the larger the crowd, the longer it is told to spread its reads', async () => {
+test('the larger the crowd, the longer it is told to spread its reads, and it misses no score', async () => {
   const { tournament, teamA, goals, upload } = await gameInHand(organizer);
   const fans = [];
   while (fans.length < 40) fans.push(await follow(server.url, { tournamentId: tournament.id }));
   await upload(goals(teamA, 1));
   assert.equal(fans[0].messages[0].spreadMs, 0);
   assert.equal((await fans[0].seen(({ type }) => type === 'game')).spreadMs, 30);
+
+  await Promise.all(goals(teamA, 9).map((goal) => upload([goal])));
+  for (const fan of fans) {
+    await fan.seen(({ scoreA }) => scoreA === 10);
+    assert.deepEqual(
+      fan.messages.slice(1).map(({ scoreA }) => scoreA),
+      [1, 2, 3, 4, 5, 6, 7, 8, 9, 10],
+    );
+  }
 });
 
 test('when a tournament becomes a draft, only its organizers go on hearing it', async () => {
