@@ -14,7 +14,7 @@ function poolSide({ poolId, rank }, tables) {
   const row = table?.rows[rank - 1];
   // A team that has left the pool, or never turned up in it, leaves a bye.
   if (!row || row.withdrawn || row.absent) return table?.complete ? NOBODY : UNKNOWN;
-  return (table.complete || row.published) && !row.shared ? sideOf(row.teamId) : UNKNOWN;
+  return (table.complete || row.overruled) && !row.shared ? sideOf(row.teamId) : UNKNOWN;
 }
 
 /** Where one side at most turns up. `forfeitedIds` are the teams that gave the game up. */

@@ -170,6 +170,7 @@ export function computeStandings({ publishedRanks = new Map(), settledTies = new
         rank,
         shared: isShared(rank),
         published: typed.has(teamId),
+        overruled: typed.has(teamId) && !settledTies.has(teamId),
         withdrawn,
         absent,
         idle: isIdle({ results }),

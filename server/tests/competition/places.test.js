@@ -5,6 +5,7 @@ import {
   dashboardOf,
   enterResult,
   enterResults,
+  pairing,
   placesOf,
   playOut,
   serverWithOrganizer,
@@ -138,6 +139,22 @@ test('ranks that settle a tie go with it, and ranks that overrule the results st
   await type('D');
   await enter(['B', 15, 10, 'A']);
   assert.equal(await order(), 'DBAC');
+});
+
+test('a settled tie seats nobody once a late team has reopened its pool', async () => {
+  const { tournament, division, ids } = await setUpEntrants(organizer, [...'ABC']);
+  const pool = await setUpPool(organizer, division, 'Pool', Object.values(ids));
+  await enterResults(
+    organizer,
+    pool.games,
+    ['AB', 'BC', 'CA'].map(([winner, loser]) => [winner, 15, 10, loser]),
+  );
+  const ranks = Object.values(ids).map((teamId, at) => ({ teamId, rank: at + 1 }));
+  await organizer.put(`/admin/pools/${pool.id}/ranks`, { ranks });
+  await organizer.post(`/tournaments/${tournament.id}/bracket/seed`, { advancePerPool: 2 });
+  const late = { name: 'D', startTime: '2026-06-06T09:00', fields: ['1'] };
+  const { slots } = await organizer.post(`/admin/pools/${pool.id}/late-team`, late);
+  assert.deepEqual(slots.map(pairing), ['Pool #1 v Pool #2']);
 });
 
 test('a one-pool league has its champion once its last day has passed, with nobody pressing anything', async () => {

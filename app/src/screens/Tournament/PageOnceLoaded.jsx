@@ -1,1 +1,0 @@
-export { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
