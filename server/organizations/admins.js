@@ -1,3 +1,4 @@
+import { administeredBy } from '../access/managers.js';
 import { administeredOrganization, isOrganizationAdmin } from '../access/rights.js';
 import { colleagueEmail, shownName } from '../accounts/people.js';
 import { ensureUser } from '../accounts/users.js';
@@ -32,8 +33,16 @@ export async function inviteAdmin(tx, actor, organizationId, email) {
 }
 
 /** Someone who leaves also stops organizing the organization's tournaments, those that they created included. */
-async function closeTournamentsTo(tx, userId, organizationId) {
-  const filed = tx.selectFrom('tournaments').select('id').where('organizationId', '=', organizationId);
+async function closeTournamentsTo(tx, userId, formerlyRun) {
+  const filed = tx
+    .selectFrom('tournaments')
+    .select('id')
+    .where(
+      'organizationId',
+      'in',
+      formerlyRun.map(({ organizationId }) => organizationId),
+    )
+    .where('organizationId', 'not in', administeredBy(tx, userId));
   await tx
     .deleteFrom('tournament_organizers')
     .where('userId', '=', userId)
@@ -44,6 +53,7 @@ async function closeTournamentsTo(tx, userId, organizationId) {
 
 export async function removeAdmin(tx, actor, organizationId, userId) {
   await administeredOrganization(tx, actor, organizationId);
+  const formerlyRun = await administeredBy(tx, userId).execute();
   const removed = await tx
     .deleteFrom('organization_admins')
     .where((row) => row.and({ organizationId, userId }))
@@ -55,7 +65,7 @@ export async function removeAdmin(tx, actor, organizationId, userId) {
   // An invitation may be to a mistyped address, so it cannot be all that is left.
   if (admins.every(({ invited }) => invited) && !(await isOrganizationAdmin(tx, actor, organizationId)))
     throw conflict('last_admin', 'Another admin must sign in first.');
-  await closeTournamentsTo(tx, userId, organizationId);
+  await closeTournamentsTo(tx, userId, formerlyRun);
   await recordChange(tx, actor, { action: 'admin.delete', subjectId: userId, organizationId });
   return admins;
 }
