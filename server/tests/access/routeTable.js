@@ -8,6 +8,7 @@ const withoutBodies = (routes) => routes.map((route) => [route]);
 const named = { name: 'Another name' };
 const inColombia = { ...named, country: 'CO' };
 const tournament = { ...inColombia, startDate: '2030', endDate: '2030' };
+const firstRound = { startTime: '2030-01-01T09:00:00Z', fields: ['1'] };
 const guest = { email: 'guest@example.org' };
 const logo = await drawLogo(2);
 
@@ -16,13 +17,14 @@ const PUBLIC = withoutBodies([
   ...under('', 'health tournaments explore explore/countries organizations teams players media/{id}'),
   ...under('/history', 'tournaments seasons'),
   ...under('/tournaments/{id}', '. games teams/{teamId}/roster standings bracket placings awards spirit'),
-  ...under('/tournaments/{id}', 'report.pdf report.csv editions leaders team-stats'),
+  ...under('/tournaments/{id}', 'calendar report.pdf report.csv editions leaders team-stats'),
   ...under('/games/{id}', '. events spirit'),
   'GET /pools/{id}/standings',
   ...under(
     '/organizations/{id}',
     '. tournaments medals season-table leaders records members teams trophies players',
   ),
+  ...under('/organizations/{id}', 'standings fixtures results'),
   ...under('/teams/{id}', '. seasons tournaments tournaments/{tournamentId} leaders opponents games'),
   ...under('/players/{id}', '. seasons teams awards tournaments games partners'),
 ]);
@@ -35,7 +37,9 @@ const SIGN_IN = [
 
 /** These need an account, and concern it alone or make something new. The last two end the session. */
 const ACCOUNT = (ids) => [
-  ...withoutBodies(under('/me', '. tournaments games notices organizations merge-requests entries export')),
+  ...withoutBodies(
+    under('/me', '. tournaments games notices organizations merge-requests inbox entries export'),
+  ),
   ...withoutBodies(under('/admin', 'teams players')),
   ['PATCH /me', { displayName: 'Someone' }],
   ['POST /media', fileForm('logo.webp', logo)],
@@ -44,6 +48,8 @@ const ACCOUNT = (ids) => [
   ['POST /admin/players', { ...named, gender: 'woman', email: 'zenobia@private.example.org' }],
   ['POST /admin/organizations', { ...inColombia, kind: 'club' }],
   ['POST /admin/merges/preview', { kind: 'player', keepId: ids.hiddenId, mergeId: ids.registeredId }],
+  ['POST /me/claims', { playerId: ids.registeredId }],
+  ['POST /me/email/codes', guest],
   ['DELETE /me'],
   ['POST /auth/sign-out'],
 ];
@@ -60,7 +66,7 @@ export function tournamentRoutes(ids) {
   const team = (id) => ({ kind: 'team', teamId: id });
   const eventIds = [ids.refusedEventId];
   return [
-    ...withoutBodies(under('/admin/tournaments/{id}', 'organizers dashboard audit')),
+    ...withoutBodies(under('/admin/tournaments/{id}', 'organizers dashboard audit imported-totals')),
     ...withoutBodies(
       under('/admin', 'rosters/suggestions games/{id}/scorekeepers games/{id}/refused-events'),
     ),
@@ -77,7 +83,12 @@ export function tournamentRoutes(ids) {
     ['POST /admin/pools', { divisionId, ...named, teamIds: [] }],
     ['PATCH /admin/pools/{id}', named],
     ['PUT /admin/pools/{id}/ranks', { ranks: [{ teamId, rank: 1 }] }],
-    ['POST /admin/pools/{id}/round-robin', { startTime: '2030-01-01T09:00:00Z', fields: ['1'] }],
+    ['POST /admin/pools/{id}/round-robin', firstRound],
+    ['POST /admin/pools/{id}/late-team', { ...firstRound, ...inColombia, preview: true }],
+    ['POST /admin/entries/{id}/withdrawal', { preview: true }],
+    ['DELETE /admin/entries/{id}/withdrawal'],
+    ['POST /admin/tournaments/{id}/delay', { day: '2030-01-01', minutes: 30, preview: true }],
+    ['PUT /admin/roster-entries/{id}/totals', { goals: 1, assists: null, blocks: null, games: 1 }],
     ['POST /admin/games', { divisionId }],
     ['PATCH /admin/games/{id}', { field: '2' }],
     ['POST /games/{id}/events', { events: [recorder('another phone')('timeout')] }],
@@ -110,12 +121,18 @@ export function tournamentRoutes(ids) {
 function ownerRoutes(ids) {
   const { organizations: organizationId, clubId } = ids;
   const [keepId, mergeId] = ids.opponentPlayerIds;
+  const split = { playerId: ids.hiddenId, tournamentIds: [ids.earlier.tournaments] };
   const placings = [{ place: 1, ...named }];
   return [
     ...withoutBodies(
       under('/admin/organizations/{id}', 'admins affiliations duplicates teams players audit imports export'),
     ),
-    ...withoutBodies(under('/admin', 'players/{id} merges imports/{id}')),
+    ...withoutBodies(
+      under(
+        '/admin',
+        'players/{id} players/{id}/splits merges imports/{id} organizations/{id}/merge-batches',
+      ),
+    ),
     ['POST /admin/tournaments', { ...tournament, organizationId }],
     ['POST /admin/teams', { ...inColombia, clubId }],
     ['PATCH /admin/teams/{id}', named],
@@ -125,6 +142,12 @@ function ownerRoutes(ids) {
     ['POST /admin/affiliations', { federationId: organizationId, memberId: clubId }],
     ['PATCH /admin/series/{id}', named],
     ['POST /admin/merges', { kind: 'player', keepId, mergeId }],
+    ['POST /admin/organizations/{id}/merge-batches', { kind: 'player', expected: 1 }],
+    ['DELETE /admin/merge-batches/{id}'],
+    ['POST /admin/splits/preview', split],
+    ['POST /admin/splits', split],
+    ['DELETE /admin/splits/{id}'],
+    ['POST /admin/handovers', { kind: 'team', id: ids.opponentId, organizationId: clubId }],
     ['POST /admin/merge-requests', { kind: 'player', keepId: ids.registeredId, mergeId }],
     ['POST /admin/merge-requests/{id}/accept'],
     ['POST /admin/organizations/{id}/duplicates/dismiss', { kind: 'player', ids: [keepId, mergeId] }],
@@ -150,5 +173,7 @@ export const routeTable = (ids) => ({
   signIn: SIGN_IN,
   account: ACCOUNT(ids),
   player: [['PUT /me/entries/{rosterEntryId}', { disowned: true }]],
+  asked: [['POST /me/inbox/answers', { kind: 'merge', id: ids.inboxId, accept: false }]],
+  codeHolder: [['POST /me/email', { email: 'owner@private.example.org', code: '000000', ownCode: '000000' }]],
   owner: [...tournamentRoutes(ids), ...ownerRoutes(ids)],
 });

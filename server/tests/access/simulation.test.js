@@ -3,22 +3,25 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { writeLook } from '../../../scripts/web/look.js';
 import { scratchFolder } from '../support/database.js';
+import * as asking from './simulation/asking.js';
 import * as curating from './simulation/curating.js';
 import * as hosting from './simulation/hosting.js';
 import { inspect } from './simulation/inspect.js';
+import { play, roster } from './simulation/playing.js';
 import { openWorld } from './simulation/world.js';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 3);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const [PEOPLE, ROUNDS, STEPS_A_ROUND] = [5, 6, 25];
 
-const { enter, roster, play, host, found, invite, leave, publish, addOrganizer, renameEntry } = hosting;
+const { enter, host, found, invite, leave, publish, addOrganizer, renameEntry } = hosting;
 const STEPS = [
   ...[enter, enter, enter, roster, roster, roster, roster, play, play],
   ...[host, invite, leave, publish, addOrganizer, renameEntry],
   ...Object.values(curating),
   curating.editPlayer,
-  curating.acceptRequest,
+  ...Object.values(asking),
+  asking.acceptRequest,
 ];
 
 const { dataDir: webBuild, remove } = await scratchFolder();

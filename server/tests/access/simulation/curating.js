@@ -2,9 +2,8 @@ import assert from 'node:assert/strict';
 import { apiClient } from '../../support/api.js';
 import { fileForm } from '../../support/scene.js';
 import { someone } from './hosting.js';
-import { bearersIn, fileWith, isAdmin, managesPlayer, owns, profileOf, runs, survivorOf } from './model.js';
+import { bearersIn, managesPlayer, noteMerge, openProfiles, profileOf, survivorOf } from './model.js';
 
-const openProfiles = (world) => world.players.filter(({ mergedInto, erased }) => !mergedInto && !erased);
 const managerOf = (world, player) => someone(world, (person) => managesPlayer(world, person, player));
 
 /** Hides a name, shows it, or changes it. */
@@ -17,11 +16,6 @@ export function editPlayer(world) {
     allowed: managesPlayer(world, person, player),
     then: () => Object.assign(player, changes),
   });
-}
-
-function noteMerge(world, id, keep, merged) {
-  merged.mergedInto = keep;
-  world.merges.push({ id, keep, merged });
 }
 
 export function merge(world) {
@@ -110,103 +104,6 @@ export function undoSplit(world) {
       noteFirstTournaments(world);
     },
   });
-}
-
-async function giveProfile(world, person, player) {
-  const own = profileOf(world, person);
-  if (!own) {
-    person.displayName ??= player.name;
-    return Object.assign(player, { account: person, email: person.email });
-  }
-  Object.assign(player, { email: null });
-  own.hidden ||= player.hidden;
-  const { merges } = (await world.send(person, 'GET', `/admin/merges?subjectId=${own.id}`)).body;
-  return noteMerge(world, merges.find((edge) => edge.merge.id === player.id).id, own, player);
-}
-
-function give(world, { kind, record, organization, asker }) {
-  world.requests = world.requests.filter((each) => each.record !== record);
-  if (kind === 'claim') return giveProfile(world, asker, survivorOf(record));
-  Object.assign(record, { organization, creator: null });
-  return kind === 'tournament' && fileWith(record, asker, [...world.teams, ...world.players]);
-}
-
-const mayGive = (person, { kind, record }) => {
-  if (kind === 'tournament') return !record.organization && runs(person, record);
-  return record.organization ? isAdmin(person, record.organization) : record.creator === person;
-};
-
-function ask(world, request, path, body, expectation) {
-  return world.attempt(request.asker, `POST ${path}`, body, {
-    ...expectation,
-    then({ id, waiting }) {
-      if (!waiting) return give(world, request);
-      if (request.kind === 'tournament') request.record.offeredTo.push(request.organization);
-      world.requests = [...world.requests.filter((each) => each.id !== id), { ...request, id }];
-      return undefined;
-    },
-  });
-}
-
-export function claim(world) {
-  const record = world.random.pick(openProfiles(world).filter(({ account }) => !account));
-  if (!record) return undefined;
-  const request = { kind: 'claim', record, asker: world.random.pick(world.people) };
-  return ask(
-    world,
-    request,
-    '/me/claims',
-    { playerId: record.id },
-    { allowed: true, unless: ['nobody_to_ask'] },
-  );
-}
-
-export function offer(world) {
-  const kind = world.random.pick(['team', 'tournament']);
-  const record = world.random.pick(world[`${kind}s`]);
-  if (!record) return undefined;
-  const request = { kind, record, organization: world.random.pick(world.organizations) };
-  request.asker = someone(world, (person) => mayGive(person, request));
-  const body = { kind, id: record.id, organizationId: request.organization.id };
-  return ask(world, request, '/admin/handovers', body, { allowed: mayGive(request.asker, request) });
-}
-
-export function acceptRequest(world) {
-  const request = world.random.pick(world.requests);
-  if (!request) return undefined;
-  const { kind, id, record, asker } = request;
-  const mayAnswer = (person) =>
-    kind === 'claim'
-      ? !survivorOf(record).account && managesPlayer(world, person, survivorOf(record))
-      : isAdmin(person, request.organization);
-  const person = someone(world, mayAnswer);
-  const stands = kind === 'claim' || mayGive(asker, request);
-  return world.attempt(
-    person,
-    'POST /me/inbox/answers',
-    { kind, id, accept: true },
-    {
-      allowed: mayAnswer(person) && stands,
-      unless: stands ? [] : ['request_outdated'],
-      then: () => give(world, request),
-    },
-  );
-}
-
-export function confirmEntry(world) {
-  const entry = world.random.pick(world.entries.filter(({ confirmed }) => !confirmed));
-  if (!entry) return undefined;
-  const person = someone(world, (each) => owns(world, each, entry.team));
-  const accept = world.random.chance(0.7);
-  return world.attempt(
-    person,
-    'POST /me/inbox/answers',
-    { kind: 'entry', id: entry.id, accept },
-    {
-      allowed: owns(world, person, entry.team) && !entry.tournament.draft,
-      then: () => (entry.confirmed = accept),
-    },
-  );
 }
 
 export async function changeEmail(world) {

@@ -9,6 +9,14 @@ export const survivorOf = (player) => (player.mergedInto ? survivorOf(player.mer
 
 export const bearersIn = (world, survivor) => world.players.filter((each) => survivorOf(each) === survivor);
 
+export const openProfiles = (world) =>
+  world.players.filter(({ mergedInto, erased }) => !mergedInto && !erased);
+
+export function noteMerge(world, id, keep, merged) {
+  merged.mergedInto = keep;
+  world.merges.push({ id, keep, merged });
+}
+
 export const profileOf = (world, person) => world.players.find(({ account }) => account === person);
 
 export function owns(world, person, { organization, creator }) {
