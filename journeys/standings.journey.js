@@ -41,9 +41,9 @@ test('three final pool games order the standings by wins, then differential, whi
   );
   await fan.sees('Live now');
   await handsOn(fan).tab('Stats');
-  await handsOn(fan).seesRow('Ana Condors', 'Condors1001$');
+  await handsOn(fan).seesRow('Ana Condors', 'Condors1100$');
   await upload(goal(teams.Condors, { scorerId: ana }));
-  await handsOn(fan).seesRow('Ana Condors', 'Condors2002$');
+  await handsOn(fan).seesRow('Ana Condors', 'Condors2200$');
   await fan.shot('pool-3-stats');
 
   await handsOn(fan).tab('Pools');

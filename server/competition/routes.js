@@ -142,6 +142,6 @@ export default async function competitionRoutes(app) {
   app.get(
     '/admin/tournaments/:id/dashboard',
     described('Game states and what needs an organizer', { querystring: dashboardQuery }),
-    ({ actor, params, query }) => dashboardOf(app.db, actor, params.id, query),
+    ({ actor, params, query }) => app.read((snapshot) => dashboardOf(snapshot, actor, params.id, query)),
   );
 }

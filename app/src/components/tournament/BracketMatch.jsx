@@ -74,10 +74,16 @@ export function BracketMatch({ slot, timeZone, action }) {
       borderColor={status.color && status.color !== 'muted' ? status.color : 'line'}
     >
       <Box flexDirection="row" justifyContent="space-between" gap="s">
-        <Text variant="caption" fontSize={12}>
+        <Text variant="caption" fontSize={12} flexShrink={0}>
           {slotCode(slot)}
         </Text>
-        <Text variant="caption" fontSize={12} color={status.color ?? 'muted'} numberOfLines={1}>
+        <Text
+          variant="caption"
+          fontSize={12}
+          color={status.color ?? 'muted'}
+          flexShrink={1}
+          numberOfLines={1}
+        >
           {status.text}
         </Text>
       </Box>
