@@ -4,8 +4,8 @@ import { clockAfter, dayAfter, daysBetween, venueTime } from './venueTime.js';
 const isFullDate = (date) => date?.length === 'YYYY-MM-DD'.length;
 
 /** The time columns of a game that moves by `{days, minutes}` on the venue's clock. */
-export function movedColumns({ startTime, day, time }, shift, timeZone) {
-  if (startTime) return venueTime(clockAfter(`${day}T${time}`, timeZone, shift), timeZone);
+export function movedColumns({ startTime, day }, shift, timeZone, newZone = timeZone) {
+  if (startTime) return venueTime(clockAfter(startTime, timeZone, shift, newZone), newZone);
   return isFullDate(day) ? { day: dayAfter(day, shift.days) } : {};
 }
 
@@ -24,7 +24,7 @@ function daysMoved(before, after, gameDays) {
 export async function takeGamesAlong(tx, before, after) {
   const games = await tx
     .selectFrom('games')
-    .select(['id', 'startTime', 'day', 'time', 'status', 'outcome', 'cancelled'])
+    .select(['id', 'startTime', 'day', 'status', 'outcome', 'cancelled'])
     .where('tournamentId', '=', after.id)
     .where('day', 'is not', null)
     .execute();
@@ -39,7 +39,7 @@ export async function takeGamesAlong(tx, before, after) {
 
   for (const game of games) {
     if (isUnplayed(game) && (days !== 0 || rezoned)) {
-      await updateRow(tx, 'games', game.id, movedColumns(game, { days }, after.timeZone));
+      await updateRow(tx, 'games', game.id, movedColumns(game, { days }, before.timeZone, after.timeZone));
     } else if (game.startTime && rezoned) {
       await updateRow(tx, 'games', game.id, venueTime(game.startTime, after.timeZone));
     }

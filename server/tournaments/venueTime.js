@@ -15,11 +15,13 @@ const onPaper = (text) => DateTime.fromISO(text, { zone: 'UTC' });
 export const daysBetween = (day, laterDay) => onPaper(laterDay).diff(onPaper(day), 'days').days;
 export const dayAfter = (day, days) => onPaper(day).plus({ days }).toISODate();
 
-/** The instant at which the venue's clock shows `{days, minutes}` more, whatever clock change lies between. */
-export function clockAfter(startTime, timeZone, shift) {
+/**
+ * The instant at which the venue's clock shows `{days, minutes}` more, whatever clock change lies between.
+ * With a `newZone`, it is that zone's clock that shows it.
+ */
+export function clockAfter(startTime, timeZone, shift, newZone = timeZone) {
   const start = DateTime.fromISO(startTime, { zone: timeZone });
   const keep = { keepLocalTime: true };
-  const moved =
-    shift.days || shift.minutes ? start.setZone('UTC', keep).plus(shift).setZone(timeZone, keep) : start;
-  return moved.toUTC().toISO();
+  const stays = !shift.days && !shift.minutes && newZone === timeZone;
+  return (stays ? start : start.setZone('UTC', keep).plus(shift).setZone(newZone, keep)).toUTC().toISO();
 }
