@@ -33,7 +33,7 @@ export class Doubts {
     if (count > MOST_KEPT_OF_A_KIND && chosen !== null) this.#unlisted.add(key);
     else {
       const rows = at.slice(0, MOST_ROWS_NAMED).map(({ sheet, table, row }) => ({ sheet, table, row }));
-      this.#all.set(key, { ...doubt, row: rows[0]?.row, rows, choices, chosen });
+      this.#all.set(key, { ...doubt, row: rows[0]?.row, rows, choices, chosen, isRequired: usual === null });
     }
     return chosen;
   }
@@ -46,8 +46,8 @@ export class Doubts {
     return [...this.#all.values()].filter(({ chosen }) => chosen === null);
   }
 
-  /** Those that must be decided come first. */
+  /** Those with no default come first, and stay there once they are decided. */
   list() {
-    return [...this.open, ...[...this.#all.values()].filter(({ chosen }) => chosen !== null)];
+    return [...this.#all.values()].sort((a, b) => b.isRequired - a.isRequired);
   }
 }

@@ -19,3 +19,6 @@ export const tooManyRows = () =>
 
 export const tooManyColumns = () =>
   new Refusal(413, 'too_many_columns', `The file has more than ${MAX_COLUMNS} columns.`);
+
+export const tooManyNames = (what, limit) =>
+  pastLimit('import_too_large', `The file names more than ${limit.toLocaleString('en')} different ${what}.`);

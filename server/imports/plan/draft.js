@@ -16,6 +16,8 @@ const digest = (text) => createHash('sha256').update(text).digest('base64url');
 export class Draft {
   inserts = new Map();
   updates = new Map();
+  /** New games by their rows, each as `{row, verdict, boxScore?}`. */
+  games = new Map();
   /** Events for the logs of stored games, as `{gameId, fields}`. */
   appends = [];
   /** Divisions whose totals change. */

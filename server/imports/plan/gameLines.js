@@ -101,7 +101,7 @@ function attach(plan, game, records) {
   }
   if (!isChanged) return;
   const fields = { type: 'boxScore', lines: [...lines.values()] };
-  if (draft.isNew(game.row)) game.row.boxScore = fields;
+  if (draft.games.has(game.row)) draft.games.get(game.row).boxScore = fields;
   else draft.appends.push({ gameId: game.row.id, fields });
   draft.touched.add(records[0].division);
 }

@@ -52,7 +52,7 @@ function addGame(plan, game) {
   const { teamAId, teamBId, winnerId, poolKey, roundKey, record } = game;
   const { division } = record;
   const { poolId, stage, label, field, startTime, day, time } = placeAndTime(plan, game);
-  const row = draft.insert('games', {
+  const row = {
     id: newId(),
     tournamentId: division.tournament.id,
     divisionId: division.row.id,
@@ -66,10 +66,10 @@ function addGame(plan, game) {
     day,
     time,
     winnerId,
-    verdict: verdictOf(game),
     // Dated in its own time, so that it neither opens a spirit form nor counts as news.
     finalAt: startOfDay(day ?? division.tournament.startDate),
-  });
+  };
+  draft.games.set(row, { row, verdict: verdictOf(game), boxScore: null });
   division.games.push({ row, poolKey, roundKey, day, time, record, isChanged: true });
   draft.added.games += 1;
   draft.touched.add(division);

@@ -28,7 +28,7 @@ const wore = (number) => (player) => number != null && player.numbers.includes(n
  * shirt `numbers` that they wore.
  */
 export class Players {
-  /** Each of the file's names in each team, with the player that it was taken for, for the preview. */
+  /** The players whom the file names, each with the first team and spelling that it has for them. */
   matches = new Map();
   #byId = new Map();
   #byEmail = new Map();
@@ -193,12 +193,7 @@ export class Players {
     if (person.email && !this.#byEmail.has(person.email)) this.#byEmail.set(person.email, player);
     this.#join(player, team, number);
     this.#index(player, team, person.name);
-    this.matches.set(this.matches.get(key)?.player === player || !this.matches.has(key) ? key : ref, {
-      key,
-      player,
-      team,
-      written: person.name,
-    });
+    if (!this.matches.has(player)) this.matches.set(player, { team, written: person.name });
     return player;
   }
 }

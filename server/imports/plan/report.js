@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import { describeDoubts } from '../questions.js';
 import { namesAFinal } from '../values/rounds.js';
 import { groupBy } from './collections.js';
@@ -68,9 +67,14 @@ export function reportOf(plan, file) {
       }),
     ),
     players: newAndMatched(
-      uniqBy([...players.matches.values()], ({ player }) => player),
-      ({ player }) => player.isNew,
-      ({ key, player, team, written }) => ({ key, name: player.name, written, team: team.name }),
+      players.matches,
+      ([player]) => player.isNew,
+      ([{ name }, { team, written }]) => ({
+        key: players.keyFor(team, { name: written }),
+        name,
+        written,
+        team: team.name,
+      }),
     ),
     doubts: describeDoubts(draft.doubts.list().slice(0, MOST_DOUBTS)),
     doubtCount: draft.doubts.count,

@@ -1,10 +1,9 @@
-import { partition } from 'es-toolkit';
+import { identity, partition } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { rowsOfGame } from '../../scoring/bulk.js';
 import { inChunks } from '../../storage/queries.js';
-import { importedEvent } from '../write/events.js';
 import { groupBy } from './collections.js';
 import { keyColumnsOf } from './draft.js';
+import { gameRowMaker } from './gameRows.js';
 
 // Each step takes a few milliseconds, so that a transaction can end soon after its time is up.
 const ROWS_PER_STEP = 100;
@@ -43,13 +42,8 @@ function packed(table, rows) {
   return { table, columns, values };
 }
 
-function gamesStep(rows, now) {
-  const built = rows.map(({ verdict, boxScore, ...game }) => {
-    const log = [verdict, boxScore]
-      .filter(Boolean)
-      .map((fields, index) => importedEvent(fields, game.id, index + 1, now));
-    return rowsOfGame(game, log, now);
-  });
+function gamesStep(games, rowsOf) {
+  const built = games.map(rowsOf);
   const tables = {
     games: built.map(({ game }) => game),
     events: built.flatMap(({ events }) => events),
@@ -63,14 +57,13 @@ function gamesStep(rows, now) {
     undo: {
       action: 'remove',
       table: 'games',
-      keys: rows.map(({ id }) => id),
+      keys: games.map(({ row }) => row.id),
       events: built[0].events.length,
     },
   };
 }
 
-function insertStep(table, rows, now) {
-  if (table === 'games') return gamesStep(rows, now);
+function insertStep(table, rows) {
   const step = { action: 'insert', batches: [packed(table, rows)] };
   // An affiliation goes with its club.
   if (table === 'affiliations') return step;
@@ -80,10 +73,17 @@ function insertStep(table, rows, now) {
 }
 
 /** A step's games have logs of one length, by which undoing tells whether any has been corrected since. */
-function chunksOf(table, rows = []) {
-  const [withLines, plain] = table === 'games' ? partition(rows, ({ boxScore }) => boxScore) : [[], rows];
-  return [...inChunks(plain, ROWS_PER_STEP), ...inChunks(withLines, GAMES_WITH_LINES_PER_STEP)];
+function gameSteps(games, now) {
+  const rowsOf = gameRowMaker(now);
+  const [withLines, plain] = partition(games, ({ boxScore }) => boxScore);
+  const chunks = [...inChunks(plain, ROWS_PER_STEP), ...inChunks(withLines, GAMES_WITH_LINES_PER_STEP)];
+  return chunks.map((some) => gamesStep.bind(null, some, rowsOf));
 }
+
+// Bound, since a closure would keep the whole plan in memory until the last step.
+const insertSteps = (table, rows = []) =>
+  [...inChunks(rows, ROWS_PER_STEP)].map((some) => insertStep.bind(null, table, some));
+const ready = (steps) => steps.map((step) => identity.bind(null, step));
 
 function appendStep(appends, now) {
   const events = appends.map(({ gameId, fields }) => ({ gameId, fields: { ...fields, id: randomUUID() } }));
@@ -140,10 +140,10 @@ const settleSteps = ({ draft }, divisions) =>
     .filter(({ tournament }) => !draft.isNew(tournament))
     .map(({ row }) => ({ action: 'settle', tournamentId: row.tournamentId, divisionId: row.id }));
 
-/** A new division gets its places before its totals, so that no team's past is gone through once a division. */
+/** A new division of one pool gets its places before its totals, so that no team's past is gone through once a division. */
 const proposeSteps = ({ draft }, divisions) =>
   divisions
-    .filter(({ row, pools }) => pools.size > 0 && draft.isNew(row))
+    .filter(({ row, pools }) => pools.size === 1 && draft.isNew(row))
     .map(({ row }) => ({ action: 'propose', divisionId: row.id }));
 
 /** Filing a tournament under a series is undone with the series, once no second edition is left in it. */
@@ -167,8 +167,9 @@ function updateStep(changes) {
 export function stepsOf(plan, now) {
   const { draft } = plan;
   const inserts = (table) =>
-    chunksOf(table, draft.inserts.get(table)).map((rows) => () => insertStep(table, rows, now));
-  const ready = (steps) => steps.map((step) => () => step);
+    table === 'games'
+      ? gameSteps([...draft.games.values()], now)
+      : insertSteps(table, draft.inserts.get(table));
   numberEntriesByTeam(draft);
   const divisions = changedDivisions(plan);
   const refreshes = [...refreshSteps(plan, divisions), ...settleSteps(plan, divisions)];

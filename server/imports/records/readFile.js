@@ -12,6 +12,7 @@ import { createRowLog } from '../skips.js';
 import { findDateOrder, readMoment, yearInName } from '../values/dates.js';
 import { dateOrderOf, momentReader } from './context.js';
 import { lacksTeam, settleDefaults } from './defaults.js';
+import { assertFewEnoughNames } from './nameLimits.js';
 import { readRecords } from './readRecords.js';
 import { settleTeamCells } from './teamCells.js';
 
@@ -130,6 +131,7 @@ export async function readFile(bytes, options) {
   if (problem) throw ask('needs_columns', problem, { questions: ['columns'] });
 
   const used = tables.filter(({ kind }) => kind);
+  assertFewEnoughNames(used);
   settleDefaults(used, { ...options, date: givenDate(options.date, options.dateOrder) }, doubts);
   const found = options.dateOrder ? { order: options.dateOrder } : dateOrderOf(used);
   const ambiguous =
