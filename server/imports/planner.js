@@ -6,6 +6,7 @@ import { MAX_WORKER_HEAP_MEGABYTES, MEGABYTE } from './limits.js';
 import { LOOKUPS } from './plan/lookups.js';
 import { needsTooMuchMemory } from './refusals.js';
 
+const YOUNG_HEAP_MEGABYTES = 16;
 const SPARE_MS = 30_000;
 /** A thread that read more than this is ended, which gives its memory back at once. */
 const MOST_BYTES_FOR_REUSE = MEGABYTE / 4;
@@ -24,7 +25,10 @@ function valueOf({ value, refusal }) {
  */
 class Planner {
   #worker = new Worker(new URL('./planner.worker.js', import.meta.url), {
-    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MEGABYTES,
+    },
   });
   #thread = createBirpc(
     { lookUp: (name, keys, afterId) => nextTurn().then(() => LOOKUPS[name](this.#db, keys, afterId)) },

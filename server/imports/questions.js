@@ -9,6 +9,8 @@ const QUESTIONS = {
     `The file is not Unicode. In the encoding ${name} its names read: ${detail}`,
   header: ({ name, holds }) => `There is no header row. The cells look like ${holds} (${name})`,
   column: ({ name, field }) => `More than one column could give ${field}: ${name}`,
+  spiritRank: ({ name }) =>
+    `The column “${name}” follows the spirit scores, so it may not give the final places`,
   heading: ({ name }) => `What do these headings or tabs name: ${name}`,
   blanks: ({ name }) => `Some cells under “${name}” are blank, and may mean the value above`,
   typedName: ({ name, detail }) => `You named “${name}”, but the file has the column ${detail}`,

@@ -38,6 +38,8 @@ const SEPARATIONS = {
 
 /** Two champions of one division mean that two lists have run together, unless the file marks a tie. */
 export function checkChampions(records, { doubts, skipped }) {
+  // Until it is known what the headings mean, every list has run into the next.
+  if (doubts.open.some(({ kind }) => kind === 'heading')) return records;
   const keyOf = memoized(contestOf);
   const dropped = new Set();
   const placed = records.filter(({ place }) => place);

@@ -76,6 +76,7 @@ export const countsRows = (cells) =>
 const MERITS = {
   ...each(TEAM_FIELDS, (cells) => meanBy(cells, (cell) => Number(!isSlug(cell))) > 0.5),
   ...each(['scoreA', 'scoreB'], (cells) => !countsRows(cells)),
+  score: (cells, key) => /final|endstand/.test(key),
   place: (cells, key) => namesAFinalPlace(key),
 };
 

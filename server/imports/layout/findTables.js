@@ -4,6 +4,9 @@ import { MAX_TABLES } from '../limits.js';
 import { cellsIn, filledIn, findHeaders, isFigure } from './headers.js';
 import { readHeading, under } from './headings.js';
 import { splitAtGaps, splitHeader } from './sideBySide.js';
+import { countKnownHeaders, namesADivisionOrPool, namesAPlace } from './vocabulary.js';
+
+const MOST_CELLS_OF_A_HEADING = 3;
 
 /** Where the headings above a header start: they are cells with gaps between them, and no figures. */
 function topOfHeadings(region, { firstIndex }, limit) {
@@ -36,6 +39,18 @@ function partsOf(section, header, isWholeBand) {
   });
 }
 
+/** A heading is still one when a row number or a remark stands beside it, in a column that is not read. */
+function headingBesideNotes({ headers }, cells, filled) {
+  if (filled.length > MOST_CELLS_OF_A_HEADING) return null;
+  const read = filled.filter((column) => countKnownHeaders([headers[column]]) > 0 && headers[column] !== '#');
+  const heading = read.length === 1 && !isFigure(cells[read[0]]) && readHeading(cells[read[0]]);
+  const isKnown =
+    heading &&
+    !heading.name &&
+    (heading.division || heading.pool || (heading.season && namesAPlace(headers[read[0]])));
+  return isKnown && !namesADivisionOrPool(headers[read[0]]) ? cells[read[0]] : null;
+}
+
 /**
  * The text of a row that is a heading, null for a row of data, and '' for a row that has nothing here.
  * A row's only cell is a heading for the tables to its right too.
@@ -52,7 +67,7 @@ function headingTextAt(part, index, isAboveHeader) {
   if (filled.length > 1) {
     // A merged cell can be saved into each of its columns.
     const isOneText = filled.every((column) => cells[column] === cells[filled[0]]);
-    return isOneText && filled.length > 2 ? cells[filled[0]] : null;
+    return isOneText && filled.length > 2 ? cells[filled[0]] : headingBesideNotes(part, cells, filled);
   }
   const text = cells[filled[0]];
   if (isFigure(text)) return null;

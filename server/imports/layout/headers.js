@@ -50,8 +50,15 @@ function headerAt(region, headerIndex) {
   return { headerIndex, headers, firstIndex: headerIndex - Number(isJoined) };
 }
 
-export const kindUnder = (region, { headers, headerIndex }) =>
-  findKind(headers, sampleBelow(region, headerIndex, GLANCE_ROWS))?.kind;
+/** The kind of table that a header starts, going by its rows down to whatever looks like the next header. */
+export function kindUnder(region, { headers, headerIndex }) {
+  const rows = sampleBelow(region, headerIndex, GLANCE_ROWS);
+  const end = rows.findIndex((cells) => {
+    const words = region.span.map((column) => cells[column] ?? '').filter((cell) => cell.length > 1);
+    return !words.some(isNumeric) && countKnownHeaders(words) > 1;
+  });
+  return findKind(headers, end > 0 ? rows.slice(0, end) : rows)?.kind;
+}
 
 /** The first header may be mostly unknown words. A later one must prove that it is no row of data. */
 function isHeader(region, index, isFirst) {

@@ -4,6 +4,7 @@ import { meansPool, namesARound } from '../values/rounds.js';
 import { oneOf, phraseOf } from '../values/words.js';
 
 const BETWEEN_PARTS = / [-–—|·/] |: |, (?!\d)|[()]/;
+const DECORATION = /^[^\p{L}\p{N}]+|[^\p{L}\p{N}.]+$/gu;
 const STAMP = /\d[-/.]\d{1,2}[-/.]\d/;
 
 /** Words that say what a table is, and nothing of whose it is. */
@@ -17,6 +18,10 @@ const isFiller =
 
 const SAYS_NOTHING =
   /^(?:sheet|hoja|tabelle|feuil|feuille|blatt|table|field|pitch|campo|cancha|feld|terrain|day|dia|tag|jour|page) ?\d*$|^sep$/;
+
+const namesAnEdition =
+  oneOf(`spring, summer, fall, autumn, winter, indoor, outdoor, beach, grass, primavera, verano,
+  otono, invierno, playa, fruhling, fruhjahr, sommer, herbst, halle, printemps, ete, automne, hiver, plage`);
 
 const EVENT_WORD =
   /\b(?:cup|copa|coupe|coppa|\w*pokal|classic|clasico|champs|championships?|campeonato|championnat|\w*meisterschaft\w*|nationals|regionals|sectionals|nacional(?:es)?|invit\w+|tournament|torneo|\w*turnier|tournoi|trophy|trofeo|trophee|open|league|liga|ligue|tour|series|challenge)\b/;
@@ -64,16 +69,19 @@ function readPart(text) {
   const name = words.join(' ');
   const division = takeDivision(words);
   const rest = trimFillers(words).join(' ');
+  // "Spring Open" is a tournament.
+  if (namesAnEdition(rest) && !soundsLikeAnEvent(name))
+    return { season, pool, division, edition: rest, endsPools: true };
   return { season, pool, division, ...(rest && { name, rest }), endsPools: true };
 }
 
 /**
- * What a heading or a tab's name says of the rows under it: `{season, date, division, pool, round}`, as far as it
+ * What a heading or a tab's name says of the rows under it: `{season, edition, date, division, pool, round}`, as far as it
  * does. Words that mean none of these are its `rest`, and `name` is those with the division left in.
  */
 export function readHeading(text) {
   const heading = {};
-  for (const part of text.split(BETWEEN_PARTS).map((each) => each.trim())) {
+  for (const part of text.split(BETWEEN_PARTS).map((each) => each.replace(DECORATION, ''))) {
     for (const [role, value] of Object.entries(part ? readPart(part) : {})) {
       const isAdded = ['division', 'name', 'rest'].includes(role) && heading[role];
       if (value) heading[role] = isAdded ? `${heading[role]} ${value}` : value;
@@ -82,7 +90,7 @@ export function readHeading(text) {
   return heading;
 }
 
-export const ROLES = ['season', 'date', 'division', 'pool', 'round'];
+export const ROLES = ['season', 'edition', 'date', 'division', 'pool', 'round'];
 
 /**
  * What holds for the rows under a heading, given what held above it.

@@ -15,9 +15,9 @@ const SHAPES = {
   division: isOnlyADivision,
   pool: (cell) => meansPool(cell.split(' ')[0]),
   round: namesARound,
-  number: (cell) => readSide(cell) !== undefined || readPlace(cell),
   time: (cell) => /^\d\d:[0-5][05]/.test(cell) && cell.slice(3, 5) % 15 === 0,
   score: splitScore,
+  number: (cell) => readSide(cell) !== undefined || readPlace(cell),
   name: (cell) => /\p{L}{2}/u.test(cell),
 };
 

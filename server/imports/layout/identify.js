@@ -1,12 +1,15 @@
 import { choicesOf } from '../doubts.js';
 import { letterOf } from '../read/cells.js';
+import { readDecimal, readPlace } from '../values/numbers.js';
 import { isBlank } from '../values/words.js';
 import { findColumns, settleColumns } from './columns.js';
 import { guessFromCells } from './headless.js';
 import { findKind, missingFields } from './kinds.js';
+import { mentionsSpirit, namesAFinalPlace } from './vocabulary.js';
 import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
 
 const SAMPLE_ROWS = 600;
+const FEWEST_RANKED_BY_CHANCE = 4;
 const LONGEST_EXAMPLE = 60;
 
 export const rowIndexesOf = ({ blocks }) => blocks.flatMap(({ rows }) => rows);
@@ -35,6 +38,31 @@ function kindFromHeaders({ headers, blocks, sheet }, sample) {
   return findKind(headers, sample, isNamed);
 }
 
+/** A rank that follows the spirit scores down the table is a spirit ranking, and gives no medals. */
+function ranksBySpirit(table, { place, spirit }, sample, doubts) {
+  const rows = sample
+    .map((cells) => [readPlace(cells[place] ?? ''), readDecimal(cells[spirit] ?? '')])
+    .filter((pair) => pair.every(Boolean));
+  const isTitled = [...table.headings.map(({ text }) => text), table.sheet.name ?? ''].some(mentionsSpirit);
+  // Each list starts again at 1.
+  const follows = ([rank, score], [rankAbove, scoreAbove] = [0, Infinity]) =>
+    rank === 1 || (rank >= rankAbove && score <= scoreAbove);
+  const descends =
+    rows.every((row, index) => follows(row, rows[index - 1])) && rows.some(([rank]) => rank > 1);
+  const longest = Math.max(0, ...rows.map(([rank]) => rank));
+  if (
+    !descends ||
+    longest < (isTitled ? 2 : FEWEST_RANKED_BY_CHANCE) ||
+    namesAFinalPlace(table.headers[place])
+  )
+    return false;
+  const doubt = { key: `spiritRank:${table.key}`, kind: 'spiritRank', name: table.headers[place] };
+  const at = [positionOf(table, rowIndexesOf(table)[0])];
+  return (
+    doubts.decide({ ...doubt, at, choices: choicesOf('spirit', 'places'), usual: 'spirit' }) === 'spirit'
+  );
+}
+
 function guess(table, sample, chosen, doubts) {
   if (chosen.kind === 'ignore' || table.isNotes || sample.length === 0) return null;
   if (chosen.kind && chosen.columns) return chosen;
@@ -44,7 +72,9 @@ function guess(table, sample, chosen, doubts) {
   if (chosen.columns) return { kind, columns: chosen.columns };
   if (table.isHeadless)
     return kind === found?.kind ? found : { kind, columns: findColumns(kind, [], sample) };
-  return { kind, columns: settleColumns({ ...table, kind }, sample, doubts) };
+  const columns = settleColumns({ ...table, kind }, sample, doubts);
+  const isBySpirit = kind === 'placings' && !chosen.kind && ranksBySpirit(table, columns, sample, doubts);
+  return { kind: isBySpirit ? 'teams' : kind, columns };
 }
 
 /**

@@ -1,6 +1,7 @@
 import { groupBy, uniq } from 'es-toolkit';
-import { filledIn, findHeaders, kindUnder } from './headers.js';
+import { filledIn, findHeaders, kindUnder, sampleBelow } from './headers.js';
 import { readHeading } from './headings.js';
+import { guessFromCells } from './headless.js';
 import { namesAPerson, headerKey, namesAPlace, namesATeam } from './vocabulary.js';
 
 const only = (headers, columns) => headers.map((header, column) => (columns.includes(column) ? header : ''));
@@ -28,7 +29,7 @@ function runsOf(region) {
 function standsAlone(region, run, before) {
   const part = { ...region, span: run.span };
   const header = findHeaders(part).find(({ isHeadless }) => !isHeadless);
-  if (!header) return false;
+  if (!header) return Boolean(guessFromCells(run.span, sampleBelow(part, part.top - 1)));
   if (isTable(kindUnder(part, header))) return true;
   return Boolean(before) && (run.lastRow !== before.lastRow || header.headers.some(namesAPerson));
 }

@@ -179,6 +179,8 @@ function isHeaderFor(list) {
 }
 
 export const isBareName = isHeaderFor(NAME);
+export const namesADivisionOrPool = isHeaderFor(`${HEADERS.division}, ${HEADERS.pool}`);
+export const mentionsSpirit = (text) => text.split(' ').some(isHeaderFor(SPIRIT));
 export const namesNotes = isHeaderFor(VAGUE_HEADERS.formerly);
 export const namesAPerson = isHeaderFor(PLAYER);
 export const namesAPlace = isHeaderFor(HEADERS.place);

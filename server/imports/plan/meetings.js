@@ -35,13 +35,14 @@ function markRepeats(games, { kept, listsBothSides }) {
 /** Two scores for one pairing, with nothing to tell the games apart, may be one game typed twice. */
 function askAboutRematches({ draft }, games, { listsBothSides, meetsTwice }) {
   const seen = new Meetings();
-  for (const game of games.filter(({ repeats, same }) => !repeats && !same)) {
+  for (const game of games.filter(({ repeats }) => !repeats)) {
     const isOneGame = (other) =>
       shareASlot(other, game) ||
       (listsBothSides && other.teamAId !== game.teamAId && !other.isPaired && !game.isPaired);
     const isInDoubt = (other) =>
       other.outcome !== game.outcome &&
       !other.isDropped &&
+      !(other.same && game.same) &&
       !areOtherStages(other, game) &&
       Boolean(other.roundKey) === Boolean(game.roundKey) &&
       (isOneGame(other) || !(meetsTwice || listsBothSides));
@@ -58,7 +59,9 @@ function askAboutRematches({ draft }, games, { listsBothSides, meetsTwice }) {
       usual: isOneGame(first) ? null : 'both',
     });
     const dropped = { first: game, last: first }[chosen];
-    if (dropped) dropped.isDropped = true;
+    // A stored game that loses its row is then compared with the row that stays.
+    if (dropped?.same) dropped.same.isClaimed = false;
+    if (dropped) Object.assign(dropped, { isDropped: true, same: undefined });
   }
 }
 

@@ -3,6 +3,8 @@ const MINUTE = 60_000;
 const LAST_DAY_ZERO_YEAR = 1904;
 // Longer than any name or email, and it bounds the work done on each cell.
 const LONGEST_CELL = 400;
+// "St." and "F.C." keep theirs.
+const FULL_STOP = /(?<=\p{L}{4}|@.+)\. *$/u;
 const FULLWIDTH = /[\uff01-\uff5e]+/g;
 const NEEDS_CLEANING = /[^\x21-\x7e ]| {2}|^ | $/;
 
@@ -18,7 +20,7 @@ function dateText(date) {
 export function cellText(cell) {
   if (cell == null) return '';
   if (cell instanceof Date) return dateText(cell);
-  const text = String(cell).slice(0, LONGEST_CELL);
+  const text = String(cell).slice(0, LONGEST_CELL).replace(FULL_STOP, '');
   if (!NEEDS_CLEANING.test(text)) return text;
   return text
     .normalize('NFC')

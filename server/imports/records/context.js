@@ -60,7 +60,7 @@ function givenName(name, season, date) {
 
 function titleOf(row, season, ownDate) {
   const name = row.label('tournament') || givenName(row.defaults.tournament, season, ownDate);
-  const edition = row.label('edition');
+  const edition = row.label('edition') || row.defaults.edition;
   const title = [name, row.label('level'), edition && withoutYear(edition)].filter(Boolean).join(' ');
   if (!title) throw new Skip('no_tournament');
   return checkedName(title);

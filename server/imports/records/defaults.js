@@ -131,10 +131,12 @@ export function settleDefaults(tables, answers, doubts) {
     table.blocks.map((block) => Object.assign(block, { table, context: { ...block.context } })),
   );
   dropOverruledTitles(blocks, answers);
+  const hasEditions = uniq(blocks.map(({ context }) => context.edition)).length > 1;
   const { tournament = '', division = '', team = '', date } = answers;
   for (const block of blocks) {
     const { season, date: day, division: heading, pool, round } = block.context;
-    block.defaults = { tournament, division, team, date, season, day, heading, pool, round };
+    const edition = hasEditions ? block.context.edition : undefined;
+    block.defaults = { tournament, division, team, date, season, edition, day, heading, pool, round };
   }
   for (const group of partition(blocks, ({ table }) => lacksTeam(table))) {
     for (const slot of group.length > 0 ? ['tab', 'label'] : []) applyNames(group, slot, answers, doubts);

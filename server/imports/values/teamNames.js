@@ -36,12 +36,9 @@ const TALLY_WORD = '(?:seed|titles?|wins?|time|t[ií]tulos?|titel|titres?)';
 const BRACKETED = `(?:${TALLY}(?: ${TALLY_WORD})?|(?:seed|note|nota|nb|n) ?\\d+|\\d+[-–]\\d+|hosts?|holders?|tie|[*†‡]+)`;
 const NOTE_AFTER = new RegExp(`(?: ?(?:\\(${BRACKETED}\\)|\\[[^\\]]{1,16}\\]|[*†‡¹²³⁴-⁹]+))+$`, 'iu');
 const NOTE_BEFORE = /^(?:[([]#?\d{1,2}[)\]] ?|#\d{1,2} |[*†]+ ?)/;
-// "St." and "F.C." keep theirs.
-const FULL_STOP = /(?<=\p{L}{4})\.$/u;
 
-/** A name without the count, seed, footnote or full stop that was typed beside it. */
-export const withoutNotes = (text) =>
-  text.replace(FULL_STOP, '').replace(NOTE_AFTER, '').replace(NOTE_BEFORE, '') || text;
+/** A name without the count, seed or footnote that was typed beside it. */
+export const withoutNotes = (text) => text.replace(NOTE_AFTER, '').replace(NOTE_BEFORE, '') || text;
 
 /** `{name, former}` from a cell such as "Riverjacks (formerly Otters) [a]". */
 export function readTeamName(text) {

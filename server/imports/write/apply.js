@@ -84,6 +84,10 @@ export const ACTIONS = {
   },
 };
 
+/** Steps that only write rows cost what they take. The others leave work for the commit, each kind its own. */
+export const kindOf = ({ action }) =>
+  ['refresh', 'settle', 'propose', 'append', 'retract'].includes(action) ? action : 'rows';
+
 /** Writes a planner's steps, each in the same transaction as its line of the journal. */
 export async function applySteps(lease, planner) {
   const { importId } = lease;
@@ -100,7 +104,7 @@ export async function applySteps(lease, planner) {
         stepsDone += 1;
         if (step.undo)
           await addToJournal(tx, { importId, position: stepsDone, undo: JSON.stringify(step.undo) });
-        return steps.length > 0;
+        return { kind: kindOf(step), hasMore: steps.length > 0 };
       },
       () => ({ stepsDone }),
     );

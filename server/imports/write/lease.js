@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { sql } from 'kysely';
 import { hostname } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -8,7 +9,8 @@ import { preparedRow } from '../../storage/queries.js';
 const HEARTBEAT_MS = 10_000;
 const PRESUMED_DEAD_MS = 60_000;
 // Longer transactions rewrite fewer pages, but a goal may have to wait for one.
-const TRANSACTION_MS = { whileScoring: 24, otherwise: 120 };
+const TRANSACTION_MS = { whileScoring: 32, otherwise: 120 };
+const MOST_GROWTH = 4;
 
 const THIS_PROCESS = `${hostname()} ${process.pid}`;
 /** The runners that are at work in this process. */
@@ -58,8 +60,8 @@ export async function assertNoneRunning(tx, organizationId) {
 export class Lease {
   #runner = `${THIS_PROCESS} ${newId()}`;
   #heartbeat;
-  /** How much of a recent transaction went on its steps. The rest went on its commit. */
-  #workShare = 0.5;
+  /** How many steps of the present kind fit in a transaction. Most of a step's cost may come at the commit. */
+  #pace = { kind: 'rows', steps: Infinity };
 
   /** `pauseMs` is the rest between transactions, in which others get to write. */
   constructor({ write, pauseMs = 2 }, importId) {
@@ -98,20 +100,31 @@ export class Lease {
     });
   }
 
-  /** Calls `step(tx)` until it gives false, in transactions short enough that a goal never waits long. */
+  /**
+   * Calls `step(tx)` in transactions short enough that a goal never waits long. It gives `{kind, hasMore}`:
+   * what kind of work it did, and whether there is more.
+   */
   async inSlices(step, progress) {
     for (let hasMore = true; hasMore; await sleep(this.pauseMs)) {
-      let start, workMs;
+      let start, allowedMs, kind;
+      let count = 0;
       await this.transact(async (tx) => {
         start = performance.now();
-        const allowedMs = TRANSACTION_MS[(await findLiveGame(tx)) ? 'whileScoring' : 'otherwise'];
+        allowedMs = TRANSACTION_MS[(await findLiveGame(tx)) ? 'whileScoring' : 'otherwise'];
         do {
-          hasMore = await step(tx);
-          workMs = performance.now() - start;
-        } while (hasMore && workMs < allowedMs * this.#workShare);
+          ({ kind, hasMore } = await step(tx));
+          count += 1;
+        } while (
+          hasMore &&
+          kind === this.#pace.kind &&
+          count < this.#pace.steps &&
+          performance.now() - start < allowedMs
+        );
         return progress();
       });
-      this.#workShare = 0.7 * this.#workShare + (0.3 * workMs) / (performance.now() - start);
+      const fitting = Math.round((count * allowedMs) / (performance.now() - start));
+      const steps = kind === this.#pace.kind ? clamp(fitting, 1, this.#pace.steps * MOST_GROWTH) : 1;
+      this.#pace = { kind, steps };
     }
   }
 

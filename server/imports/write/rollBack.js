@@ -1,4 +1,4 @@
-import { ACTIONS } from './apply.js';
+import { ACTIONS, kindOf } from './apply.js';
 import { removeUnused } from './remove.js';
 
 const LAST_POSITION = 2 ** 31 - 1;
@@ -36,13 +36,13 @@ async function playBackwards(lease, importId, progress) {
   await lease.inSlices(
     async (tx) => {
       const step = await stepBefore(tx, importId, position);
-      if (!step) return false;
+      if (!step) return { hasMore: false };
       const undo = JSON.parse(step.undo);
       const { length } = await undoStep(tx, step, undo);
       if (length > 0) kept[undo.table] = (kept[undo.table] ?? 0) + length;
       position = step.position;
       stepsDone += 1;
-      return true;
+      return { kind: kindOf(undo), hasMore: true };
     },
     () => progress(stepsDone),
   );

@@ -1,3 +1,7 @@
+import assert from 'node:assert/strict';
+import { openDatabase } from '../../database.js';
+import { runImport } from '../../imports/runImport.js';
+import { rebuildHistory } from '../../rebuild/rebuild.js';
 import { startTestServer } from '../support/testServer.js';
 import { inBrief, storedHistory } from './storedHistory.js';
 
@@ -53,6 +57,69 @@ export async function openArchive(t) {
   };
 }
 
+/** An organization in memory with no server, for tests that import many files. `run` gives the report. */
+export async function openBareArchive() {
+  const store = await openDatabase({});
+  const organization = {
+    id: 'federation',
+    kind: 'federation',
+    name: 'Harbour',
+    sortName: 'harbour',
+    country: 'CO',
+  };
+  await store.write((tx) => tx.insertInto('organizations').values(organization).execute());
+  const actor = { userId: null, now: new Date().toISOString() };
+  return {
+    async run(content, options) {
+      const job = { organization, actor, bytes: Buffer.from(content), fileName: 'history.csv', options };
+      return JSON.parse(await runImport({ ...store, pauseMs: 0 }, job));
+    },
+    stored: () => storedHistory(store.db, organization.id),
+    async close() {
+      const { examples } = await rebuildHistory(store, { repair: false });
+      await store.close();
+      assert.deepEqual(examples, []);
+    },
+  };
+}
+
+/**
+ * Imports each file, written with ` // ` between its rows, and checks the history, the kinds of doubt that the last
+ * one raises (`asks`, with `!` on those that have no default), and that repeating it adds nothing.
+ */
+export async function assertImports(files, { fields, asks = [], answers = {}, added = {}, ...right }) {
+  const archive = await openBareArchive();
+  const given = { tournament: 'Cup', date: '2019', division: 'Open', ...fields };
+  const contents = [files]
+    .flat()
+    .map((file) => (typeof file === 'string' ? csv(...file.split(' // ')) : file));
+  for (const content of contents.slice(0, -1)) await archive.run(content, given);
+  const run = (options) => archive.run(contents.at(-1), { ...given, ...options });
+
+  const { doubts, openCount } = await run({ dryRun: true });
+  assert.deepEqual(
+    doubts.map(({ kind, chosen }) => (chosen === null ? `${kind}!` : kind)),
+    asks,
+    doubts[0]?.question,
+  );
+  if (openCount > 0)
+    await assert.rejects(run(), ({ status, extra }) => status === 422 && extra.doubts.length > 0);
+  const valueOf = ({ kind, choices }) =>
+    choices.find(({ value, name }) => [value, name].includes(answers[kind]))?.value;
+  const decisions = Object.fromEntries(
+    doubts.filter(({ kind }) => kind in answers).map((doubt) => [doubt.key, valueOf(doubt)]),
+  );
+  const report = await run({ decisions });
+  const history = inBrief(await archive.stored());
+  for (const [part, value] of Object.entries(right)) assert.deepEqual(history[part], value);
+  for (const [count, value] of Object.entries(added)) assert.equal(report.added[count], value, count);
+  assert.deepEqual(
+    Object.entries((await run({ decisions })).added).filter(([, count]) => count),
+    [],
+  );
+  await archive.close();
+}
+
 const BOOKKEEPING = new Set([
   'audit',
   'imports',
@@ -62,6 +129,7 @@ const BOOKKEEPING = new Set([
   'sign_in_codes',
   'revisions',
   'duplicate_backlog',
+  'duplicate_pairs',
 ]);
 
 /** Every row of every table that an import may write, in an order that can be compared. */
