@@ -1,10 +1,15 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { useSession } from '../context/Session.context';
+import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 
-/** Opens a game for scoring. `sheet` takes actions; `view` is the game as this device knows it. */
-export function useScoresheet(sync, gameId) {
-  const { token } = useSession();
-  const sheet = sync.sheet(gameId);
-  useEffect(() => sheet.open(token), [sheet, token]);
-  return { sheet, view: useSyncExternalStore(sync.subscribe, sheet.snapshot) };
+/** One value of a scoresheet's snapshot. Its reader is drawn again, at once, only when that value changes. */
+export const useSheetValue = (sync, sheet, pick) => useSyncExternalStore(sync.subscribe, () => pick(sheet.snapshot()));
+
+/** A scoresheet's whole snapshot, for what takes long to draw and may follow a frame after the score. */
+export function useSheetView(sync, sheet) {
+  const [view, setView] = useState(sheet.snapshot);
+  useEffect(() => {
+    const update = () => startTransition(() => setView(sheet.snapshot()));
+    update();
+    return sync.subscribe(update);
+  }, [sync, sheet]);
+  return view;
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { delay } from 'es-toolkit/promise/delay';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { STORED } from '../constants/storage.constants';
 import { ScoreSyncContext } from '../context/ScoreSync.context';
@@ -11,13 +12,20 @@ import { startScoreSync } from '../services/scoring/scoreSync';
 
 // Picks up games that are assigned while the app stays open.
 const CHECK_EVERY_MS = 5 * 60_000;
+// Preparing a request takes long enough to hold back the frame that shows the tap.
+const AFTER_THE_FRAME_MS = 50;
+
+const transport = {
+  ...scoringApi,
+  postEvents: (gameId, events) => delay(AFTER_THE_FRAME_MS).then(() => scoringApi.postEvents(gameId, events)),
+};
 
 const startFor = (userId) =>
   startScoreSync({
     userId,
     storage: AsyncStorage,
     dropOtherCaches: () => AsyncStorage.removeItem(STORED.queries),
-    transport: scoringApi,
+    transport,
     live: liveSocket,
     timers,
     now: Date.now,

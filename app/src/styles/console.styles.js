@@ -26,6 +26,7 @@ export const KEY_TONES = {
 const COLUMN = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
 
 export const consoleStyles = StyleSheet.create({
+  screen: { flex: 1 },
   board: COLUMN,
   keypad: { ...COLUMN, flex: 1, padding: KEY_GAP + EDGE, gap: KEY_GAP + EDGE },
   shield: StyleSheet.absoluteFillObject,
@@ -47,6 +48,7 @@ export const boardStyles = StyleSheet.create({
   },
   label: { fontFamily: typefaces.semibold, fontSize: 14, lineHeight: 20 },
   note: { fontFamily: typefaces.semibold, fontSize: 13, lineHeight: 18, flexShrink: 1 },
+  hidden: { opacity: 0 },
   right: { textAlign: 'right' },
 });
 

@@ -1,13 +1,15 @@
-import { useDeferredValue, useMemo, useReducer } from 'react';
+import { memo, useMemo, useReducer, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box, Sheet } from '../../components';
+import { Sheet } from '../../components';
 import { consoleActions } from '../../helpers/consoleActions.helper';
 import { randomId } from '../../helpers/randomId.helper';
 import { touch } from '../../helpers/touch.helper';
+import { useSheetValue, useSheetView } from '../../hooks/useScoresheet';
 import { consoleReducer, FRESH_CONSOLE } from '../../reducers/console.reducer';
 import { consoleStyles } from '../../styles/console.styles';
+import { useAppTheme } from '../../theme';
 import { Keypad } from './Keypad';
 import { Rosters } from './Rosters';
 import { Scoreboard } from './Scoreboard';
@@ -33,26 +35,42 @@ function Panel({ panel, view, sheet, actions }) {
   );
 }
 
-export function Console({ sheet, view }) {
-  const [flow, dispatch] = useReducer(consoleReducer, FRESH_CONSOLE);
-  const actions = useMemo(() => consoleActions(sheet, dispatch, { touch, newId: randomId }), [sheet]);
-  const insets = useSafeAreaInsets();
-  // The new score is drawn first, and the thirty keys that take longer follow. Until then they take no taps.
-  const keypad = useDeferredValue(useMemo(() => ({ view, flow }), [view, flow]));
+const LiveScoreboard = memo(function LiveScoreboard({ sync, sheet }) {
+  const game = useSheetValue(sync, sheet, (view) => view.game);
+  return <Scoreboard game={game} state={useSheetValue(sync, sheet, (view) => view.state)} />;
+});
 
-  return (
-    <Box role="main" flex={1} bg="ground" style={{ paddingBottom: insets.bottom }}>
-      <Box bg="charcoal" style={{ paddingTop: insets.top }}>
+/** A tap draws the new score first. The thirty keys that take longer follow, and until then take no taps. */
+export function Console({ sync, sheet }) {
+  const view = useSheetView(sync, sheet);
+  const [flow, dispatch] = useReducer(consoleReducer, FRESH_CONSOLE);
+  const [isStale, startTransition] = useTransition();
+  const actions = useMemo(() => {
+    const dispatchLater = (action) => startTransition(() => dispatch(action));
+    return consoleActions(sheet, dispatchLater, { touch, newId: randomId });
+  }, [sheet]);
+  const { top, bottom } = useSafeAreaInsets();
+  const { colors } = useAppTheme();
+
+  const board = useMemo(
+    () => (
+      <View style={{ backgroundColor: colors.charcoal, paddingTop: top }}>
         <View style={consoleStyles.board}>
-          <TopBar view={keypad.view} actions={actions} />
-          <Scoreboard game={view.game} state={view.state} />
+          <TopBar view={view} actions={actions} />
+          <LiveScoreboard sync={sync} sheet={sheet} />
         </View>
-      </Box>
+      </View>
+    ),
+    [colors, top, view, actions, sync, sheet],
+  );
+  return (
+    <View role="main" style={[consoleStyles.screen, { backgroundColor: colors.ground, paddingBottom: bottom }]}>
+      {board}
       <View style={consoleStyles.keypad}>
-        <Keypad {...keypad} actions={actions} />
-        {keypad.flow !== flow && <View collapsable={false} style={consoleStyles.shield} />}
+        <Keypad view={view} flow={flow} actions={actions} />
+        {isStale && <View collapsable={false} style={consoleStyles.shield} />}
       </View>
       {flow.panel && <Panel panel={flow.panel} view={view} sheet={sheet} actions={actions} />}
-    </Box>
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { AccountGate, Loadable, Page, Skeleton } from '../../components';
 import { useScoreSync } from '../../context/ScoreSync.context';
 import { useSession } from '../../context/Session.context';
 import { askToKeepStorage } from '../../helpers/lifecycle.helper';
-import { useScoresheet } from '../../hooks/useScoresheet';
+import { useSheetValue } from '../../hooks/useScoresheet';
 import { useStayAwake } from '../../hooks/useStayAwake';
 import { useTournamentChanges } from '../../hooks/useTournamentChanges';
 import { Console } from './Console';
@@ -17,23 +17,28 @@ function Waiting({ children }) {
 }
 
 function OpenConsole({ sync, gameId }) {
-  const { sheet, view } = useScoresheet(sync, gameId);
+  const { token } = useSession();
+  const sheet = sync.sheet(gameId);
+  useEffect(() => sheet.open(token), [sheet, token]);
+  const tournamentId = useSheetValue(sync, sheet, (view) => view.game?.tournamentId);
+  const loadFailure = useSheetValue(sync, sheet, (view) => view.loadFailure);
+  const isFinal = useSheetValue(sync, sheet, (view) => view.state?.status === 'final');
   const isFocused = useIsFocused();
-  useTournamentChanges(view.game?.tournamentId, ['rosters', 'schedule'], sheet.reload);
+  useTournamentChanges(tournamentId, ['rosters', 'schedule'], sheet.reload);
   useEffect(askToKeepStorage, []);
-  useStayAwake(isFocused && view.state?.status !== 'final');
+  useStayAwake(isFocused && !isFinal);
 
-  if (!view.game) {
+  if (!tournamentId) {
     return (
       <Waiting>
-        <Loadable query={{ error: view.loadFailure, refetch: sheet.reload }} />
+        <Loadable query={{ error: loadFailure, refetch: sheet.reload }} />
       </Waiting>
     );
   }
   return (
     <>
       {isFocused && <StatusBar style="light" />}
-      <Console sheet={sheet} view={view} />
+      <Console sync={sync} sheet={sheet} />
     </>
   );
 }

@@ -5,16 +5,35 @@ import { Icon, TeamLogo } from '../../components';
 import { boardStyles, MAX_TEXT_SCALE } from '../../styles/console.styles';
 import { useAppTheme } from '../../theme';
 
-// Every tap draws this first, so it is made of plain views and fixed styles.
-function BoardText({ color, style, ...props }) {
+// Every tap draws this first, so it is made of small parts that are drawn again only when they change.
+const BoardText = memo(function BoardText({ color = 'onCharcoal', kind, right, ...props }) {
   const { colors } = useAppTheme();
   return (
     <NativeText
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[style, { color: colors[color] }]}
+      style={[boardStyles[kind], right && boardStyles.right, { color: colors[color] }]}
       {...props}
     />
+  );
+});
+
+const Label = memo(function Label({ id, ...values }) {
+  const { t } = useTranslation();
+  return <BoardText kind="note">{t(id, values)}</BoardText>;
+});
+
+const DISC = <Icon name="disc" size={22} color="onSky" />;
+
+function Timeouts({ team, count, color }) {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('game.timeouts', { team: team.name, count })} style={boardStyles.row}>
+      <Icon name="timer-outline" size={16} color={color} />
+      <BoardText kind="label" color={color}>
+        {count}
+      </BoardText>
+    </View>
   );
 }
 
@@ -23,34 +42,22 @@ const Side = memo(function Side({ team, score, timeouts, hasDisc, mirrored, test
   const { colors } = useAppTheme();
   const color = hasDisc ? 'onSky' : 'onCharcoal';
   const row = [boardStyles.row, mirrored && boardStyles.mirrored];
+  const holder = hasDisc && { role: 'img', 'aria-label': t('game.hasDisc', { team: team.name }) };
   return (
     <View style={[row, boardStyles.side, { backgroundColor: colors[hasDisc ? 'sky' : 'charcoalRaised'] }]}>
       <View style={boardStyles.team}>
         <View style={row}>
           <TeamLogo team={team} size={24} />
-          {timeouts > 0 && (
-            <View
-              role="img"
-              aria-label={t('game.timeouts', { team: team.name, count: timeouts })}
-              style={boardStyles.row}
-            >
-              <Icon name="timer-outline" size={16} color={color} />
-              <BoardText color={color} style={boardStyles.label}>
-                {timeouts}
-              </BoardText>
-            </View>
-          )}
-          {hasDisc && (
-            <View role="img" aria-label={t('game.hasDisc', { team: team.name })}>
-              <Icon name="disc" size={22} color="onSky" />
-            </View>
-          )}
+          {timeouts > 0 && <Timeouts team={team} count={timeouts} color={color} />}
+          <View {...holder} style={!hasDisc && boardStyles.hidden}>
+            {DISC}
+          </View>
         </View>
-        <BoardText color={color} style={[boardStyles.label, mirrored && boardStyles.right]}>
+        <BoardText kind="label" color={color} right={mirrored}>
           {team?.name ?? t('gameCard.undecided')}
         </BoardText>
       </View>
-      <BoardText color={color} style={boardStyles.score} testID={testID}>
+      <BoardText kind="score" color={color} testID={testID}>
         {score}
       </BoardText>
     </View>
@@ -58,20 +65,16 @@ const Side = memo(function Side({ team, score, timeouts, hasDisc, mirrored, test
 });
 
 /** Score, possession, timeouts and ratio, which stay in view whatever the console is asking. */
-export const Scoreboard = memo(function Scoreboard({ game, state }) {
-  const { t } = useTranslation();
-  const playing = state.status !== 'final';
+export function Scoreboard({ game, state }) {
+  const { status, pointNumber, playTo } = state;
+  const playing = status !== 'final';
+  const ratio = playing && state.ratio;
   const sideOf = (team, score) => ({
     team,
     score,
     timeouts: state.timeouts[team?.id],
     hasDisc: playing && Boolean(team) && state.possession === team.id,
   });
-  const stage =
-    state.status === 'live'
-      ? t('game.point', { number: state.pointNumber })
-      : t(`enums.gameStatus.${state.status}`);
-  const ratio = playing && state.ratio && t(`game.ratio.${state.ratio}`);
   return (
     <View style={boardStyles.board}>
       <View style={boardStyles.row}>
@@ -79,18 +82,10 @@ export const Scoreboard = memo(function Scoreboard({ game, state }) {
         <Side {...sideOf(game.teamB, state.scoreB)} testID="score-b" mirrored />
       </View>
       <View style={[boardStyles.row, boardStyles.spread]}>
-        <BoardText color="onCharcoal" style={boardStyles.note}>
-          {stage}
-        </BoardText>
-        <BoardText color="onCharcoal" style={boardStyles.note}>
-          {t(ratio ? 'scoring.cap.short' : 'game.gameTo', { cap: state.playTo })}
-        </BoardText>
-        {ratio && (
-          <BoardText color="onCharcoal" style={boardStyles.note}>
-            {ratio}
-          </BoardText>
-        )}
+        <Label id={status === 'live' ? 'game.point' : `enums.gameStatus.${status}`} number={pointNumber} />
+        <Label id={ratio ? 'scoring.cap.short' : 'game.gameTo'} cap={playTo} />
+        {ratio && <Label id={`game.ratio.${ratio}`} />}
       </View>
     </View>
   );
-});
+}

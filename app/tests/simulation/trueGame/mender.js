@@ -26,9 +26,9 @@ function answered(question, ...answers) {
 
 /**
  * Finds what a scoresheet has wrong, one mend of the editor at a time, as `{point, why, drafts}`.
- * `idOf(side, player)` gives the player's id on this sheet, and `isSame(id, player)` tells one.
+ * `idOf(side, player)` gives the player's id on this sheet, adding her to `gameNow()` if need be.
  */
-export function differences({ game, state }, { truth, teamIds, ledger, isSame }, idOf) {
+export function differences({ game, state }, { truth, teamIds, ledger, isSame }, { idOf, gameNow = () => game }) {
   const throwerOf = ({ team, assist }) => (assist ? idOf(team, assist) : NO_ASSIST);
   const areSame = (ids, players) =>
     ids.length === players.length && players.every((player) => ids.some((id) => isSame(id, player)));
@@ -140,7 +140,7 @@ export function differences({ game, state }, { truth, teamIds, ledger, isSame },
     const next = events[events.indexOf(line) + 1];
     if (event && events.indexOf(event) < events.indexOf(next)) return mend([removalOf(event)]);
     const leavingId = line.playerIds.find((id) => isSame(id, play.players[0]));
-    return mend(answered(askSubstitution(game, teamId, line.playerIds, place), leavingId, ids[1]));
+    return mend(answered(askSubstitution(gameNow(), teamId, line.playerIds, place), leavingId, ids[1]));
   }
 
   function firstOf(items, find) {
@@ -171,7 +171,7 @@ export function differences({ game, state }, { truth, teamIds, ledger, isSame },
 export async function mendAll(desk, scene, find) {
   const { ledger } = scene;
   for (let count = 0; count < MAX_MENDS; count++) {
-    const found = find(differences(await desk.view(), scene, desk.idOf));
+    const found = find(differences(await desk.view(), scene, desk));
     if (!found) return;
     ledger.say(`${desk.name} mends ${found.why} in point ${found.point + 1}`);
     assert.ok(

@@ -22,6 +22,7 @@ export const deskOf = (keeper) => ({
   name: keeper.name,
   view: keeper.view,
   idOf: keeper.idOf,
+  gameNow: () => keeper.view().game,
   mend(drafts) {
     keeper.actions.mend(drafts);
     return keeper.view().log.at(-1);
@@ -68,6 +69,8 @@ export async function recordGame(scene, keepers) {
 
   function changeShift() {
     onDuty = random.draw(keepers, random.chance(0.35) ? 2 : 1);
+    // With a wrong clock and no goal to go by, a phone's half-recorded point can land after the last.
+    ledger.disturb(truth.points.length);
     ledger.disturb(point, `on duty: ${onDuty.map(({ name }) => name).join(' and ')}`);
   }
 
