@@ -1,8 +1,8 @@
+import { limitsOf } from '@ultimate-tracker/rules/format';
 import { LINE_SIZE } from '@ultimate-tracker/rules/lines';
 import { ratioOfPoint } from '@ultimate-tracker/rules/ratio';
 
-const POINT_CAP = 15;
-const HALF_AT = 8;
+const { pointCap: POINT_CAP, halfAt: HALF_AT } = limitsOf();
 const CHANCES = { block: 0.4, timeout: 0.06, unassisted: 0.02, timeCap: 0.12 };
 // A sheet that lists no line for each point still names everyone who played in these first ones.
 const LISTED_POINTS = 2;

@@ -1,7 +1,8 @@
 import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 
 /** One value of a scoresheet's snapshot. Its reader is drawn again, at once, only when that value changes. */
-export const useSheetValue = (sync, sheet, pick) => useSyncExternalStore(sync.subscribe, () => pick(sheet.snapshot()));
+export const useSheetValue = (sync, sheet, pick) =>
+  useSyncExternalStore(sync.subscribe, () => pick(sheet.snapshot()));
 
 /** A scoresheet's whole snapshot, for what takes long to draw and may follow a frame after the score. */
 export function useSheetView(sync, sheet) {

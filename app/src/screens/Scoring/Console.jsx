@@ -64,7 +64,10 @@ export function Console({ sync, sheet }) {
     [colors, top, view, actions, sync, sheet],
   );
   return (
-    <View role="main" style={[consoleStyles.screen, { backgroundColor: colors.ground, paddingBottom: bottom }]}>
+    <View
+      role="main"
+      style={[consoleStyles.screen, { backgroundColor: colors.ground, paddingBottom: bottom }]}
+    >
       {board}
       <View style={consoleStyles.keypad}>
         <Keypad view={view} flow={flow} actions={actions} />

@@ -28,7 +28,11 @@ function answered(question, ...answers) {
  * Finds what a scoresheet has wrong, one mend of the editor at a time, as `{point, why, drafts}`.
  * `idOf(side, player)` gives the player's id on this sheet, adding her to `gameNow()` if need be.
  */
-export function differences({ game, state }, { truth, teamIds, ledger, isSame }, { idOf, gameNow = () => game }) {
+export function differences(
+  { game, state },
+  { truth, teamIds, ledger, isSame },
+  { idOf, gameNow = () => game },
+) {
   const throwerOf = ({ team, assist }) => (assist ? idOf(team, assist) : NO_ASSIST);
   const areSame = (ids, players) =>
     ids.length === players.length && players.every((player) => ids.some((id) => isSame(id, player)));
