@@ -9,13 +9,14 @@ const PERSON = ['firstName', 'lastName', 'player', 'email'];
 const SPIRIT = ['rules', 'fouls', 'fairness', 'attitude', 'communication', 'spirit'];
 const SLOT = ['time', 'pool', 'round'];
 const TOTALS = ['goals', 'assists', 'blocks', 'played'];
+const GAME_OF_LINE = ['opponent', 'game', 'scoreA', 'scoreB'];
 const RECORD = ['played', 'wins', 'losses', 'pointsFor', 'pointsAgainst'];
 
 /** What the columns of each kind of sheet can hold. An earlier field has first pick of the columns. */
 export const FIELDS_BY_KIND = {
   spirit: ['team', 'fromTeam', ...SPIRIT, ...EVENT, ...SLOT],
   awards: ['award', 'medal', ...PERSON, 'team', ...EVENT],
-  rosters: [...PERSON, 'team', 'club', 'number', 'captain', ...TOTALS, 'opponent', 'game', ...EVENT, 'time'],
+  rosters: [...PERSON, 'team', 'club', 'number', 'captain', ...TOTALS, ...GAME_OF_LINE, ...EVENT, 'time'],
   games: ['teamA', 'teamB', 'winner', 'outcome', 'score', 'scoreA', 'scoreB', ...EVENT, ...SLOT, 'field'],
   podiums: ['gold', 'silver', 'bronze', 'sharedBronze', 'fourth', 'formerly', ...EVENT],
   tables: ['team', 'pool', 'place', ...RECORD, ...EVENT],

@@ -28,9 +28,11 @@ export class Doubts {
       ) ?? usual;
     if (this.#all.has(key) || this.#unlisted.has(key)) return chosen;
 
-    const count = (this.#countOfKind.get(kind) ?? 0) + 1;
-    this.#countOfKind.set(kind, count);
-    if (count > MOST_KEPT_OF_A_KIND && chosen !== null) this.#unlisted.add(key);
+    // Open ones are counted apart, so that some of them are always listed.
+    const group = `${kind} ${chosen === null}`;
+    const count = (this.#countOfKind.get(group) ?? 0) + 1;
+    this.#countOfKind.set(group, count);
+    if (count > MOST_KEPT_OF_A_KIND) this.#unlisted.add(key);
     else {
       const rows = at.slice(0, MOST_ROWS_NAMED).map(({ sheet, table, row }) => ({ sheet, table, row }));
       this.#all.set(key, { ...doubt, row: rows[0]?.row, rows, choices, chosen, isRequired: usual === null });
@@ -46,8 +48,10 @@ export class Doubts {
     return [...this.#all.values()].filter(({ chosen }) => chosen === null);
   }
 
-  /** Those with no default come first, and stay there once they are decided. */
+  /** Those with no default come first. Once decided they keep their place, unless that would bury an open one. */
   list() {
-    return [...this.#all.values()].sort((a, b) => b.isRequired - a.isRequired);
+    const isLong = this.#all.size > MOST_KEPT_OF_A_KIND;
+    const urgency = ({ isRequired, chosen }) => Number(isLong ? chosen === null : isRequired);
+    return [...this.#all.values()].sort((a, b) => urgency(b) - urgency(a));
   }
 }

@@ -6,8 +6,11 @@ import { foldName } from '@ultimate-tracker/rules/names';
 
 const KEYS_AT_ONCE = 400;
 
-/** A champion with nobody under it, between full podiums, is often a note such as "no event". */
-function loneChampions(records) {
+/**
+ * Podium cells that are often a note such as "no event": `filling` every step of their row, or `lone`, a champion
+ * with nobody under it between full podiums.
+ */
+function suspectSteps(records) {
   const rows = [
     ...groupBy(
       records.filter(({ isOnPodium }) => isOnPodium),
@@ -17,7 +20,8 @@ function loneChampions(records) {
   const isFull = (index) => (rows[index]?.length ?? 2) > 1;
   const isLone = (row, index) =>
     rows.length > 2 && row.length === 1 && isFull(index - 1) && isFull(index + 1);
-  return new Set(rows.filter(isLone).flat());
+  const isFilling = (row) => row.length > 1 && row.every(({ team }) => team === row[0].team);
+  return { lone: new Set(rows.filter(isLone).flat()), filling: new Set(rows.filter(isFilling).flat()) };
 }
 
 async function namesOfPeople({ draft }, load, records, spellings) {
@@ -43,17 +47,17 @@ export async function recordsOfNobody(plan, load, records) {
     records,
     unknown.filter(({ name }) => name.includes(' ')),
   );
-  const lone = loneChampions(records);
+  const { lone, filling } = suspectSteps(records);
   const nobodies = new Set(
     [...teams.spellings.values()].filter(({ key }) => draft.doubts.decisions.get(key) === 'nobody'),
   );
   for (const spelling of unknown) {
     const { key, name, record, uses } = spelling;
-    const isPerson = name.includes(' ') && people.has(draft.keyOf(name));
-    if (!isPerson && !(uses === 1 && lone.has(record))) continue;
+    const isNoTeam = filling.has(record) || (name.includes(' ') && people.has(draft.keyOf(name)));
+    if (!isNoTeam && !(uses === 1 && lone.has(record))) continue;
     const doubt = { key, kind: 'notATeam', name, at: [record], choices: choicesOf('nobody', 'new') };
     const isPointed = draft.doubts.decisions.has(key);
-    if (draft.doubts.decide({ ...doubt, usual: isPerson && !isPointed ? 'nobody' : 'new' }) === 'nobody')
+    if (draft.doubts.decide({ ...doubt, usual: isNoTeam && !isPointed ? 'nobody' : 'new' }) === 'nobody')
       nobodies.add(spelling);
   }
 

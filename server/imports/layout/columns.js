@@ -1,5 +1,4 @@
 import { meanBy } from 'es-toolkit';
-import { letterOf } from '../read/cells.js';
 import { readMoment, scoreInDate } from '../values/dates.js';
 import { isOnlyADivision } from '../values/divisions.js';
 import { keysOf } from '../values/names.js';
@@ -75,8 +74,7 @@ export const countsRows = (cells) =>
 /** How well a column suits a field, among several whose headers would do. */
 const MERITS = {
   ...each(TEAM_FIELDS, (cells) => meanBy(cells, (cell) => Number(!isSlug(cell))) > 0.5),
-  ...each(['scoreA', 'scoreB'], (cells) => !countsRows(cells)),
-  score: (cells, key) => /final|endstand/.test(key),
+  ...each(['score', 'scoreA'], (cells, key) => (countsRows(cells) ? 0 : /final|endstand/.test(key) ? 2 : 1)),
   place: (cells, key) => namesAFinalPlace(key),
 };
 
@@ -87,6 +85,11 @@ function dropMisreadings(kind, columns, keys) {
   // Beside an award's title, "Winner" is the person who got it, not a champion team.
   if (kind === 'awards' && !('player' in columns) && keys.some(namesTheWinner)) {
     columns.player = keys.findIndex(namesTheWinner);
+  }
+  // A player's row has a game's score only beside its opponent.
+  if (kind === 'rosters' && !['opponent', 'scoreA', 'scoreB'].every((field) => field in columns)) {
+    delete columns.scoreA;
+    delete columns.scoreB;
   }
   if (kind !== 'games') return;
   // "Score" twice is often one header over two cells.
@@ -103,7 +106,7 @@ function dropMisreadings(kind, columns, keys) {
 }
 
 /** Reads a table's columns by their headers and by a `sample` of its rows. */
-class ColumnFinder {
+export class ColumnFinder {
   #cells = [];
 
   constructor(kind, headers, sample) {
@@ -189,42 +192,3 @@ class ColumnFinder {
 
 /** Which column holds each field, if the table is of this kind. `sample` is rows from below the header. */
 export const findColumns = (kind, headers, sample) => new ColumnFinder(kind, headers, sample).claim();
-
-/** Like `findColumns`, but where two columns could fill one field, the admin is asked which does. */
-export function settleColumns({ key, kind, headers }, sample, doubts) {
-  const finder = new ColumnFinder(kind, headers, sample);
-  const forced = {};
-  const passedOver = new Set();
-  let columns = finder.claim();
-  for (const field of FIELDS_BY_KIND[kind].filter((each) => each in RIVAL_HEADER_KEYS)) {
-    if (!(field in columns)) continue;
-    const rivals = finder.rivalsOf(field, columns).filter((column) => !passedOver.has(column));
-    if (rivals.length === 0) continue;
-    // The second of two like columns follows the first, and is no rival to it.
-    const next = columns[{ scoreA: 'scoreB', teamA: 'teamB' }[field]];
-    const follows = finder.keys[next] === finder.keys[columns[field]] ? [next] : [];
-    const candidates = [columns[field], ...follows, ...rivals];
-    const best = candidates.filter((column) => finder.meritOf(field, column));
-    const isClear = best.length > 0 && best.length <= 1 + follows.length;
-    const chosen = doubts.decide({
-      key: `column:${key}:${field}`,
-      kind: 'column',
-      field,
-      name: candidates.map((column) => headers[column]).join(', '),
-      choices: candidates.map((column) => ({
-        value: String(column),
-        name: `${headers[column]} (${letterOf(column)})`,
-        detail: finder.cellsOf(column).slice(0, 3).join(', '),
-      })),
-      usual: isClear ? String(best[0]) : null,
-    });
-    forced[field] = Number(chosen ?? columns[field]);
-    for (const column of candidates) if (column !== forced[field]) passedOver.add(column);
-    const kept = Object.values(forced);
-    const dropped = candidates.filter((column) => !kept.includes(column));
-    const heir = follows.length > 0 ? (dropped.find((column) => column > forced[field]) ?? dropped[0]) : null;
-    for (const column of dropped) if (column !== heir) finder.keys[column] = null;
-    columns = finder.claim(forced);
-  }
-  return columns;
-}

@@ -35,7 +35,7 @@ function sectionsOf(region, headerRow) {
 function partsOf(section, header, isWholeBand) {
   return (isWholeBand ? [section] : splitAtGaps(section)).flatMap((band) => {
     const headers = cellsIn({ rows: [header.headers], span: band.span }, 0);
-    return splitHeader(band, { ...header, headers }).map((part) => ({ ...band, ...part }));
+    return splitHeader(band, { ...header, headers });
   });
 }
 
@@ -120,9 +120,13 @@ export function findTables(sheet, { headerRow } = {}) {
   for (const band of splitAtGaps({ rows, top: 0, bottom: rows.length, span: range(width) })) {
     const sections = sectionsOf(band, headerRow);
     const contexts = new Map();
+    // A long sheet repeats one header thousands of times.
+    const partsUnder = new Map();
     for (const { section, header } of sections) {
       const carried = new Map(contexts);
-      for (const part of partsOf(section, header, sections.length === 1)) {
+      const text = header.headers.join('\n');
+      if (!partsUnder.has(text)) partsUnder.set(text, partsOf(section, header, sections.length === 1));
+      for (const part of partsUnder.get(text)) {
         const { span, own, headers } = part;
         const shape = [own[0], ...headers].join('\n').trimEnd();
         if (!tables.has(shape)) {
@@ -132,7 +136,7 @@ export function findTables(sheet, { headerRow } = {}) {
         if (tables.size > MAX_TABLES)
           throw new Refusal(413, 'import_too_large', `A sheet holds more than ${MAX_TABLES} tables.`);
         const above = carried.get(own[0]) ?? carried.values().next().value ?? start;
-        contexts.set(own[0], addBlocks(tables.get(shape), part, header, above));
+        contexts.set(own[0], addBlocks(tables.get(shape), { ...section, ...part }, header, above));
       }
     }
   }

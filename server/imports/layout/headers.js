@@ -71,7 +71,7 @@ function isHeader(region, index, isFirst) {
   return known === filled.length || Boolean(kindUnder(region, headerAt(region, index)));
 }
 
-const isValue = (cell) => isFigure(cell) || readPlace(cell) || splitScore(cell) || verdictOf(cell);
+const isValue = (cell) => isFigure(cell) || readPlace(cell) || splitScore(cell);
 
 /** Where no known header starts a table, its first full row is its header, unless that row holds results. */
 function unknownHeader(region, bottom) {
@@ -85,7 +85,9 @@ function unknownHeader(region, bottom) {
   if (index === undefined) return undefined;
   const cells = cellsIn(region, index).filter(Boolean);
   const known = countKnownHeaders(cells.filter((cell) => cell.length > 1));
-  const isData = known < 2 && (cells.some(isValue) || (known === 0 && cells.some(isNumeric)));
+  const isData =
+    known < 2 &&
+    (cells.some(isValue) || (known === 0 && cells.some((cell) => isNumeric(cell) || verdictOf(cell))));
   return isData ? noHeader(region, indexes[0]) : headerAt(region, index);
 }
 

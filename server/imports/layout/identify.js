@@ -2,9 +2,10 @@ import { choicesOf } from '../doubts.js';
 import { letterOf } from '../read/cells.js';
 import { readDecimal, readPlace } from '../values/numbers.js';
 import { isBlank } from '../values/words.js';
-import { findColumns, settleColumns } from './columns.js';
+import { findColumns } from './columns.js';
 import { guessFromCells } from './headless.js';
 import { findKind, missingFields } from './kinds.js';
+import { settleColumns } from './rivalColumns.js';
 import { mentionsSpirit, namesAFinalPlace } from './vocabulary.js';
 import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
 

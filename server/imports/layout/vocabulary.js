@@ -15,6 +15,7 @@ const CLUB = 'club, club name, verein, school, college, university, universidad'
 const NAME = 'name, nombre, nom';
 const POINTS = `score, scores, points, pts, goals, puntos, goles, marcador, tantos, punkte, tore, buts, result,
   resultado, ergebnis`;
+const FINAL_POINTS = 'final score, final points, score final, marcador final, endstand';
 const HOME = 'home, local, heim, domicile, recevant, locaux';
 const AWAY = `away, visitor, visitors, visiting, guest, visitante, gast, auswarts, exterieur, visiteur,
   visiteurs`;
@@ -74,15 +75,16 @@ const HEADERS = {
   club: 'club, club name, verein, vereinsname, nombre del club, nom du club, parent club',
   formerly: `formerly, former name, former names, previous name, previously, old name, formerly known as, fka, aka,
     renamed from, antes, nombre anterior, anteriormente, ehemals, fruher, fruherer name, alter name, vormals,
-    anciennement, ancien nom`,
+    anciennement, ${paired('former, previous, prior, old, anterior, antiguo, alter, fruherer, ehemaliger, ancien', `${TEAM}, ${NAME}`)},
+    former, previous, previously known as, vorher, was`,
   renamedTo: `now, now known as, current name, new name, renamed to, ahora, nombre actual, heute, neuer name,
     heutiger name, nom actuel, nouveau nom`,
   winner: `${WINNER}, ${teamOf(WINNER)}, won by`,
   country: 'country, nation, pais, land, pays',
   teamA: `${teamOf(FIRST)}, ${HOME}, ${TEAM}, ${teamOf(WINNER)}, ${WINNER}`,
   teamB: `${teamOf(SECOND)}, ${AWAY}, ${OPPOSING_TEAM}, ${TEAM}, ${teamOf(LOSER)}, ${LOSER}`,
-  scoreA: `${paired(`${FIRST}, ${WINNER}, ${FOR}, team, our, own, h, w`, POINTS)}, ${POINTS}, for, pf, gf, us`,
-  scoreB: `${paired(`${SECOND}, ${LOSER}, ${AGAINST}, ${OPPONENT}, their, v, l`, POINTS)}, against, pa, ga, gc,
+  scoreA: `${paired(FIRST, FINAL_POINTS)}, ${paired(`${FIRST}, ${WINNER}, ${FOR}, team, our, own, h, w`, POINTS)}, ${POINTS}, for, pf, gf, us`,
+  scoreB: `${paired(SECOND, FINAL_POINTS)}, ${paired(`${SECOND}, ${LOSER}, ${AGAINST}, ${OPPONENT}, their, v, l`, POINTS)}, against, pa, ga, gc,
     them, gegenpunkte, gegentore, ${POINTS}`,
   score: `final score, endstand, spielstand, score final, resultat, final, ${POINTS}`,
   outcome: 'outcome, w/l, win/loss, result, resultado, ergebnis, resultat',

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { newId } from '../../storage/ids.js';
 import { choicesOf } from '../doubts.js';
+import { seriesKeyOf } from '../values/dates.js';
 import { divisionKeyOf, divisionTypeOf, isShorterForm, teamClassOf } from '../values/divisions.js';
 import { ensure, groupBy } from './collections.js';
 import { divisionType } from '@ultimate-tracker/rules/fields';
@@ -23,6 +24,8 @@ export function openDivision(row, tournament) {
     row,
     tournament,
     key: divisionKeyOf(row.name, row.type),
+    // The same for this division in every edition.
+    lineage: `${seriesKeyOf(tournament.name)} ${divisionKeyOf(row.name, row.type)}`,
     scope: teamClass ? `${row.type}/${teamClass}` : row.type,
     entries: new Map(),
     entriesByName: new Map(),

@@ -23,7 +23,7 @@ function gameFinder(plan, division) {
     return named.flatMap((team) => division.entries.get(team?.id)?.row.teamId ?? []);
   };
 
-  function find({ seat, game: { opponent, label }, day, time }) {
+  function find({ seat, game: { opponent, label, result }, day, time }) {
     const { teamId } = seat.row;
     const namedInLabel = (label ?? '')
       .split(/ (?:vs?\.?|[-–@]|contra|gegen|contre) |^vs?\.? /i)
@@ -35,15 +35,27 @@ function gameFinder(plan, division) {
       opponent || opponents.length > 0 ? meets(game) : shareASlot(game, slot),
     );
     const onTheDay = own.filter((game) => couldBeOne(game, { day, time }));
-    return [onTheDay, onTheDay.filter((game) => shareASlot(game, slot))].find(
-      ({ length }) => length === 1,
-    )?.[0];
+    const hasScore = (game) => {
+      const { scoreA, scoreB } = draft.games.get(game.row)?.verdict ?? game.row;
+      const own = game.row.teamAId === teamId ? [scoreA, scoreB] : [scoreB, scoreA];
+      return own[0] === result?.scoreA && own[1] === result?.scoreB;
+    };
+    const narrowed = [
+      onTheDay,
+      onTheDay.filter((game) => shareASlot(game, slot)),
+      result ? onTheDay.filter(hasScore) : [],
+    ];
+    return narrowed.find(({ length }) => length === 1)?.[0];
   }
   const found = new Map();
   return (record) => {
     const { seat, game, day, time } = record;
-    return ensure(found, [seat.row.teamId, game.opponent, game.label, day, time].join('\n'), () =>
-      find(record),
+    return ensure(
+      found,
+      [seat.row.teamId, game.opponent, game.label, game.result?.scoreA, game.result?.scoreB, day, time].join(
+        '\n',
+      ),
+      () => find(record),
     );
   };
 }

@@ -2,8 +2,9 @@ import { choicesOf } from '../doubts.js';
 import { rowKey } from '../skips.js';
 import { describeGame } from '../values/results.js';
 import { groupBy } from './collections.js';
-import { areOtherStages, Meetings, pairKey, shareASlot } from './slots.js';
+import { areOtherStages, couldBeOne, Meetings, pairKey, shareASlot } from './slots.js';
 
+const MOST_LIKELY_MEETINGS = 6;
 const FEWEST_PAIRS_OF_A_HABIT = 3;
 
 /** The same for a game whichever side is listed first. A win with no score may be a forfeit in another file. */
@@ -35,8 +36,12 @@ function markRepeats(games, { kept, listsBothSides }) {
 /** Two scores for one pairing, with nothing to tell the games apart, may be one game typed twice. */
 function askAboutRematches({ draft }, games, { listsBothSides, meetsTwice }) {
   const seen = new Meetings();
-  for (const game of games.filter(({ repeats }) => !repeats)) {
+  const listed = games.filter(({ repeats }) => !repeats);
+  // So many meetings are more likely one game's score, point by point.
+  const isEndless = listed.filter((game) => couldBeOne(game, listed[0])).length > MOST_LIKELY_MEETINGS;
+  for (const game of listed) {
     const isOneGame = (other) =>
+      isEndless ||
       shareASlot(other, game) ||
       (listsBothSides && other.teamAId !== game.teamAId && !other.isPaired && !game.isPaired);
     const isInDoubt = (other) =>

@@ -3,15 +3,17 @@ import { teamClassOf } from '../values/divisions.js';
 import { ensure, groupBy } from './collections.js';
 import { teamNamesOf } from './divisions.js';
 
-const apartKey = (division, nameKey) => `${division.scope} ${division.key} ${nameKey}`;
+const apartKey = (division, nameKey) => `${division.scope} ${division.lineage} ${nameKey}`;
 
 /** One team cannot finish in two divisions of a tournament, so by default a name that does is two teams. */
 function namesKeptApart({ draft, teams, divisionsOf }, records) {
   const apart = new Set();
   const placed = records.filter(
-    ({ place, tournament }) => place && divisionsOf.get(tournament.id).length > 1,
+    ({ place, event, tournament }) => place && (event.level || divisionsOf.get(tournament.id).length > 1),
   );
-  const keyOf = ({ tournament, division, team }) => `${tournament.id} ${teams.keyFor(division.scope, team)}`;
+  // Each level of a season is a tournament of its own.
+  const keyOf = ({ tournament, event, division, team }) =>
+    `${event.level ? tournament.season : tournament.id} ${teams.keyFor(division.scope, team)}`;
   for (const rows of groupBy(placed, keyOf).values()) {
     const [{ tournament, division: own, team: name }] = rows;
     const key = draft.keyOf(name);
@@ -20,14 +22,17 @@ function namesKeptApart({ draft, teams, divisionsOf }, records) {
       .filter(({ scope, entriesByName }) => scope === own.scope && entriesByName.get(key)?.row.place);
     const [first, ...others] = new Set([...stored, ...rows.map(({ division }) => division)]);
     if (others.every(({ entriesByName }) => entriesByName.has(key))) continue;
+    const isOneEvent = others.every((other) => other.tournament === first.tournament);
     const chosen = draft.doubts.decide({
       key: `placedTwice:${own.scope}:${key}`,
       kind: 'placedTwice',
       name,
-      detail: [first, ...others].map(({ row }) => row.name).join(', '),
+      detail: [first, ...others]
+        .map(({ row, tournament: { name: title } }) => (isOneEvent ? row.name : `${title} ${row.name}`))
+        .join(', '),
       at: rows,
       choices: choicesOf('separate', 'same'),
-      usual: 'separate',
+      usual: isOneEvent ? 'separate' : 'same',
     });
     if (chosen === 'separate') for (const division of others) apart.add(apartKey(division, key));
   }
@@ -38,7 +43,7 @@ function spellingIn({ draft, teams }, division, name, record, apart) {
   const { scope, row, entriesByName } = division;
   const isApart = apart.size > 0 && apart.has(apartKey(division, draft.keyOf(name)));
   // Namesakes are told apart by the division that they play in.
-  const onlyIn = isApart || teams.named(scope, name).length > 1 ? division.key : undefined;
+  const onlyIn = isApart || teams.named(scope, name).length > 1 ? division.lineage : undefined;
   const key = teams.keyFor(scope, name) + (onlyIn ? `:${onlyIn}` : '');
   const entered = entriesByName.get(draft.keyOf(name))?.team;
   const spelling = ensure(teams.spellings, key, () => {

@@ -125,7 +125,9 @@ export class Teams {
   #search(spelling) {
     const { scope, name, divisions, onlyIn } = spelling;
     const all = this.named(scope, name);
-    const here = all.filter((team) => onlyIn && [...team.divisions].some(({ key }) => key === onlyIn));
+    const here = all.filter(
+      (team) => onlyIn && [...team.divisions].some(({ lineage }) => lineage === onlyIn),
+    );
     const namesakes = here.length > 0 || spelling.isApart ? here : all;
     // "Texas" and "Texas State" in one division are two teams, but "Texsa" there is still a slip.
     const isRival = (team) => [...divisions].some((division) => team.divisions.has(division));

@@ -4,7 +4,7 @@ const LAST_DAY_ZERO_YEAR = 1904;
 // Longer than any name or email, and it bounds the work done on each cell.
 const LONGEST_CELL = 400;
 // "St." and "F.C." keep theirs.
-const FULL_STOP = /(?<=\p{L}{4}|@.+)\. *$/u;
+const FULL_STOP = /(?<=\p{L}{4}|\.[a-z]{2,3})\. ?$/u;
 const FULLWIDTH = /[\uff01-\uff5e]+/g;
 const NEEDS_CLEANING = /[^\x21-\x7e ]| {2}|^ | $/;
 

@@ -3,6 +3,7 @@ import { choicesOf } from '../doubts.js';
 import { positionOf, rowIndexesOf } from '../layout/identify.js';
 import { rowKey, Skip } from '../skips.js';
 import { memoized } from '../values/names.js';
+import { namesARound } from '../values/rounds.js';
 import { contextOf } from './context.js';
 import { fillerFor } from './fillDown.js';
 import { gameConventions } from './gameRow.js';
@@ -58,6 +59,27 @@ function keepsScoreless(table, records, doubts) {
   );
 }
 
+/** Players' lines that give the score tell of their games too, each once. */
+function gamesOfLines(records) {
+  const games = new Map();
+  for (const { game, team, event, day, time, sheet, table, row } of records) {
+    if (!game?.result) continue;
+    const sides = [`${team} ${game.result.scoreA}`, `${game.opponent} ${game.result.scoreB}`].sort();
+    const key = [event.tournament, event.date, event.division, time, ...sides].join('\n');
+    const played = {
+      type: 'game',
+      teamA: team,
+      teamB: game.opponent,
+      result: game.result,
+      pool: '',
+      field: '',
+    };
+    const round = namesARound(game.label ?? '') ? game.label : '';
+    if (!games.has(key)) games.set(key, { ...played, round, event, day, time, sheet, table, row });
+  }
+  return [...games.values()];
+}
+
 /** Turns a table's rows into records, and logs the rest in `file.skipped`. */
 export function readRecords(source, file) {
   const table = prepared(source, file);
@@ -84,6 +106,7 @@ export function readRecords(source, file) {
       }
     }
   }
+  if (table.kind === 'rosters') return [...gamesOfLines(records), ...records];
   if (table.kind !== 'games' || keepsScoreless(table, records, file.doubts)) return records;
   for (const record of records) if (record.result.winner) file.skipped.add(record, 'by_admin');
   return records.filter(({ result }) => !result.winner);

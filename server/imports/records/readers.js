@@ -109,7 +109,10 @@ function person(row) {
 function gameOfLine(row) {
   if (row.has('played') || !['opponent', 'game'].some((field) => row.text(field))) return null;
   const opponent = readTeamName(row.label('opponent').replace(OPPONENT_MARK, '')).name;
-  return { opponent, label: row.label('game') || row.defaults.round };
+  const [scoreA, scoreB] = ['scoreA', 'scoreB'].map((field) => row.optional(field, readCount));
+  if (scoreA === 0 && scoreB === 0) throw new Skip('unplayed');
+  const result = opponent && scoreA !== null && scoreB !== null ? { scoreA, scoreB } : null;
+  return { opponent, label: row.label('game') || row.defaults.round, result };
 }
 
 const rosterEntry = (row) => ({

@@ -7,11 +7,11 @@ const TOTAL =
 
 const NOBODY = [
   // Not known, or not known yet.
-  /^(?:tb[adc]|to be (?:decided|determined|announced|confirmed)|n a|nn|none|nobody|vacant|vacante|ninguno|keiner|aucun|missing|no (?:data|record|name)|x+)$/,
+  /^(?:tb[adc]|to be (?:decided|determined|announced|confirmed)|n a|nn|none|nobody|vacant|vacante|ninguno|keiner|aucun|missing|void|withdrawn|undecided|unconfirmed|(?:name )?withheld|redacted|no (?:data|record|name)|x+)$/,
   /^(?:unknown|not known|not recorded|unnamed|anonymous|anon|desconocid[oa]|anonim[oa]|sin (?:datos|nombre)|por (?:definir|determinar|confirmar)|unbekannt|anonym|k a|inconnue?|anonyme|a (?:definir|determiner)|onbekend|sconosciuto)(?: (?:team|player|equipo|jugador|spieler|joueur))?(?: \d+)?$/,
   /^(?:guest|sub|substitute|pick ?up|other|others|unassigned|player|jugador|spieler|joueur) ?(?:player)?$/,
   // Not held.
-  /^(?:(?:event|tournament|season) )?(?:not (?:held|played|contested|awarded)|no (?:tournament|event|championship|competition|champion|winner|final)|cancell?ed|postponed|abandoned|suspended)\b/,
+  /^(?:(?:event|tournament|season) )?(?:not (?:held|played|contested|awarded)|no (?:tournament|event|championship|competition|champion|winner|final)|did not \w+|(?:rained|washed) out|cancell?ed|postponed|abandoned|suspended)\b/,
   /^(?:no (?:se )?(?:celebr|disput|jug|realiz)\w+|no hubo|cancelad[oa]|suspendid[oa]|desierto|nicht (?:ausgetragen|ausgespielt|vergeben)|abgesagt|ausgefallen|entfallen|keine? (?:turnier|meisterschaft)|annulee?|non (?:disputee?|attribuee?|organisee?)|pas de (?:tournoi|championnat)|afgelast|annullat[oa]|covid|pandemi[ca])\b/,
   // A place in a schedule.
   /^(?:winner|loser|ganador|perdedor|sieger|gewinner|verlierer|vainqueur|perdant) (?:of|de|del|du|aus|game|match|partido|spiel|semi\w*|quarter\w*|halbfinale|viertelfinale|pool|[sqhv]f ?\d|\d)/,
@@ -34,7 +34,7 @@ const FORMER_IN_NOTE = new RegExp(`^${FORMERLY}(.+?)\\.?$`, 'iu');
 const TALLY = '(?:[#x×] ?)?\\d{1,2}(?:st|nd|rd|th|[.ºªex×])?';
 const TALLY_WORD = '(?:seed|titles?|wins?|time|t[ií]tulos?|titel|titres?)';
 const BRACKETED = `(?:${TALLY}(?: ${TALLY_WORD})?|(?:seed|note|nota|nb|n) ?\\d+|\\d+[-–]\\d+|hosts?|holders?|tie|[*†‡]+)`;
-const NOTE_AFTER = new RegExp(`(?: ?(?:\\(${BRACKETED}\\)|\\[[^\\]]{1,16}\\]|[*†‡¹²³⁴-⁹]+))+$`, 'iu');
+const NOTE_AFTER = new RegExp(`(?: ?(?:\\(${BRACKETED}\\)|\\[[^\\]]{1,16}\\]|[*†‡¹²³⁴-⁹]))+$`, 'iu');
 const NOTE_BEFORE = /^(?:[([]#?\d{1,2}[)\]] ?|#\d{1,2} |[*†]+ ?)/;
 
 /** A name without the count, seed or footnote that was typed beside it. */

@@ -108,6 +108,10 @@ const CASES = {
     'Home,Away,Score,Final score // Otters,Herons,5-8,15-11 // Lynx,Egrets,8-7,9-15',
     { asks: ['column'], games: TWO_GAMES },
   ],
+  'final scores beside running ones': [
+    'home,away,home_score,away_score,home_final_score,away_final_score // Otters,Herons,0,1,15,11 // Otters,Herons,4,1,15,11',
+    { asks: ['column'], games: TWO_GAMES.slice(1) },
+  ],
   'web slugs beside names': [
     'place,team,display // 1,east-otters,East Otters // 2,herons-uc,Herons',
     { asks: ['column'], teams: ['East Otters', 'Herons'] },

@@ -78,6 +78,14 @@ const CASES = {
     'Year,Champion,Runner-up // 2017,Otters,Herons // 2018,Ei pelattu, // 2019,Otters,Herons',
     { asks: ['notATeam'], answers: { notATeam: 'nobody' }, added: { tournaments: 2 } },
   ],
+  'one unknown word on every step': [
+    'Year,Champion,Runner-up // 2017,Otters,Herons // 2018,Peruttu,Peruttu',
+    { asks: ['notATeam'], added: { tournaments: 1 } },
+  ],
+  'one name at two unknown levels': [
+    'Level,Place,Team // Corporate,1,Otters // Parish,1,Otters',
+    { asks: ['placedTwice'], answers: { placedTwice: 'separate' }, teams: ['Otters', 'Otters'] },
+  ],
   'people who are nobody': [
     'Team,Player,Goals // Otters,Ana Ruiz,2 // Otters,Unknown player,1 // Otters,Guest,1 // Otters,Totals,5 // Otters,?,0',
     { players: ['Ana Ruiz 2'] },
@@ -89,6 +97,14 @@ const CASES = {
   'one round with two scores must be settled': [
     'Round,Home,Away,Score // 1,Otters,Herons,15-11 // 1,Otters,Herons,15-12',
     { asks: ['rematch!'], answers: { rematch: 'last' }, games: ['Otters 15-12 Herons'] },
+  ],
+  'a running score is not many games': [
+    `Home,Away,Score${[1, 2, 3, 4, 5, 6, 7].map((goals) => ` // Otters,Herons,${goals}-1`).join('')}`,
+    { asks: Array(6).fill('rematch!'), answers: { rematch: 'last' }, games: ['Otters 7-1 Herons'] },
+  ],
+  'lines with scores bring their games, rematch and all': [
+    'Team,Player,Opponent,Score,Opp score,Goals // Otters,Ana Ruiz,Herons,15,11,3 // Herons,Bea Soto,Otters,11,15,2 // Otters,Ana Ruiz,Herons,9,15,1',
+    { asks: ['rematch'], added: { games: 2, gameLines: 3 } },
   ],
   'a score against its winner is left out': [
     'Home,Away,Home score,Away score,Winner // Otters,Herons,15,11,Herons // Otters,Lynx,15,8,Otters',
