@@ -8,7 +8,7 @@ import { playOut } from './trueGame/playOut.js';
 import { figuresOf, inventGame } from './trueGame/truth.js';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 10);
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 15);
 const SEEDS_A_SERVER = 25;
 
 /** The organizer takes a player off the roster, before the game or during it, and puts her back afterwards. */
