@@ -16,16 +16,16 @@ import { Step } from './Step';
 
 const scoreline = ({ scoreA, scoreB }) => `${scoreA}–${scoreB}`;
 
-/** Makes `wordsFor(row, version)`: a headline and a second line for what one phone recorded. */
+/** Makes `wordsFor(row, version, phone)`: a headline and a second line for what one phone recorded. */
 function useWords(game, log) {
   const { t } = useTranslation();
   const { time } = useDates();
   const describe = useEventText(game, log);
   const players = playersById(game);
-  return (row, { goal, items }) => {
+  return (row, { goal, items }, phone) => {
     const { event } = items.at(-1);
     const when = time(event.createdAt, game.timeZone);
-    if (row.isChange) return [describe(event), when];
+    if (row.isChange) return [describe(event), `${phone}, ${when}`];
     if (!goal) return [t('scoring.review.noGoal', { count: items.length }), describe(event)];
     const names = [goal.scorerId, goal.assistId].map((id) => players.get(id)?.name).filter(Boolean);
     return [`${teamOf(game, goal.teamId).name}, ${when}`, names.join(' · ') || t('game.unknownScorer')];
@@ -51,10 +51,10 @@ function Version({ words: [headline, detail], phone, selected, onPress }) {
         />
       )}
       <Box flex={1}>
-        <KeyText tone={tone} lines={4} style={keyStyles.name}>
+        <KeyText tone={tone} lines={0} style={keyStyles.name}>
           {headline}
         </KeyText>
-        <KeyText tone={tone} lines={3} style={[keyStyles.detail, keyStyles.centred]}>
+        <KeyText tone={tone} lines={0} style={[keyStyles.detail, keyStyles.centred]}>
           {detail}
         </KeyText>
       </Box>
@@ -82,14 +82,19 @@ export function ReviewPanel({ game, log, state, deviceId, onSettle, otherKey }) 
       : t('scoring.review.phone', { number: deviceIds.indexOf(id) + 1 });
   const isPoint = (row) => row?.versions.some(({ goal }) => goal);
 
+  // A change takes the whole width, and only phones with points get a column.
+  const columnIds = deviceIds.filter((id) =>
+    rows.some((row) => !row.isChange && row.versions.some((version) => version.deviceId === id)),
+  );
+
   function cellsOf(row) {
-    return deviceIds.flatMap((id) => {
+    return (row.isChange ? [row.versions[0].deviceId] : columnIds).flatMap((id) => {
       const versions = row.versions.filter((version) => version.deviceId === id);
       if (versions.length === 0) return <View key={id} style={keyStyles.gap} />;
       return versions.map((version) => (
         <Version
           key={`${id} ${version.strand}`}
-          words={wordsFor(row, version)}
+          words={wordsFor(row, version, phoneOf(id))}
           phone={phoneOf(id)}
           selected={version.strand === row.chosen}
           onPress={
@@ -141,7 +146,7 @@ export function ReviewPanel({ game, log, state, deviceId, onSettle, otherKey }) 
         {t('scoring.review.message')}
       </Text>
       <Box flexDirection="row" style={keyStyles.besideKey}>
-        {deviceIds.map((id) => (
+        {columnIds.map((id) => (
           <Text key={id} variant="label" flex={1} textAlign="center">
             {phoneOf(id)}
           </Text>
