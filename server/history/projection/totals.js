@@ -28,8 +28,7 @@ export const createTally = () => new Map(TOTALS.map((table) => [table, new Map()
 
 function sumsIn(tally, table, scopes) {
   const byScope = tally.get(table);
-  for (const scope of scopes) if (!byScope.has(scope)) byScope.set(scope, new Map());
-  return scopes.map((scope) => byScope.get(scope));
+  return scopes.map((scope) => byScope.get(scope) ?? byScope.set(scope, new Map()).get(scope));
 }
 
 /** Adds one tournament's shares. Whoever is in two of its entries has still been to one tournament. */
