@@ -51,8 +51,10 @@ async function screensOf(server, ids) {
   ];
 }
 
-for (const mode of ['light', 'dark']) {
-  test(`the main screens have no serious accessibility fault in the ${mode}`, async (t) => {
+const MODES = { light: {}, dark: { dark: true }, wide: { laptop: true } };
+
+for (const [mode, options] of Object.entries(MODES)) {
+  test(`the main screens have no serious accessibility fault in the ${mode} look`, async (t) => {
     const stage = await openStage(t);
     const demo = await startDemo(stage.server.store);
     await demo.stop();
@@ -61,7 +63,7 @@ for (const mode of ['light', 'dark']) {
     for (const [account, screens] of await screensOf(stage.server, demo.ids)) {
       const { page, open, settled, shot } = await stage.device({
         account,
-        dark: mode === 'dark',
+        ...options,
         serviceWorkers: 'block',
         reducedMotion: 'reduce',
       });
