@@ -34,6 +34,12 @@ function watchLoading(page) {
   };
 }
 
+/** Runs in the page. A browser that blocks workers rejects; Playwright's stand-in resolves, to nothing. */
+function refuseServiceWorker() {
+  if (!navigator.serviceWorker) return;
+  navigator.serviceWorker.register = () => Promise.reject(new DOMException('Blocked', 'SecurityError'));
+}
+
 /** A phone's or a `laptop`'s browser with storage of its own, signed in as `account` when given one. */
 export async function openDevice(browser, url, { account, small, laptop, dark, ...contextOptions } = {}) {
   const context = await browser.newContext({
@@ -46,6 +52,7 @@ export async function openDevice(browser, url, { account, small, laptop, dark, .
     ...(laptop && LAPTOP),
     ...contextOptions,
   });
+  if (contextOptions.serviceWorkers === 'block') await context.addInitScript(refuseServiceWorker);
   context.setDefaultTimeout(PATIENCE_MS);
   const page = await context.newPage();
   const settled = watchLoading(page);
