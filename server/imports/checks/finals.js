@@ -14,7 +14,9 @@ function decidingGames({ games, pools }, stakeOf) {
   const inPool = groupBy(games, ({ row }) => row.poolId);
   const stakeIn = ({ row: { label, poolId } }) => {
     const pool = poolNames.get(poolId) ?? '';
-    const stake = label ? stakeOf(label) : pool && inPool.get(poolId).length === 1 && stakeOf(pool);
+    const stake = label
+      ? stakeOf(label)
+      : pool.length > 1 && inPool.get(poolId).length === 1 && stakeOf(pool);
     return (stake === 1 && label && LOWER_BRACKET.test(pool) ? null : stake) || null;
   };
   const deciding = groupBy(

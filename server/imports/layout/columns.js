@@ -1,16 +1,18 @@
-import { meanBy } from 'es-toolkit';
-import { readMoment, scoreInDate } from '../values/dates.js';
-import { isOnlyADivision } from '../values/divisions.js';
 import { keysOf } from '../values/names.js';
-import { readCount, readDecimal, readPlace } from '../values/numbers.js';
-import { holdsVerdict, readSide, splitScore } from '../values/results.js';
-import { formerNameIn, isSlug } from '../values/teamNames.js';
 import { isBlank, isDitto } from '../values/words.js';
+import {
+  CONTENT_TESTS,
+  isUsableDate,
+  MERITS,
+  mostly,
+  TEAM_FIELDS,
+  TELLING_CELLS,
+  VAGUE_TESTS,
+} from './contents.js';
 import {
   givesWinnersPoints,
   HEADER_KEYS,
   headerKey,
-  namesAFinalPlace,
   namesATeam,
   namesTheOpponent,
   namesTheWinner,
@@ -19,64 +21,8 @@ import {
 } from './vocabulary.js';
 import { FIELDS_BY_KIND } from '@ultimate-tracker/rules/imports';
 import { nameKey } from '@ultimate-tracker/rules/names';
-import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 
 const HEIGHT_KEYS = keysOf('height, ht');
-const TEAM_FIELDS = ['team', 'teamA', 'teamB'];
-
-const mostly = (test) => (cells) => cells.filter(test).length * 2 >= cells.length;
-const filledAnd = (test) => (cells) => cells.length > 0 && test(cells);
-const eitherOrder = (cell) => readMoment(cell, 'dmy') ?? readMoment(cell, 'mdy');
-const holdsNames = mostly((cell) => readDecimal(cell) === undefined);
-const holdsDays = mostly((cell) => eitherOrder(cell)?.date ?? eitherOrder(cell)?.monthDay);
-const holdsSides = mostly((cell) => readSide(cell) !== undefined || holdsVerdict(cell));
-const holdsCounts = mostly((cell) => readCount(cell) !== undefined);
-const holdsDivisions = filledAnd((cells) => cells.every(isOnlyADivision));
-const each = (fields, test) => Object.fromEntries(fields.map((field) => [field, test]));
-
-/** What a column's cells must look like, where its header alone could mislead. */
-const CONTENT_TESTS = {
-  ...each(['teamA', 'teamB', 'player', 'gold', 'silver', 'bronze', 'sharedBronze', 'fourth'], holdsNames),
-  ...each(['goals', 'assists', 'blocks', 'played', 'wins'], holdsCounts),
-  ...each(['scoreA', 'scoreB'], holdsSides),
-  score: filledAnd(mostly((cell) => splitScore(cell) ?? scoreInDate(cell))),
-  outcome: filledAnd(mostly(holdsVerdict)),
-  place: mostly(readPlace),
-  tournament: (cells) => !holdsDivisions(cells),
-  season: mostly((cell) => eitherOrder(cell)?.date),
-  edition: filledAnd(mostly((cell) => /\p{L}{3}/u.test(cell) && !/^[IVXL]+$/.test(cell))),
-  time: mostly(eitherOrder),
-};
-
-/** Places start at 1, and the top places are at least as common as the last. */
-export function looksLikeRanking(cells) {
-  const places = cells.map(readPlace);
-  if (!places.every(Boolean)) return false;
-  const last = Math.max(...places);
-  const countOf = (place) => places.filter((other) => other === place).length;
-  return last <= places.length && countOf(1) >= 1 && countOf(1) * 2 >= countOf(last);
-}
-
-const VAGUE_TESTS = {
-  place: looksLikeRanking,
-  spirit: (cells, columns) => SPIRIT_CATEGORIES.some((category) => category in columns),
-  division: holdsDivisions,
-  ageGroup: holdsDivisions,
-  formerly: (cells) => cells.some(formerNameIn),
-};
-
-/** "Day" may hold "Saturday", but a "Date" that cannot be read is still the date, and is reported row by row. */
-const isUsableDate = (key, cells) => cells.length > 0 && (/dat|fecha/.test(key) || holdsDays(cells));
-
-export const countsRows = (cells) =>
-  cells.length > 1 && cells.every((cell, index) => readCount(cell) === readCount(cells[0]) + index);
-
-/** How well a column suits a field, among several whose headers would do. */
-const MERITS = {
-  ...each(TEAM_FIELDS, (cells) => meanBy(cells, (cell) => Number(!isSlug(cell))) > 0.5),
-  ...each(['score', 'scoreA'], (cells, key) => (countsRows(cells) ? 0 : /final|endstand/.test(key) ? 2 : 1)),
-  place: (cells, key) => namesAFinalPlace(key),
-};
 
 function dropMisreadings(kind, columns, keys) {
   // On a roster that gives heights, "Year" is the player's year at school.
@@ -150,6 +96,15 @@ export class ColumnFinder {
     for (const field of open()) {
       const isBorneOut = (column) => VAGUE_TESTS[field](this.cellsOf(column), columns);
       const column = this.free(VAGUE_HEADER_KEYS[field], columns).find(isBorneOut);
+      if (column !== undefined) columns[field] = column;
+    }
+    // A person's own columns, such as a year at school, can look like these too.
+    const isOfPeople = 'player' in columns || 'lastName' in columns;
+    const telling = isOfPeople ? ['division'] : Object.keys(TELLING_CELLS);
+    for (const field of telling.filter((each) => open().includes(each))) {
+      const column = this.free(this.keys.filter(Boolean), columns).find((at) =>
+        TELLING_CELLS[field]([...new Set(this.cellsOf(at))]),
+      );
       if (column !== undefined) columns[field] = column;
     }
     dropMisreadings(this.kind, columns, this.keys);

@@ -80,12 +80,14 @@ function headingTextAt(part, index, isAboveHeader) {
 function addBlocks(table, part, header, above) {
   let context = above;
   let block = null;
+  let isInherited = true;
   for (let index = part.top; index < part.bottom; index += 1) {
     if (index >= header.firstIndex && index <= header.headerIndex) continue;
     const text = headingTextAt(part, index, index < header.firstIndex);
     if (text === null) {
       if (!block) {
         block = { context: part.heading ? under(context, part.heading) : context, rows: [] };
+        if (isInherited && !part.heading) block.inheritedPool = context.pool;
         table.blocks.push(block);
       }
       block.rows.push(index);
@@ -93,10 +95,21 @@ function addBlocks(table, part, header, above) {
       const heading = { ...readHeading(text), text, index };
       context = under(context, heading);
       block = null;
+      isInherited &&= !heading.pool;
       if (filledIn(part, index).length > 0) table.headings.push(heading);
     }
   }
   return context;
+}
+
+/** A table after the last of several pools is not that pool's, unless the others have one too. */
+function dropStrayPools(tables) {
+  const poolsOf = (blocks) => new Set(blocks.flatMap(({ context }) => context.pool ?? [])).size;
+  if (poolsOf(tables.flatMap(({ blocks }) => blocks)) < 2) return;
+  for (const { blocks } of tables.filter((table) => poolsOf(table.blocks) === 1)) {
+    for (const block of blocks)
+      if (block.inheritedPool) block.context = { ...block.context, pool: undefined };
+  }
 }
 
 /** A sheet with no table is still shown, with its cells as left out. */
@@ -140,5 +153,6 @@ export function findTables(sheet, { headerRow } = {}) {
       }
     }
   }
+  dropStrayPools([...tables.values()]);
   return tables.size > 0 ? [...tables.values()] : [notesOf(sheet, width)];
 }

@@ -19,7 +19,7 @@ const isFiller =
 const SAYS_NOTHING =
   /^(?:sheet|hoja|tabelle|feuil|feuille|blatt|table|field|pitch|campo|cancha|feld|terrain|day|dia|tag|jour|page) ?\d*$|^sep$/;
 
-const namesAnEdition =
+export const namesAnEdition =
   oneOf(`spring, summer, fall, autumn, winter, indoor, outdoor, beach, grass, primavera, verano,
   otono, invierno, playa, fruhling, fruhjahr, sommer, herbst, halle, printemps, ete, automne, hiver, plage`);
 
@@ -61,7 +61,7 @@ function readPart(text) {
   const round = [...all];
   const divisionOfRound = takeDivision(round);
   const isTitleOfResults = round.length > 1 && round.every(isFiller);
-  if (namesARound(round.join(' ')) && !isTitleOfResults)
+  if (label.length > 1 && namesARound(round.join(' ')) && !isTitleOfResults)
     return { season, division: divisionOfRound, round: round.join(' ') };
 
   const pool = takePool(all);

@@ -1,17 +1,14 @@
-import { readMoment } from '../values/dates.js';
 import { isOnlyADivision } from '../values/divisions.js';
 import { readPlace } from '../values/numbers.js';
 import { readSide, splitScore } from '../values/results.js';
 import { meansPool, namesARound } from '../values/rounds.js';
 import { isBlank } from '../values/words.js';
-import { countsRows, looksLikeRanking } from './columns.js';
-
-const momentOf = (cell) => readMoment(cell, 'dmy') ?? readMoment(cell, 'mdy');
+import { countsRows, eitherOrder, looksLikeRanking } from './contents.js';
 
 /** The first of these that most of a column's cells fit is what it holds. */
 const SHAPES = {
-  season: (cell) => momentOf(cell)?.date?.length === 4,
-  date: (cell) => momentOf(cell)?.date,
+  season: (cell) => eitherOrder(cell)?.date?.length === 4,
+  date: (cell) => eitherOrder(cell)?.date,
   division: isOnlyADivision,
   pool: (cell) => meansPool(cell.split(' ')[0]),
   round: namesARound,

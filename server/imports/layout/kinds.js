@@ -11,7 +11,7 @@ const NEEDS = {
   spirit: [[['team']], [['fromTeam']], [SPIRIT_CATEGORIES, ['spirit']]],
   awards: [PERSON, [['award']]],
   rosters: [PERSON],
-  games: [[['teamA']], [['teamB']], [['scoreA', 'scoreB'], ['score'], ['outcome'], ['winner']]],
+  games: [[['teamA']], [['teamB']], [['scoreA', 'scoreB'], ['score'], ['outcome'], ['winner'], ['loser']]],
   podiums: [[['gold']]],
   tables: [[['team']], [['pool']], [['place']]],
   placings: [[['team']], [['place']]],

@@ -80,13 +80,14 @@ const HEADERS = {
   renamedTo: `now, now known as, current name, new name, renamed to, ahora, nombre actual, heute, neuer name,
     heutiger name, nom actuel, nouveau nom`,
   winner: `${WINNER}, ${teamOf(WINNER)}, won by`,
+  loser: `${LOSER}, ${teamOf(LOSER)}`,
   country: 'country, nation, pais, land, pays',
   teamA: `${teamOf(FIRST)}, ${HOME}, ${TEAM}, ${teamOf(WINNER)}, ${WINNER}`,
   teamB: `${teamOf(SECOND)}, ${AWAY}, ${OPPOSING_TEAM}, ${TEAM}, ${teamOf(LOSER)}, ${LOSER}`,
   scoreA: `${paired(FIRST, FINAL_POINTS)}, ${paired(`${FIRST}, ${WINNER}, ${FOR}, team, our, own, h, w`, POINTS)}, ${POINTS}, for, pf, gf, us`,
   scoreB: `${paired(SECOND, FINAL_POINTS)}, ${paired(`${SECOND}, ${LOSER}, ${AGAINST}, ${OPPONENT}, their, v, l`, POINTS)}, against, pa, ga, gc,
     them, gegenpunkte, gegentore, ${POINTS}`,
-  score: `final score, endstand, spielstand, score final, resultat, final, ${POINTS}`,
+  score: `final score, full time, endstand, spielstand, score final, resultat, final, ${POINTS}`,
   outcome: 'outcome, w/l, win/loss, result, resultado, ergebnis, resultat',
 
   place: `${FINAL_PLACE}, ${paired('pool, team', PLACE)}, ${PLACE}, medal, medalla, medaille`,
@@ -138,8 +139,6 @@ const HEADERS = {
 const VAGUE_HEADERS = {
   place: 'result, resultado, ergebnis, resultat, final, score',
   spirit: 'total, average, avg, promedio, gesamt, summe, moyenne',
-  division: HEADERS.tournament,
-  ageGroup: `${HEADERS.tournament}, ${HEADERS.division}, age, edad, alter`,
   formerly: 'notes, note, comment, comments, remarks, notas, observaciones, anmerkung, bemerkung, remarques',
 };
 

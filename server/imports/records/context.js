@@ -1,3 +1,4 @@
+import { namesAnEdition } from '../layout/headings.js';
 import { rowIndexesOf } from '../layout/identify.js';
 import { Skip } from '../skips.js';
 import { findDateOrder, readMoment, withoutYear, yearInName } from '../values/dates.js';
@@ -45,7 +46,7 @@ function momentOf(row) {
 function seasonOf(row) {
   const text = row.text('season') || yearInName(row.text('edition')) || row.defaults.season;
   if (!text) return undefined;
-  const date = row.table.remembered(row.table.readMoment)(text)?.date;
+  const date = row.table.remembered(row.table.readMoment)(text)?.date ?? yearInName(text);
   if (!date) throw new Skip('bad_date', text);
   return SEASON.test(text) ? text : date.slice(0, 4);
 }
@@ -60,7 +61,13 @@ function givenName(name, season, date) {
 
 function titleOf(row, season, ownDate) {
   const name = row.label('tournament') || givenName(row.defaults.tournament, season, ownDate);
-  const edition = row.label('edition') || row.defaults.edition;
+  const edition =
+    row.label('edition') ||
+    row
+      .text('season')
+      .split(/\P{L}+/u)
+      .find(namesAnEdition) ||
+    row.defaults.edition;
   const title = [name, row.label('level'), edition && withoutYear(edition)].filter(Boolean).join(' ');
   if (!title) throw new Skip('no_tournament');
   return checkedName(title);

@@ -65,13 +65,13 @@ export function gameConventions(table, cellsOf, positionsWhere, doubts) {
 
 /** The side that the row says won, apart from its score. */
 function statedWinner(row, teams, verdict) {
-  const written = row.text('winner');
+  const written = row.text('winner') || row.text('loser');
   if (row.table.games.listsWinnerFirst) return 'A';
   if (!written || verdictOf(written) === 'draw') return winnerBy(verdict, 'A');
   const key = nameKey(readTeamName(written).name);
   const side = ['A', 'B'].find((_, index) => nameKey(teams[index]) === key) ?? sideNamed(written);
   if (!side) row.table.warnings.add(row.position, 'bad_value', written);
-  return side ?? winnerBy(verdict, 'A');
+  return side ? winnerBy(row.text('winner') ? 'win' : 'loss', side) : winnerBy(verdict, 'A');
 }
 
 function sidesOf(row) {

@@ -14,6 +14,7 @@ import { SPIRIT_CATEGORIES } from '@ultimate-tracker/rules/spirit';
 const MAX_CATEGORY = 4;
 const MAX_SPIRIT = 20;
 const CAPTAIN_MARK = / ?\((?:c|capt?\.?|captain)\)$/i;
+const TEAM_TOTAL = /\b(?:totals?|totales|gesamt)\b/i;
 const OPPONENT_MARK = /^(?:vs?\.?|@|at|gegen|contra|contre) /i;
 const PLACE_PROBLEMS = { missing: 'no_place', unreadable: 'bad_place' };
 
@@ -100,6 +101,7 @@ function person(row) {
   const written = personName({ firstName, lastName, player: player.replace(CAPTAIN_MARK, '') });
   const name = checkedName(withoutNotes(written));
   if (!name) throw new Skip('no_player');
+  if (TEAM_TOTAL.test(name)) throw new Skip('not_data');
   row.assertNames(name);
   const gender = row.table.remembered(genderOf)(row.text('gender')) ?? null;
   return { name, email: row.optional('email', readEmail), gender };

@@ -81,8 +81,9 @@ export class Row {
     const written = this.label(field) || fallback;
     if (!written) throw new Skip('no_team');
     this.assertNames(written);
-    const { name, former } = this.table.remembered(readTeamName)(written);
+    const { name, former, later } = this.table.remembered(readTeamName)(written);
     if (former) this.rename(former, name);
+    else if (later) this.rename(name, later);
     else if (name !== written) (this.noted ??= {})[field] = written;
     return name;
   }

@@ -48,6 +48,10 @@ function splitClass(text) {
 /** Teams of one name are different teams in different age groups and levels. Club teams have the class ''. */
 export const teamClassOf = (text) => splitClass(text).teamClass;
 
+export const isSeniorClub = oneOf(
+  'club, clubs, clubes, verein, vereine, senior, seniors, adult, adults, mayores',
+);
+
 export const meansDivision = oneOf(`division, divisions, div, category, categoria, rama, kategorie, categorie,
   klasse, divisione, s, club, clubs`);
 

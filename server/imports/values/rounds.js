@@ -10,7 +10,7 @@ export const poolKeyOf = (name) =>
     .join('') || nameKey(name);
 
 const FINAL =
-  /^(?:(?:the|la|grand|gran|grande|grosses|cup|championship) )?(?:finals?|finale|finales|finaali|endspiel|championship|gold(?: medal)?)(?: (?:game|match))?$/;
+  /^(?:(?:the|la|grand|gran|grande|grosses|cup|championship) )?(?:f|finals?|finale|finales|finaali|endspiel|championship|gold(?: medal)?)(?: (?:game|match))?$/;
 const THIRD = /^(?:bronze|bronce)(?: medal)?(?: (?:game|match|final))?$|^(?:petite|kleines|small) finale?$/;
 const PLACE_WORD = /\b(?:place|platz|puesto|lugar|posto)\b/;
 const SPELT_PLACES = {

@@ -20,7 +20,7 @@ const NOBODY = [
 
 /** Why a cell where a name should be holds none: `bye`, `not_data` or `placeholder`. Null for a real name. */
 export function nameProblemOf(text) {
-  const phrase = phraseOf(text);
+  const phrase = phraseOf(text.replace(/(?<=.)\(.*/, ''));
   if (isBye(text)) return 'bye';
   if (TOTAL.test(phrase)) return 'not_data';
   return /^[?¿ .]+$/.test(text) || NOBODY.some((pattern) => pattern.test(phrase)) ? 'placeholder' : null;
@@ -29,20 +29,24 @@ export function nameProblemOf(text) {
 const FORMERLY =
   '(?:formerly|previously|prev\\.?|was|ex|f\\.?k\\.?a\\.?|f/k/a|renamed from|antes|anteriormente|ehemals|ehem\\.?|früher|vormals|vorher|anciennement|anc\\.|voorheen)(?: (?:known as|called|named|the))?[ :-]+';
 const FORMER_IN_NAME = new RegExp(` ?(?:[([]|, )${FORMERLY}([^)\\]]+)[)\\]]?$`, 'iu');
+const LATER_IN_NAME =
+  / ?[([](?:now|later|renamed(?: to)?|ahora|hoy|heute|jetzt|später|devenus?)(?: known as)?[ :]+([^)\]]+)[)\]]$/iu;
 const FORMER_IN_NOTE = new RegExp(`^${FORMERLY}(.+?)\\.?$`, 'iu');
 
 const TALLY = '(?:[#x×] ?)?\\d{1,2}(?:st|nd|rd|th|[.ºªex×])?';
-const TALLY_WORD = '(?:seed|titles?|wins?|time|t[ií]tulos?|titel|titres?)';
-const BRACKETED = `(?:${TALLY}(?: ${TALLY_WORD})?|(?:seed|note|nota|nb|n) ?\\d+|\\d+[-–]\\d+|hosts?|holders?|tie|[*†‡]+)`;
+const TALLY_WORD = '(?:seed|titles?|wins?|times?|veces|mal|fois|t[ií]tulos?|titel|titres?)';
+const BRACKETED = `(?:${TALLY}(?: ${TALLY_WORD})?|(?:seed|note|nota|nb|n) ?\\d+|\\d+[-–]\\d+|hosts?|holders?|tie|shared|joint|[*†‡]+)`;
 const NOTE_AFTER = new RegExp(`(?: ?(?:\\(${BRACKETED}\\)|\\[[^\\]]{1,16}\\]|[*†‡¹²³⁴-⁹]))+$`, 'iu');
 const NOTE_BEFORE = /^(?:[([]#?\d{1,2}[)\]] ?|#\d{1,2} |[*†]+ ?)/;
 
 /** A name without the count, seed or footnote that was typed beside it. */
 export const withoutNotes = (text) => text.replace(NOTE_AFTER, '').replace(NOTE_BEFORE, '') || text;
 
-/** `{name, former}` from a cell such as "Riverjacks (formerly Otters) [a]". */
+/** `{name, former?, later?}` from a cell such as "Riverjacks (formerly Otters) [a]". */
 export function readTeamName(text) {
   const bare = withoutNotes(text);
+  const later = LATER_IN_NAME.exec(bare);
+  if (later?.index > 0) return { name: bare.slice(0, later.index), later: later[1] };
   const match = FORMER_IN_NAME.exec(bare);
   return match?.index > 0 ? { name: bare.slice(0, match.index), former: match[1] } : { name: bare };
 }

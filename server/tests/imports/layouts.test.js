@@ -68,6 +68,26 @@ const CASES = {
     'Pos,Team // Grupo A, // 1,Herons // 2,Otters // Clasificación final, // 1,Otters // 2,Herons',
     { places: [open('Otters Herons')], added: { poolRows: 2 } },
   ],
+  'placings after the last pool’s games': [
+    'Pool A,, // Home,Away,Score // Otters,Herons,15-11 // Pool B,, // Lynx,Egrets,9-15 // Place,Team, // 1,Otters, // 2,Egrets,',
+    { places: [open('Otters Egrets')] },
+  ],
+  'levels under an unknown header': [
+    'Type,Team,Place // Club,Otters,1 // College,Otters,1',
+    { teams: ['Otters', 'Otters'] },
+  ],
+  'rounds under an unknown header': [
+    'Game,Home,Away,Score // Semi 1,Otters,Lynx,15-1 // Final,Herons,Otters,3-15',
+    { places: [open('Otters Herons')] },
+  ],
+  'editions beside their year': [
+    'Year,Champion // 2019 (spring),Lynx // 2019 (fall),Egrets',
+    { added: { tournaments: 2 } },
+  ],
+  'a loser named beside the score': [
+    'Team 1,Team 2,Score,Loser // Otters,Herons,15-11,Herons // Lynx,Egrets,15-9,Lynx',
+    { games: TWO_GAMES },
+  ],
   'a footnote among placings': [
     'Place,Team // 1,Otters // * after a replay, // 2,Herons',
     { places: [open('Otters Herons')] },

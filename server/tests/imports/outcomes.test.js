@@ -142,6 +142,10 @@ const CASES = {
     'Year,Place,Team,Now known as // 2018,1,Otters,Jacks // 2019,1,Jacks,',
     { teams: ['Otters/Jacks'] },
   ],
+  'a later name in brackets': [
+    'Year,Champion // 2018,Otters (now Jacks) // 2019,Jacks',
+    { teams: ['Otters/Jacks'] },
+  ],
   'a renaming of a stored team': [
     ['Year,Champion // 2018,Otters', 'Year,Champion // 2019,Jacks (ex-Otters)'],
     { teams: ['Otters/Jacks'] },
