@@ -6,12 +6,14 @@ import { daysOf, editionsInView, shapeOfView, withinYears } from './narrowing.js
 
 /*
  * A range of years has no stored totals, and adding up all of its results would read much of the archive.
- * The stored totals bound it instead. The best of each season give a floor that the last wanted place must
+ * The stored totals bound it instead. The best of each season and of all time give a floor that the last wanted place must
  * reach, and nobody reaches it without as much in all time, and a share of it in some season.
  */
 
 // Over more seasons than this, all-time totals are the tighter bound.
 const FEW_SEASONS = 4;
+const LIKELY_A_PLACE = 3;
+const ALL_TIME = [undefined];
 const EVERYONE = 1_000_000_000;
 
 const findSeasons = preparedVariants((db, $, shape) =>
@@ -23,8 +25,9 @@ const findLeading = preparedVariants((db, $, stat) =>
     .selectFrom('leader_totals')
     .select('playerId')
     .where('scope', '=', $.scope)
-    .where(aboveZero(stat))
+    // SQLite ends its walk at the first lower bound that it is given.
     .where(stat, '>=', $.least)
+    .where(aboveZero(stat))
     .orderBy(stat, 'desc')
     .limit($.most),
 );
@@ -52,21 +55,25 @@ export async function contendersIn(db, view, stat, places) {
   const shape = { stat, ...shapeOfView(view) };
   const values = { ...view, ...daysOf(view) };
   const lastWanted = (ranked) => ranked[places - 1]?.value || 1;
-  async function bestOf(seasons, least, most) {
-    const ids = new Set();
+  async function leadingIn(seasons, least, most) {
+    const ids = [];
     for (const season of seasons) {
       const leading = await findLeading(stat)(db, { scope: scopeOf({ ...view, season }), least, most });
-      for (const { playerId } of leading) ids.add(playerId);
+      for (const { playerId } of leading) ids.push(playerId);
     }
-    return findValues(shape)(db, { ...values, playerIds: JSON.stringify([...ids]) });
+    return ids;
   }
+  const valuesOf = (ids) => findValues(shape)(db, { ...values, playerIds: JSON.stringify(ids) });
 
   const seasons = (await findSeasons(shapeOfView(view))(db, values)).map(({ season }) => season);
   if (seasons.length === 0) return [];
-  const floor = lastWanted(await bestOf(seasons, 1, places));
-  const able =
-    seasons.length <= FEW_SEASONS
-      ? await bestOf(seasons, Math.ceil(floor / seasons.length), EVERYONE)
-      : await bestOf([undefined], floor, EVERYONE);
+  const isFew = seasons.length <= FEW_SEASONS;
+  const likely = [
+    ...(await leadingIn(seasons, 1, Math.ceil((LIKELY_A_PLACE * places) / seasons.length))),
+    ...(isFew ? [] : await leadingIn(ALL_TIME, 1, LIKELY_A_PLACE * places)),
+  ];
+  const floor = lastWanted(await valuesOf(likely));
+  const [bounds, least] = isFew ? [seasons, Math.ceil(floor / seasons.length)] : [ALL_TIME, floor];
+  const able = await valuesOf(await leadingIn(bounds, least, EVERYONE));
   return able.filter(({ value }) => value >= lastWanted(able)).map(({ playerId }) => playerId);
 }

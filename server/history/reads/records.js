@@ -4,12 +4,11 @@ import { prepared, preparedVariants } from '../../storage/queries.js';
 import { aboveZero, columnsOf, listIn } from '../../storage/sql.js';
 import { forRuns, longestRunsIn } from '../projection/winningRuns.js';
 import { withFlags } from './finishes.js';
-import { daysOf, hasYears, resultsInView, shapeOfView, withinYears } from './narrowing.js';
+import { daysOf, resultsInView, shapeOfView, withinYears } from './narrowing.js';
 import { medalTable } from './teamTables.js';
 
 const MAX_PLACES = 25;
-const TEAMS_TRIED_A_PLACE = 2;
-const EVERY_TEAM = 1_000_000_000;
+const TEAMS_A_TRY = 8;
 const WHERE_IT_HAPPENED = columnsOf('team_results', ['tournamentId', 'tournamentName', 'startDate']);
 
 /** The head of an index. `ties` are the rest of its columns, so that equal rows come in one order. */
@@ -53,33 +52,32 @@ const findBestTournaments = preparedVariants((db, $, shape) =>
 );
 
 const findStoredRuns = prepared((db, $) =>
-  best(db, $, 'winning_runs', 'wins', ['teamId']).select(['teamId', 'firstDate', 'lastDate']),
+  best(db, $, 'winning_runs', 'wins', ['teamId'])
+    .select(['teamId', 'firstDate', 'lastDate'])
+    .offset($.offset),
 );
-const findResultsOfRunners = prepared((db, $) => {
-  const runners = db
-    .selectFrom('winning_runs')
-    .select('teamId')
+const findRunResults = prepared((db, $) =>
+  forRuns(db.selectFrom('team_results'))
+    .where('teamId', 'in', listIn(db, $.ids))
     .where('organizationId', '=', $.organizationId)
-    .where('wins', '>=', $.least)
-    .orderBy('wins', 'desc')
-    .limit($.teams);
-  return forRuns(db.selectFrom('team_results'))
-    .where('teamId', 'in', runners)
-    .where('organizationId', '=', $.organizationId)
-    .$call(withinYears($, { byYears: true }, 'team_results'));
-});
+    .$call(withinYears($, { byYears: true }, 'team_results')),
+);
 const findTeams = prepared((db, $) =>
   db.selectFrom('teams').select(['id as teamId', 'name', 'logoUrl']).where('id', 'in', listIn(db, $.ids)),
 );
 
-/** A team's run in some years is at most its best ever, so the few best teams show which others need a look. */
+/** A team's run in some years is at most its best ever, so teams are tried in that order until none can matter. */
 async function runsWithinYears(db, values) {
-  async function longestOf(least, teams) {
-    const runs = longestRunsIn(await findResultsOfRunners(db, { ...values, least, teams }));
-    return orderBy(runs, ['wins', 'teamId'], ['desc', 'desc']).slice(0, values.limit);
+  let longest = [];
+  for (let offset = 0; ; offset += TEAMS_A_TRY) {
+    const ever = await findStoredRuns(db, { ...values, offset, limit: TEAMS_A_TRY });
+    const able = ever.filter(({ value }) => value >= (longest[values.limit - 1]?.wins ?? 1));
+    if (able.length === 0) return longest.map((run) => ({ ...run, value: run.wins }));
+
+    const ids = JSON.stringify(able.map(({ teamId }) => teamId));
+    const runs = longestRunsIn(await findRunResults(db, { ...values, ids }));
+    longest = orderBy([...longest, ...runs], ['wins', 'teamId'], ['desc', 'desc']).slice(0, values.limit);
   }
-  const least = (await longestOf(1, values.limit * TEAMS_TRIED_A_PLACE))[values.limit - 1]?.wins ?? 1;
-  return (await longestOf(least, EVERY_TEAM)).map((run) => ({ ...run, value: run.wins }));
 }
 
 async function longestRuns(db, shape, values) {
@@ -106,9 +104,11 @@ const findAnyResult = preparedVariants((db, $, shape) =>
 
 export async function recordsOf(db, view, page) {
   const shape = shapeOfView(view);
-  const values = { ...view, ...daysOf(view), limit: Math.min(page.limit, MAX_PLACES) };
+  const values = { ...view, ...daysOf(view), offset: 0, limit: Math.min(page.limit, MAX_PLACES) };
   // In years with nothing to find, each index would be walked to its end.
-  if (hasYears(view) && (await findAnyResult(shape)(db, values)).length === 0) values.limit = 0;
+  if (shape.byYears && (await findAnyResult(shape)(db, values)).length === 0) {
+    return { mostTitles: [], longestRuns: [], biggestWins: [], bestGames: [], bestTournaments: [] };
+  }
   return {
     mostTitles: await mostTitles(db, view, values.limit),
     longestRuns: await longestRuns(db, shape, values),
