@@ -1,4 +1,17 @@
-import { column, count, DIFFERENTIAL, labelled, RANK, TEAM, text, toGame, toTeam, wide } from './columns.js';
+import {
+  column,
+  count,
+  DIFFERENTIAL,
+  DIVISION_NAME,
+  labelled,
+  RANK,
+  TEAM,
+  text,
+  toGame,
+  toTeam,
+  TOURNAMENT,
+  wide,
+} from './columns.js';
 
 function stateOf({ cancelled, needsReview, outcome, status }) {
   if (cancelled) return 'cancelled';
@@ -46,3 +59,14 @@ export const STANDINGS_COLUMNS = [
   ...wide(count('pointsFor'), count('pointsAgainst')),
   DIFFERENTIAL,
 ];
+
+/** Several pools' standings. A page shows them one by one, and a file says which pool each line is from. */
+export const POOL_TABLES = {
+  field: 'pools',
+  columns: [
+    ...[TOURNAMENT, DIVISION_NAME, text('poolName')].map((each) => ({ ...each, only: 'file' })),
+    ...STANDINGS_COLUMNS,
+  ],
+  lines: (pools) =>
+    pools.flatMap(({ rows, name, ...pool }) => rows.map((row) => ({ ...pool, ...row, poolName: name }))),
+};

@@ -21,7 +21,7 @@ import {
   wide,
   YEARS,
 } from './columns.js';
-import { SCHEDULE_COLUMNS, STANDINGS_COLUMNS } from './games.js';
+import { POOL_TABLES, SCHEDULE_COLUMNS } from './games.js';
 import { LEADER_COLUMNS } from './team.js';
 
 const table = (name, columns, more) => ({
@@ -60,12 +60,8 @@ const recordLines = (records) =>
     rows.map((row) => ({ record: `${record}.title`, startDate: row.from, ...row })),
   );
 
-const poolLines = (pools) =>
-  pools.flatMap(({ rows, name, ...pool }) => rows.map((row) => ({ ...pool, ...row, poolName: name })));
-
 const LEAGUE_GAMES = [...SCHEDULE_COLUMNS, ...wide(TOURNAMENT, DIVISION_NAME)];
 const toOrganization = ({ id }) => ({ to: 'Organization', params: { organizationId: id } });
-const inFile = (each) => ({ ...each, only: 'file' });
 
 export const ORGANIZATION_TABLES = {
   tournaments: EDITIONS,
@@ -102,11 +98,7 @@ export const ORGANIZATION_TABLES = {
     [text('name', { link: toOrganization }), term('kind', 'enums.organizationKind'), text('country')],
     { field: 'members' },
   ),
-  standings: table(
-    'standings',
-    [...[TOURNAMENT, DIVISION_NAME, text('poolName')].map(inFile), ...STANDINGS_COLUMNS],
-    { field: 'pools', lines: poolLines, title: 'history.league.standings' },
-  ),
+  standings: { ...POOL_TABLES, path: '/organizations/:id/standings', title: 'history.league.standings' },
   fixtures: table('fixtures', LEAGUE_GAMES, { field: 'games', title: 'history.league.fixtures' }),
   results: table('results', LEAGUE_GAMES, { field: 'games', title: 'history.league.results' }),
   teams: table('teams', [TEAM, ...wide(DIVISION_TYPE), count('tournaments'), ...MEDAL_COUNTS], {

@@ -15,8 +15,10 @@ import {
   toTeam,
   wide,
 } from './columns.js';
+import { POOL_TABLES } from './games.js';
 
 export const TOURNAMENT_TABLES = {
+  pools: { ...POOL_TABLES, path: '/tournaments/:id/pool-tables', title: 'history.tabs.standings' },
   leaders: {
     path: '/tournaments/:id/leaders',
     field: 'rows',

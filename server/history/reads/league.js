@@ -36,7 +36,7 @@ async function currentIn(db, organization, query) {
   return idsOf([running, begun.slice(0, 1), tournaments.slice(-1)].find(({ length }) => length > 0) ?? []);
 }
 
-const findPools = prepared((db, $) =>
+const findPools = preparedVariants((db, $, { byDivision }) =>
   db
     .selectFrom('tournaments')
     .innerJoin('divisions', 'divisions.tournamentId', 'tournaments.id')
@@ -44,6 +44,7 @@ const findPools = prepared((db, $) =>
     .select(['pools.id', 'pools.name', 'pools.divisionId', 'divisions.name as divisionName'])
     .select(['tournaments.id as tournamentId', 'tournaments.name as tournamentName', 'season', 'startDate'])
     .where('tournaments.id', 'in', listIn(db, $.ids))
+    .$if(byDivision, (query) => query.where('divisions.id', '=', $.divisionId))
     .orderBy('startDate', 'desc')
     .orderBy('tournaments.id')
     .orderBy('divisions.name')
@@ -52,22 +53,22 @@ const findPools = prepared((db, $) =>
     .$call(windowed($)),
 );
 
-/** The current pools, each with the `rows` of its table. */
-export async function leagueStandings(db, organization, query) {
-  const page = await readPage(
-    'pools',
-    findPools,
-    db,
-    { ids: await currentIn(db, organization, query) },
-    query,
-  );
+/** The pools of these tournaments, each with the `rows` of its table. */
+async function poolTables(db, ids, { divisionId, ...window }) {
+  const find = findPools({ byDivision: Boolean(divisionId) });
+  const page = await readPage('pools', find, db, { ids, divisionId }, window);
   const tables = [];
-  for (const divisionId of new Set(page.pools.map((pool) => pool.divisionId))) {
-    tables.push(...(await divisionTables(db, divisionId)));
+  for (const id of new Set(page.pools.map((pool) => pool.divisionId))) {
+    tables.push(...(await divisionTables(db, id)));
   }
   for (const pool of page.pools) pool.rows = tables.find(({ id }) => id === pool.id).rows;
   return page;
 }
+
+export const leagueStandings = async (db, organization, query) =>
+  poolTables(db, await currentIn(db, organization, query), query);
+
+export const tournamentPools = (db, tournament, query) => poolTables(db, idsOf([tournament]), query);
 
 function gameList(condition, direction) {
   const find = prepared((db, $) => {

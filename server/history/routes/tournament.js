@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { neighboursOf } from '../reads/editions.js';
+import { tournamentPools } from '../reads/league.js';
 import { openTournament } from '../reads/subjects.js';
 import { tournamentLeaders, tournamentTeamStats } from '../reads/tournament.js';
 import { anyId } from './filters.js';
@@ -18,5 +19,9 @@ export default async function tournamentHistoryRoutes(app) {
   table(TABLES.teamStats, 'Each team’s record and figures in a tournament', {
     filters: { divisionId: anyId },
     read: tournamentTeamStats,
+  });
+  table(TABLES.pools, 'A tournament’s pool tables, also as one file', {
+    filters: { divisionId: anyId },
+    read: tournamentPools,
   });
 }

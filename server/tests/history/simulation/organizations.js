@@ -88,7 +88,9 @@ async function checkCurrentLeague(read, path, league) {
     const { games, ...record } = recordOf(resultsOf(entry));
     return { name: entry.name, rank: leagueRankOf(entry), played: games, ...record };
   });
-  await read.table(`${path}/standings`, {}, rows, ({ pools }) => pools.flatMap((pool) => pool.rows));
+  const rowsIn = ({ pools }) => pools.flatMap((pool) => pool.rows);
+  await read.table(`${path}/standings`, {}, rows, rowsIn);
+  await read.table(`/tournaments/${league.id}/pool-tables`, { divisionId: league.divisionId }, rows, rowsIn);
   const isOpen = ({ kind, live }) => kind === 'unplayed' || live;
   const listed = (games) => games.map(({ id }) => ({ id }));
   await read.table(`${path}/fixtures`, {}, listed(league.games.filter(isOpen)), ({ games }) => games);
