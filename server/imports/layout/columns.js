@@ -98,11 +98,11 @@ export class ColumnFinder {
       const column = this.free(VAGUE_HEADER_KEYS[field], columns).find(isBorneOut);
       if (column !== undefined) columns[field] = column;
     }
-    // A person's own columns, such as a year at school, can look like these too.
+    // A person's own columns, such as their gender, can look like these too.
     const isOfPeople = 'player' in columns || 'lastName' in columns;
-    const telling = isOfPeople ? ['division'] : Object.keys(TELLING_CELLS);
-    for (const field of telling.filter((each) => open().includes(each))) {
-      const column = this.free(this.keys.filter(Boolean), columns).find((at) =>
+    const headers = isOfPeople ? HEADER_KEYS.tournament : this.keys.filter(Boolean);
+    for (const field of Object.keys(TELLING_CELLS).filter((each) => open().includes(each))) {
+      const column = this.free(headers, columns).find((at) =>
         TELLING_CELLS[field]([...new Set(this.cellsOf(at))]),
       );
       if (column !== undefined) columns[field] = column;
