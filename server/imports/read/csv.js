@@ -66,16 +66,16 @@ export function readCsv(bytes, encoding) {
   assertLooksLikeRows(sample);
   const text = iconv.decode(bytes, encoding);
   const cellText = sharingCellText();
-  const sheet = { name: null, isText: true, cutRow: null, rows: [] };
-  parse(text, {
+  const sheet = { name: null, isText: true, cutRow: null };
+  sheet.rows = parse(text, {
     ...LENIENT,
     delimiter: chooseSeparator(sample),
     to: MAX_ROWS + HEADER_SEARCH_ROWS + 1,
-    on_record: (cells) => void sheet.rows.push(cells.map(cellText)),
     on_skip: (error) => {
-      sheet.cutRow = sheet.rows.length + 1;
+      sheet.cutRow = error.records + 1;
       assertOnlyLastRowIsBroken(text, error, sheet.cutRow);
     },
   });
+  sheet.rows.forEach((cells, index) => (sheet.rows[index] = cells.map(cellText)));
   return [sheet];
 }
