@@ -17,6 +17,7 @@ const REASONS = {
   nobody: (value) => `“${value}” is taken as nobody.`,
   by_admin: () => 'It was left out by choice.',
   disputed: () => 'It disagrees with itself or with another row: see the doubts.',
+  garbled: () => 'A name has letters that are not in the file’s encoding.',
   bye: () => 'It is a bye.',
   same_team: (value) => `“${value}” is on both sides.`,
   unplayed: () => 'The game was not played: its score is blank or 0–0.',

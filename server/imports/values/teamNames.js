@@ -18,9 +18,10 @@ const NOBODY = [
   /^(?:\d+\w{0,2} (?:in |of |del? )?(?:pool|group|grupo|gruppe|poule) \w|(?:pool|group|grupo|gruppe|poule) \w (?:\d+\w{0,2}|winner)|seed \d+)$/,
 ];
 
-/** Why a cell where a name should be holds none: `bye`, `not_data` or `placeholder`. Null for a real name. */
+/** Why a cell where a name should be holds none: `garbled`, `bye`, `not_data` or `placeholder`. Null for a real name. */
 export function nameProblemOf(text) {
   const phrase = phraseOf(text.replace(/(?<=.)\(.*/, ''));
+  if (text.includes('\ufffd')) return 'garbled';
   if (isBye(text)) return 'bye';
   if (TOTAL.test(phrase)) return 'not_data';
   return /^[?¿ .]+$/.test(text) || NOBODY.some((pattern) => pattern.test(phrase)) ? 'placeholder' : null;

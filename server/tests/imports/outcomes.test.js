@@ -86,6 +86,10 @@ const CASES = {
     'Level,Place,Team // Corporate,1,Otters // Parish,1,Otters',
     { asks: ['placedTwice'], answers: { placedTwice: 'separate' }, teams: ['Otters', 'Otters'] },
   ],
+  'a name with a lost letter is not published': [
+    'Place,Team // 1,Otters // 2,H\ufffdrons',
+    { teams: ['Otters'] },
+  ],
   'people who are nobody': [
     'Team,Player,Goals // Otters,Ana Ruiz,2 // Otters,Unknown player,1 // Otters,Guest,1 // Otters,Totals,5 // Otters,?,0',
     { players: ['Ana Ruiz 2'] },
