@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Section, Table, Text } from '../../components';
+import { CsvButton } from '../../components/Listing';
+import { tournamentSources } from '../../services/history.api';
 import { DivisionPart } from './DivisionPart';
 import { ColumnKey, figureColumn, linkToTeam, teamColumn } from './tableColumns';
 
@@ -43,6 +45,14 @@ function PoolTables({ pools }) {
 
 export const PoolsTab = ({ tournament, division }) => (
   <DivisionPart tournament={tournament} division={division} part="standings">
-    {(pools) => <PoolTables pools={pools} />}
+    {(pools) => (
+      <>
+        <PoolTables pools={pools} />
+        <CsvButton
+          source={tournamentSources(tournament.id).pools({ divisionId: division.id })}
+          name={[tournament.name, division.name]}
+        />
+      </>
+    )}
   </DivisionPart>
 );
