@@ -73,7 +73,10 @@ export async function buildServer({
     .decorate('urgentDb', store.urgentDb)
     .decorate('read', store.read)
     .decorate('revisions', store.revisions);
-  app.decorate('clock', clock).decorate('signIn', signIn).decorate('crowd', watchCrowd(app.server));
+  app
+    .decorate('clock', clock)
+    .decorate('signIn', signIn)
+    .decorate('crowd', watchCrowd(app.server, store.isWriting));
 
   app.setValidatorCompiler(validatorCompiler);
   // Reply schemas document the API; checking each reply against them would only cost time.

@@ -20,13 +20,16 @@ const findOfGame = prepared((db, $) =>
   ),
 );
 
-const sharedWithAllBut = (find) => ({
+const sharedWithAllBut = (find, options) => ({
   config: {
-    shared: { insiders: async (db, { id }) => (await find(db, { id })).map(({ userId }) => userId) },
+    shared: {
+      ...options,
+      insiders: async (db, { id }) => (await find(db, { id })).map(({ userId }) => userId),
+    },
   },
 });
 
 // Route options for a reply that differs only for those with a role, so that other signed-in fans share the
 // public one. They grant nothing: an insider's own reply is made by the route, which checks rights as ever.
-export const PUBLIC_BUT_FOR_ORGANIZERS = sharedWithAllBut(findOfTournament);
-export const PUBLIC_BUT_FOR_OFFICIALS = sharedWithAllBut(findOfGame);
+export const publicButForOrganizers = (options) => sharedWithAllBut(findOfTournament, options);
+export const publicButForOfficials = (options) => sharedWithAllBut(findOfGame, options);

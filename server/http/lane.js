@@ -41,7 +41,7 @@ export function createLane({ perTurn, patienceMs = Infinity, rests = false, give
 }
 
 /** Watches a server's connections. `size()` is how many are open, and `lane(pace)` makes a lane. */
-export function watchCrowd(server) {
+export function watchCrowd(server, isWriting) {
   let [arrived, left] = [0, 0];
   const countLeaving = () => (left += 1);
   server.on('connection', (socket) => {
@@ -49,13 +49,14 @@ export function watchCrowd(server) {
     socket.once('close', countLeaving);
   });
 
-  // Node accepts one connection a turn, and an upload may be on the last of thousands, so turns are short then.
+  // Node accepts one connection a turn, and a write on PostgreSQL takes a turn for each statement. An upload may
+  // be waiting on either, so turns are kept short then.
   function lane(pace) {
     let seen = arrived;
     function givesWay() {
       const before = seen;
       seen = arrived;
-      return arrived > before;
+      return arrived > before || isWriting();
     }
     return createLane({ ...pace, givesWay });
   }

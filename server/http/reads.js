@@ -8,8 +8,8 @@ const PATIENCE_MS = 5000;
 const READY_REPLIES_PER_TURN = 16;
 const ONE_AT_A_TIME = { perTurn: 1, rests: true };
 // Play lapses a table many times a second. Before a crowd, it rests between computations, once as long as it
-// took for every 25 connections. Those who ask meanwhile wait, and nobody gets an old one.
-const [CONNECTIONS_PER_REST, LONGEST_REST_MS] = [25, 500];
+// took for every 40 connections. Those who ask meanwhile wait, and nobody gets an old one.
+const [CONNECTIONS_PER_REST, LONGEST_REST_MS] = [40, 1000];
 const TO_THE_MINUTE = 'YYYY-MM-DDThh:mm'.length;
 
 /** Runs a handler on a request that may not be the real one. It returns its body, or sends it. */

@@ -1,4 +1,4 @@
-const SPREAD_MS = { perFollower: 0.75, longest: 3000 };
+const SPREAD_MS = { perFollower: 0.75, longest: 2500 };
 // A round costs a packet for each follower however much it says, so a large audience gets fewer, fuller ones.
 const ROUND_GAP_MS = { perFollower: 0.06, longest: 500 };
 

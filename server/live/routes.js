@@ -7,7 +7,7 @@ import { createGreeter } from './greetings.js';
 import { Outbox } from './outbox.js';
 
 const MAX_MESSAGE_BYTES = 1024;
-const SOCKETS_PER_TURN = 64;
+const SOCKETS_PER_TURN = 128;
 const HEARTBEAT_MS = 30_000;
 const MAX_MESSAGES_PER_HEARTBEAT = 600;
 const [POLICY_VIOLATION, SERVICE_RESTART] = [1008, 1012];

@@ -6,7 +6,7 @@ import { tableOf } from './statements.js';
 /** Raised by every write. */
 const ANYTHING = 'anything';
 /** Raised by every write that is not confined to scopes, and part of each scope's revision. */
-const RECORDS = 'records';
+export const RECORDS = 'records';
 // Nothing public is read from these, so signing in or looking for duplicates lapses nothing.
 const UNREAD_TABLES = new Set([
   'sessions',

@@ -79,5 +79,5 @@ export async function openStore(location = {}, derivers = []) {
     }
     return inTurn(transact, inTransaction, outbox);
   }
-  return { db, urgentDb, read, write, revisions, hub, close };
+  return { db, urgentDb, read, write, isWriting: () => inTurn.activeCount > 0, revisions, hub, close };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { PUBLIC_BUT_FOR_OFFICIALS, PUBLIC_BUT_FOR_ORGANIZERS } from '../access/insiders.js';
+import { publicButForOfficials, publicButForOrganizers } from '../access/insiders.js';
 import { visibleTournament } from '../access/rights.js';
 import { pageQuery } from '../http/paging.js';
 import { described } from '../http/route.js';
+import { RECORDS } from '../storage/revisions.js';
 import adminRoutes from './adminRoutes.js';
 import { assignedGames, gameDetail } from './gameReads.js';
 import organizerRoutes from './organizers.js';
@@ -11,6 +12,7 @@ import { calendarOf, listTournaments, scheduleOf, tournamentDetail } from './tou
 import { country, id } from '@ultimate-tracker/rules/fields';
 import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
 
+const SHOWS_NO_PLAY = { scope: () => RECORDS };
 const listQuery = pageQuery.extend({
   country: country.optional(),
   when: z.enum(['upcoming', 'past']).optional(),
@@ -38,7 +40,7 @@ export default async function tournamentRoutes(app) {
 
   app.get(
     '/tournaments/:id',
-    described('A tournament with its divisions, teams and pools', {}, PUBLIC_BUT_FOR_ORGANIZERS),
+    described('A tournament with its divisions, teams and pools', {}, publicButForOrganizers(SHOWS_NO_PLAY)),
     ({ actor, params }) => tournamentDetail(db, actor, params.id),
   );
 
@@ -59,7 +61,7 @@ export default async function tournamentRoutes(app) {
 
   app.get(
     '/games/:id',
-    described('A game with its state and rosters', {}, PUBLIC_BUT_FOR_OFFICIALS),
+    described('A game with its state and rosters', {}, publicButForOfficials()),
     ({ actor, params }) => gameDetail(db, actor, params.id),
   );
 
