@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import axe from 'axe-core';
 import { recorder, setUpGame } from '../server/tests/support/fixtures.js';
-import { holdApp, stagePublicLinks, WIDTHS } from './support/publicLinks.js';
+import { holdBack, stagePublicLinks, WIDTHS } from './support/publicLinks.js';
 import { openStage } from './support/stage.js';
 
+const APP_CODE = '**/_expo/**';
 const NO_WORKER = { serviceWorkers: 'block' };
 // A label of the console, one of the importer, and what zod and the form library are known by.
 const MEMBERS_CODE = /Leave the console|Bring in a spreadsheet|ZodError|shouldUnregister/;
@@ -90,7 +92,7 @@ test('the server’s views have no serious accessibility fault', async (t) => {
   const links = await stagePublicLinks(stage.server);
   for (const look of [{ small: true }, { laptop: true, dark: true }]) {
     const { page } = await stage.device(look);
-    await page.route('**/_expo/**', (route) => route.abort());
+    await page.route(APP_CODE, (route) => route.abort());
     for (const { link } of Object.values(links)) {
       await page.goto(stage.server.url + link);
       await page.evaluate(axe.source);
@@ -108,7 +110,7 @@ test('a finger that is down when the app gets ready still opens its link', async
   const stage = await openStage(t);
   const { game } = await setUpGame(await stage.server.signIn('organizer@example.com'));
   const fan = await stage.device(NO_WORKER);
-  const releaseApp = await holdApp(fan);
+  const releaseApp = await holdBack(fan, APP_CODE);
   await fan.page.goto(`${stage.server.url}/app/games/${game.id}`, { waitUntil: 'commit' });
   await firstView(fan.page).getByRole('link', { name: 'Otters', exact: true }).hover();
   await fan.page.mouse.down();
@@ -120,13 +122,28 @@ test('a finger that is down when the app gets ready still opens its link', async
   await heading(fan.page, 'Otters').waitFor();
 });
 
+test('a link that was tapped still opens if the app gets ready before its page arrives', async (t) => {
+  const stage = await openStage(t);
+  const { game } = await setUpGame(await stage.server.signIn('organizer@example.com'));
+  const fan = await stage.device(NO_WORKER);
+  const [releaseApp, releaseTeam] = [await holdBack(fan, APP_CODE), await holdBack(fan, '**/app/teams/*')];
+  await fan.page.goto(`${stage.server.url}/app/games/${game.id}`, { waitUntil: 'commit' });
+  await firstView(fan.page).getByRole('link', { name: 'Otters', exact: true }).click({ noWaitAfter: true });
+  const following = fan.page.waitForEvent('websocket');
+  releaseApp();
+  await following;
+  await pause(1000);
+  releaseTeam();
+  await heading(fan.page, 'Otters').waitFor();
+});
+
 for (const kind of ['games', 'tournaments']) {
   test(`a goal scored while the app loads shows on the page of its ${kind.slice(0, -1)}`, async (t) => {
     const stage = await openStage(t);
     const organizer = await stage.server.signIn('organizer@example.com');
     const { game, teamA } = await setUpGame(organizer);
     const fan = await stage.device(NO_WORKER);
-    const releaseApp = await holdApp(fan);
+    const releaseApp = await holdBack(fan, APP_CODE);
     const id = kind === 'games' ? game.id : game.tournamentId;
     await fan.page.goto(`${stage.server.url}/app/${kind}/${id}`, { waitUntil: 'commit' });
     await fan.sees('Otters');

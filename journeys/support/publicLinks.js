@@ -20,10 +20,10 @@ export async function stagePublicLinks({ store, fan }) {
   };
 }
 
-/** Keeps the app's code from arriving until the returned function is called. */
-export async function holdApp({ page }) {
+/** Keeps whatever matches `pattern` from arriving until the returned function is called. */
+export async function holdBack({ page }, pattern) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  await page.route('**/_expo/**', (route) => released.then(() => route.continue()));
+  await page.route(pattern, (route) => released.then(() => route.continue()));
   return release;
 }

@@ -5,7 +5,9 @@ import { initialsOf, pickFor } from '@ultimate-tracker/rules/crests';
 export function Crest({ of: { name, logoUrl } = {}, size = 28 }) {
   const { look } = useSetting();
   const style = `--size:${size}px`;
-  if (logoUrl) return html`<img class="crest" src=${logoUrl} alt="" loading="lazy" style=${style} />`;
+  if (logoUrl) {
+    return html`<span class="crest plate" style=${style}><img src=${logoUrl} alt="" loading="lazy" /></span>`;
+  }
   const fill = name ? pickFor(name, look.crests) : 'var(--sunken)';
   return html`<span class="crest" aria-hidden="true" style="${style};background:${fill}">
     ${initialsOf(name)}

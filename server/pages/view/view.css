@@ -160,21 +160,24 @@
   color: var(--onCharcoal);
   font-size: calc(var(--size) * 0.38);
 }
-img.crest {
+.plate img {
+  width: 100%;
+  height: 100%;
+  min-height: 0;
+  object-fit: contain;
+}
+.plate {
   padding: calc(var(--size) * 0.07);
   border: 1px solid var(--line);
   background: var(--plate);
-  object-fit: contain;
 }
 .tag {
   padding: 2px 8px;
   border-radius: 999px;
   background: var(--sunken);
   color: var(--muted);
-  font-size: 11px;
+  font-size: 12px;
   line-height: 16px;
-  letter-spacing: 0.6px;
-  text-transform: uppercase;
   white-space: nowrap;
 }
 .tag.live {
