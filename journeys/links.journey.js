@@ -126,8 +126,9 @@ test('a link that was tapped still opens if the app gets ready before its page a
   const stage = await openStage(t);
   const { game } = await setUpGame(await stage.server.signIn('organizer@example.com'));
   const fan = await stage.device(NO_WORKER);
-  const [releaseApp, releaseTeam] = [await holdBack(fan, APP_CODE), await holdBack(fan, '**/app/teams/*')];
-  await fan.page.goto(`${stage.server.url}/app/games/${game.id}`, { waitUntil: 'commit' });
+  const releaseApp = await holdBack(fan, '**/GameScreen-*');
+  const releaseTeam = await holdBack(fan, '**/app/teams/*');
+  await fan.page.goto(`${stage.server.url}/app/games/${game.id}`, { waitUntil: 'domcontentloaded' });
   await firstView(fan.page).getByRole('link', { name: 'Otters', exact: true }).click({ noWaitAfter: true });
   const following = fan.page.waitForEvent('websocket');
   releaseApp();
