@@ -11,6 +11,15 @@ const runnersOf = (db, tournamentId) =>
         .innerJoin('tournaments', 'tournaments.organizationId', 'organization_admins.organizationId')
         .select('userId')
         .where('tournaments.id', '=', tournamentId),
+    )
+    // A federation stands in for a member that has no admin.
+    .union(
+      db
+        .selectFrom('tournaments')
+        .innerJoin('affiliations', 'affiliations.memberId', 'tournaments.organizationId')
+        .innerJoin('organization_admins', 'organization_admins.organizationId', 'affiliations.federationId')
+        .select('userId')
+        .where('tournaments.id', '=', tournamentId),
     );
 
 const findOfTournament = prepared((db, $) => runnersOf(db, $.id));

@@ -87,6 +87,20 @@ test('a federation’s admin and a scorekeeper get their own replies, and other 
   assert.equal((await player.send('GET', path)).headers.get('cache-control'), 'no-cache');
 });
 
+test('a federation that stands in for a member with no admin gets its own reply', async () => {
+  const founder = await server.signIn('founder@example.org');
+  const found = (client, kind) =>
+    client.post('/admin/organizations', { kind, name: `A ${kind}`, country: 'CO' });
+  const [federation, club] = [await found(organizer, 'federation'), await found(founder, 'club')];
+  for (const side of [organizer, founder])
+    await side.post('/admin/affiliations', { federationId: federation.id, memberId: club.id });
+  const { path } = await gameInHand(founder, { tournament: { organizationId: club.id } });
+  await server.store.write((tx) =>
+    tx.deleteFrom('organization_admins').where('organizationId', '=', club.id).execute(),
+  );
+  assert.equal((await organizer.get(path)).canEdit, true);
+});
+
 test('a goal lapses only its own game and tournament, and a retry or a sign-in lapses nothing', async () => {
   const [here, elsewhere] = [await gameInHand(organizer), await gameInHand(organizer)];
   const scopes = [here, elsewhere].flatMap(({ game }) => [
