@@ -24,7 +24,7 @@ async function giveProfile(world, person, player) {
 }
 
 function give(world, { kind, record, organization, asker }) {
-  world.requests = world.requests.filter((each) => each.record !== record);
+  world.requests = world.requests.filter((each) => each.record !== survivorOf(record));
   if (kind === 'claim') return giveProfile(world, asker, survivorOf(record));
   Object.assign(record, { organization, creator: null });
   return kind === 'tournament' && fileWith(record, asker, [...world.teams, ...world.players]);
