@@ -1,8 +1,8 @@
+/* The stand-in for Inter is plain sans-serif: looking up the system’s own typeface delays the first paint. */
 .view {
   color: var(--ink);
   font:
     15px/21px Inter-Regular,
-    system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
@@ -23,7 +23,7 @@
   opacity: 0.6;
 }
 .view :where(h1, h2, b, th, summary, .heading a, .tabs a, .side, .team, .tag, .subject, .side-bar a, .crest) {
-  font-family: Inter-SemiBold, system-ui, sans-serif;
+  font-family: Inter-SemiBold, sans-serif;
   font-weight: 600;
   font-synthesis: none;
 }
@@ -32,7 +32,6 @@
   color: var(--muted);
   font:
     13px/18px Inter-Regular,
-    system-ui,
     sans-serif;
 }
 .view main,
@@ -219,7 +218,6 @@
   color: var(--onCharcoal);
   font:
     700 22px/28px Inter-Bold,
-    system-ui,
     sans-serif;
 }
 .view .banner ul {
@@ -394,7 +392,7 @@
 .side.lost,
 .side.lost b {
   color: var(--muted);
-  font-family: Inter-Regular, system-ui, sans-serif;
+  font-family: Inter-Regular, sans-serif;
   font-weight: 400;
 }
 .view .across {
