@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-const RULES = readFileSync(new URL('view.css', import.meta.url), 'utf8').replaceAll(/\/\*.*?\*\/|\n */g, '');
+const RULES = readFileSync(new URL('view.css', import.meta.url), 'utf8').replaceAll(/\/\*.*?\*\/|\n */g, ' ');
 
 const variables = (values) =>
   Object.entries(values)
