@@ -61,7 +61,7 @@ test('an admin merges a misspelt team, undoes it, renames a series, deletes a te
   const home = `/app/organizations/${federation.id}`;
 
   await open(`${home}/curate/duplicates?kind=team`);
-  await press('Review merge');
+  await press('Preview');
   await sees('Keeps its name');
   await admin.shot('organization-team-merge');
   await press('Merge');
@@ -113,13 +113,14 @@ test('a player asks for an old record of hers, its owner agrees, and she takes a
   const ana = await personAt(stage, 'ana@example.org');
   await ana.open(`/app/players/${records[0].id}`);
   await ana.page.getByText('Is this you?').click();
-  await ana.press('Ask to merge');
+  await ana.press('Claim this profile');
   await ana.sees('Request sent');
-  await admin.open('/app/merge-requests');
-  await admin.sees('Needs your answer');
+  await admin.open('/app/inbox');
+  await admin.sees('It merges into the profile that they have');
   await admin.shot('organization-merge-request');
-  await admin.press('Merge');
-  await admin.sees('No requests');
+  await admin.press('Accept');
+  await admin.page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await admin.sees('Nothing waits on you');
   assert.equal(await goals(), 7);
 
   await ana.open('/app/my-entries');
