@@ -67,7 +67,7 @@ test('an admin merges a misspelt team, undoes it, renames a series, deletes a te
   await press('Merge');
   await sees('Nothing looks doubled');
   await open(`${home}?tab=medals`);
-  assert.match(String(await downloadBy(admin, () => press('Download as CSV'))), /Sturmflut,open,2,0,0/);
+  assert.match(String(await downloadBy(admin, () => press('Download as CSV'))), /Sturmflut,Open,2,0,0/);
   await open(`${home}/curate/merges`);
   await press('Unmerge');
   await sees('Undo this merge?');

@@ -17,7 +17,7 @@ const PUBLIC = withoutBodies([
   ...under('', 'health tournaments explore explore/countries organizations teams players media/{id}'),
   ...under('/history', 'tournaments seasons'),
   ...under('/tournaments/{id}', '. games teams/{teamId}/roster standings bracket placings awards spirit'),
-  ...under('/tournaments/{id}', 'calendar report.pdf report.csv editions leaders team-stats'),
+  ...under('/tournaments/{id}', 'calendar pool-tables report.pdf report.csv editions leaders team-stats'),
   ...under('/games/{id}', '. events spirit'),
   'GET /pools/{id}/standings',
   ...under(
