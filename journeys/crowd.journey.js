@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { WebSocket } from 'ws';
 import { createLiveSocket } from '../app/src/services/live/liveSocket.js';
 import { createRevisionWatch } from '../app/src/services/live/revisionWatch.js';
@@ -83,7 +84,7 @@ test('the crowd benchmark’s fans make the requests that the app makes in a bro
   async function readsAfter(write) {
     await write();
     await sleep(QUIET_MS);
-    await eventually(() => listed(real).length >= listed(simulated).length).catch(ignore);
+    await eventually(() => isDeepStrictEqual(listed(simulated), listed(real))).catch(ignore);
     const reads = listed(real);
     assert.deepEqual(listed(simulated), reads);
     for (const held of [real, simulated].flatMap(Object.values)) held.length = 0;

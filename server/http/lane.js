@@ -8,9 +8,10 @@ const GIVES_WAY_FOR_MS = 8;
 /**
  * A queue for work that can wait. It lets `perTurn` through on each turn of the event loop, so an upload, which
  * joins no queue, waits for one turn at most. With `rests`, a backlog gets only half of the time.
+ * While `givingWay()` gives a way to put a turn off, the lane takes only one now and then.
  * `enter()` resolves when it is the caller's turn, and refuses with 503 once the wait has passed `patienceMs`.
  */
-export function createLane({ perTurn, patienceMs = Infinity, rests = false, givesWay = () => false }) {
+export function createLane({ perTurn, patienceMs = Infinity, rests = false, givingWay = () => null }) {
   let [waiting, next] = [[], []];
   let isOpen = false;
   let lastTurnAt = 0;
@@ -22,7 +23,8 @@ export function createLane({ perTurn, patienceMs = Infinity, rests = false, give
 
   function admit() {
     const start = performance.now();
-    if (givesWay() && start - lastTurnAt < GIVES_WAY_FOR_MS) return setImmediate(admit);
+    const putOff = givingWay();
+    if (putOff && start - lastTurnAt < GIVES_WAY_FOR_MS) return putOff(admit);
     lastTurnAt = start;
     for (let count = 0; count < perTurn && first(); count++) next.pop().resolve();
     isOpen = Boolean(first());
@@ -53,12 +55,14 @@ export function watchCrowd(server, isWriting) {
   // be waiting on either, so turns are kept short then.
   function lane(pace) {
     let seen = arrived;
-    function givesWay() {
+    function givingWay() {
       const before = seen;
       seen = arrived;
-      return arrived > before || isWriting();
+      if (arrived > before) return setImmediate;
+      // A timer, so as not to spin on a core that the database may need.
+      return isWriting() ? setTimeout : null;
     }
-    return createLane({ ...pace, givesWay });
+    return createLane({ ...pace, givingWay });
   }
   return { size: () => arrived - left, lane };
 }
