@@ -25,6 +25,8 @@ export function thumbOn(page) {
     if (gap < SAME_SPOT_PX || inSameKey) await pause(Math.max(0, last.at + DELIBERATE_MS - Date.now()));
     await key(name).click();
     last = { ...spot, at: Date.now() };
+    // Until the keys have followed, the banner still shows the state before the tap.
+    await page.getByTestId('console-shield').waitFor({ state: 'detached' });
   }
 
   async function tapAll(...names) {

@@ -71,7 +71,7 @@ export function Console({ sync, sheet }) {
       {board}
       <View style={consoleStyles.keypad}>
         <Keypad view={view} flow={flow} actions={actions} />
-        {isStale && <View collapsable={false} style={consoleStyles.shield} />}
+        {isStale && <View collapsable={false} style={consoleStyles.shield} testID="console-shield" />}
       </View>
       {flow.panel && <Panel panel={flow.panel} view={view} sheet={sheet} actions={actions} />}
     </View>
