@@ -5,11 +5,18 @@ import { touchAll } from '../storage/touched.js';
 import { teamWithdrawn } from '../tournaments/games.js';
 import { divisionsOf, entriesOf, perDivision, teamNotInDivision } from './divisions.js';
 import { removeSlots, scheduleSlotGame } from './slotGames.js';
-import { bracketOf, insertSlot, slotsOf } from './slots.js';
+import { bracketOf, insertSlot, resolvedSlots } from './slots.js';
 import { divisionTables } from './tables.js';
 import { timeRounds } from './timetable.js';
 import { minutesOfRound } from '@ultimate-tracker/rules/bookings';
-import { isFinal, isPlayed, playedSlots } from '@ultimate-tracker/rules/bracket';
+import {
+  isFinal,
+  isPlayed,
+  playedSlots,
+  sourceKey,
+  sourcesOf,
+  teamsSeatedIn,
+} from '@ultimate-tracker/rules/bracket';
 import { MAX_BRACKET_TEAMS } from '@ultimate-tracker/rules/bracketInput';
 import { groupByMeasure } from '@ultimate-tracker/rules/ranking';
 import { planBracket, seedsFromPools } from '@ultimate-tracker/rules/seeding';
@@ -41,9 +48,9 @@ async function seedsFor(tx, divisionId, { teamIds, advancePerPool }) {
   return seededIds.map((teamId) => ({ kind: 'team', teamId }));
 }
 
-/** Clears what is unplayed of an earlier bracket, and returns the round at which the new one starts. */
+/** Clears what is unplayed of an earlier bracket, and returns the slots that stay. */
 async function makeRoom(tx, actor, divisionId, { replace, teamIds }) {
-  const slots = await slotsOf(tx, divisionId);
+  const slots = await resolvedSlots(tx, divisionId);
   if (slots.length > 0 && !replace) throw conflict('bracket_exists', 'This division already has a bracket.');
   const kept = playedSlots(slots);
   if (kept.some((slot) => isFinal(slot) && isPlayed(slot.game))) {
@@ -63,7 +70,15 @@ async function makeRoom(tx, actor, divisionId, { replace, teamIds }) {
     actor,
     slots.filter((slot) => !kept.includes(slot)),
   );
-  return (kept.at(-1)?.round ?? 0) + 1;
+  return kept;
+}
+
+/** A team that plays on because it won does so as that game's winner, so a correction there still reaches it. */
+function throughItsWin(seed, kept) {
+  const last = kept.findLast((slot) => teamsSeatedIn(slot).includes(seed.teamId));
+  if (!last || !isPlayed(last.game) || last.game.winnerId !== seed.teamId) return seed;
+  const source = { kind: 'winner', round: last.round, position: last.position };
+  return kept.flatMap(sourcesOf).map(sourceKey).includes(sourceKey(source)) ? seed : source;
 }
 
 /** Seeds one division's bracket, or that of every division with two teams or more. */
@@ -77,8 +92,10 @@ export async function seedBrackets(tx, actor, tournamentId, input) {
   for (const { id: divisionId } of chosen) {
     const seeds = await seedsFor(tx, divisionId, input);
     if (seeds.length < 2) continue;
-    const firstRound = await makeRoom(tx, actor, divisionId, input);
-    const slots = planBracket(seeds, { placement: input.placement, firstRound });
+    const kept = await makeRoom(tx, actor, divisionId, input);
+    const firstRound = (kept.at(-1)?.round ?? 0) + 1;
+    const sources = seeds.map((seed) => throughItsWin(seed, kept));
+    const slots = planBracket(sources, { placement: input.placement, firstRound });
     plan.push(...slots.map((slot) => ({ ...slot, divisionId })));
     divisions.set(divisionId, await organizedRow(tx, actor, 'divisions', divisionId));
     const details = { teams: seeds.length, placement: input.placement };

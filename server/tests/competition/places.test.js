@@ -98,6 +98,15 @@ for (const [way, arrange] of Object.entries(WAYS_TO_ONE_FINAL)) {
   }
 }
 
+test('a final that was seeded again still follows from the quarter-finals', async () => {
+  const made = await setUpEight(isQuarterFinal);
+  await WAYS_TO_ONE_FINAL['seeding again'](made);
+  await playOut(organizer, made.tournament);
+  await enterResult(organizer, made.slots[0].game, 10, 15);
+  assert.equal((await slotsOf(fan, made.tournament)).at(-1).flagged, true);
+  assert.deepEqual(await placesOf(fan, made.tournament), ['3 C', '3 D', '5 E', '5 F', '5 G']);
+});
+
 test('a cancelled final gives no title, and waits for the organizer', async () => {
   const { tournament, division, ids, slots } = await setUpEight();
   await correct(organizer, slots[6].game, { type: 'cancel' });
