@@ -96,7 +96,8 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
     const [sideA, rival] = isPlayed(slot.game) ? arriving : markWithdrawn(arriving, slot.round);
     // One team can arrive by both routes, after an edit by hand or until a flagged game is settled.
     const isTwice = rival.teamId !== null && rival.teamId === sideA.teamId;
-    const sides = [sideA, isTwice ? { ...UNKNOWN, doubtful: rival.doubtful } : rival];
+    const vacancy = calledOff.has(slot) ? NOBODY : { ...UNKNOWN, doubtful: rival.doubtful };
+    const sides = [sideA, isTwice ? vacancy : rival];
 
     const flagged = isMiscast(slot.game, sides);
     const doubt = (flagged || sides.some(({ doubtful }) => doubtful)) && { doubtful: true };
@@ -114,7 +115,7 @@ export function resolveBracket(slots, tables, withdrawnIds = new Set()) {
       calledOff: isOff,
       walkover: Boolean(slot.game) && !hasStarted(slot.game) && sides.some(isEmpty),
       flagged,
-      meetsItself: isTwice && !doubt,
+      meetsItself: isTwice && !doubt && !isOff,
     });
   }
   return [...resolved.values()];

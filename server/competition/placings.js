@@ -39,7 +39,7 @@ function awaitsReplay({ game, calledOff, sideA, sideB }) {
 
 /** The slots that cannot go on without an organizer. A cancelled final is one until places are typed. */
 export async function stalledAmong(db, divisionId, slots) {
-  const stalled = slots.filter((slot) => awaitsReplay(slot) || (slot.meetsItself && !slot.calledOff));
+  const stalled = slots.filter((slot) => awaitsReplay(slot) || slot.meetsItself);
   const finals = slots.filter(isFinal);
   if (finals.length === 0 || !finals.every(({ calledOff }) => calledOff)) return stalled;
   const named = (await entriesOf(db, divisionId)).some(({ place }) => place !== null);

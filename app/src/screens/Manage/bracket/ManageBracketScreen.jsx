@@ -15,10 +15,10 @@ import { ForBracket } from './ForBracket';
 // A game that follows a flagged one is settled by what becomes of that one.
 const ACTIONS = { flagged: ['keep', 'replay'], follows: [], cancelled: ['replay'], meetsItself: [] };
 
-function situationOf({ flagged, meetsItself, calledOff, game, sideA, sideB }) {
+function situationOf({ flagged, meetsItself, game, sideA, sideB }) {
   if (flagged) return sideA.doubtful || sideB.doubtful ? 'follows' : 'flagged';
   if (game?.cancelled) return 'cancelled';
-  return meetsItself && !calledOff ? 'meetsItself' : null;
+  return meetsItself ? 'meetsItself' : null;
 }
 
 function OpenQuestion({ slot }) {
