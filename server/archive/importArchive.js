@@ -3,6 +3,7 @@ import { recordChange } from '../audit/record.js';
 import { isUniqueViolation } from '../http/errors.js';
 import { storeLogo } from '../media/logos.js';
 import { rowsOfGame } from '../scoring/bulk.js';
+import { reviewKeepingResult } from '../scoring/releasedResults.js';
 import { insertMany } from '../storage/queries.js';
 import { touchAll } from '../storage/touched.js';
 import { earliestToday } from '../tournaments/venueTime.js';
@@ -71,9 +72,12 @@ function createLoader(tx, actor) {
       loaded.entryIds.push(row.id);
       return row;
     },
-    game({ events, ...row }) {
+    game({ events, ...row }, version) {
       const divisionType = loaded.divisionTypes.get(row.divisionId);
-      const rows = rowsOfGame({ ...row, divisionType }, events.map(completeEvent).sort(compareEvents), now);
+      const game = { ...row, divisionType };
+      const log = events.map(completeEvent).sort(compareEvents);
+      if (version === 1) log.push(...reviewKeepingResult(log, game, now));
+      const rows = rowsOfGame(game, log, now);
       if (rows.game.winnerId && ![row.teamAId, row.teamBId].includes(rows.game.winnerId)) {
         throw new ArchiveError(`Game ${row.id} is won by a team that is not in it.`);
       }
@@ -88,11 +92,11 @@ function createLoader(tx, actor) {
     pendingCount = 0;
   }
 
-  async function take(kind, record) {
+  async function take(kind, record, version) {
     loaded.counts[kind] = (loaded.counts[kind] ?? 0) + 1;
     const { table, rowOf } = KINDS.get(kind);
     const row = rowOf(record);
-    if (kind !== 'logo') add(table, [completions[kind]?.(row) ?? row]);
+    if (kind !== 'logo') add(table, [completions[kind]?.(row, version) ?? row]);
     else if (logoIdOf(await storeLogo(tx, row.bytes)) !== row.id)
       throw new ArchiveError(`Logo ${row.id} is damaged.`);
     if (pendingCount >= ROWS_PER_FLUSH) await flush();

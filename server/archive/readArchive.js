@@ -84,7 +84,7 @@ function parseRecord({ number, value }, { version }, seen) {
 }
 
 /**
- * Checks a gzip stream line by line and awaits `take(kind, record)` for each record.
+ * Checks a gzip stream line by line and awaits `take(kind, record, version)` for each record.
  * Gives the id of the archive's organization. Throws an ArchiveError at the first fault.
  */
 export async function readArchive(stream, take, limits = LIMITS) {
@@ -101,7 +101,7 @@ export async function readArchive(stream, take, limits = LIMITS) {
       ended = true;
     } else {
       const { kind, record } = parseRecord(line, header, seen);
-      await take(kind, record);
+      await take(kind, record, header.version);
     }
   }
   if (!ended) throw new ArchiveError(header ? CUT_SHORT : NOT_AN_ARCHIVE);
