@@ -14,7 +14,7 @@ const GIVES_WAY_FOR_MS = 8;
 export function createLane({ perTurn, patienceMs = Infinity, rests = false, givingWay = () => null }) {
   let [waiting, next] = [[], []];
   let isOpen = false;
-  let lastTurnAt = 0;
+  let putOffSince = null;
 
   function first() {
     if (next.length === 0) [waiting, next] = [[], waiting.reverse()];
@@ -24,8 +24,8 @@ export function createLane({ perTurn, patienceMs = Infinity, rests = false, givi
   function admit() {
     const start = performance.now();
     const putOff = givingWay();
-    if (putOff && start - lastTurnAt < GIVES_WAY_FOR_MS) return putOff(admit);
-    lastTurnAt = start;
+    if (putOff && start - (putOffSince ??= start) < GIVES_WAY_FOR_MS) return putOff(admit);
+    putOffSince = null;
     for (let count = 0; count < perTurn && first(); count++) next.pop().resolve();
     isOpen = Boolean(first());
     if (!isOpen) return;
