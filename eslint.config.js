@@ -3,6 +3,7 @@ import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { hermesLint } from './scripts/hermes-lint.js';
 import { LAYERS } from './scripts/layers.js';
@@ -17,6 +18,13 @@ const layerZones = folders.slice(0, -1).map((folder, index) => ({
   from: 'server',
   except: [...folders.slice(0, index + 1), 'version.js'],
   message: 'A server folder imports only from those below it: see scripts/layers.js.',
+}));
+
+const areaZones = readdirSync(new URL('app/src/screens', import.meta.url)).map((area) => ({
+  target: `app/src/screens/${area}`,
+  from: 'app/src/screens',
+  except: [area],
+  message: 'What two areas share belongs in components.',
 }));
 
 export default [
@@ -75,6 +83,7 @@ export default [
       ...react.configs['jsx-runtime'].rules,
       ...reactHooks.configs.recommended.rules,
       ...forbidImports('**/server/**'),
+      'import/no-restricted-paths': ['error', { zones: areaZones }],
       'react/prop-types': 'off',
     },
   },

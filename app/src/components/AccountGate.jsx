@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/Session.context';
 import { EmptyView } from './EmptyView';
@@ -12,7 +13,7 @@ export function AccountGate({ title, message, children }) {
       icon="account-circle-outline"
       title={title ?? t('states.signInTitle')}
       message={message ?? t('states.signInMessage')}
-      action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+      action={{ label: t('common.signIn'), onPress: () => navigation.navigate(SCREEN.SignIn) }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { useFigures } from '../hooks/useFigures';
 import { useIsWide } from '../hooks/useLayout';
@@ -56,7 +57,7 @@ function Key({ columns }) {
   return <Footnote>{abbreviated.map(({ title, label }) => `${title}: ${label}`).join(' · ')}</Footnote>;
 }
 
-const hasLogo = (column, link) => column.key === 'name' && ['Team', 'Meetings'].includes(link.to);
+const hasLogo = (column, link) => column.key === 'name' && [SCREEN.Team, SCREEN.Meetings].includes(link.to);
 
 /**
  * Draws one of the tables that `rules/tables` describes, with the columns that the screen has room for.

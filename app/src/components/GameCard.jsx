@@ -1,5 +1,6 @@
+import { describeField, describeSource, gameState, scoreText } from '@ultimate-tracker/rules/gameText';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
-import { describeField, describeSource, gameState, scoreText } from '../helpers/gameCard.helper';
 import { useDates } from '../hooks/useDates';
 import { useIsWide } from '../hooks/useLayout';
 import { Card } from './Card';
@@ -98,7 +99,7 @@ const Facing = ({ game, caption }) => (
 export function GameCard({ game, timeZone = game.timeZone, showDate, caption, onPress, footer }) {
   const wide = useIsWide();
   const Teams = wide ? Facing : Stacked;
-  const action = onPress ? { onPress } : { to: 'Game', params: { gameId: game.id } };
+  const action = onPress ? { onPress } : { to: SCREEN.Game, params: { gameId: game.id } };
   return (
     <Card flush flexDirection={wide ? 'row' : 'column'}>
       <Tappable

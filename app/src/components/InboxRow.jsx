@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useNoticesQuery } from '../hooks/useNotices';
@@ -13,7 +14,7 @@ export function InboxRow() {
       icon="inbox-outline"
       title={t('curate.inbox.title')}
       subtitle={t('curate.inbox.hint')}
-      to="Inbox"
+      to={SCREEN.Inbox}
       right={count > 0 && <Tag tone="warning" label={t('curate.menu.waiting', { count })} />}
     />
   );

@@ -1,4 +1,4 @@
-import { initialsOf } from '../helpers/names.helper';
+import { initialsOf } from '@ultimate-tracker/rules/crests';
 import { Box, Text } from './primitives';
 
 export function Disc({ size, fill, color, fontSize, children, ...box }) {

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { venueDate } from '../helpers/calendar.helper';
 import { useDates } from '../hooks/useDates';
@@ -45,7 +46,7 @@ export function TournamentCard({ tournament }) {
   const dates = useDates();
   return (
     <Card
-      to="Tournament"
+      to={SCREEN.Tournament}
       params={{ tournamentId: tournament.id }}
       flexDirection="row"
       alignItems="center"

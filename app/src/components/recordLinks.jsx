@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../helpers/figures.helper';
 import { useCountries } from '../hooks/useCountries';
@@ -33,7 +34,7 @@ export function NameCell({ left, name, detail, fills = true, ...link }) {
 
 export const TeamCell = ({ team, ...cell }) => (
   <NameCell
-    to="Team"
+    to={SCREEN.Team}
     params={{ teamId: team.teamId }}
     left={<TeamLogo team={team} size={28} />}
     name={team.name}
@@ -43,7 +44,7 @@ export const TeamCell = ({ team, ...cell }) => (
 
 export const TeamRow = ({ team, ...row }) => (
   <ListRow
-    to="Team"
+    to={SCREEN.Team}
     params={{ teamId: team.teamId }}
     left={<TeamLogo team={team} size={36} />}
     title={team.name}
@@ -68,7 +69,7 @@ export function useOrganizationRow() {
 
 export const OrganizationRow = ({ organization, ...row }) => (
   <ListRow
-    to="Organization"
+    to={SCREEN.Organization}
     params={{ organizationId: organization.id }}
     {...useOrganizationRow()(organization)}
     {...row}

@@ -1,5 +1,6 @@
+import { describeSource } from '@ultimate-tracker/rules/gameText';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { venueDate } from './calendar.helper';
-import { describeSource } from './gameCard.helper';
 
 /** Only what was edited is sent, so that two organizers can change different parts of one record. */
 export const editedFields = (before, values) =>
@@ -47,7 +48,7 @@ export const playerOptions = (roster) =>
   roster.map((player) => ({ value: player.playerId, label: shirtName(player) }));
 
 export const linkToRoster = (tournament) => (team) => ({
-  to: 'ManageRoster',
+  to: SCREEN.ManageRoster,
   params: { tournamentId: tournament.id, teamId: team.id },
 });
 

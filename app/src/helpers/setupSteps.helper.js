@@ -1,3 +1,5 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
+
 const TEAMS_FOR_A_GAME = 2;
 
 /**
@@ -9,28 +11,33 @@ export function setupSteps({ divisions }, { games, unassigned }) {
   const withoutPlayers = divisions.flatMap(({ teams }) => teams).find((team) => team.playerCount === 0);
   const hasTeams = divisions.length > 0 && !shortOfTeams;
   return [
-    { name: 'division', done: divisions.length > 0, screen: 'EditDivision' },
+    { name: 'division', done: divisions.length > 0, screen: SCREEN.EditDivision },
     {
       name: 'teams',
       done: hasTeams,
       subject: shortOfTeams?.name,
-      screen: 'AddTeam',
+      screen: SCREEN.AddTeam,
       params: { divisionId: shortOfTeams?.id },
     },
     {
       name: 'players',
       done: hasTeams && !withoutPlayers,
       subject: withoutPlayers?.name,
-      screen: 'ManageRoster',
+      screen: SCREEN.ManageRoster,
       params: { teamId: withoutPlayers?.id },
     },
-    { name: 'game', done: games.length > 0, screen: 'EditGame', params: { divisionId: divisions[0]?.id } },
+    {
+      name: 'game',
+      done: games.length > 0,
+      screen: SCREEN.EditGame,
+      params: { divisionId: divisions[0]?.id },
+    },
     {
       name: 'scorekeeper',
       done:
         games.some(({ scorekeeperIds }) => scorekeeperIds.length > 0) ||
         (games.length > 0 && unassigned.length === 0),
-      screen: 'EditGame',
+      screen: SCREEN.EditGame,
       params: { gameId: unassigned[0] },
     },
   ];

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { fetchMyOrganizations, fetchMyTournaments, fetchOwnPlayer } from '../services/account.api';
 import { usePagedQuery } from './usePagedQuery';
 
 export const useMyTournamentsQuery = () =>
-  usePagedQuery(cacheKey('account', 'tournaments'), fetchMyTournaments, 'tournaments');
+  usePagedQuery(cacheKeys.myTournaments(), fetchMyTournaments, 'tournaments');
 
 export const useMyOrganizationsQuery = () =>
-  usePagedQuery(cacheKey('account', 'organizations'), fetchMyOrganizations, 'organizations');
+  usePagedQuery(cacheKeys.myOrganizations(), fetchMyOrganizations, 'organizations');
 
 export const useOwnPlayerQuery = (playerId) =>
-  useQuery({ queryKey: cacheKey('account', 'player', playerId), queryFn: () => fetchOwnPlayer(playerId) });
+  useQuery({ queryKey: cacheKeys.ownPlayer(playerId), queryFn: () => fetchOwnPlayer(playerId) });

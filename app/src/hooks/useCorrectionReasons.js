@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { isCorrection } from '@ultimate-tracker/rules/events';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { scoringApi } from '../services/scoring.api';
 
 /** Each correction's reason by event id, for an organizer. The socket never carries one, so they are read apart. */
 export function useCorrectionReasons(game, log) {
   const count = log.filter(isCorrection).length;
   const { data } = useQuery({
-    queryKey: cacheKey('game', game.id, 'reasons', count),
+    queryKey: cacheKeys.gameReasons(game.id, count),
     async queryFn() {
       const { events } = await scoringApi.getEvents(game.id, 0);
       return Object.fromEntries(events.filter(isCorrection).map(({ id, reason }) => [id, reason]));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { fetchActiveCountries, fetchHomeFeed, fetchTournamentList } from '../services/explore.api';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -8,7 +8,7 @@ const REFRESH_MS = 15_000;
 
 export function useHomeFeedQuery(country) {
   return useQuery({
-    queryKey: cacheKey('explore', 'feed', country),
+    queryKey: cacheKeys.feed(country),
     queryFn: () => fetchHomeFeed(country),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_MS,
@@ -16,11 +16,11 @@ export function useHomeFeedQuery(country) {
 }
 
 export const useActiveCountriesQuery = () =>
-  useQuery({ queryKey: cacheKey('explore', 'countries'), queryFn: fetchActiveCountries });
+  useQuery({ queryKey: cacheKeys.countries(), queryFn: fetchActiveCountries });
 
 export const useTournamentListQuery = (country, when) =>
   usePagedQuery(
-    cacheKey('explore', 'tournaments', country, when),
+    cacheKeys.tournaments(country, when),
     (offset) => fetchTournamentList({ country, when, offset }),
     'tournaments',
   );

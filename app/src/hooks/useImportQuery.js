@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { fetchImport, fetchImportedTotals, fetchImports, previewImport } from '../services/imports.api';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -11,14 +11,14 @@ export const isUnderWay = (record) => UNDER_WAY.includes(record?.status);
 
 export const useImportsQuery = (organizationId) =>
   usePagedQuery(
-    cacheKey('organization', organizationId, 'imports'),
+    cacheKeys.imports(organizationId),
     (offset) => fetchImports(organizationId, offset),
     'imports',
   );
 
 export const useImportedTotalsQuery = (tournamentId, teamId) =>
   usePagedQuery(
-    cacheKey('importedTotals', tournamentId, teamId),
+    cacheKeys.importedTotals(tournamentId, teamId),
     (offset) => fetchImportedTotals(tournamentId, teamId, offset),
     'rows',
     { placeholderData: keepPreviousData, meta: { persist: false } },
@@ -28,7 +28,7 @@ export const useImportedTotalsQuery = (tournamentId, teamId) =>
 export function useImportQuery(importId) {
   const queryClient = useQueryClient();
   const query = useQuery({
-    queryKey: cacheKey('import', importId),
+    queryKey: cacheKeys.importResult(importId),
     queryFn: () => fetchImport(importId),
     refetchInterval: ({ state }) => isUnderWay(state.data) && POLL_MS,
     meta: { persist: false },
@@ -43,7 +43,7 @@ export function useImportQuery(importId) {
 /** Each trial run uploads the file again, so it is repeated only when the settings change. */
 export function useImportPreviewQuery(organizationId, file, settings) {
   return useQuery({
-    queryKey: cacheKey('importPreview', useId(), settings),
+    queryKey: cacheKeys.importPreview(useId(), settings),
     queryFn: () => previewImport(organizationId, file, settings),
     placeholderData: keepPreviousData,
     staleTime: 'static',

@@ -2,16 +2,13 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { mergeLogs } from '@ultimate-tracker/rules/order';
 import { replay } from '@ultimate-tracker/rules/replay';
 import { useEffect, useMemo, useState } from 'react';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { useSession } from '../context/Session.context';
 import { liveSocket, timers } from '../services/live/connection';
 import { followGame } from '../services/live/followGame';
 import { createLogMirror } from '../services/live/logMirror';
 import { FOLLOWED } from '../services/replyCache';
 import { scoringApi } from '../services/scoring.api';
-
-const gameKey = (gameId) => cacheKey('game', gameId);
-const logKey = (gameId) => cacheKey('game', gameId, 'log');
 
 const namedPlayerIds = ({ playerIds, scorerId, assistId }) =>
   [...playerIds, scorerId, assistId].filter(Boolean);
@@ -40,8 +37,8 @@ function useFollowedLog(gameId, loaded) {
       gameId,
       transport: scoringApi,
       timers,
-      read: () => client.getQueryData(logKey(gameId)) ?? [],
-      write: (log) => client.setQueryData(logKey(gameId), log),
+      read: () => client.getQueryData(cacheKeys.gameLog(gameId)) ?? [],
+      write: (log) => client.setQueryData(cacheKeys.gameLog(gameId), log),
     });
     const unfollow = followGame({ gameId, live: liveSocket, token, mirror, onConnection: setConnected });
     return () => {
@@ -55,14 +52,14 @@ function useFollowedLog(gameId, loaded) {
 
 /** A game as a fan sees it. `query` is for `Loadable`; `game`, `log` and `state` come together. */
 export function useLiveGame(gameId) {
-  const gameQuery = useQuery({ queryKey: gameKey(gameId), queryFn: () => scoringApi.getGame(gameId) });
+  const gameQuery = useQuery({ queryKey: cacheKeys.game(gameId), queryFn: () => scoringApi.getGame(gameId) });
   const logQuery = useQuery({
-    queryKey: logKey(gameId),
+    queryKey: cacheKeys.gameLog(gameId),
     async queryFn({ client }) {
-      const before = new Set(client.getQueryData(logKey(gameId))?.map((event) => event.id));
+      const before = new Set(client.getQueryData(cacheKeys.gameLog(gameId))?.map((event) => event.id));
       const { events } = await scoringApi.getEvents(gameId, 0);
       // What the socket brought while the answer was on its way is newer than the answer.
-      const since = client.getQueryData(logKey(gameId))?.filter((event) => !before.has(event.id));
+      const since = client.getQueryData(cacheKeys.gameLog(gameId))?.filter((event) => !before.has(event.id));
       return mergeLogs(events, since ?? []);
     },
     structuralSharing: false,

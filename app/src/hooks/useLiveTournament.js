@@ -1,17 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { withScore } from '../helpers/liveScore.helper';
 import { PARTS } from '../services/live/rereader';
 import { readAgain } from '../services/replyCache';
 import { partOfRead } from '../services/tournamentReads';
 import { useTournamentChanges } from './useTournamentChanges';
-import { tournamentKey } from './useTournamentQuery';
 
 /** Keeps what a screen shows of a tournament current. A score is patched in, and only changed parts are read. */
 export function useLiveTournament(tournamentId) {
   const client = useQueryClient();
   const [scores] = useState(() => new Map());
-  const queryKey = tournamentKey(tournamentId);
+  const queryKey = cacheKeys.tournament(tournamentId);
 
   function patch({ queryKey: key, state: { data } }, gameId) {
     const patched = withScore(data, scores.get(gameId));

@@ -1,11 +1,11 @@
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { manageApi } from '../services/manage.api';
 import { useFreshQuery } from './useFreshQuery';
 
 /** One of `manageApi`'s reads. Several hold emails, so none is stored on the device. */
 export const useManageQuery = (read, ...ids) =>
   useFreshQuery({
-    queryKey: cacheKey('manage', read, ...ids),
+    queryKey: cacheKeys.manage(read, ...ids),
     queryFn: () => manageApi[read](...ids),
     meta: { persist: false },
   });

@@ -1,4 +1,4 @@
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { useScoreSync } from '../context/ScoreSync.context';
 import { useSession } from '../context/Session.context';
 import { scoringApi } from '../services/scoring.api';
@@ -29,7 +29,7 @@ export function useMyGamesQuery() {
   }
   // The scoring store already keeps these, outside the capped cache.
   const options = { enabled: Boolean(sync), meta: { persist: false } };
-  const query = usePagedQuery(cacheKey('myGames', user.id), fetchPage, 'games', options);
+  const query = usePagedQuery(cacheKeys.myGames(user.id), fetchPage, 'games', options);
 
   const stored = views.filter(({ game }) => game);
   const storedById = new Map(stored.map((view) => [view.gameId, withLocalPlay(view)]));

@@ -1,11 +1,12 @@
+import { describeSource } from '@ultimate-tracker/rules/gameText';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOTICE_KINDS } from '../constants/notices.constants';
 import { useFeedback } from '../context/Feedback.context';
 import { useSession } from '../context/Session.context';
-import { describeSource } from '../helpers/gameCard.helper';
 import { createLocalNotifier, noticesQuery } from '../services/notifier';
 
 export function useNoticesQuery() {
@@ -55,7 +56,10 @@ export function useNoticeAlerts() {
         const { title, subject, open } = present(notices[0]);
         const single = notices.length === 1;
         dismiss = notify(single ? `${title}: ${subject}` : t('notices.several', { count: notices.length }), {
-          action: { label: t('notices.view'), onPress: single ? open : () => navigation.navigate('Notices') },
+          action: {
+            label: t('notices.view'),
+            onPress: single ? open : () => navigation.navigate(SCREEN.Notices),
+          },
         });
       });
       const unregister = notifier.register();

@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { readSource } from '../services/history.api';
 import { usePagedQuery } from './usePagedQuery';
 
-export const HISTORY_KEY = cacheKey('history');
-
-const keyOf = ({ path, params }, shape) => [...HISTORY_KEY, shape, path, params];
+const keyOf = ({ path, params }, shape) => cacheKeys.history(shape, path, params);
 
 // What only admins may read, such as emails, is never left on the device.
 const optionsFor = ({ path }) => ({ meta: { path, persist: !path.startsWith('/admin/') } });

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { hasFigures } from '../helpers/figures.helper';
 import { careerRow, STORY_SCOPES } from '../helpers/story.helper';
 import { fetchAppearances, fetchCareer } from '../services/share.api';
 import { usePagedQuery } from './usePagedQuery';
 
 export const useCareerQuery = (playerId) =>
-  useQuery({ queryKey: cacheKey('story', playerId, 'career'), queryFn: () => fetchCareer(playerId) });
+  useQuery({ queryKey: cacheKeys.storyCareer(playerId), queryFn: () => fetchCareer(playerId) });
 
 /** The row that a card is about: the one with `subjectId`, or else the latest with stats. `choices` are the others. */
 export function useStorySubject(careerQuery, scope, subjectId) {
@@ -14,13 +14,13 @@ export function useStorySubject(careerQuery, scope, subjectId) {
   const { list, param } = STORY_SCOPES[scope];
   const enabled = Boolean(list);
   const choices = usePagedQuery(
-    cacheKey('story', career.id, scope, 'choices'),
+    cacheKeys.storyChoices(career.id, scope),
     (offset) => fetchAppearances(career.id, list, { offset }),
     'rows',
     { enabled },
   );
   const subject = useQuery({
-    queryKey: cacheKey('story', career.id, scope, 'subject', subjectId),
+    queryKey: cacheKeys.storySubject(career.id, scope, subjectId),
     queryFn: () => fetchAppearances(career.id, list, { [param]: subjectId }),
     enabled,
   });

@@ -1,14 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { FOLLOWED } from '../services/replyCache';
 import { tournamentApi } from '../services/tournament.api';
 import { usePagedQuery } from './usePagedQuery';
 
-export const tournamentKey = (tournamentId, ...parts) => cacheKey('tournament', tournamentId, ...parts);
-
 /** Query options for one of `tournamentApi`'s reads, such as `detail`, `schedule` or `bracket`. */
 export const tournamentRead = (tournamentId, part, ...ids) => ({
-  queryKey: tournamentKey(tournamentId, part, ...ids),
+  queryKey: cacheKeys.tournament(tournamentId, part, ...ids),
   queryFn: () => tournamentApi[part](tournamentId, ...ids),
   ...FOLLOWED,
 });
@@ -18,7 +16,7 @@ export const useTournamentQuery = (...read) => useQuery(tournamentRead(...read))
 /** `table` is `leaders` or `team-stats`. */
 export const useTournamentStatsQuery = (tournamentId, table, filters) =>
   usePagedQuery(
-    tournamentKey(tournamentId, 'stats', table, filters),
+    cacheKeys.tournament(tournamentId, 'stats', table, filters),
     (offset) => tournamentApi.stats(tournamentId, table, { ...filters, offset }),
     'rows',
     FOLLOWED,

@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute, useLinkProps } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../components/CountBadge';
@@ -16,7 +17,7 @@ function SideLink({ name, selected, label, spoken, unsynced }) {
   const color = selected ? 'sky' : 'onCharcoalMuted';
   return (
     <Tappable
-      {...useLinkProps({ screen: 'Tabs', params: { screen: name } })}
+      {...useLinkProps({ screen: SCREEN.Tabs, params: { screen: name } })}
       aria-current={selected ? 'page' : undefined}
       label={spoken}
       flexDirection="row"
@@ -42,7 +43,7 @@ function SideBar({ route }) {
   const { t } = useTranslation();
   const labelsOf = useTabLabels();
   const { top } = useSafeAreaInsets();
-  const current = route.name === 'Tabs' && (getFocusedRouteNameFromRoute(route) ?? 'Home');
+  const current = route.name === SCREEN.Tabs && (getFocusedRouteNameFromRoute(route) ?? SCREEN.Home);
   return (
     <Box
       role="navigation"

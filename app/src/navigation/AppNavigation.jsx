@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -64,7 +65,7 @@ export function AppNavigation() {
       <LinkContext value={publicLink}>
         <Portal.Host>
           <Stack.Navigator screenOptions={NO_HEADER} layout={(props) => <AppFrame {...props} />}>
-            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name={SCREEN.Tabs} component={MainTabs} />
             {stackScreens}
           </Stack.Navigator>
         </Portal.Host>

@@ -1,4 +1,5 @@
 import { getPathFromState } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { createURL } from 'expo-linking';
 import { SERVER_ORIGIN } from '../config/server';
 import { MAIN_TABS } from '../constants/tabs.constants';
@@ -12,8 +13,8 @@ const pathsOf = (list) => Object.fromEntries(list.map(({ name, path }) => [name,
 
 const config = {
   // Puts the tabs under a deep link's screen, so that Back has somewhere to go.
-  initialRouteName: 'Tabs',
-  screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
+  initialRouteName: SCREEN.Tabs,
+  screens: { [SCREEN.Tabs]: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
 };
 
 export const linkingOptions = () => ({ prefixes: [createURL('/'), SERVER_ORIGIN], config });

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { MAIN_TABS } from '../constants/tabs.constants';
 import { useSyncSummary } from '../hooks/useSyncSummary';
@@ -8,7 +9,7 @@ export function useTabLabels() {
   const { pending } = useSyncSummary();
   return (name) => {
     const label = t(MAIN_TABS[name].label);
-    const unsynced = name === 'MyGames' ? pending : 0;
+    const unsynced = name === SCREEN.MyGames ? pending : 0;
     return {
       label,
       unsynced,

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
 import { i18next, LANGUAGES, phoneLanguage } from '../config/i18n';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { SessionContext } from '../context/Session.context';
 import { sessionReducer } from '../reducers/session.reducer';
 import { authorizeWith } from '../services/http';
@@ -61,7 +61,7 @@ export function SessionProvider({ children }) {
   }, [session]);
 
   const { data: freshUser } = useQuery({
-    queryKey: cacheKey('me', user?.id),
+    queryKey: cacheKeys.me(user?.id),
     queryFn: fetchMe,
     enabled: Boolean(token),
     meta: { persist: false },

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
-import { cacheKey } from '../constants/cacheKeys.constants';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { STORED } from '../constants/storage.constants';
 import { fetchNotices } from './explore.api';
 
 const POLL_MS = 60_000;
 
-export const noticesQuery = (userId) => ({ queryKey: cacheKey('notices', userId), queryFn: fetchNotices });
+export const noticesQuery = (userId) => ({ queryKey: cacheKeys.notices(userId), queryFn: fetchNotices });
 
 /**
  * The local Notifier: it asks our own server, and only while the app is open. A push service would

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { cacheKeys } from '../../src/constants/cacheKeys.constants';
 import { useLiveTournament } from '../../src/hooks/useLiveTournament';
 import { useScheduleDay } from '../../src/hooks/useScheduleDay';
-import { HISTORY_KEY } from '../../src/hooks/useSourceQuery';
 import { useTournamentQuery } from '../../src/hooks/useTournamentQuery';
 import { FollowTournament } from '../../src/screens/History/parts/LiveRefresh';
 import { liveSocket } from '../../src/services/live/connection';
@@ -84,7 +84,7 @@ test.each([
 
 test('a history page follows live games among replies that were restored from the device', async () => {
   const { queryClient } = await renderScreen(<FollowTournament tournamentId="open" path="/teams/a" />);
-  const [own, other] = ['/teams/a/games', '/teams/b'].map((path) => [...HISTORY_KEY, 'whole', path, null]);
+  const [own, other] = ['/teams/a/games', '/teams/b'].map((path) => cacheKeys.history('whole', path, null));
   for (const key of [other, own]) queryClient.setQueryData(key, {});
   await tell({ type: 'game', gameId: 'any' });
   await waitFor(() => expect(queryClient.getQueryState(own).isInvalidated).toBe(true));

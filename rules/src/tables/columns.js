@@ -1,4 +1,5 @@
 import { MATCH_RECORD, MEDALS, PLAYER_STATS, POINT_STATS } from '../figures.js';
+import * as SCREEN from '../screenNames.js';
 
 /*
  * A table is `{path, field, title, columns, lines?}`: the API path that serves it, the field of the reply that
@@ -27,13 +28,13 @@ const linkTo =
   (row) =>
     ids.every((id) => row[id]) ? { to, params: Object.fromEntries(ids.map((id) => [id, row[id]])) } : null;
 
-export const toPlayer = linkTo('Player', 'playerId');
-export const toTeam = linkTo('Team', 'teamId');
-export const toGame = linkTo('Game', 'gameId');
-export const toTournament = linkTo('Tournament', 'tournamentId');
+export const toPlayer = linkTo(SCREEN.Player, 'playerId');
+export const toTeam = linkTo(SCREEN.Team, 'teamId');
+export const toGame = linkTo(SCREEN.Game, 'gameId');
+export const toTournament = linkTo(SCREEN.Tournament, 'tournamentId');
 /** An entry that its team has not confirmed has no page under that team. */
 export const toEntry = (row) =>
-  row.confirmed === false ? toTournament(row) : linkTo('TeamTournament', 'teamId', 'tournamentId')(row);
+  row.confirmed === false ? toTournament(row) : linkTo(SCREEN.TeamTournament, 'teamId', 'tournamentId')(row);
 
 export const RANK = count('rank');
 export const PLACE = column('place', 'place');

@@ -1,3 +1,4 @@
+import * as SCREEN from '../screenNames.js';
 import {
   count,
   DIFFERENTIAL,
@@ -61,7 +62,7 @@ const recordLines = (records) =>
   );
 
 const LEAGUE_GAMES = [...SCHEDULE_COLUMNS, ...wide(TOURNAMENT, DIVISION_NAME)];
-const toOrganization = ({ id }) => ({ to: 'Organization', params: { organizationId: id } });
+const toOrganization = ({ id }) => ({ to: SCREEN.Organization, params: { organizationId: id } });
 
 export const ORGANIZATION_TABLES = {
   tournaments: EDITIONS,

@@ -1,3 +1,4 @@
+import * as SCREEN from '../screenNames.js';
 import {
   column,
   count,
@@ -30,7 +31,7 @@ const table = (name, columns, more) => ({
 export const LEADER_COLUMNS = [RANK, PLAYER, ...wide(count('tournaments')), ...FIGURES];
 
 const toMeetings = (row, { teamId, stage, fromYear, toYear }) => ({
-  to: 'Meetings',
+  to: SCREEN.Meetings,
   params: {
     teamId,
     opponentId: row.teamId,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/Session.context';
@@ -17,7 +18,7 @@ export function SubmitButton({ form, label, ...button }) {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const failure = errors.root?.server;
   const signIn = failure?.type === 'unauthorized' &&
-    !isSignedIn && { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') };
+    !isSignedIn && { label: t('common.signIn'), onPress: () => navigation.navigate(SCREEN.SignIn) };
   return (
     <Box gap="s">
       {failure && (

@@ -1,1 +1,5 @@
-export default [{ name: 'Game', path: 'games/:gameId', load: () => import('../../screens/Game/GameScreen') }];
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
+
+export default [
+  { name: SCREEN.Game, path: 'games/:gameId', load: () => import('../../screens/Game/GameScreen') },
+];

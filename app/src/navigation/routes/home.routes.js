@@ -1,8 +1,14 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
+
 export default [
-  { name: 'Home', path: '', load: () => import('../../screens/Home/HomeScreen') },
-  { name: 'Tournaments', path: 'tournaments', load: () => import('../../screens/Home/TournamentsScreen') },
+  { name: SCREEN.Home, path: '', load: () => import('../../screens/Home/HomeScreen') },
   {
-    name: 'Notices',
+    name: SCREEN.Tournaments,
+    path: 'tournaments',
+    load: () => import('../../screens/Home/TournamentsScreen'),
+  },
+  {
+    name: SCREEN.Notices,
     path: 'notices',
     load: () => import('../../screens/Home/NoticesScreen'),
     needsAccount: true,

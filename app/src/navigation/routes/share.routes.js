@@ -1,3 +1,9 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
+
 export default [
-  { name: 'Share', path: 'players/:playerId/share', load: () => import('../../screens/Share/ShareScreen') },
+  {
+    name: SCREEN.Share,
+    path: 'players/:playerId/share',
+    load: () => import('../../screens/Share/ShareScreen'),
+  },
 ];

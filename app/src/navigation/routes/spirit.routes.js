@@ -1,8 +1,9 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { memberScreen } from '../screensIn';
 
 export default [
   {
-    name: 'SpiritForm',
+    name: SCREEN.SpiritForm,
     path: 'games/:gameId/spirit',
     load: memberScreen('SpiritFormScreen'),
     needsAccount: true,

@@ -1,6 +1,8 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
+
 export default [
   {
-    name: 'Tournament',
+    name: SCREEN.Tournament,
     path: 'tournaments/:tournamentId',
     load: () => import('../../screens/Tournament/TournamentScreen'),
   },

@@ -1,10 +1,11 @@
+import { initialsOf } from '@ultimate-tracker/rules/crests';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { AccountGate, Box, Card, Icon, ListRow, Page, RowGroup, Section, Text } from '../../components';
 import { InboxRow } from '../../components/InboxRow';
 import { useFeedback } from '../../context/Feedback.context';
 import { useSession } from '../../context/Session.context';
 import { saveFromServer } from '../../helpers/files.helper';
-import { initialsOf } from '../../helpers/names.helper';
 import { useSave } from '../../hooks/useSave';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { HiddenNameRow } from './HiddenNameRow';
@@ -80,28 +81,28 @@ export default function AccountScreen({ navigation }) {
   const { playerId } = user;
   return (
     <Page tab narrow title={t('tabs.account')}>
-      <Identity user={user} onPress={to('MyDetails')} />
+      <Identity user={user} onPress={to(SCREEN.MyDetails)} />
       <RowGroup>
         {playerId ? (
           <ListRow
             icon="run-fast"
             title={t('account.myProfile')}
             subtitle={t('account.myProfileHint')}
-            onPress={to('Player', { playerId })}
+            onPress={to(SCREEN.Player, { playerId })}
           />
         ) : (
           <ListRow
             icon="run-fast"
             title={t('account.noProfile')}
             subtitle={t('account.noProfileHint')}
-            onPress={to('History', { tab: 'players' })}
+            onPress={to(SCREEN.History, { tab: 'players' })}
           />
         )}
-        <ListRow icon="calendar-star" title={t('account.myTournaments')} onPress={to('MyTournaments')} />
+        <ListRow icon="calendar-star" title={t('account.myTournaments')} onPress={to(SCREEN.MyTournaments)} />
         <ListRow
           icon="account-group-outline"
           title={t('account.myOrganizations')}
-          onPress={to('MyOrganizations')}
+          onPress={to(SCREEN.MyOrganizations)}
         />
         <InboxRow />
       </RowGroup>
@@ -113,7 +114,7 @@ export default function AccountScreen({ navigation }) {
             icon="email-edit-outline"
             title={t('account.email.title')}
             subtitle={t('account.email.hint')}
-            to="ChangeEmail"
+            to={SCREEN.ChangeEmail}
           />
           <ListRow
             icon="tray-arrow-down"
@@ -126,7 +127,7 @@ export default function AccountScreen({ navigation }) {
             icon="trash-can-outline"
             title={t('account.delete')}
             destructive
-            onPress={to('DeleteAccount')}
+            onPress={to(SCREEN.DeleteAccount)}
           />
         </RowGroup>
       </Section>

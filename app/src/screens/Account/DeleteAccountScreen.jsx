@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, ListRow, Page, RowGroup } from '../../components';
 import { useFeedback } from '../../context/Feedback.context';
@@ -17,7 +18,7 @@ function HandOver({ refusal: { organizations = [], tournaments = [] } = {}, navi
           key={id}
           icon="account-group-outline"
           title={name}
-          onPress={() => navigation.navigate('CurateOrganization', { organizationId: id })}
+          onPress={() => navigation.navigate(SCREEN.CurateOrganization, { organizationId: id })}
         />
       ))}
       {tournaments.map(({ id, name }) => (
@@ -25,7 +26,7 @@ function HandOver({ refusal: { organizations = [], tournaments = [] } = {}, navi
           key={id}
           icon="calendar-star"
           title={name}
-          onPress={() => navigation.navigate('ManageTournament', { tournamentId: id })}
+          onPress={() => navigation.navigate(SCREEN.ManageTournament, { tournamentId: id })}
         />
       ))}
     </RowGroup>

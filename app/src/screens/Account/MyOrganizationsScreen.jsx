@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, Page, PagedList } from '../../components';
 import { useMyOrganizationsQuery } from '../../hooks/useAccountQuery';
@@ -9,7 +10,7 @@ export default function MyOrganizationsScreen({ navigation }) {
   const create = {
     icon: 'plus',
     label: t('account.createOrganization'),
-    onPress: () => navigation.navigate('NewOrganization'),
+    onPress: () => navigation.navigate(SCREEN.NewOrganization),
   };
   return (
     <Page title={t('account.myOrganizations')} actions={[create]} scroll={false}>

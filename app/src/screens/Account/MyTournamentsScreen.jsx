@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, Page, PagedList } from '../../components';
 import { TournamentCard } from '../../components/TournamentCard';
@@ -8,7 +9,7 @@ export default function MyTournamentsScreen({ navigation }) {
   const create = {
     icon: 'plus',
     label: t('home.create'),
-    onPress: () => navigation.navigate('NewTournament'),
+    onPress: () => navigation.navigate(SCREEN.NewTournament),
   };
   return (
     <Page title={t('account.myTournaments')} actions={[create]} scroll={false}>

@@ -1,4 +1,5 @@
 import { codeRequest } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Card, IconAction, ListRow, Loadable, Page, RowGroup } from '../../components';
 import { EmailField, SubmitButton, useSchemaForm } from '../../components/form';
@@ -68,7 +69,7 @@ function Admins({ organization: { id }, header, navigation }) {
                 organizationId={id}
                 admin={admin}
                 removable={admins.length > 1}
-                onLeft={() => navigation.popTo('Tabs', { screen: 'History' })}
+                onLeft={() => navigation.popTo(SCREEN.Tabs, { screen: SCREEN.History })}
               />
             ))}
           </RowGroup>

@@ -11,7 +11,7 @@ import { Listing } from '../../components/Listing';
 import { awaitsUs } from './parts/affiliation';
 import { Choices } from './parts/Choices';
 import { adminScreen } from './parts/Editable';
-import { PickSheet } from './parts/PickSheet';
+import { PickSheet } from '../../components/PickSheet';
 
 const TONES = { active: 'success', ours: 'warning', theirs: 'neutral' };
 

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, NameLink, Page, RowGroup, Section, Text } from '../../components';
 import { describeChange } from '../../helpers/audit.helper';
@@ -46,7 +47,7 @@ function Change({ change, showTournament }) {
           {showTournament && tournamentName ? (
             <>
               {' · '}
-              <NameLink to="Tournament" params={{ tournamentId }} fontSize={13}>
+              <NameLink to={SCREEN.Tournament} params={{ tournamentId }} fontSize={13}>
                 {tournamentName}
               </NameLink>
             </>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow, Page, RowGroup, Section } from '../../components';
@@ -10,22 +11,22 @@ import { adminScreen } from './parts/Editable';
 
 const MENU = {
   results: [
-    { name: 'newTournament', to: 'NewTournament', icon: 'calendar-plus' },
-    { name: 'pastTournament', to: 'PastTournament', icon: 'podium' },
-    { name: 'import', to: 'Import', icon: 'file-import-outline' },
+    { name: 'newTournament', to: SCREEN.NewTournament, icon: 'calendar-plus' },
+    { name: 'pastTournament', to: SCREEN.PastTournament, icon: 'podium' },
+    { name: 'import', to: SCREEN.Import, icon: 'file-import-outline' },
   ],
   records: [
-    { name: 'teams', to: 'CurateTeams', icon: 'shield-outline' },
-    { name: 'players', to: 'CuratePlayers', icon: 'account-outline' },
-    { name: 'series', to: 'CurateSeries', icon: 'trophy-variant-outline' },
-    { name: 'duplicates', to: 'Duplicates', icon: 'content-duplicate' },
-    { name: 'merges', to: 'Merges', icon: 'call-merge' },
-    { name: 'audit', to: 'OrganizationAudit', icon: 'history' },
+    { name: 'teams', to: SCREEN.CurateTeams, icon: 'shield-outline' },
+    { name: 'players', to: SCREEN.CuratePlayers, icon: 'account-outline' },
+    { name: 'series', to: SCREEN.CurateSeries, icon: 'trophy-variant-outline' },
+    { name: 'duplicates', to: SCREEN.Duplicates, icon: 'content-duplicate' },
+    { name: 'merges', to: SCREEN.Merges, icon: 'call-merge' },
+    { name: 'audit', to: SCREEN.OrganizationAudit, icon: 'history' },
   ],
   organization: [
-    { name: 'details', to: 'EditOrganization', icon: 'pencil-outline' },
-    { name: 'admins', to: 'OrganizationAdmins', icon: 'account-key-outline' },
-    { name: 'affiliations', to: 'Affiliations', icon: 'link-variant' },
+    { name: 'details', to: SCREEN.EditOrganization, icon: 'pencil-outline' },
+    { name: 'admins', to: SCREEN.OrganizationAdmins, icon: 'account-key-outline' },
+    { name: 'affiliations', to: SCREEN.Affiliations, icon: 'link-variant' },
   ],
 };
 

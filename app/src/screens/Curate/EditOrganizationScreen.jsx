@@ -1,4 +1,5 @@
 import { organizationChange } from '@ultimate-tracker/rules/organizations';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { FormPage, useSchemaForm } from '../../components/form';
@@ -24,7 +25,7 @@ function OrganizationForm({ organization: { id, name, country, logoUrl, counts }
       message: t('curate.deleteMessage'),
       confirmLabel: t('common.delete'),
     },
-    { onSuccess: () => navigation.popTo('Tabs', { screen: 'History' }) },
+    { onSuccess: () => navigation.popTo(SCREEN.Tabs, { screen: SCREEN.History }) },
   );
   return (
     <FormPage {...header} form={form}>

@@ -1,4 +1,5 @@
 import { playerInput } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components';
 import { FormPage, SwitchField, TextField, useSchemaForm } from '../../components/form';
@@ -34,7 +35,7 @@ function PlayerForm({ player, title }) {
           icon="call-split"
           title={t('curate.split.title')}
           subtitle={t('curate.split.hint')}
-          to="Split"
+          to={SCREEN.Split}
           params={{ playerId: id }}
         />
       </RowGroup>

@@ -1,4 +1,5 @@
 import { teamChange } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, TeamLogo } from '../../components';
 import { FormPage, SelectField, useSchemaForm } from '../../components/form';
@@ -49,7 +50,7 @@ function TeamForm({ team, title, navigation }) {
       confirmLabel: t('common.delete'),
     },
     // The team's own page may lie under this one, and is gone too.
-    { onSuccess: () => navigation.pop(navigation.getState().routes.at(-2).name === 'Team' ? 2 : 1) },
+    { onSuccess: () => navigation.pop(navigation.getState().routes.at(-2).name === SCREEN.Team ? 2 : 1) },
   );
   return (
     <FormPage title={title} subtitle={name} form={form}>
@@ -59,7 +60,7 @@ function TeamForm({ team, title, navigation }) {
         <ListRow
           icon="hand-extended-outline"
           title={t('curate.handOver.title')}
-          to="HandOver"
+          to={SCREEN.HandOver}
           params={{ kind: 'team', id }}
         />
       </RowGroup>

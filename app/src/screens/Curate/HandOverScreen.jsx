@@ -8,7 +8,7 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { offerHandover } from '../../services/curate.api';
 import { directory } from '../../services/history.api';
 import { useOrganizationRow } from '../../components/recordLinks';
-import { PickSheet } from './parts/PickSheet';
+import { PickSheet } from '../../components/PickSheet';
 
 function OrganizationField({ form }) {
   const { t } = useTranslation();

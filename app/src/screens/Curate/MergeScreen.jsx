@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, Loadable, Page, Text } from '../../components';
-import { cacheKey } from '../../constants/cacheKeys.constants';
+import { cacheKeys } from '../../constants/cacheKeys.constants';
 import { describeFailure } from '../../helpers/failure.helper';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useMergePreviewQuery } from '../../hooks/useMergePreviewQuery';
 import { useSave } from '../../hooks/useSave';
-import { HISTORY_KEY } from '../../hooks/useSourceQuery';
 import { merge, requestMerge } from '../../services/curate.api';
 import { Footnote } from '../../components/Footnote';
 import { MergeSide } from './parts/MergeSide';
@@ -57,7 +56,7 @@ export default function MergeScreen({ route, navigation }) {
   const query = useMergePreviewQuery({ kind, keepId, mergeId });
   const asking = needsConsent(query.data);
   const save = useSave(asking ? requestMerge : merge, {
-    invalidates: [HISTORY_KEY, cacheKey('me')],
+    invalidates: [cacheKeys.history(), cacheKeys.me()],
     done: t(asking ? 'curate.merge.asked' : 'curate.merge.done'),
     onSuccess: useGoBack(),
   });

@@ -1,4 +1,5 @@
 import { organizationInput, organizationKind } from '@ultimate-tracker/rules/organizations';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormPage, useSchemaForm } from '../../components/form';
@@ -13,7 +14,7 @@ export default function NewOrganizationScreen({ navigation }) {
     schema: organizationInput,
     defaultValues: { kind: 'club', name: '', country: user.country, logoUrl: null },
     save: createOrganization,
-    onSaved: ({ id }) => navigation.replace('CurateOrganization', { organizationId: id }),
+    onSaved: ({ id }) => navigation.replace(SCREEN.CurateOrganization, { organizationId: id }),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (

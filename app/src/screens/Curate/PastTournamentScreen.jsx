@@ -1,5 +1,6 @@
 import { pastTournamentInput } from '@ultimate-tracker/rules/curation';
 import { divisionType } from '@ultimate-tracker/rules/fields';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Callout, Pills } from '../../components';
@@ -48,7 +49,7 @@ function PastTournamentForm({ organization, header, navigation }) {
     prepare: (raw) => toPastTournament(raw, divisionName),
     save: (values) => addPastTournament(organization.id, values),
     done: t('curate.past.saved'),
-    onSaved: ({ id }) => navigation.replace('Tournament', { tournamentId: id }),
+    onSaved: ({ id }) => navigation.replace(SCREEN.Tournament, { tournamentId: id }),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'divisions' });
 

@@ -1,9 +1,10 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Page } from '../../components';
 import { curated } from '../../services/curate.api';
 import { LinkedNameIndex } from '../../components/NameIndex';
 import { adminScreen } from './parts/Editable';
-import { playerRow } from './parts/PickSheet';
+import { playerRow } from '../../components/PickSheet';
 
 function Players({ organization, header }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ function Players({ organization, header }) {
         renderRow={(player) => (
           <ListRow
             key={player.playerId}
-            to="EditPlayer"
+            to={SCREEN.EditPlayer}
             params={{ playerId: player.playerId }}
             {...playerRow(player)}
           />

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ function SplitRow({ split: { id, newId, name, at } }) {
       icon="call-split"
       title={name}
       subtitle={useDates().date(at)}
-      to="Player"
+      to={SCREEN.Player}
       params={{ playerId: newId }}
       right={<UndoButton undo={() => undoSplit(id)} labels="curate.split" />}
     />

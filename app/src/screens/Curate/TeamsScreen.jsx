@@ -1,4 +1,5 @@
 import { teamInput } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Page } from '../../components';
@@ -7,7 +8,7 @@ import { createTeam, curated } from '../../services/curate.api';
 import { LinkedNameIndex } from '../../components/NameIndex';
 import { adminScreen } from './parts/Editable';
 import { IdentityFields } from './parts/IdentityFields';
-import { useTeamRow } from './parts/PickSheet';
+import { useTeamRow } from '../../components/PickSheet';
 
 function NewTeamSheet({ club, onClose }) {
   const { t } = useTranslation();
@@ -44,7 +45,12 @@ function Teams({ organization, header }) {
           message: t(isClub ? 'curate.team.addHint' : 'history.browse.noTeamsMessage'),
         }}
         renderRow={(team) => (
-          <ListRow key={team.teamId} to="EditTeam" params={{ teamId: team.teamId }} {...teamRow(team)} />
+          <ListRow
+            key={team.teamId}
+            to={SCREEN.EditTeam}
+            params={{ teamId: team.teamId }}
+            {...teamRow(team)}
+          />
         )}
       />
       {adding && <NewTeamSheet club={organization} onClose={() => setAdding(false)} />}

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { playerLines } from '@ultimate-tracker/rules/stats';
 import { useTranslation } from 'react-i18next';
 import { Section, Table, Text } from '../../components';
@@ -38,7 +39,7 @@ export function BoxScore({ game, state }) {
             columns={columns}
             rows={rows}
             keyOf={(row) => row.playerId}
-            linkOf={(row) => row.rosterEntryId && { to: 'Player', params: { playerId: row.playerId } }}
+            linkOf={(row) => row.rosterEntryId && { to: SCREEN.Player, params: { playerId: row.playerId } }}
           />
         ) : (
           <Text color="muted">{t(started ? 'game.box.nobody' : 'game.box.noRoster')}</Text>

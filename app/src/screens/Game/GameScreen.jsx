@@ -1,9 +1,10 @@
+import { describeField } from '@ultimate-tracker/rules/gameText';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { playerLines } from '@ultimate-tracker/rules/stats';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, EmptyView, ListRow, Loadable, Page, RowGroup, TopTabs } from '../../components';
 import { useSession } from '../../context/Session.context';
-import { describeField } from '../../helpers/gameCard.helper';
 import { useDates } from '../../hooks/useDates';
 import { useGameAsKnown } from '../../hooks/useGameAsKnown';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -13,7 +14,7 @@ import { PointLog } from './PointLog';
 import { ScoreHeader } from './ScoreHeader';
 import { TeamTotals } from './TeamTotals';
 
-const SpiritCard = lazy(() => import('../Spirit/SpiritCard'));
+const SpiritCard = lazy(() => import('./SpiritCard'));
 
 function Scoresheet({ game, state }) {
   const { t } = useTranslation();
@@ -81,7 +82,7 @@ function GameBody({ game, log, state, pending, isConnected, navigation }) {
       )}
       {state.needsReview && <Callout tone="warning">{t('game.reviewHelp')}</Callout>}
       {game.canScore && !state.closed && (
-        <Button icon="clipboard-edit-outline" onPress={open('Console')}>
+        <Button icon="clipboard-edit-outline" onPress={open(SCREEN.Console)}>
           {t(`scoring.open.${state.status}`)}
         </Button>
       )}
@@ -90,21 +91,21 @@ function GameBody({ game, log, state, pending, isConnected, navigation }) {
           icon="trophy-outline"
           title={game.tournamentName}
           subtitle={whenAndWhere}
-          to="Tournament"
+          to={SCREEN.Tournament}
           params={{ tournamentId: game.tournamentId }}
         />
         {played && (
           <ListRow
             icon="image-outline"
             title={t('game.shareStats')}
-            onPress={() => navigation.navigate('Share', { playerId, scope: 'game', gameId: game.id })}
+            onPress={() => navigation.navigate(SCREEN.Share, { playerId, scope: 'game', gameId: game.id })}
           />
         )}
         {game.canEdit && (
           <ListRow
             icon="pencil-outline"
             title={t('game.corrections.open')}
-            onPress={open('GameCorrections')}
+            onPress={open(SCREEN.GameCorrections)}
           />
         )}
       </RowGroup>

@@ -1,8 +1,8 @@
+import { resultText, describeSource, gameState, scoreText } from '@ultimate-tracker/rules/gameText';
 import { ratioOfPoint } from '@ultimate-tracker/rules/ratio';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Tag, Tappable, TeamLogo, Text } from '../../components';
-import { describeSource, gameState, scoreText } from '../../helpers/gameCard.helper';
-import { resultText } from '../../helpers/result.helper';
 import { teamOf, teamsOf } from '../../helpers/sides.helper';
 import { useDates } from '../../hooks/useDates';
 
@@ -10,7 +10,12 @@ function Team({ team, source, hasDisc }) {
   const { t } = useTranslation();
   const Frame = team ? Tappable : Box;
   return (
-    <Frame {...(team && { to: 'Team', params: { teamId: team.id } })} flex={1} alignItems="center" gap="xs">
+    <Frame
+      {...(team && { to: SCREEN.Team, params: { teamId: team.id } })}
+      flex={1}
+      alignItems="center"
+      gap="xs"
+    >
       <Box p="xxs" borderRadius="pill" borderWidth={3} borderColor={hasDisc ? 'sky' : 'transparent'}>
         <TeamLogo team={team} size={56} />
       </Box>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Loadable, TeamLogo, Text } from '../../components';
 import { Listing } from '../../components/Listing';
@@ -11,7 +12,7 @@ import { HistoryPage } from './parts/RecordPage';
 import { GamesByTournament } from './team/tables';
 
 const Side = ({ teamId, team }) => (
-  <LinkArea to="Team" params={{ teamId }} flex={1} flexDirection="column">
+  <LinkArea to={SCREEN.Team} params={{ teamId }} flex={1} flexDirection="column">
     <TeamLogo team={team} size={56} />
     <Text variant="label" color="onCharcoal" textAlign="center">
       {team.name}

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { useEmbedAction } from '../../hooks/useEmbedAction';
 import { organizationSources } from '../../services/history.api';
@@ -38,7 +39,7 @@ export default function OrganizationScreen({ route, navigation }) {
   const manage = () => ({
     icon: 'cog-outline',
     label: t('curate.manage'),
-    onPress: () => navigation.navigate('CurateOrganization', { organizationId }),
+    onPress: () => navigation.navigate(SCREEN.CurateOrganization, { organizationId }),
   });
   return (
     <RecordPage

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { playerSources } from '../../services/history.api';
 import { LiveRefresh } from './parts/LiveRefresh';
@@ -18,7 +19,7 @@ export default function PlayerScreen({ route, navigation }) {
   const edit = (playerId) => ({
     icon: 'pencil-outline',
     label: t('curate.player.edit'),
-    onPress: () => navigation.navigate('EditPlayer', { playerId }),
+    onPress: () => navigation.navigate(SCREEN.EditPlayer, { playerId }),
   });
   return (
     <RecordPage

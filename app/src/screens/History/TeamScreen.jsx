@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { teamSources } from '../../services/history.api';
 import { LiveRefresh } from './parts/LiveRefresh';
@@ -18,7 +19,7 @@ export default function TeamScreen({ route, navigation }) {
   const edit = (teamId) => ({
     icon: 'pencil-outline',
     label: t('curate.team.edit'),
-    onPress: () => navigation.navigate('EditTeam', { teamId }),
+    onPress: () => navigation.navigate(SCREEN.EditTeam, { teamId }),
   });
   return (
     <RecordPage

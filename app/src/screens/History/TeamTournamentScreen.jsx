@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, GameCard, Loadable, Section, TeamLogo } from '../../components';
@@ -25,10 +26,10 @@ function EntryBanner({ entry }) {
   return (
     <Banner emblem={<TeamLogo team={entry} size={64} />} name={entry.name} figures={figures}>
       <BannerText>{dotted(entry.divisionName, dates.date(entry.startDate))}</BannerText>
-      <BannerLink to="Tournament" params={{ tournamentId: entry.tournamentId }} py="xxs">
+      <BannerLink to={SCREEN.Tournament} params={{ tournamentId: entry.tournamentId }} py="xxs">
         {editionName(entry)}
       </BannerLink>
-      <BannerLink to="Team" params={{ teamId: entry.teamId }} py="xxs">
+      <BannerLink to={SCREEN.Team} params={{ teamId: entry.teamId }} py="xxs">
         {t('history.team.wholeHistory')}
       </BannerLink>
     </Banner>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { GameCard, ListRow, Medal, RowGroup, Section, TeamLogo } from '../../components';
 
@@ -11,7 +12,7 @@ function Honour({ highlight }) {
       left={isAward ? <Medal medal={highlight.medal} size={36} /> : <TeamLogo team={highlight} size={36} />}
       title={isAward ? highlight.playerName : highlight.name}
       subtitle={`${honour} · ${tournamentName}`}
-      to="Tournament"
+      to={SCREEN.Tournament}
       params={{ tournamentId }}
     />
   );

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, EmptyView, Loadable, Page, Section } from '../../components';
 import { Columns } from '../../components/Columns';
@@ -14,7 +15,7 @@ const TOURNAMENTS_SHOWN = 4;
 function Tournaments({ title, tournaments, when }) {
   if (tournaments.length === 0) return null;
   return (
-    <Section title={title} seeAll={{ to: 'Tournaments', params: { when } }}>
+    <Section title={title} seeAll={{ to: SCREEN.Tournaments, params: { when } }}>
       <Columns gap="m">
         {tournaments.slice(0, TOURNAMENTS_SHOWN).map((tournament) => (
           <TournamentCard key={tournament.id} tournament={tournament} />
@@ -30,7 +31,7 @@ function Feed({ feed: { live, upcoming, highlights, recent }, navigation }) {
   const create = {
     label: t('home.create'),
     icon: 'plus',
-    onPress: () => navigation.navigate('NewTournament'),
+    onPress: () => navigation.navigate(SCREEN.NewTournament),
   };
 
   if (live.length + upcoming.length + recent.length === 0) {

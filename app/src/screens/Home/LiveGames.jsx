@@ -1,8 +1,9 @@
+import { describeField, gameState } from '@ultimate-tracker/rules/gameText';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Section, Tag, TeamLogo, Text } from '../../components';
 import { Columns } from '../../components/Columns';
-import { describeField, gameState } from '../../helpers/gameCard.helper';
 import { useIsWide } from '../../hooks/useLayout';
 import { kitStyles } from '../../styles/kit.styles';
 
@@ -24,7 +25,14 @@ function LiveCard({ game, width }) {
   const { t } = useTranslation();
   const { tone, label } = gameState(game);
   return (
-    <Card testID="live-card" bg="charcoal" width={width} gap="m" to="Game" params={{ gameId: game.id }}>
+    <Card
+      testID="live-card"
+      bg="charcoal"
+      width={width}
+      gap="m"
+      to={SCREEN.Game}
+      params={{ gameId: game.id }}
+    >
       <Box flexDirection="row" alignItems="center" gap="s">
         <Tag tone={tone} label={t(label)} />
         <Text variant="caption" color="onCharcoalMuted" flex={1} textAlign="right" numberOfLines={1}>

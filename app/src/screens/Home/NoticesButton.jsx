@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, IconAction } from '../../components';
 import { CountBadge } from '../../components/CountBadge';
@@ -11,7 +12,7 @@ export function NoticesButton() {
   const label = count > 0 ? t('notices.waiting', { count }) : t('notices.title');
   return (
     <Box>
-      <IconAction icon="bell-outline" label={label} onPress={() => navigation.navigate('Notices')} />
+      <IconAction icon="bell-outline" label={label} onPress={() => navigation.navigate(SCREEN.Notices)} />
       <CountBadge count={count} top={4} left={22} />
     </Box>
   );

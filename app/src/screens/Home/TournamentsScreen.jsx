@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, EmptyView, Page, PagedList, TopTabs } from '../../components';
 import { TournamentCard } from '../../components/TournamentCard';
@@ -13,7 +14,7 @@ export default function TournamentsScreen({ route, navigation }) {
   const create = {
     icon: 'plus',
     label: t('home.create'),
-    onPress: () => navigation.navigate('NewTournament'),
+    onPress: () => navigation.navigate(SCREEN.NewTournament),
   };
   const periods = [
     { value: 'upcoming', label: t('home.upcoming') },

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Callout, Card, ListRow, Loadable, Page, Section, Text } from '../../components';
 import { useFeedback } from '../../context/Feedback.context';
@@ -47,7 +48,7 @@ function Imported({ record, navigation }) {
           .join(' ')}
       </Callout>
       <AddedCounts added={added} />
-      <Button icon="history" onPress={() => navigation.navigate('Organization', { organizationId })}>
+      <Button icon="history" onPress={() => navigation.navigate(SCREEN.Organization, { organizationId })}>
         {t('import.seeHistory')}
       </Button>
       {tournamentCount > 0 && (
@@ -61,14 +62,14 @@ function Imported({ record, navigation }) {
                 key={id}
                 title={name}
                 subtitle={season}
-                to="Tournament"
+                to={SCREEN.Tournament}
                 params={{ tournamentId: id }}
                 right={
                   added.rosterEntries > 0 && (
                     <Button
                       kind="quiet"
                       compact
-                      onPress={() => navigation.navigate('ImportedTotals', { tournamentId: id })}
+                      onPress={() => navigation.navigate(SCREEN.ImportedTotals, { tournamentId: id })}
                     >
                       {t('import.totals.edit')}
                     </Button>
@@ -93,7 +94,11 @@ function TakenBack({ record: { status, kept = {}, organizationId }, navigation }
       ) : (
         <Callout>{t(undone)}</Callout>
       )}
-      <Button kind="secondary" icon="upload" onPress={() => navigation.popTo('Import', { organizationId })}>
+      <Button
+        kind="secondary"
+        icon="upload"
+        onPress={() => navigation.popTo(SCREEN.Import, { organizationId })}
+      >
         {t('import.importAnother')}
       </Button>
     </>
@@ -107,7 +112,7 @@ function UndoButton({ importId, navigation }) {
   const later = undo.error?.body?.error?.later;
   const openLater = later && {
     label: t('import.openLater', { name: later.fileName }),
-    onPress: () => navigation.push('ImportResult', { importId: later.id }),
+    onPress: () => navigation.push(SCREEN.ImportResult, { importId: later.id }),
   };
 
   async function askThenUndo() {

@@ -1,4 +1,5 @@
 import { MAX_IMPORT_MEGABYTES } from '@ultimate-tracker/rules/imports';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -26,7 +27,7 @@ export default function ImportScreen({ route, navigation }) {
   const { organizationId } = route.params;
   const imports = useImportsQuery(organizationId);
   const [file, setFile] = useState(null);
-  const open = (importId) => navigation.navigate('ImportResult', { importId });
+  const open = (importId) => navigation.navigate(SCREEN.ImportResult, { importId });
 
   async function chooseFile() {
     const picked = await pickDocument();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet, RowGroup, Sheet } from '../../components';
 import { directory } from '../../services/history.api';
-import { PickSheet, playerRow, useTeamRow } from '../Curate/parts/PickSheet';
+import { PickSheet, playerRow, useTeamRow } from '../../components/PickSheet';
 import { useReview } from './review';
 
 /** Says what a name in the file means: any known team or player, another name in the file, someone new, or nobody. */

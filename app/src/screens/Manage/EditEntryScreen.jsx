@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { entryChange } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
@@ -48,7 +49,9 @@ function EntryForm({ tournament, team, profile }) {
         id={team.entryId}
         name={team.name}
         form={form}
-        onRemoved={() => navigation.popTo('ManageTournament', { tournamentId: tournament.id, tab: 'setup' })}
+        onRemoved={() =>
+          navigation.popTo(SCREEN.ManageTournament, { tournamentId: tournament.id, tab: 'setup' })
+        }
       />
     </FormPage>
   );

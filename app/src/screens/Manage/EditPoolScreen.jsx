@@ -1,4 +1,5 @@
 import { poolInput } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { ChoiceField, FormPage, TextField } from '../../components/form';
@@ -47,7 +48,7 @@ function PoolForm({ title, tournament, division, pool: { id, name, teamIds } }) 
         <Button
           kind="secondary"
           icon="calendar-sync-outline"
-          onPress={() => open('RoundRobin', { divisionId: division.id, poolId: id })}
+          onPress={() => open(SCREEN.RoundRobin, { divisionId: division.id, poolId: id })}
         >
           {t('manage.roundRobin.more')}
         </Button>

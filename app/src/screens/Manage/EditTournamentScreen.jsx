@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { tournamentInput } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/form';
 import { useManageQuery } from '../../hooks/useManageQuery';
@@ -38,7 +39,7 @@ function EditTournamentForm({ tournament, myOrganizations }) {
         id={id}
         name={name}
         form={form}
-        onRemoved={() => navigation.popTo('Tabs')}
+        onRemoved={() => navigation.popTo(SCREEN.Tabs)}
       />
     </FormPage>
   );

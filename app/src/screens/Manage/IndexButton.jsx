@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { directory } from '../../services/history.api';
-import { PickSheet, playerRow, useTeamRow } from '../Curate/parts/PickSheet';
+import { PickSheet, playerRow, useTeamRow } from '../../components/PickSheet';
 
 /** Picks one of the `teams` or `players` of the A–Z index, starting with the tournament's organization. */
 export function IndexButton({ kind, tournament: { organizationId, organizationName }, onPick }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { tournamentInput } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { FormPage, useSchemaForm } from '../../components/form';
 import { useSession } from '../../context/Session.context';
@@ -34,7 +35,7 @@ function NewTournamentForm({ organizations, organizationId }) {
     },
     prepare: withoutStraySeries,
     save: (values) => saveRecord('tournaments', null, values),
-    onSaved: ({ id }) => navigation.replace('ManageTournament', { tournamentId: id }),
+    onSaved: ({ id }) => navigation.replace(SCREEN.ManageTournament, { tournamentId: id }),
   });
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { codeRequest } from '@ultimate-tracker/rules/records';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { IconAction, ListRow, RowGroup, Text } from '../../components';
 import { EmailField, FormPage, useSchemaForm } from '../../components/form';
@@ -22,7 +23,7 @@ function OrganizerList({ tournament, organizers }) {
     onSaved: () => form.reset({ email: '' }),
   });
   const removal = useSave((userId) => manageApi.removeOrganizer(tournament.id, userId), {
-    onSuccess: (_, userId) => userId === user.id && navigation.popTo('Tabs'),
+    onSuccess: (_, userId) => userId === user.id && navigation.popTo(SCREEN.Tabs),
   });
 
   async function askToRemove({ id, email }) {

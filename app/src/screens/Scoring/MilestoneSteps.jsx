@@ -1,8 +1,9 @@
+import { resultText } from '@ultimate-tracker/rules/gameText';
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Text } from '../../components';
-import { resultText } from '../../helpers/result.helper';
 import { useEventText } from '../../hooks/useEventText';
 import { Key, KeyRow } from '../../components/scoresheet/Key';
 import { Step } from '../../components/scoresheet/Step';
@@ -139,7 +140,7 @@ export function EndStep({ game, state, actions }) {
 function ScoresheetKey({ game }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const open = () => navigation.popTo('Game', { gameId: game.id });
+  const open = () => navigation.popTo(SCREEN.Game, { gameId: game.id });
   return <Key icon="text-box-outline" label={t('scoring.final.scoresheet')} onPress={open} />;
 }
 
@@ -155,7 +156,7 @@ export function FinalStep({ game, state, pending }) {
           icon="handshake-outline"
           label={t('scoring.final.spirit')}
           disabled={pending > 0}
-          onPress={() => navigation.navigate('SpiritForm', { gameId: game.id })}
+          onPress={() => navigation.navigate(SCREEN.SpiritForm, { gameId: game.id })}
         />
       )}
       <ScoresheetKey game={game} />

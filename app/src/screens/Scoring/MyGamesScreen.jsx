@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { uniq } from 'es-toolkit/array/uniq';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,7 @@ function AssignedGame({ game, navigation }) {
   const { t } = useTranslation();
   const { status, pending, rejected, needsReview } = game;
   const needsConsole = status !== 'final' || pending > 0 || rejected > 0 || needsReview;
-  const open = () => navigation.navigate(needsConsole ? 'Console' : 'Game', { gameId: game.id });
+  const open = () => navigation.navigate(needsConsole ? SCREEN.Console : SCREEN.Game, { gameId: game.id });
 
   const footer = needsConsole && (
     <>
@@ -69,7 +70,7 @@ function AssignedGames({ navigation }) {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
-  const signIn = { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') };
+  const signIn = { label: t('common.signIn'), onPress: () => navigation.navigate(SCREEN.SignIn) };
   const header = (damaged || !isSignedIn) && (
     <>
       {damaged && <Callout tone="danger">{t('scoring.myGames.damaged')}</Callout>}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Callout, Text } from '../../components';
 import { useFeedback } from '../../context/Feedback.context';
@@ -47,7 +48,7 @@ export function SyncDetails({ view, sheet, onReview, onClose }) {
 
   function signIn() {
     onClose();
-    navigation.navigate('SignIn');
+    navigation.navigate(SCREEN.SignIn);
   }
 
   return (

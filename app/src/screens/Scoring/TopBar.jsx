@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMend } from '../../helpers/consoleStep.helper';
@@ -15,7 +16,9 @@ export const TopBar = memo(function TopBar({ view, actions }) {
   const navigation = useNavigation();
   const halfIsOnOffer = view.state.halfDue && canMend(view);
   const openPoints = () =>
-    canMend(view) ? actions.begin({ kind: 'points' }) : navigation.popTo('Game', { gameId: view.gameId });
+    canMend(view)
+      ? actions.begin({ kind: 'points' })
+      : navigation.popTo(SCREEN.Game, { gameId: view.gameId });
   return (
     <KeyRow>
       <Key tone="onBoard" icon="chevron-left" spoken={t('scoring.leave')} onPress={useGoBack()} />

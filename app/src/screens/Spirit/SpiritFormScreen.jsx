@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { opponentOf } from '@ultimate-tracker/rules/play';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES, spiritTotal } from '@ultimate-tracker/rules/spirit';
 import { spiritSheetSchema } from '@ultimate-tracker/rules/spiritInput';
 import { useState } from 'react';
@@ -8,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Box, Callout, Card, EmptyView, Page, Text } from '../../components';
 import { ChoiceField, SubmitButton, TextField, useSchemaForm } from '../../components/form';
-import { cacheKey } from '../../constants/cacheKeys.constants';
+import { cacheKeys } from '../../constants/cacheKeys.constants';
 import { useSession } from '../../context/Session.context';
 import { teamOf } from '../../helpers/sides.helper';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
@@ -17,7 +18,7 @@ import { spiritRead } from '../../hooks/useSpiritQuery';
 import { scoringApi } from '../../services/scoring.api';
 import { spiritApi } from '../../services/spirit.api';
 import { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
-import { BEST_TOTAL, RateButtons } from './SpiritCard';
+import { BEST_TOTAL, RateButtons } from '../Game/SpiritCard';
 
 const MARKS = Array.from({ length: MAX_SPIRIT_MARK + 1 }, (_, mark) => ({
   value: mark,
@@ -106,7 +107,7 @@ function SpiritSheet({ game, spirit, wantedTeamId }) {
 
   const seeGame = {
     label: t('spirit.seeGame'),
-    onPress: () => navigation.popTo('Game', { gameId: game.id }),
+    onPress: () => navigation.popTo(SCREEN.Game, { gameId: game.id }),
   };
   return (
     <Page title={t('spirit.title')}>
@@ -132,7 +133,7 @@ export default function SpiritFormScreen({ route }) {
   const { user } = useSession();
   const { gameId, fromTeamId } = route.params;
   const gameQuery = useQuery({
-    queryKey: cacheKey('game', gameId),
+    queryKey: cacheKeys.game(gameId),
     queryFn: () => scoringApi.getGame(gameId),
   });
   const spiritQuery = useFreshQuery(spiritRead(gameId, user.id));

@@ -1,7 +1,8 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { BracketTrees } from '../../components/tournament/BracketTrees';
 import { DivisionPart } from './DivisionPart';
 
-const linkToGame = ({ gameId }) => ({ to: 'Game', params: { gameId } });
+const linkToGame = ({ gameId }) => ({ to: SCREEN.Game, params: { gameId } });
 
 export function BracketTab({ tournament, division }) {
   return (

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../../components';
 import { isOver } from '../../helpers/timetable.helper';
@@ -18,7 +19,7 @@ export function NothingYet({ tournament, part, compact }) {
   const { t } = useTranslation();
   const open = useOpenManaged(tournament);
   const { icon, tab } = PARTS[part];
-  const toAdmin = { label: t('tournament.setUp'), onPress: () => open('ManageTournament', { tab }) };
+  const toAdmin = { label: t('tournament.setUp'), onPress: () => open(SCREEN.ManageTournament, { tab }) };
   return (
     <EmptyView
       compact={compact}

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Callout, ListRow, Loadable, RowGroup, Section, Table } from '../../components';
 import { useDates } from '../../hooks/useDates';
@@ -45,7 +46,7 @@ function Awards({ tournamentId }) {
   if (!awards?.length) return null;
   return (
     <Section title={t('tournament.awards')}>
-      <AwardRows awards={awards} linkOf={({ playerId }) => ({ to: 'Player', params: { playerId } })} />
+      <AwardRows awards={awards} linkOf={({ playerId }) => ({ to: SCREEN.Player, params: { playerId } })} />
     </Section>
   );
 }
@@ -58,7 +59,7 @@ function Editions({ tournamentId }) {
   if (directions.length === 0) return null;
   const { id: seriesId, name, organizationId } = editions.series;
   return (
-    <Section title={name} seeAll={{ to: 'Series', params: { organizationId, seriesId } }}>
+    <Section title={name} seeAll={{ to: SCREEN.Series, params: { organizationId, seriesId } }}>
       <RowGroup>
         {directions.map((direction) => (
           <ListRow
@@ -68,7 +69,7 @@ function Editions({ tournamentId }) {
             subtitle={t(`tournament.edition.${direction}`, {
               date: dates.date(editions[direction].startDate),
             })}
-            to="Tournament"
+            to={SCREEN.Tournament}
             params={{ tournamentId: editions[direction].id }}
           />
         ))}

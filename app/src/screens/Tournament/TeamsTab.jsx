@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { TeamRows } from '../../components/tournament/TeamRows';
 import { NothingYet } from './NothingYet';
 
@@ -6,7 +7,7 @@ export function TeamsTab({ tournament, division }) {
   // An entry that its team has not confirmed has no page in that team's history.
   const linkOf = ({ id: teamId, confirmed }) =>
     confirmed
-      ? { to: 'TeamTournament', params: { teamId, tournamentId: tournament.id } }
-      : { to: 'Team', params: { teamId } };
+      ? { to: SCREEN.TeamTournament, params: { teamId, tournamentId: tournament.id } }
+      : { to: SCREEN.Team, params: { teamId } };
   return <TeamRows division={division} linkOf={linkOf} />;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Flag, NameLink, Tag, Text } from '../../components';
 import { useDates } from '../../hooks/useDates';
@@ -18,7 +19,7 @@ export function TournamentSummary({ tournament }) {
         </Text>
         {organizationId && (
           <NameLink
-            to="Organization"
+            to={SCREEN.Organization}
             params={{ organizationId }}
             variant="caption"
             color="accent"
@@ -33,7 +34,7 @@ export function TournamentSummary({ tournament }) {
         <Button
           compact
           icon="tune-variant"
-          onPress={() => navigation.navigate('ManageTournament', { tournamentId: id })}
+          onPress={() => navigation.navigate(SCREEN.ManageTournament, { tournamentId: id })}
         >
           {t('tournament.admin')}
         </Button>

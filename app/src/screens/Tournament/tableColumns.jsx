@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { Box, TeamLogo, Text } from '../../components';
 
 /** The name column of a table: a logo, a name, and a line of small print if there is one. */
@@ -39,4 +40,4 @@ export function ColumnKey({ columns }) {
   );
 }
 
-export const linkToTeam = ({ teamId }) => ({ to: 'Team', params: { teamId } });
+export const linkToTeam = ({ teamId }) => ({ to: SCREEN.Team, params: { teamId } });

@@ -9,7 +9,7 @@ import { curated } from '../../../services/curate.api';
 import { directory } from '../../../services/history.api';
 import { useDivisionName } from '../../../components/recordLinks';
 import { Choices } from './Choices';
-import { PickSheet, useTeamRow } from './PickSheet';
+import { PickSheet, useTeamRow } from '../../../components/PickSheet';
 
 const PLACE_WIDTH = 64;
 

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Card, Tag } from '../../../components';
 import { useSave } from '../../../hooks/useSave';
@@ -40,7 +41,7 @@ export function DuplicatePair({
         <Button
           kind={canMerge ? 'quiet' : 'secondary'}
           compact
-          onPress={() => navigation.navigate('Merge', pair)}
+          onPress={() => navigation.navigate(SCREEN.Merge, pair)}
         >
           {t('curate.duplicates.review')}
         </Button>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, TeamLogo, Text } from '../../../components';
 import { dotted, MEDALS, recordText, yearSpan } from '../../../helpers/figures.helper';
@@ -6,7 +7,9 @@ import { Monogram } from '../../../components/Monogram';
 import { LinkArea } from '../../../components/recordLinks';
 
 export const pageOf = (kind, id) =>
-  kind === 'team' ? { to: 'Team', params: { teamId: id } } : { to: 'Player', params: { playerId: id } };
+  kind === 'team'
+    ? { to: SCREEN.Team, params: { teamId: id } }
+    : { to: SCREEN.Player, params: { playerId: id } };
 
 /** One of two records that may be the same, with enough of its past to tell. */
 export function MergeSide({ kind, side }) {

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, NameLink, Text } from '../../../components';
 import { editionName } from '../../../helpers/figures.helper';
@@ -14,7 +15,7 @@ function Subjects({ request }) {
   if (kind === 'entry') {
     return (
       <Text>
-        <NameLink to="Tournament" params={{ tournamentId: tournament.id }}>
+        <NameLink to={SCREEN.Tournament} params={{ tournamentId: tournament.id }}>
           {editionName({ tournamentName: tournament.name, startDate: tournament.startDate })}
         </NameLink>
       </Text>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { foldName } from '@ultimate-tracker/rules/names';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Section, ShowMore } from '../../../components';
@@ -7,7 +8,7 @@ import { useDates } from '../../../hooks/useDates';
 import { useEveryRow, useSourceRows } from '../../../hooks/useSourceQuery';
 import { curated, unmerge } from '../../../services/curate.api';
 import { directory, myOrganizations } from '../../../services/history.api';
-import { PickSheet, playerRow, useTeamRow } from './PickSheet';
+import { PickSheet, playerRow, useTeamRow } from '../../../components/PickSheet';
 import { UndoButton } from './UndoButton';
 
 function MergeRow({ merge: { id, kind, at, keep, merge } }) {
@@ -51,7 +52,7 @@ function OtherRecordSheet({ kind, subject, ...sheet }) {
       describe={kind === 'team' ? teamRow : playerRow}
       except={subject.id}
       firstLetter={foldName(subject.name).match(/^[a-z]/)?.[0]}
-      onPick={({ id }) => navigation.navigate('Merge', { kind, keepId: subject.id, mergeId: id })}
+      onPick={({ id }) => navigation.navigate(SCREEN.Merge, { kind, keepId: subject.id, mergeId: id })}
     />
   );
 }

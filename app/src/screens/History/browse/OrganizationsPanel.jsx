@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -26,7 +27,7 @@ function Mine() {
   if (query.items.length === 0) return null;
   return (
     <Section title={t('history.browse.mine')}>
-      <OrganizationRows organizations={query.items} to="CurateOrganization" />
+      <OrganizationRows organizations={query.items} to={SCREEN.CurateOrganization} />
       <ShowMore query={query} />
     </Section>
   );
@@ -43,7 +44,7 @@ function EveryKind({ country, empty, onKind }) {
           {user?.playerId && (
             <RowGroup>
               <ListRow
-                to="Player"
+                to={SCREEN.Player}
                 params={{ playerId: user.playerId }}
                 icon="account-star-outline"
                 title={t('history.browse.myCareer')}
@@ -87,7 +88,7 @@ export function OrganizationsPanel({ country }) {
     message: t('history.browse.noOrganizationsMessage'),
     action: {
       label: t('history.browse.newOrganization'),
-      onPress: () => navigation.navigate('NewOrganization'),
+      onPress: () => navigation.navigate(SCREEN.NewOrganization),
     },
   };
   return (

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { Monogram } from '../../../components/Monogram';
@@ -43,7 +44,7 @@ export function PlayerIndex({ organizationId }) {
       renderRow={({ playerId, name, teamName, season }) => (
         <ListRow
           key={playerId}
-          to="Player"
+          to={SCREEN.Player}
           params={{ playerId }}
           left={<Monogram name={name} />}
           title={name}

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Polyline } from 'react-native-svg';
 import { NameCell } from '../../../components/recordLinks';
@@ -121,7 +122,7 @@ export function PlacingsChart({ teamId, placings }) {
       })}
       readout={(placing) => (
         <NameCell
-          to="TeamTournament"
+          to={SCREEN.TeamTournament}
           params={{ teamId, tournamentId: placing.tournamentId }}
           gap="m"
           left={<PlaceBadge place={placing.place} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, EmptyView, ListRow, RowGroup, Section, TeamLogo, Text } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -33,7 +34,7 @@ function OrganizationBanner({ organization }) {
       {federation && (
         <BannerText>
           {t('history.organization.memberOf')}{' '}
-          <BannerLink to="Organization" params={{ organizationId: federation.id }}>
+          <BannerLink to={SCREEN.Organization} params={{ organizationId: federation.id }}>
             {federation.name}
           </BannerLink>
         </BannerText>
@@ -48,7 +49,7 @@ function SeasonTiles({ organization }) {
       {organization.seasons.map(({ season }) => (
         <LinkArea
           key={season}
-          to="Season"
+          to={SCREEN.Season}
           params={{ organizationId: organization.id, season }}
           minWidth="18%"
           px="s"
@@ -96,7 +97,7 @@ function AsHost({ record, sources, openTab }) {
               {record.series.map(({ id, name, editions }) => (
                 <ListRow
                   key={id}
-                  to="Series"
+                  to={SCREEN.Series}
                   params={{ organizationId: record.id, seriesId: id }}
                   icon="trophy-variant-outline"
                   title={name}
@@ -147,7 +148,9 @@ function NothingYet({ organization: { id, kind, canEdit } }) {
   const start = canEdit && {
     label: t(kind === 'club' ? 'curate.team.add' : 'history.organization.start'),
     onPress: () =>
-      navigation.navigate(kind === 'club' ? 'CurateTeams' : 'CurateOrganization', { organizationId: id }),
+      navigation.navigate(kind === 'club' ? SCREEN.CurateTeams : SCREEN.CurateOrganization, {
+        organizationId: id,
+      }),
   };
   return (
     <EmptyView

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Card, EmptyView, Icon, Loadable, NameLink, Text } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -39,14 +40,14 @@ function Holder({ row, best }) {
   const { whole } = useFigures();
   const detail = useDetail()(row);
   const where = row.gameId
-    ? { to: 'Game', params: { gameId: row.gameId } }
-    : { to: 'Tournament', params: { tournamentId: row.tournamentId } };
+    ? { to: SCREEN.Game, params: { gameId: row.gameId } }
+    : { to: SCREEN.Tournament, params: { tournamentId: row.tournamentId } };
   return (
     <Box flexDirection="row" alignItems="center" gap="m" px="l" py="xs" borderTopWidth={1} borderColor="line">
       <Box flex={1}>
         {row.playerId ? (
           <NameCell
-            to="Player"
+            to={SCREEN.Player}
             params={{ playerId: row.playerId }}
             left={<Monogram name={row.name} size={28} />}
             name={row.name}

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { GameCard, Section } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -21,7 +22,7 @@ function PoolTables({ pools }) {
       title={nameOf(pool)}
       action={{
         label: t('history.league.open'),
-        to: 'Tournament',
+        to: SCREEN.Tournament,
         params: { tournamentId: pool.tournamentId },
       }}
     >

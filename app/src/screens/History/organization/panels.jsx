@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components';
 import { Listing } from '../../../components/Listing';
@@ -12,7 +13,7 @@ export function SeasonsPanel({ record, sources }) {
   const { t } = useTranslation();
   const openTable = (season) => ({
     label: t('history.season.table'),
-    to: 'Season',
+    to: SCREEN.Season,
     params: { organizationId: record.id, season, tab: 'table' },
   });
   return (

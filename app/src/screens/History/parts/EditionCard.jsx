@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Flag, Icon, Medal, TeamLogo, Text } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -7,7 +8,7 @@ import { useDates } from '../../../hooks/useDates';
 
 function Medallist({ finish, caption }) {
   return (
-    <LinkArea to="Team" params={{ teamId: finish.teamId }} px="l">
+    <LinkArea to={SCREEN.Team} params={{ teamId: finish.teamId }} px="l">
       <Medal medal={medalFor(finish.place)} size={22} />
       <TeamLogo team={finish} size={28} />
       <Text flex={1} weight={finish.place === 1 ? 'semibold' : 'regular'} numberOfLines={2}>
@@ -28,7 +29,7 @@ export function EditionCard({ edition, wholePodium }) {
   const groups = runsBy(shown, (finish) => wholePodium && finish.divisionId);
   return (
     <Card flush testID="edition">
-      <LinkArea to="Tournament" params={{ tournamentId: edition.id }} pl="l" pr="m" py="m">
+      <LinkArea to={SCREEN.Tournament} params={{ tournamentId: edition.id }} pl="l" pr="m" py="m">
         <Box flex={1} gap="xxs">
           <Text variant="subheading">{edition.name}</Text>
           <Box flexDirection="row" alignItems="center" gap="s">

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, RowGroup, Text } from '../../../components';
 import { TableOrList } from '../../../components/DescribedTable';
@@ -15,7 +16,7 @@ import { TEAM_TABLES } from '@ultimate-tracker/rules/tables/team';
 export function RankedPlayer({ rank, player, figure, share, detail }) {
   return (
     <LinkArea
-      to="Player"
+      to={SCREEN.Player}
       params={{ playerId: player.playerId }}
       px="l"
       py="m"

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { HISTORY_KEY, useSourceRows } from '../../../hooks/useSourceQuery';
+import { cacheKeys } from '../../../constants/cacheKeys.constants';
+import { useSourceRows } from '../../../hooks/useSourceQuery';
 import { useTournamentChanges } from '../../../hooks/useTournamentChanges';
 import { readAgain } from '../../../services/replyCache';
 
@@ -15,7 +16,7 @@ export function FollowTournament({ tournamentId, path }) {
   const isUnderPath = ({ queryKey }) =>
     queryKey.some((part) => typeof part === 'string' && part.startsWith(path));
   useTournamentChanges(tournamentId, SHOWN_IN_HISTORY, () =>
-    readAgain(queryClient, { queryKey: HISTORY_KEY, predicate: isUnderPath }),
+    readAgain(queryClient, { queryKey: cacheKeys.history(), predicate: isUnderPath }),
   );
   return null;
 }

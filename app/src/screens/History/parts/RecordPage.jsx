@@ -2,13 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Loadable, Page, TopTabs } from '../../../components';
 import { hasUsableData } from '../../../components/Loadable';
+import { cacheKeys } from '../../../constants/cacheKeys.constants';
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice';
-import { HISTORY_KEY, useSourceQuery } from '../../../hooks/useSourceQuery';
+import { useSourceQuery } from '../../../hooks/useSourceQuery';
 
 /** A page of the archive: it has a link to share, and pulling down refreshes all its tables. */
 export function HistoryPage(props) {
   const queryClient = useQueryClient();
-  const refresh = () => queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+  const refresh = () => queryClient.invalidateQueries({ queryKey: cacheKeys.history() });
   return <Page shareable onRefresh={refresh} {...props} />;
 }
 

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { ScrollView } from 'react-native';
 import { Box, Medal, Text } from '../../../components';
 import { LinkArea } from '../../../components/recordLinks';
@@ -26,7 +27,7 @@ export const MedalRow = ({ awards }) => (
     {awards.map(({ id, title, medal, tournamentId, tournamentName, year }) => (
       <LinkArea
         key={id}
-        to="Tournament"
+        to={SCREEN.Tournament}
         params={{ tournamentId }}
         flexDirection="column"
         width={136}

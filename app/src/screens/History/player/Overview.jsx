@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyView, ListRow, RowGroup, Section } from '../../../components';
@@ -29,7 +30,7 @@ function CareerBanner({ player }) {
   return (
     <Banner emblem={<Monogram bright name={player.name} size={64} />} name={player.name} figures={figures}>
       {teams.length > 0 && (
-        <BannerLink to="Team" params={{ teamId: teams[0].teamId }}>
+        <BannerLink to={SCREEN.Team} params={{ teamId: teams[0].teamId }}>
           {teams[0].name}
         </BannerLink>
       )}
@@ -79,7 +80,7 @@ function Corrections({ player }) {
     <RowGroup>
       {player.isMe && (
         <ListRow
-          to="CareerEntries"
+          to={SCREEN.CareerEntries}
           icon="playlist-remove"
           title={t('curate.career.title')}
           subtitle={t('curate.career.hint')}
@@ -87,7 +88,7 @@ function Corrections({ player }) {
       )}
       {mayBeMine && (
         <ListRow
-          to="Claim"
+          to={SCREEN.Claim}
           params={{ playerId: player.id }}
           icon="account-question-outline"
           title={t('curate.career.isThisYou')}
@@ -108,7 +109,10 @@ export function Overview({ record: player, sources, openTab }) {
       {player.imported ? <Footnote>{t('history.player.includesImported')}</Footnote> : null}
       {unknown.length > 0 && tournaments > 0 && <Footnote>{t('history.player.unknownNote')}</Footnote>}
       {unknown.length < PLAYER_STATS.length && (
-        <Button icon="export-variant" onPress={() => navigation.navigate('Share', { playerId: player.id })}>
+        <Button
+          icon="export-variant"
+          onPress={() => navigation.navigate(SCREEN.Share, { playerId: player.id })}
+        >
           {t('common.share')}
         </Button>
       )}

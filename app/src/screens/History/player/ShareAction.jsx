@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../../components';
 import { hasFigures } from '../../../helpers/figures.helper';
@@ -14,7 +15,7 @@ export function ShareAction({ figures, about, params }) {
       size={20}
       color="accent"
       label={t('history.player.shareAbout', { about })}
-      onPress={() => navigation.navigate('Share', params)}
+      onPress={() => navigation.navigate(SCREEN.Share, params)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, Card, TeamLogo, Text } from '../../../components';
 import { marked } from '../../../components/Footnote';
@@ -18,7 +19,7 @@ export function Timeline({ player }) {
     <Card flush pl="l" pr="xs" py="xs" testID="timeline">
       {teams.map((team, index) => (
         <Box key={team.teamId} flexDirection="row" alignItems="center">
-          <LinkArea to="Team" params={{ teamId: team.teamId }} flex={1} gap="m" alignItems="stretch">
+          <LinkArea to={SCREEN.Team} params={{ teamId: team.teamId }} flex={1} gap="m" alignItems="stretch">
             <Box alignItems="center">
               <Rail hidden={index === 0} />
               <TeamLogo team={team} size={40} />

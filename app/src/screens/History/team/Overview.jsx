@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, GameCard, Section, TeamLogo } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -30,7 +31,7 @@ function TeamBanner({ team }) {
     >
       <BannerCountry country={team.country} kind={useDivisionName()(team.division)} />
       {home && (
-        <BannerLink to="Organization" params={{ organizationId: home.id }}>
+        <BannerLink to={SCREEN.Organization} params={{ organizationId: home.id }}>
           {home.name}
         </BannerLink>
       )}
@@ -49,7 +50,7 @@ function LatestSquad({ teamId, sources, finish }) {
   return (
     <Section
       title={t('history.team.latestRoster')}
-      seeAll={{ to: 'TeamTournament', params: { teamId, tournamentId } }}
+      seeAll={{ to: SCREEN.TeamTournament, params: { teamId, tournamentId } }}
     >
       <RosterTable rows={data.roster.slice(0, ROSTER_EXCERPT)} />
       <Footnote>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Box, GameCard, RowGroup, Text } from '../../../components';
 import { DescribedTable, TableOrList } from '../../../components/DescribedTable';
@@ -53,7 +54,7 @@ export function GamesByTournament({ games }) {
     <TableOrList table={TABLES.games} rows={games}>
       {runsBy(games, ({ tournamentId }) => tournamentId).map(({ key: tournamentId, rows }) => (
         <Box key={rows[0].id} gap="s">
-          <NameCell to="Tournament" params={{ tournamentId }} name={editionName(rows[0])} px="xs" />
+          <NameCell to={SCREEN.Tournament} params={{ tournamentId }} name={editionName(rows[0])} px="xs" />
           {rows.map((game) => (
             <GameCard
               key={game.id}

@@ -1,4 +1,5 @@
 import { hasStarted } from '@ultimate-tracker/rules/bracket';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Page, RowGroup, Sheet, Text } from '../../../components';
@@ -68,19 +69,19 @@ function SlotActions({ slot, open, onClose }) {
         <ListRow
           icon="calendar-edit"
           title={t('manage.bracket.editGame')}
-          onPress={() => go('EditGame', { gameId })}
+          onPress={() => go(SCREEN.EditGame, { gameId })}
         />
         {!hasStarted(slot.game) && (
           <ListRow
             icon="swap-horizontal"
             title={t('manage.slot.edit')}
-            onPress={() => go('EditSlot', { divisionId, slotId: slot.id })}
+            onPress={() => go(SCREEN.EditSlot, { divisionId, slotId: slot.id })}
           />
         )}
         <ListRow
           icon="scoreboard-outline"
           title={t('manage.bracket.correct')}
-          onPress={() => go('GameCorrections', { gameId, tournamentId: undefined })}
+          onPress={() => go(SCREEN.GameCorrections, { gameId, tournamentId: undefined })}
         />
       </RowGroup>
     </Sheet>
@@ -106,11 +107,15 @@ function BracketDesk({ tournament, division, slots }) {
         actionOf={(slot) => ({ onPress: () => setChosen(slot) })}
       />
       <RowGroup>
-        <ListRow icon="plus" title={t('manage.slot.new')} onPress={() => open('EditSlot', { divisionId })} />
+        <ListRow
+          icon="plus"
+          title={t('manage.slot.new')}
+          onPress={() => open(SCREEN.EditSlot, { divisionId })}
+        />
         <ListRow
           icon="tournament"
           title={t('manage.bracket.reseed')}
-          onPress={() => open('SeedBracket', { divisionId })}
+          onPress={() => open(SCREEN.SeedBracket, { divisionId })}
         />
       </RowGroup>
       {chosen && <SlotActions slot={chosen} open={open} onClose={() => setChosen(null)} />}

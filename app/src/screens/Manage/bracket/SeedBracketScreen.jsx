@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isPlayed } from '@ultimate-tracker/rules/bracket';
 import { bracketSeedSchema, PLACEMENTS } from '@ultimate-tracker/rules/bracketInput';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
@@ -53,7 +54,7 @@ function SeedForm({ tournament, division, slots }) {
     prepare: prepareSeeding,
     save: (input) => manageApi.seedBracket(tournament.id, input),
     onSaved: () =>
-      navigation.popTo('ManageBracket', { tournamentId: tournament.id, divisionId: division.id }),
+      navigation.popTo(SCREEN.ManageBracket, { tournamentId: tournament.id, divisionId: division.id }),
   });
   const from = useWatch({ control: form.control, name: 'from' });
 

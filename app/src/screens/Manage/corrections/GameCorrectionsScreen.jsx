@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { voidingsOf } from '@ultimate-tracker/rules/takeBack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -117,7 +118,7 @@ function CorrectionDesk({ sheet, onRefresh }) {
     <Page
       title={t('manage.correct.title')}
       subtitle={game.tournamentName}
-      actions={[{ icon: 'calendar-edit', label: t('manage.game.edit'), to: 'EditGame', params }]}
+      actions={[{ icon: 'calendar-edit', label: t('manage.game.edit'), to: SCREEN.EditGame, params }]}
       top={teamsOf(game).length === 2 && <TopTabs options={tabs} value={tab} onChange={setTab} />}
       scroll={tab === 'result'}
       narrow

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { UNDATED } from '@ultimate-tracker/rules/scheduleDays';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import {
   Box,
@@ -33,12 +34,12 @@ function GameActions({ game }) {
     <Box flexDirection="row" flexWrap="wrap" justifyContent="flex-end" columnGap="s">
       <Button
         kind={unassigned ? 'secondary' : 'quiet'}
-        onPress={() => navigation.navigate('EditGame', { tournamentId, gameId })}
+        onPress={() => navigation.navigate(SCREEN.EditGame, { tournamentId, gameId })}
         {...button(t(unassigned ? 'manage.dashboard.assign' : 'common.edit'))}
       />
       <Button
         kind="quiet"
-        onPress={() => navigation.navigate('GameCorrections', { gameId })}
+        onPress={() => navigation.navigate(SCREEN.GameCorrections, { gameId })}
         {...button(t(status === 'scheduled' ? 'manage.dashboard.enterResult' : 'manage.dashboard.correct'))}
       />
     </Box>
@@ -103,7 +104,7 @@ export function DashboardTab({ tournament, dashboard, onRefresh, onOffset }) {
                 icon="weather-pouring"
                 title={t('manage.delay.title')}
                 subtitle={t('manage.delay.hint')}
-                to="Delay"
+                to={SCREEN.Delay}
                 params={{ tournamentId: tournament.id, ...(shown.day !== UNDATED && { day: shown.day }) }}
               />
             </RowGroup>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopTabs } from '../../../components';
@@ -24,7 +25,7 @@ function AdminTabs({ tournament, dashboard, tab, onOffset }) {
   const publicPage = {
     icon: 'eye-outline',
     label: t('manage.viewPublic'),
-    onPress: () => navigation.navigate('Tournament', { tournamentId: tournament.id }, { pop: true }),
+    onPress: () => navigation.navigate(SCREEN.Tournament, { tournamentId: tournament.id }, { pop: true }),
   };
 
   return (

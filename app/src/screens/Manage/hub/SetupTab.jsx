@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Section, Text } from '../../../components';
 import { Columns } from '../../../components/Columns';
@@ -23,13 +24,13 @@ function PoolRows({ division, dashboard, open }) {
     const count = gamesLacking(pool, dashboard).missing;
     return (
       <RowGroup key={pool.id}>
-        <ListRow title={pool.name} subtitle={namesOf(pool)} onPress={() => open('EditPool', params)} />
+        <ListRow title={pool.name} subtitle={namesOf(pool)} onPress={() => open(SCREEN.EditPool, params)} />
         {count > 0 && (
           <ListRow
             icon="calendar-sync-outline"
             title={t('manage.roundRobin.open')}
             subtitle={t('manage.roundRobin.missing', { count, name: pool.name })}
-            onPress={() => open('RoundRobin', params)}
+            onPress={() => open(SCREEN.RoundRobin, params)}
           />
         )}
         {count === 0 && pool.teamIds.length > 1 && (
@@ -37,7 +38,7 @@ function PoolRows({ division, dashboard, open }) {
             icon="account-multiple-plus-outline"
             title={t('manage.late.title')}
             label={`${t('manage.late.title')}: ${pool.name}`}
-            onPress={() => open('LateTeam', params)}
+            onPress={() => open(SCREEN.LateTeam, params)}
           />
         )}
       </RowGroup>
@@ -56,13 +57,13 @@ function DivisionSetup({ tournament, division, dashboard, open }) {
           icon="shape-outline"
           title={division.name}
           subtitle={t('manage.division.rules', rules)}
-          onPress={() => open('EditDivision', params)}
+          onPress={() => open(SCREEN.EditDivision, params)}
         />
       </RowGroup>
       <Columns>
         <Section
           title={t('tournament.tabs.teams')}
-          action={{ label: t('manage.team.add'), onPress: () => open('AddTeam', params) }}
+          action={{ label: t('manage.team.add'), onPress: () => open(SCREEN.AddTeam, params) }}
         >
           {division.teams.length > 0 ? (
             <TeamRows division={division} linkOf={linkToRoster(tournament)} showsConfirmation />
@@ -72,12 +73,12 @@ function DivisionSetup({ tournament, division, dashboard, open }) {
         </Section>
         <Section
           title={t('tournament.tabs.pools')}
-          action={{ label: t('manage.pool.add'), onPress: () => open('EditPool', params) }}
+          action={{ label: t('manage.pool.add'), onPress: () => open(SCREEN.EditPool, params) }}
         >
           <PoolRows division={division} dashboard={dashboard} open={open} />
         </Section>
       </Columns>
-      <Button kind="secondary" icon="calendar-plus" onPress={() => open('EditGame', params)}>
+      <Button kind="secondary" icon="calendar-plus" onPress={() => open(SCREEN.EditGame, params)}>
         {t('manage.game.add')}
       </Button>
     </>
@@ -107,27 +108,31 @@ export function SetupTab({ tournament, dashboard }) {
             icon="pencil-outline"
             title={t('manage.tournament.details')}
             subtitle={summary.join(' · ')}
-            onPress={() => open('EditTournament')}
+            onPress={() => open(SCREEN.EditTournament)}
           />
           <ListRow
             icon="shape-plus-outline"
             title={t('manage.division.new')}
-            onPress={() => open('EditDivision')}
+            onPress={() => open(SCREEN.EditDivision)}
           />
           <ListRow
             icon="account-multiple-outline"
             title={t('manage.organizers.title')}
-            onPress={() => open('Organizers')}
+            onPress={() => open(SCREEN.Organizers)}
           />
           {!tournament.organizationId && (
             <ListRow
               icon="domain"
               title={t('manage.handOver')}
-              to="HandOver"
+              to={SCREEN.HandOver}
               params={{ kind: 'tournament', id: tournament.id }}
             />
           )}
-          <ListRow icon="history" title={t('manage.auditTrail')} onPress={() => open('TournamentAudit')} />
+          <ListRow
+            icon="history"
+            title={t('manage.auditTrail')}
+            onPress={() => open(SCREEN.TournamentAudit)}
+          />
         </RowGroup>
       </Section>
     </>

@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Loadable, RowGroup, Section, Skeleton, Text } from '../../../components';
 import { useFeedback } from '../../../context/Feedback.context';
@@ -22,20 +23,20 @@ function DivisionResults({ division, dashboard, open }) {
           icon="format-list-numbered"
           title={t('manage.wrapUp.standings', pool)}
           subtitle={t(isTied(pool) ? 'manage.wrapUp.tied' : 'manage.wrapUp.standingsHint')}
-          onPress={() => open('SettleRanks', { poolId: pool.id })}
+          onPress={() => open(SCREEN.SettleRanks, { poolId: pool.id })}
         />
       ))}
       <ListRow
         icon="tournament"
         title={t(seeded ? 'tournament.tabs.bracket' : 'manage.seed.title')}
         subtitle={t(seeded ? 'manage.wrapUp.bracketHint' : 'manage.wrapUp.seedHint')}
-        onPress={() => open(seeded ? 'ManageBracket' : 'SeedBracket', { divisionId })}
+        onPress={() => open(seeded ? SCREEN.ManageBracket : SCREEN.SeedBracket, { divisionId })}
       />
       <ListRow
         icon="podium"
         title={t('manage.order.placesTitle')}
         subtitle={t('manage.wrapUp.placingsHint')}
-        onPress={() => open('EditPlacings', { divisionId })}
+        onPress={() => open(SCREEN.EditPlacings, { divisionId })}
       />
     </RowGroup>
   );
@@ -74,7 +75,7 @@ export function WrapUpTab({ tournament, dashboard }) {
       {choice.division && <DivisionResults division={choice.division} dashboard={dashboard} open={open} />}
       <Section
         title={t('tournament.awards')}
-        action={{ label: t('manage.award.new'), onPress: () => open('EditAward') }}
+        action={{ label: t('manage.award.new'), onPress: () => open(SCREEN.EditAward) }}
       >
         <Loadable query={awardsQuery} skeleton={<Skeleton rows={1} />}>
           {(awards) =>
@@ -82,7 +83,7 @@ export function WrapUpTab({ tournament, dashboard }) {
               <AwardRows
                 awards={awards}
                 linkOf={({ id }) => ({
-                  to: 'EditAward',
+                  to: SCREEN.EditAward,
                   params: { tournamentId: tournament.id, awardId: id },
                 })}
               />
@@ -97,7 +98,7 @@ export function WrapUpTab({ tournament, dashboard }) {
           <ListRow
             icon="table-edit"
             title={t('import.totals.title')}
-            to="ImportedTotals"
+            to={SCREEN.ImportedTotals}
             params={{ tournamentId: tournament.id }}
           />
         </RowGroup>

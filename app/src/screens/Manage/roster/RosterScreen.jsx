@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { Callout, ListRow, Page, RowGroup, Section, TeamLogo, Text } from '../../../components';
 import { useOpenManaged } from '../../../hooks/useOpenManaged';
@@ -6,9 +7,9 @@ import { PlayerRow } from './PlayerRow';
 import { WithdrawalRow } from './WithdrawalRow';
 
 const WAYS_TO_ADD = [
-  { name: 'paste', icon: 'clipboard-text-outline', screen: 'PastePlayers' },
-  { name: 'one', icon: 'account-plus-outline', screen: 'AddPlayer' },
-  { name: 'known', icon: 'history', screen: 'KnownPlayers' },
+  { name: 'paste', icon: 'clipboard-text-outline', screen: SCREEN.PastePlayers },
+  { name: 'one', icon: 'account-plus-outline', screen: SCREEN.AddPlayer },
+  { name: 'known', icon: 'history', screen: SCREEN.KnownPlayers },
 ];
 
 function Roster({ tournament, division, team, roster }) {
@@ -24,7 +25,7 @@ function Roster({ tournament, division, team, roster }) {
           title={team.name}
           subtitle={t('manage.team.editHint')}
           left={<TeamLogo team={team} size={44} />}
-          onPress={() => open('EditEntry', { teamId })}
+          onPress={() => open(SCREEN.EditEntry, { teamId })}
         />
         <WithdrawalRow tournament={tournament} team={team} />
       </RowGroup>
@@ -52,7 +53,7 @@ function Roster({ tournament, division, team, roster }) {
               <PlayerRow
                 key={player.playerId}
                 player={player}
-                onPress={() => open('EditRosterPlayer', { teamId, playerId: player.canonicalId })}
+                onPress={() => open(SCREEN.EditRosterPlayer, { teamId, playerId: player.canonicalId })}
               />
             ))}
           </RowGroup>

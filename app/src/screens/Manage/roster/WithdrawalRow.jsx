@@ -1,3 +1,4 @@
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
@@ -15,5 +16,7 @@ export function WithdrawalRow({ tournament, team }) {
   if (team.withdrawn)
     return <ListRow icon="undo" title={title} subtitle={t('tournament.withdrawn')} onPress={onPress} />;
   const params = { tournamentId: tournament.id, teamId: team.id };
-  return <ListRow icon="exit-run" title={t('manage.withdraw.title')} to="WithdrawTeam" params={params} />;
+  return (
+    <ListRow icon="exit-run" title={t('manage.withdraw.title')} to={SCREEN.WithdrawTeam} params={params} />
+  );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { opponentOf } from '@ultimate-tracker/rules/play';
+import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES, takesSpirit } from '@ultimate-tracker/rules/spirit';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Card, Loadable, Section, Skeleton, TeamLogo, Text } from '../../components';
@@ -63,7 +64,7 @@ function GameSpirit({ game }) {
   const { isSignedIn } = useSession();
   const query = useSpiritQuery(game.id);
   useTournamentChanges(game.tournamentId, ['spirit'], () => query.refetch());
-  const openForm = (fromTeamId) => navigation.navigate('SpiritForm', { gameId: game.id, fromTeamId });
+  const openForm = (fromTeamId) => navigation.navigate(SCREEN.SpiritForm, { gameId: game.id, fromTeamId });
 
   // An old or imported game that was never rated has nothing to show.
   if (query.data && !query.data.open && query.data.scores.length === 0) return null;
@@ -86,7 +87,7 @@ function GameSpirit({ game }) {
               <Box gap="s">
                 <RateButtons game={game} spirit={spirit} onChoose={openForm} />
                 {!isSignedIn && (
-                  <Button kind="quiet" onPress={() => navigation.navigate('SignIn')}>
+                  <Button kind="quiet" onPress={() => navigation.navigate(SCREEN.SignIn)}>
                     {t('spirit.signIn')}
                   </Button>
                 )}

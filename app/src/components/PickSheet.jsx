@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Pills, Sheet, TeamLogo } from '../../../components';
-import { dotted } from '../../../helpers/figures.helper';
-import { NameIndex } from '../../../components/NameIndex';
-import { Monogram } from '../../../components/Monogram';
-import { useDivisionName } from '../../../components/recordLinks';
+import { dotted } from '../helpers/figures.helper';
+import { ListRow } from './ListRow';
+import { Monogram } from './Monogram';
+import { NameIndex } from './NameIndex';
+import { Pills } from './Pills';
+import { useDivisionName } from './recordLinks';
+import { Sheet } from './Sheet';
+import { TeamLogo } from './TeamLogo';
 
 export function useTeamRow() {
   const divisionName = useDivisionName();

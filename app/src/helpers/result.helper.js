@@ -1,1 +1,0 @@
-export { resultText } from '@ultimate-tracker/rules/gameText';
