@@ -24,7 +24,7 @@ export function tiesSettledBy(groups, typed, hasPlayed) {
     groups,
     entriesWhere(typed, (teamId) => !settling.includes(teamId)),
   );
-  const tieOf = (teamId) => ({ rank: ranks.get(teamId), teamIds: groupOf(groups, teamId).toSorted() });
+  const tieOf = (teamId) => ({ rank: ranks.get(teamId), teamIds: [...groupOf(groups, teamId)].sort() });
   return new Map(settling.map((teamId) => [teamId, tieOf(teamId)]));
 }
 
@@ -33,7 +33,7 @@ export function ranksInForce(groups, typed, settledTies) {
   const inForce = entriesWhere(typed, (teamId) => !settledTies.has(teamId));
   const ranks = rankAround(groups, inForce);
   for (const [teamId, tie] of settledTies) {
-    const lasts = groupOf(groups, teamId).toSorted().join() === tie.teamIds.join();
+    const lasts = [...groupOf(groups, teamId)].sort().join() === tie.teamIds.join();
     if (lasts && typed.has(teamId)) inForce.set(teamId, typed.get(teamId) - tie.rank + ranks.get(teamId));
   }
   return inForce;

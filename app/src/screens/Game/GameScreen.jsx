@@ -14,7 +14,7 @@ import { PointLog } from './PointLog';
 import { ScoreHeader } from './ScoreHeader';
 import { TeamTotals } from './TeamTotals';
 
-const SpiritCard = lazy(() => import('./SpiritCard'));
+const SpiritCard = lazy(() => import('../../components/SpiritCard'));
 
 function Scoresheet({ game, state }) {
   const { t } = useTranslation();

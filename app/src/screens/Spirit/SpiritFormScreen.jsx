@@ -18,7 +18,7 @@ import { spiritRead } from '../../hooks/useSpiritQuery';
 import { scoringApi } from '../../services/scoring.api';
 import { spiritApi } from '../../services/spirit.api';
 import { PageOnceLoaded } from '../../components/tournament/PageOnceLoaded';
-import { BEST_TOTAL, RateButtons } from '../Game/SpiritCard';
+import { BEST_TOTAL, RateButtons } from '../../components/SpiritCard';
 
 const MARKS = Array.from({ length: MAX_SPIRIT_MARK + 1 }, (_, mark) => ({
   value: mark,

@@ -3,12 +3,18 @@ import { opponentOf } from '@ultimate-tracker/rules/play';
 import * as SCREEN from '@ultimate-tracker/rules/screenNames';
 import { MAX_SPIRIT_MARK, SPIRIT_CATEGORIES, takesSpirit } from '@ultimate-tracker/rules/spirit';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, Card, Loadable, Section, Skeleton, TeamLogo, Text } from '../../components';
-import { useSession } from '../../context/Session.context';
-import { teamOf, teamsOf } from '../../helpers/sides.helper';
-import { useDates } from '../../hooks/useDates';
-import { useSpiritQuery } from '../../hooks/useSpiritQuery';
-import { useTournamentChanges } from '../../hooks/useTournamentChanges';
+import { useSession } from '../context/Session.context';
+import { teamOf, teamsOf } from '../helpers/sides.helper';
+import { useDates } from '../hooks/useDates';
+import { useSpiritQuery } from '../hooks/useSpiritQuery';
+import { useTournamentChanges } from '../hooks/useTournamentChanges';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Loadable } from './Loadable';
+import { Box, Text } from './primitives';
+import { Section } from './Section';
+import { Skeleton } from './Skeleton';
+import { TeamLogo } from './TeamLogo';
 
 export const BEST_TOTAL = SPIRIT_CATEGORIES.length * MAX_SPIRIT_MARK;
 
