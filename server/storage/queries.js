@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { PostgresAdapter } from 'kysely';
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
@@ -51,12 +52,10 @@ export function preparedVariants(build) {
 }
 
 /** Splits a list so that no statement passes either database's limit on parameters. */
-export function* inChunks(items, size = 500) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
+export const inChunks = (items, size = 500) => chunk(items, size);
 
 export async function insertMany(tx, table, rows) {
-  for (const chunk of inChunks(rows)) await tx.insertInto(table).values(chunk).execute();
+  for (const some of inChunks(rows)) await tx.insertInto(table).values(some).execute();
 }
 
 export const insertRow = (tx, table, row) =>

@@ -1,10 +1,9 @@
-import { uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 import { choicesOf } from '../doubts.js';
 import { groupBy } from '../plan/collections.js';
 import { rowKey } from '../skips.js';
 import { seriesKeyOf } from '../values/dates.js';
 import { divisionKeyOf } from '../values/divisions.js';
-import { memoized } from '../values/names.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
 const contestOf = ({ tournament, season, date, division, divisionType }) =>
@@ -40,7 +39,7 @@ const SEPARATIONS = {
 export function checkChampions(records, { doubts, skipped }) {
   // Until it is known what the headings mean, every list has run into the next.
   if (doubts.open.some(({ kind }) => kind === 'heading')) return records;
-  const keyOf = memoized(contestOf);
+  const keyOf = memoize(contestOf);
   const dropped = new Set();
   const placed = records.filter(({ place }) => place);
   for (const placings of groupBy(placed, ({ event }) => keyOf(event)).values()) {
@@ -63,7 +62,7 @@ export function checkChampions(records, { doubts, skipped }) {
       usual: usualFor(champions, placings),
     });
     listsIn(placings).forEach((list, count) => {
-      const separated = memoized((own) => SEPARATIONS[chosen](own, count));
+      const separated = memoize((own) => SEPARATIONS[chosen](own, count));
       for (const record of count > 0 ? list : []) {
         if (chosen in SEPARATIONS) record.event = separated(record.event);
         if (chosen === 'first') dropped.add(record);

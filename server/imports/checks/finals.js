@@ -1,8 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { choicesOf } from '../doubts.js';
 import { groupBy } from '../plan/collections.js';
 import { setPlace } from '../plan/placings.js';
 import { rowKey } from '../skips.js';
-import { memoized } from '../values/names.js';
 import { describeGame } from '../values/results.js';
 import { placeAtStake } from '../values/rounds.js';
 
@@ -86,7 +86,7 @@ function settlePlace(plan, division, place, game) {
 
 /** A final gives its two teams their places, as does a game for third or fifth. A champion must have won it. */
 export function settleFinals(plan, divisions) {
-  const stakeOf = memoized(placeAtStake);
+  const stakeOf = memoize(placeAtStake);
   for (const division of divisions) {
     for (const [place, games] of decidingGames(division, stakeOf)) {
       const game = theOneThatCounts(plan, games);

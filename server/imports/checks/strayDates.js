@@ -1,9 +1,8 @@
-import { maxBy } from 'es-toolkit';
+import { memoize, maxBy } from 'es-toolkit';
 import { choicesOf } from '../doubts.js';
 import { groupBy } from '../plan/collections.js';
 import { rowKey } from '../skips.js';
 import { daysBetween, seriesKeyOf } from '../values/dates.js';
-import { memoized } from '../values/names.js';
 
 const LONGEST_BREAK_DAYS = 14;
 const LONGEST_EVENT_DAYS = 10;
@@ -42,7 +41,7 @@ function straysIn(games) {
 
 /** A game far from the days of its event is more likely a slip than an event of one game. */
 export function checkDates(records, { doubts, skipped }) {
-  const keyOf = memoized(({ tournament }) => seriesKeyOf(tournament));
+  const keyOf = memoize(({ tournament }) => seriesKeyOf(tournament));
   const dropped = new Set();
   const dated = records.filter(({ type, day }) => type === 'game' && day);
   for (const games of groupBy(dated, ({ event }) => keyOf(event)).values()) {

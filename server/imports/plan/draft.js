@@ -1,9 +1,8 @@
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { newId } from '../../storage/ids.js';
 import { choicesOf } from '../doubts.js';
 import { rowKey } from '../skips.js';
-import { memoized } from '../values/names.js';
 import { ensure } from './collections.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
@@ -36,7 +35,7 @@ export class Draft {
     clubs: 0,
     corrections: 0,
   };
-  keyOf = memoized(nameKey);
+  keyOf = memoize(nameKey);
   #newRows = new Set();
 
   constructor({ organization, options, file, aliases }) {

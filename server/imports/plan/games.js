@@ -1,15 +1,15 @@
+import { memoize } from 'es-toolkit';
 import { newId } from '../../storage/ids.js';
 import { venueTime } from '../../tournaments/venueTime.js';
 import { rowKey } from '../skips.js';
 import { startOfDay } from '../values/dates.js';
-import { memoized } from '../values/names.js';
 import { describeGame, turnedRound, winnerOf } from '../values/results.js';
 import { groupBy } from './collections.js';
 import { entryOf, poolMemberOf, poolOf } from './entries.js';
 import { outcomeKey, sortOutGames } from './meetings.js';
 
 const GAMES_SHOWN = 6;
-const instantOf = memoized((key) => venueTime(...key.split(' ')).startTime);
+const instantOf = memoize((key) => venueTime(...key.split(' ')).startTime);
 
 /** The event that gives a game its result. `firstId` is the team on side A of the game that it goes to. */
 function verdictOf({ record: { result }, teamAId, teamBId }, firstId = teamAId) {

@@ -1,4 +1,4 @@
-import { memoized } from '../values/names.js';
+import { memoize } from 'es-toolkit';
 import { isKnockoutKey, poolKeyOf, roundKeyOf } from '../values/rounds.js';
 import { addTo } from './collections.js';
 
@@ -50,7 +50,7 @@ export const pairKey = (teamId, otherId) =>
 
 /** Gives `slotOf({pool, round, day, time})`, which remembers the names that it has met. */
 export function slotReader() {
-  const [poolKey, roundKey] = [memoized(poolKeyOf), memoized(roundKeyOf)];
+  const [poolKey, roundKey] = [memoize(poolKeyOf), memoize(roundKeyOf)];
   return ({ pool, round, day, time }) => ({
     poolKey: pool && poolKey(pool),
     roundKey: round && roundKey(round),

@@ -1,7 +1,7 @@
+import { memoize } from 'es-toolkit';
 import { newId } from '../../storage/ids.js';
 import { choicesOf } from '../doubts.js';
 import { daysBetween, editionInName, seriesKeyOf, seriesNameOf, yearInName } from '../values/dates.js';
-import { memoized } from '../values/names.js';
 import { groupBy } from './collections.js';
 import { nameKey, foldName } from '@ultimate-tracker/rules/names';
 
@@ -116,7 +116,7 @@ export function planTournaments(draft, events, stored) {
   const storedEditions = groupBy(stored.tournaments, ({ name }) => seriesKeyOf(name));
   const storedSeries = new Map(stored.series.map((series) => [nameKey(series.name), series]));
   const tournamentOf = new Map();
-  const keyOf = memoized(seriesKeyOf);
+  const keyOf = memoize(seriesKeyOf);
 
   for (const [seriesKey, seriesEvents] of groupBy(events, ({ tournament }) => keyOf(tournament))) {
     const known = storedEditions.get(seriesKey) ?? [];

@@ -1,8 +1,7 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { choicesOf } from '../doubts.js';
 import { positionOf, rowIndexesOf } from '../layout/identify.js';
 import { rowKey, Skip } from '../skips.js';
-import { memoized } from '../values/names.js';
 import { namesARound } from '../values/rounds.js';
 import { contextOf } from './context.js';
 import { fillerFor } from './fillDown.js';
@@ -19,7 +18,7 @@ function assertIsData({ cells, position }, { sheet, headers, span, width, leftOu
 
 function rememberingReaders() {
   const readers = new Map();
-  return (read) => readers.get(read) ?? readers.set(read, memoized(read)).get(read);
+  return (read) => readers.get(read) ?? readers.set(read, memoize(read)).get(read);
 }
 
 /** A table with all that its rows are read by. */

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { namesNotes, namesSeveralTeams } from '../layout/vocabulary.js';
 import { Skip } from '../skips.js';
 import { countryCodeOf } from '../values/countries.js';
@@ -24,7 +25,6 @@ const readCategory = atMost(MAX_CATEGORY, readCount);
 const readCategoryAverage = atMost(MAX_CATEGORY, readDecimal);
 const readSpiritTotal = atMost(MAX_SPIRIT, readDecimal);
 const readEmail = (text) => email.safeParse(text).data;
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const counts = (row, fields) => Object.fromEntries(fields.map((f) => [f, row.optional(f, readCount)]));
 
 /** A team's average over the tournament, given outright, as a sum over its games, or by category. */

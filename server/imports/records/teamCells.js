@@ -1,7 +1,7 @@
+import { memoize } from 'es-toolkit';
 import { choicesOf } from '../doubts.js';
 import { ensure } from '../plan/collections.js';
 import { TEAM_FIELDS } from '../plan/divisions.js';
-import { memoized } from '../values/names.js';
 import { nameProblemOf, namesIn, withoutNotes } from '../values/teamNames.js';
 import { nameKey } from '@ultimate-tracker/rules/names';
 
@@ -30,7 +30,7 @@ function restoreSquadMarks(records, keyOf) {
 
 /** "Otters & Herons" can be two teams that share a place, and "Lewis & Clark" one. */
 function splitSharedCells(records, keyOf, doubts) {
-  const partsOf = memoized((name) => namesIn(name).map(withoutNotes));
+  const partsOf = memoize((name) => namesIn(name).map(withoutNotes));
   const isCandidate = ({ place, team }) => Boolean(place) && partsOf(team).length > 1;
   if (!records.some(isCandidate)) return records;
   // A cell is surely one team if it plays a game or takes a place that is not shared.
@@ -69,7 +69,7 @@ function splitSharedCells(records, keyOf, doubts) {
 
 /** Settles what only the whole file can say about the cells that name teams. */
 export function settleTeamCells(records, doubts) {
-  const keyOf = memoized(nameKey);
+  const keyOf = memoize(nameKey);
   restoreSquadMarks(records, keyOf);
   return splitSharedCells(records, keyOf, doubts);
 }

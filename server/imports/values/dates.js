@@ -1,4 +1,5 @@
-import { LANGUAGES, memoized } from './names.js';
+import { memoize } from 'es-toolkit';
+import { LANGUAGES } from './names.js';
 import { foldName, nameKey } from '@ultimate-tracker/rules/names';
 
 const LEAP_YEAR = 2000;
@@ -148,7 +149,7 @@ export const withoutYear = (name) =>
 export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 
 /** The first instant of a day or year. Remembered, so that a day's games share one string. */
-export const startOfDay = memoized((date) => new Date(date).toISOString());
+export const startOfDay = memoize((date) => new Date(date).toISOString());
 
 /** The two numbers of a score that a spreadsheet took for a date, as `{day, month}`: 15-11 becomes 15 November. */
 export function scoreInDate(cell) {

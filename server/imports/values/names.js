@@ -5,15 +5,6 @@ export const LANGUAGES = ['en', 'es', 'de', 'fr'];
 /** A list of words or phrases, written with commas, as keys. */
 export const keysOf = (list) => list.split(',').map(nameKey);
 
-/** A file repeats the same few values thousands of times, so each is worked out once. */
-export function memoized(compute) {
-  const known = new Map();
-  return (text) => {
-    if (!known.has(text)) known.set(text, compute(text));
-    return known.get(text);
-  };
-}
-
 const SURNAME_FIRST = /^([^,]+), ?(?!(?:jr|sr|ii|iii|iv)\.?$)([^,]+)$/i;
 
 /** "Name" is the surname beside "Vorname", and the given name beside "Apellido". */

@@ -42,7 +42,8 @@ test('any generated game is one that the server would accept, and it ends with a
       playEvent.parse(record(type, fields)),
     );
 
-    for (const event of log) assert.equal(refusalOf(event, { game, rosters }), null);
+    const context = { game, rosters, known: new Map(), arriving: new Set() };
+    for (const event of log) assert.equal(refusalOf(event, context), null);
     assert.equal(replay(log.slice(0, -1), game).status, 'live');
     assert.ok(replay(log, game).winnerId);
   });
