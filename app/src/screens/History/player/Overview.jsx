@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyView, ListRow, RowGroup, Section } from '../../../components';
 import { Columns } from '../../../components/Columns';
 import { Footnote, ImportedNote } from '../../../components/Footnote';
-import { Excerpt } from '../../../components/Listing';
+import { CsvButton, Excerpt } from '../../../components/Listing';
 import { Monogram } from '../../../components/Monogram';
 import { useSession } from '../../../context/Session.context';
 import { dotted, medalCounts, PLAYER_STATS, wasPlayed, yearSpan } from '../../../helpers/figures.helper';
@@ -122,6 +122,7 @@ export function Overview({ record: player, sources, openTab }) {
       {awards.length > 0 && (
         <Section title={t('history.player.awards')}>
           <MedalRow awards={awards} />
+          <CsvButton source={sources.awards()} name={[player.name, t('history.player.awards')]} />
         </Section>
       )}
       <Columns>
@@ -143,6 +144,7 @@ export function Overview({ record: player, sources, openTab }) {
             <Section title={t('history.tabs.teams')}>
               <Timeline player={player} />
               <ImportedNote rows={teams} />
+              <CsvButton source={sources.teams()} name={[player.name, t('history.tabs.teams')]} />
             </Section>
           )}
           <Excerpt
