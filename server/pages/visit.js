@@ -3,6 +3,7 @@ import Negotiator from 'negotiator';
 import { Refusal } from '../http/errors.js';
 import { LANGUAGES, translatorFor } from '../http/translate.js';
 import { datesIn } from '@ultimate-tracker/rules/dates';
+import { compareText } from '@ultimate-tracker/rules/order';
 import { figuresIn } from '@ultimate-tracker/rules/tables/cells';
 
 const LARGEST_PAGE = 200;
@@ -42,6 +43,8 @@ export function visitOf(app, request) {
     const data = reply.json();
     if (reply.statusCode !== 200) throw new Refusal(reply.statusCode, data.error.code, data.error.message);
     replies.push({ url, headers: { 'x-revision': reply.headers['x-revision'] }, data });
+    // Reads finish in any order, and the same page must have the same bytes to keep its ETag.
+    replies.sort((a, b) => compareText(a.url, b.url));
     return data;
   });
 
