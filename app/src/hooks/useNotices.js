@@ -55,7 +55,9 @@ export function useNoticeAlerts() {
       notifier.onMessage((notices) => {
         const { title, subject, open } = present(notices[0]);
         const single = notices.length === 1;
+        dismiss?.();
         dismiss = notify(single ? `${title}: ${subject}` : t('notices.several', { count: notices.length }), {
+          waits: true,
           action: {
             label: t('notices.view'),
             onPress: single ? open : () => navigation.navigate(SCREEN.Notices),

@@ -6,17 +6,20 @@ import { FeedbackContext } from '../context/Feedback.context';
 let toastCount = 0;
 
 export function FeedbackProvider({ children }) {
-  const [toast, setToast] = useState(null);
+  const [toasts, setToasts] = useState([]);
+  const [toast] = toasts;
   const [question, setQuestion] = useState(null);
 
   const feedback = useMemo(
     () => ({
-      notify(text, { action } = {}) {
+      /** An answer to what the user did shows at once. News that `waits` lets them read that answer first. */
+      notify(text, { action, waits } = {}) {
         const id = ++toastCount;
-        setToast({ id, text, action });
-        return () => setToast((shown) => (shown?.id === id ? null : shown));
+        const remove = () => setToasts((queued) => queued.filter((each) => each.id !== id));
+        setToasts((queued) => [...(waits ? queued : []), { id, text, action, remove }]);
+        return remove;
       },
-      dismiss: () => setToast(null),
+      dismiss: () => setToasts([]),
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
     }),
     [],
@@ -31,9 +34,7 @@ export function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {question && <ConfirmDialog {...question} onAnswer={answer} />}
-      {toast && (
-        <Toast key={toast.id} text={toast.text} action={toast.action} onDismiss={() => setToast(null)} />
-      )}
+      {toast && <Toast key={toast.id} text={toast.text} action={toast.action} onDismiss={toast.remove} />}
     </FeedbackContext>
   );
 }
