@@ -28,6 +28,9 @@ export async function createTable(db, name, columns, { key, indexes = [] } = {})
   }
 }
 
+export const addColumn = (db, table, column, definition) =>
+  db.schema.alterTable(table).addColumn(column, sql.raw(definition)).execute();
+
 export const ID = 'text primary key not null';
 export const TEXT = 'text not null';
 /** A count, or a flag kept as 0 or 1. */

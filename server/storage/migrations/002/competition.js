@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { COUNT } from '../tables.js';
+import { addColumn, COUNT } from '../tables.js';
 
 const COLUMNS = [
   ['entries', 'withdrawn', COUNT],
@@ -19,6 +18,6 @@ const COLUMNS = [
 
 export async function upgradeCompetition(db) {
   for (const [table, column, definition] of COLUMNS) {
-    await db.schema.alterTable(table).addColumn(column, sql.raw(definition)).execute();
+    await addColumn(db, table, column, definition);
   }
 }

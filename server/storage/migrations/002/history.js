@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { COUNT, createTable, partOf, TEXT } from '../tables.js';
+import { addColumn, COUNT, createTable, partOf, TEXT } from '../tables.js';
 
 const SCORING_STATS = ['goals', 'assists', 'blocks'];
 const PLAYER_STATS = [...SCORING_STATS, 'gamesPlayed'];
@@ -43,7 +43,7 @@ export async function upgradeHistory(db) {
   for (const [table, added] of Object.entries(ADDED)) {
     await db.deleteFrom(table).execute();
     for (const [column, definition] of added) {
-      await db.schema.alterTable(table).addColumn(column, sql.raw(definition)).execute();
+      await addColumn(db, table, column, definition);
     }
   }
   for (const [offset, stat] of POINT_STATS.entries()) {

@@ -1,8 +1,5 @@
 import { sql } from 'kysely';
-import { COUNT, createTable, ID, mayReference, partOf, TEXT, whereSet } from '../tables.js';
-
-const addColumn = (db, table, column, definition) =>
-  db.schema.alterTable(table).addColumn(column, sql.raw(definition)).execute();
+import { addColumn, COUNT, createTable, ID, mayReference, partOf, TEXT, whereSet } from '../tables.js';
 
 async function addConsent(db) {
   // An outsider's entry waits until whoever manages the team confirms or declines it.
